@@ -1,0 +1,18 @@
+import { createContext, use } from 'react'
+import type { KeyValueStorage } from './storage.ts'
+
+/** The platform adapters that an entry point passes to `<App>`. */
+export interface Services {
+  apiUrl: string
+  deviceStorage: KeyValueStorage
+  /** Holds the session tokens. */
+  secureStorage: KeyValueStorage
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('useServices must be called inside <App>')
+  return services
+}

@@ -1,0 +1,8 @@
+import { Command } from 'commander'
+import { catalogueCommand } from './data/catalogue-command.ts'
+import { runProgram } from './run-program.ts'
+
+const program = new Command('data').description('Rebuild the bundled JSON files in data/')
+program.addCommand(catalogueCommand)
+
+await runProgram(program)

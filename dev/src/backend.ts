@@ -1,0 +1,42 @@
+import { connectDatabase } from '@deck/server/adapters/database/connect'
+import { buildServer } from '@deck/server/build-server'
+import { systemClock } from '@deck/server/clock'
+import { createDependencies } from '@deck/server/create-dependencies'
+import { startWorker } from '@deck/server/jobs/start-worker'
+import { prepareDatabase } from '@deck/server/prepare-database'
+import { pino } from 'pino'
+import { startMailCatcher, type CaughtMail } from './mail-catcher.ts'
+
+const DEV_SIGNING_KEY = 'development-signing-key-for-loopback-only'
+
+export interface BackendOptions {
+  databaseUrl: string
+  /** The address that sign-in links open. */
+  appUrl: string
+  apiPort: number
+  onMail?: (mail: CaughtMail) => void
+}
+
+/** Starts the real server and worker with the development stand-ins. */
+export async function startBackend({ databaseUrl, apiPort, onMail }: BackendOptions) {
+  await prepareDatabase(databaseUrl)
+  const db = connectDatabase(databaseUrl)
+  const logger = pino({ level: 'warn' })
+  const mailCatcher = await startMailCatcher(onMail)
+  const deps = createDependencies({ db, logger, clock: systemClock, signingKey: DEV_SIGNING_KEY })
+
+  const server = await buildServer(deps, { loggerInstance: logger })
+  server.get('/dev/mails', () => mailCatcher.mails)
+  const apiUrl = await server.listen({ host: '127.0.0.1', port: apiPort })
+  const worker = await startWorker(databaseUrl, deps)
+
+  return {
+    apiUrl,
+    db,
+    deps,
+    async stop() {
+      await Promise.all([server.close(), worker.stop(), mailCatcher.stop()])
+      await db.destroy()
+    },
+  }
+}

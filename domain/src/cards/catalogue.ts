@@ -1,0 +1,37 @@
+import type { Card, Expansion, Printing } from './card.ts'
+
+/** The catalogue as it is stored and transferred. Expansions and printings are in release order. */
+export interface CatalogueData {
+  /** Changes whenever the content changes. */
+  version: string
+  expansions: Expansion[]
+  cards: Card[]
+  printings: Printing[]
+}
+
+export interface Catalogue extends CatalogueData {
+  /** Returns the playable card for the id of any of its printings. */
+  findCard(printingId: string): Card | undefined
+  findPrinting(printingId: string): Printing | undefined
+  findExpansion(setCode: string): Expansion | undefined
+  /** Returns every printing of the playable card that `printingId` belongs to, in release order. */
+  listPrintings(printingId: string): readonly Printing[]
+}
+
+export function createCatalogue(data: CatalogueData): Catalogue {
+  const cardsById = new Map(data.cards.map((card) => [card.id, card]))
+  const printingsById = new Map(data.printings.map((printing) => [printing.id, printing]))
+  const expansionsByCode = new Map(data.expansions.map((expansion) => [expansion.code, expansion]))
+  const printingsByBaseId = new Map<string, Printing[]>(data.cards.map((card) => [card.id, []]))
+  for (const printing of data.printings) printingsByBaseId.get(printing.baseId)?.push(printing)
+
+  const getBaseId = (printingId: string) => printingsById.get(printingId)?.baseId ?? printingId
+
+  return {
+    ...data,
+    findCard: (printingId) => cardsById.get(getBaseId(printingId)),
+    findPrinting: (printingId) => printingsById.get(printingId),
+    findExpansion: (setCode) => expansionsByCode.get(setCode),
+    listPrintings: (printingId) => printingsByBaseId.get(getBaseId(printingId)) ?? [],
+  }
+}

@@ -1,0 +1,3 @@
+export * from './card.ts'
+export * from './catalogue.ts'
+export * from './printing-id.ts'

@@ -1,0 +1,2 @@
+export * from './deck-list.ts'
+export * from './deck-rules.ts'

@@ -1,0 +1,19 @@
+const createProject = (name, overrides = {}) => ({
+  displayName: name,
+  roots: [`<rootDir>/${name}`],
+  testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'] }] },
+  ...overrides,
+})
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    ...['domain', 'sim', 'analysis', 'cli'].map((name) => createProject(name)),
+    createProject('server', {
+      globalSetup: '<rootDir>/server/test/support/global-setup.mjs',
+      globalTeardown: '<rootDir>/server/test/support/global-teardown.mjs',
+    }),
+  ],
+}

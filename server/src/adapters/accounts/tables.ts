@@ -1,0 +1,17 @@
+import type { CardLanguage } from '@deck/domain/cards'
+import type { Generated } from 'kysely'
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>
+    email: string | null
+    displayName: string | null
+    friendId: string | null
+    languages: Generated<CardLanguage[]>
+    avatarId: Generated<string>
+    proExpiresAt: Date | null
+    lastActiveAt: Date
+    bannedAt: Date | null
+    createdAt: Date
+  }
+}

@@ -1,0 +1,15 @@
+import { sql } from 'kysely'
+import type { Database } from './schema.ts'
+
+interface JobRequest {
+  name: string
+  payload: object
+  maxAttempts?: number
+}
+
+/** Adds a job to the queue. When `db` is a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob(db: Database, { name, payload, maxAttempts = 5 }: JobRequest): Promise<void> {
+  await sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts := ${maxAttempts})`.execute(
+    db,
+  )
+}

@@ -1,0 +1,7 @@
+import type { Kysely } from 'kysely'
+import type { AccountTables } from '../accounts/tables.ts'
+
+export type Tables = AccountTables
+
+/** Identifiers are camelCase here and snake_case in PostgreSQL. */
+export type Database = Kysely<Tables>
