@@ -1,2 +1,6 @@
+export * from './finding.ts'
+export * from './format-finding.ts'
 export * from './grade.ts'
 export * from './quota.ts'
+export * from './report.ts'
+export * from './score.ts'

@@ -1,3 +1,4 @@
+import { FINDING_TEMPLATES } from '@deck/domain/analyses'
 import accounts from './accounts.json'
 import analyses from './analyses.json'
 import billing from './billing.json'
@@ -6,7 +7,6 @@ import collection from './collection.json'
 import common from './common.json'
 import decks from './decks.json'
 import exchange from './exchange.json'
-import findings from './findings.json'
 import home from './home.json'
 import meta from './meta.json'
 import trades from './trades.json'
@@ -20,7 +20,7 @@ export const en = {
   common,
   decks,
   exchange,
-  findings,
+  findings: FINDING_TEMPLATES,
   home,
   meta,
   trades,

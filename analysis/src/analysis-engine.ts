@@ -1,0 +1,43 @@
+import type { AnalysisReport } from '@deck/domain/analyses'
+import type { Catalogue } from '@deck/domain/cards'
+import type { DeckList } from '@deck/domain/decks'
+import type { Meta } from '@deck/domain/meta'
+
+/** Increment when a change to the simulator or the analysis alters reports, so that cached ones expire. */
+export const ENGINE_VERSION = '1'
+
+export const DEFAULT_SEED = 1
+
+export interface AnalysisData {
+  catalogue: Catalogue
+  meta: Meta
+}
+
+export const ANALYSIS_STAGES = ['matchups', 'swaps', 'confirming'] as const
+export type AnalysisStage = (typeof ANALYSIS_STAGES)[number]
+
+export interface AnalysisProgress {
+  stage: AnalysisStage
+  /** From 0 to 1, never decreasing. */
+  fraction: number
+  gameCount: number
+}
+
+export interface AnalysisRequest extends AnalysisData {
+  /** A legal deck. */
+  deck: DeckList
+  /** The copies available to recommendations, by playable card id. When omitted, any card may be suggested. */
+  allowedCopies?: Readonly<Record<string, number>>
+  seed?: number
+  signal?: AbortSignal
+  onProgress?(progress: AnalysisProgress): void
+}
+
+export interface AnalysisEngine {
+  /** The report depends only on the deck, `allowedCopies`, `seed`, the data version and `ENGINE_VERSION`. */
+  analyse(request: AnalysisRequest): Promise<AnalysisReport>
+}
+
+export function getDataVersion({ catalogue, meta }: AnalysisData): string {
+  return `${catalogue.version}/${meta.version}`
+}

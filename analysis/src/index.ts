@@ -1,0 +1,2 @@
+export * from './analysis-engine.ts'
+export * from './english-locale.ts'
