@@ -1,0 +1,92 @@
+import { readFile } from 'node:fs/promises'
+import path from 'node:path'
+import { ENERGY_TYPES, type Catalogue } from '@deck/domain/cards'
+import { describeDeckProblem, findDeckProblems } from '@deck/domain/decks'
+import {
+  getTier,
+  rankArchetypes,
+  summarizeRecord,
+  type Archetype,
+  type Meta,
+  type MetaResults,
+} from '@deck/domain/meta'
+import { createArchetypeId } from '@deck/server/features/meta/archetype-id'
+import { z } from 'zod'
+import type { ArchetypeGuide } from './meta-guides.ts'
+
+const countSchema = z.int().nonnegative()
+const sourceArchetypeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  share: z.number().min(0).max(1),
+  wins: countSchema,
+  losses: countSchema,
+  ties: countSchema,
+  list: z.int(),
+})
+const sourceListSchema = z.object({
+  id: z.int(),
+  cards: z.array(z.tuple([z.string(), countSchema])),
+  energy: z.array(z.enum(ENERGY_TYPES)),
+})
+
+interface ImportContext {
+  catalogue: Catalogue
+  guides: Record<string, ArchetypeGuide>
+  results: MetaResults
+}
+
+async function readRows<Row>(filePath: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
+  const lines = (await readFile(filePath, 'utf8')).trim().split('\n')
+  return lines.map((line, index) => {
+    const row = rowSchema.safeParse(JSON.parse(line))
+    if (!row.success) throw new Error(`${filePath}:${index + 1}: ${z.prettifyError(row.error)}`)
+    return row.data
+  })
+}
+
+function convertArchetype(
+  source: z.infer<typeof sourceArchetypeSchema>,
+  lists: z.infer<typeof sourceListSchema>[],
+  { catalogue, guides, results }: ImportContext,
+): Archetype {
+  const { id, name, share, wins, losses, ties } = source
+  const guide = guides[id]
+  if (!guide) throw new Error(`Archetype ${id} has no entry in meta-guides.ts`)
+  const list = lists.find((candidate) => candidate.id === source.list)
+  if (!list) throw new Error(`Archetype ${id} references missing list ${source.list}`)
+
+  const decklist = list.cards.map(([cardId, count]) => ({ cardId, count }))
+  const [problem] = findDeckProblems({ cards: decklist, energyTypes: list.energy }, catalogue)
+  if (problem) throw new Error(`Archetype ${id} has an illegal list: ${describeDeckProblem(problem)}`)
+
+  const keyCardIds = guide.keyCards.map((cardName) => {
+    const entry = decklist.find(({ cardId }) => catalogue.findCard(cardId)?.name === cardName)
+    if (!entry) throw new Error(`Key card ${cardName} is not in the list of archetype ${id}`)
+    return entry.cardId
+  })
+
+  return {
+    id: createArchetypeId(id),
+    name,
+    tier: getTier(source),
+    ...summarizeRecord(source),
+    share: Math.round(share * 10_000) / 100,
+    wins,
+    losses,
+    ties,
+    decklist,
+    energyTypes: list.energy,
+    keyCardIds,
+    strategy: guide.strategy,
+    updatedAt: new Date(results.lastResultDate).toISOString(),
+  }
+}
+
+/** Builds a tier list from archetypes.jsonl and lists.jsonl in `directory`. */
+export async function importMeta(directory: string, context: ImportContext): Promise<Omit<Meta, 'version'>> {
+  const sources = await readRows(path.join(directory, 'archetypes.jsonl'), sourceArchetypeSchema)
+  const lists = await readRows(path.join(directory, 'lists.jsonl'), sourceListSchema)
+  const archetypes = sources.map((source) => convertArchetype(source, lists, context))
+  return { ...context.results, archetypes: rankArchetypes(archetypes) }
+}
