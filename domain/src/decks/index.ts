@@ -1,2 +1,5 @@
 export * from './deck-list.ts'
 export * from './deck-rules.ts'
+export * from './deck-content.ts'
+export * from './edit-deck.ts'
+export * from './suggest-energy.ts'

@@ -1,0 +1,13 @@
+const LATIN_ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['’‘ʼ`]/g
+const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}♀♂]+/u
+
+/** Splits `text` into lower-case words without accents, apostrophes or punctuation. Gender signs are kept. */
+export function splitIntoWords(text: string): string[] {
+  const folded = text.normalize('NFKD').toLowerCase().replace(LATIN_ACCENTS_AND_APOSTROPHES, '')
+  return folded.split(WORD_SEPARATORS).filter((word) => word !== '')
+}
+
+/** Returns a key that is equal for texts that differ only in case, accents, spacing or punctuation. */
+export function getTextKey(text: string): string {
+  return splitIntoWords(text).join('')
+}

@@ -1,0 +1,2 @@
+export * from './deck-reading.ts'
+export * from './read-text-list.ts'

@@ -1,0 +1,119 @@
+import { findCardsByName, getTextKey, listNameKeys, type Catalogue } from '../cards/index.ts'
+import { parseCardReference, type CardReference } from './card-reference.ts'
+import { isSectionHeader, splitIntoCleanLines } from './clean-lines.ts'
+import type { DeckReading } from './deck-reading.ts'
+import { parseEnergyClause, type EnergyClause } from './energy-clause.ts'
+
+/** No card reference is longer. The limit also bounds the cost of the patterns that parse one. */
+const MAX_ITEM_LENGTH = 120
+const ITEM_SEPARATORS = /[,;\t、]+/
+const DECK_NAME_LINE = /^(?:deck ?name|name|deck|title) ?: ?(.*\p{L}.*)$/iu
+
+type ListItem =
+  | { kind: 'card'; reference: CardReference }
+  | { kind: 'energy'; clause: EnergyClause }
+  | { kind: 'name' | 'remark'; text: string }
+
+function isNameOfPrinting(name: string, printingId: string, catalogue: Catalogue): boolean {
+  const card = catalogue.findCard(printingId)
+  if (!card) return false
+  // A card may lack a translation that another card with the same English name has.
+  const isTranslation = findCardsByName(name, catalogue).some((candidate) => candidate.name === card.name)
+  return isTranslation || listNameKeys(card).includes(getTextKey(name))
+}
+
+function parseItem(text: string, catalogue: Catalogue): ListItem[] {
+  if (text.length > MAX_ITEM_LENGTH) return [{ kind: 'remark', text }]
+  if (text === '' || isSectionHeader(text)) return []
+  const clause = parseEnergyClause(text)
+  if (clause) return [{ kind: 'energy', clause }]
+  const reference = parseCardReference(text, catalogue)
+  const { id, count, name } = reference
+  const isCard = id !== null || (count !== null && name !== '') || findCardsByName(name, catalogue).length > 0
+  return [isCard && count !== 0 ? { kind: 'card', reference } : { kind: 'remark', text }]
+}
+
+/** Returns whether `item` accounts for all of its text, as a spreadsheet row with one card in several cells does. */
+function isFullyParsed(item: ListItem, catalogue: Catalogue): boolean {
+  if (item.kind !== 'card') return item.kind === 'energy' && item.clause.invalidNames.length <= 1
+  return item.reference.name === '' || findCardsByName(item.reference.name, catalogue).length > 0
+}
+
+function parseLine(line: string, catalogue: Catalogue): ListItem[] {
+  if (isSectionHeader(line)) return []
+  const deckName = DECK_NAME_LINE.exec(line)?.[1]
+  if (deckName && !/^\d/.test(deckName)) return [{ kind: 'name', text: deckName }]
+
+  const [label = ''] = line.split(':')
+  const content = isSectionHeader(label) ? line.slice(label.length + 1) : line
+  const cells = content.split(ITEM_SEPARATORS).map((cell) => cell.replaceAll('"', '').trim())
+  const [wholeLineItem] = parseItem(cells.join(' '), catalogue)
+  if (wholeLineItem && isFullyParsed(wholeLineItem, catalogue)) return [wholeLineItem]
+
+  const items = cells.flatMap((cell) => parseItem(cell, catalogue))
+  return items.every((item) => item.kind === 'remark') ? [{ kind: 'remark', text: line }] : items
+}
+
+/** Joins a bare id with the caption after it, which is how a copied table of card images arrives. */
+function mergeCaptions(references: CardReference[], catalogue: Catalogue): CardReference[] {
+  const merged: CardReference[] = []
+  for (const reference of references) {
+    const previous = merged.at(-1)
+    const bareId = previous?.count === null && previous.name === '' ? previous.id : null
+    const isCaption =
+      bareId !== null &&
+      reference.id === null &&
+      (!catalogue.findCard(bareId.printingId) || isNameOfPrinting(reference.name, bareId.printingId, catalogue))
+    if (isCaption) merged[merged.length - 1] = { ...reference, id: bareId }
+    else merged.push(reference)
+  }
+  return merged
+}
+
+function addCards(reading: DeckReading, cardId: string, count: number): void {
+  const entry = reading.cards.find((candidate) => candidate.cardId === cardId)
+  if (entry) entry.count += count
+  else reading.cards.push({ cardId, count })
+}
+
+function addReference(reading: DeckReading, reference: CardReference, catalogue: Catalogue): void {
+  const { id, name } = reference
+  const count = reference.count ?? 1
+  const text = `${name} ${id?.text ?? ''}`.trim()
+  const candidates = findCardsByName(name, catalogue)
+  const [firstCandidate] = candidates
+
+  if (!id) {
+    if (!firstCandidate) reading.unresolved.push({ text, count, reason: 'unknown_name' })
+    else if (candidates.length === 1) addCards(reading, firstCandidate.id, count)
+    else reading.ambiguous.push({ text: firstCandidate.name, count, candidates: candidates.map((card) => card.id) })
+  } else if (!catalogue.findPrinting(id.printingId)) {
+    const reason = catalogue.findExpansion(id.setCode) ? 'unknown_number' : 'unknown_set'
+    reading.unresolved.push({ text, count, reason, setCode: id.setCode })
+  } else if (firstCandidate && !isNameOfPrinting(name, id.printingId, catalogue)) {
+    reading.unresolved.push({ text, count, reason: 'name_id_conflict', cardId: id.printingId })
+  } else {
+    addCards(reading, id.printingId, count)
+  }
+}
+
+/** Reads a deck list as sites, tools and people write it. Callers check `exceedsImportLimit` first. */
+export function readTextList(text: string, catalogue: Catalogue): DeckReading {
+  const items = splitIntoCleanLines(text).flatMap((line) => parseLine(line, catalogue))
+  const energyClauses = items.flatMap((item) => (item.kind === 'energy' ? item.clause : []))
+  const energyTypes = [...new Set(energyClauses.flatMap((clause) => clause.energyTypes))]
+  const references = items.flatMap((item) => (item.kind === 'card' ? item.reference : []))
+  const names = items.flatMap((item) => (item.kind === 'name' ? item.text : []))
+
+  const reading: DeckReading = {
+    name: names[0] ?? null,
+    cards: [],
+    energyTypes: energyTypes.length > 0 ? energyTypes : null,
+    invalidEnergyNames: energyClauses.flatMap((clause) => clause.invalidNames),
+    ambiguous: [],
+    unresolved: [],
+    ignoredLines: items.flatMap((item) => (item.kind === 'remark' ? item.text : [])),
+  }
+  for (const reference of mergeCaptions(references, catalogue)) addReference(reading, reference, catalogue)
+  return reading
+}
