@@ -1,4 +1,6 @@
 import { z } from 'zod'
+import { accountRefusals } from './accounts.ts'
+import { billingRefusals } from './billing.ts'
 import type { RefusalDefinitions } from './endpoint.ts'
 
 export const REFUSALS = {
@@ -9,6 +11,8 @@ export const REFUSALS = {
   rate_limited: { status: 429, message: 'Too many requests' },
   internal_error: { status: 500, message: 'Internal server error' },
   service_unavailable: { status: 503, message: 'The service is temporarily unavailable' },
+  ...accountRefusals,
+  ...billingRefusals,
 } satisfies RefusalDefinitions
 
 export type RefusalCode = keyof typeof REFUSALS

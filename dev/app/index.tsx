@@ -3,12 +3,16 @@ import { App } from '@deck/app/App.tsx'
 import type { Services } from '@deck/app/services/services.ts'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { createProToggleBilling } from './src/pro-toggle-billing.ts'
+import { testUserAuthProvider } from './src/test-user-auth-provider.ts'
 
 const services: Services = {
   apiUrl: `${window.location.origin}/api`,
   deviceStorage: AsyncStorage,
   // A browser has no keychain.
   secureStorage: AsyncStorage,
+  authProviders: [testUserAuthProvider],
+  billing: createProToggleBilling(AsyncStorage),
 }
 
 registerRootComponent(() => <App services={services} />)

@@ -1,11 +1,14 @@
 import { connectDatabase } from '@deck/server/adapters/database/connect'
+import { createSmtpMailer } from '@deck/server/adapters/mail/smtp-mailer'
 import { buildServer } from '@deck/server/build-server'
 import { systemClock } from '@deck/server/clock'
 import { createDependencies } from '@deck/server/create-dependencies'
 import { startWorker } from '@deck/server/jobs/start-worker'
 import { prepareDatabase } from '@deck/server/prepare-database'
 import { pino } from 'pino'
+import { createDevPurchaseVerifier } from './dev-purchase-verifier.ts'
 import { startMailCatcher, type CaughtMail } from './mail-catcher.ts'
+import { signInTestUser } from './test-user.ts'
 
 const DEV_SIGNING_KEY = 'development-signing-key-for-loopback-only'
 
@@ -18,15 +21,24 @@ export interface BackendOptions {
 }
 
 /** Starts the real server and worker with the development stand-ins. */
-export async function startBackend({ databaseUrl, apiPort, onMail }: BackendOptions) {
+export async function startBackend({ databaseUrl, appUrl, apiPort, onMail }: BackendOptions) {
   await prepareDatabase(databaseUrl)
   const db = connectDatabase(databaseUrl)
   const logger = pino({ level: 'warn' })
   const mailCatcher = await startMailCatcher(onMail)
-  const deps = createDependencies({ db, logger, clock: systemClock, signingKey: DEV_SIGNING_KEY })
+  const deps = createDependencies({
+    db,
+    logger,
+    clock: systemClock,
+    signingKey: DEV_SIGNING_KEY,
+    publicUrl: appUrl,
+    mailer: createSmtpMailer({ smtpUrl: mailCatcher.smtpUrl, from: 'sign-in@example.com', logger }),
+    purchaseVerifiers: [createDevPurchaseVerifier(systemClock)],
+  })
 
   const server = await buildServer(deps, { loggerInstance: logger })
   server.get('/dev/mails', () => mailCatcher.mails)
+  server.post('/dev/sign-in', () => signInTestUser(deps))
   const apiUrl = await server.listen({ host: '127.0.0.1', port: apiPort })
   const worker = await startWorker(databaseUrl, deps)
 

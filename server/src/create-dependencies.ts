@@ -1,10 +1,14 @@
 import { sql } from 'kysely'
 import type { Logger } from 'pino'
-import { createAccessTokens } from './adapters/accounts/access-tokens.ts'
+import { createAccountAdapters } from './adapters/accounts/create-account-adapters.ts'
+import { createSubscriptionStore } from './adapters/billing/subscription-store.ts'
 import { isDatabaseOutage } from './adapters/database/outage.ts'
+import { createRateLimiter } from './adapters/database/rate-limiter.ts'
 import type { Database } from './adapters/database/schema.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
+import type { Mailer } from './features/accounts/sign-in-mail.ts'
+import type { PurchaseVerifier } from './features/billing/verify-purchase.ts'
 import type { JobDependencies } from './features/jobs.ts'
 
 /** What differs between the production, development and test entry points. */
@@ -13,6 +17,9 @@ export interface ExternalServices {
   clock: Clock
   logger: Logger
   signingKey: string
+  publicUrl: string
+  mailer: Mailer
+  purchaseVerifiers: PurchaseVerifier[]
 }
 
 export type Dependencies = ServerDependencies & JobDependencies
@@ -20,7 +27,9 @@ export type Dependencies = ServerDependencies & JobDependencies
 export function createDependencies({ db, signingKey, ...services }: ExternalServices): Dependencies {
   return {
     ...services,
-    accessTokens: createAccessTokens(signingKey, services.clock),
+    ...createAccountAdapters(db, signingKey, services.clock),
+    subscriptions: createSubscriptionStore(db),
+    rateLimiter: createRateLimiter(db),
     isOutage: isDatabaseOutage,
     async pingDatabase() {
       await sql`SELECT 1`.execute(db)

@@ -1,4 +1,6 @@
 import { createContext, use } from 'react'
+import type { AuthProvider } from './auth-provider.ts'
+import type { Billing } from './billing.ts'
 import type { KeyValueStorage } from './storage.ts'
 
 /** The platform adapters that an entry point passes to `<App>`. */
@@ -7,6 +9,9 @@ export interface Services {
   deviceStorage: KeyValueStorage
   /** Holds the session tokens. */
   secureStorage: KeyValueStorage
+  authProviders?: AuthProvider[]
+  /** Without it, Pro cannot be bought on this device. */
+  billing?: Billing
 }
 
 export const ServicesContext = createContext<Services | null>(null)

@@ -1,9 +1,13 @@
 import type { Router } from '../http/router.ts'
-import type { AuthenticatorDependencies } from './accounts/authenticate.ts'
+import { addAccountRoutes, type AccountDependencies } from './accounts/routes.ts'
+import { addBillingRoutes } from './billing/routes.ts'
+import type { BillingDependencies } from './billing/verify-purchase.ts'
 import { addHealthRoutes, type HealthDependencies } from './health/routes.ts'
 
-export type FeatureDependencies = AuthenticatorDependencies & HealthDependencies
+export type FeatureDependencies = AccountDependencies & BillingDependencies & HealthDependencies
 
 export async function addFeatureRoutes(router: Router, deps: FeatureDependencies): Promise<void> {
   addHealthRoutes(router, deps)
+  addAccountRoutes(router, deps)
+  addBillingRoutes(router, deps)
 }

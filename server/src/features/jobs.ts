@@ -1,9 +1,11 @@
 import type { Logger } from 'pino'
 import type { Job } from '../jobs/job.ts'
+import { createAccountCleanupJob } from './accounts/cleanup-job.ts'
+import type { AccountDependencies } from './accounts/routes.ts'
 
-export type JobDependencies = { logger: Logger }
+export type JobDependencies = { logger: Logger } & AccountDependencies
 
 /** Every job except analyses, which have a runner of their own so that they never delay these. */
-export function createBackgroundJobs(_deps: JobDependencies): Job[] {
-  return []
+export function createBackgroundJobs(deps: JobDependencies): Job[] {
+  return [createAccountCleanupJob(deps)]
 }

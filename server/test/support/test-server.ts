@@ -27,6 +27,9 @@ export async function buildTestServer(databaseUrl, overrides = {}) {
     clock: createTestClock(),
     logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
     signingKey: 'test-signing-key-with-at-least-32-characters',
+    publicUrl: 'https://api.example.com',
+    mailer: { sendMail: async () => {} },
+    purchaseVerifiers: [],
     ...overrides,
   }
   const { db, clock, logger } = services

@@ -14,4 +14,18 @@ export interface AccountTables {
     bannedAt: Date | null
     createdAt: Date
   }
+  signInChallenges: {
+    email: string
+    codeHash: string
+    linkTokenHash: string
+    attemptCount: number
+    createdAt: Date
+    expiresAt: Date
+  }
+  sessions: {
+    id: Generated<string>
+    userId: string
+    generation: Generated<number>
+    expiresAt: Date
+  }
 }

@@ -1,7 +1,8 @@
 import type { Kysely } from 'kysely'
 import type { AccountTables } from '../accounts/tables.ts'
+import type { BillingTables } from '../billing/tables.ts'
 
-export type Tables = AccountTables
+export type Tables = AccountTables & BillingTables
 
 /** Identifiers are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>

@@ -1,5 +1,10 @@
+import type { Clock } from '../../clock.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Authenticator } from '../../http/router.ts'
+import type { UserStore } from './user-store.ts'
+
+/** `lastActiveAt` is written at most this often for each user. */
+const ACTIVITY_WRITE_INTERVAL_MS = 5 * 60_000
 
 export interface AccessTokens {
   issueToken(userId: string): Promise<string>
@@ -9,13 +14,21 @@ export interface AccessTokens {
 
 export interface AuthenticatorDependencies {
   accessTokens: AccessTokens
+  users: UserStore
+  clock: Clock
 }
 
-export function createAuthenticator({ accessTokens }: AuthenticatorDependencies): Authenticator {
+export function createAuthenticator({ accessTokens, users, clock }: AuthenticatorDependencies): Authenticator {
   return async (authorization) => {
     const token = authorization?.match(/^Bearer (\S+)$/i)?.[1]
     const userId = token && (await accessTokens.verifyToken(token))
-    if (!userId) throw new Refusal('unauthorized')
-    return userId
+    const user = userId && (await users.findUser(userId))
+    if (!user) throw new Refusal('unauthorized')
+    if (user.bannedAt) throw new Refusal('account_banned')
+
+    const now = clock.now()
+    if (now.getTime() - user.lastActiveAt.getTime() >= ACTIVITY_WRITE_INTERVAL_MS)
+      await users.recordActivity(user.id, now)
+    return user.id
   }
 }

@@ -1,0 +1,116 @@
+import { profileSchema, revokeSession, tokenPairSchema, type Profile, type SignInReply } from '@deck/contract/accounts'
+import type { QueryClient } from '@tanstack/react-query'
+import { z } from 'zod'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { Api } from './api.ts'
+import { createAccountApi, createAnonymousApi, type SessionEndReason } from './create-api.ts'
+import { createQueryClient } from './query-client.ts'
+import { sendRequest } from './send-request.ts'
+import type { Services } from './services.ts'
+import { createVersionedItem } from './versioned-storage.ts'
+
+export type Session = { status: 'signedOut' | 'guest'; userId: null } | { status: 'signedIn'; userId: string }
+
+export interface SessionState {
+  session: Session
+  /** The last profile that the server sent. */
+  profile: Profile | null
+  /** Why the server ended the previous session. */
+  endReason: SessionEndReason | null
+  api: Api
+  queryClient: QueryClient
+}
+
+export interface SessionStore {
+  state: StoreApi<SessionState>
+  signIn(reply: SignInReply): Promise<void>
+  signOut(): Promise<void>
+  continueAsGuest(): void
+  /** Ignores a profile of any account but the current one. */
+  setProfile(profile: Profile): void
+}
+
+const credentialsSchema = tokenPairSchema.extend({ userId: z.string() })
+type Credentials = z.infer<typeof credentialsSchema>
+
+/** For best-effort calls: the server or the player can provide the value again. */
+const ignoreFailure = () => null
+
+/** Restores the session from the device, with no network call. */
+export async function loadSessionStore({
+  apiUrl,
+  deviceStorage,
+  secureStorage,
+}: Pick<Services, 'apiUrl' | 'deviceStorage' | 'secureStorage'>): Promise<SessionStore> {
+  const credentialsItem = createVersionedItem(secureStorage, { key: 'session', version: 1, schema: credentialsSchema })
+  const profileItem = createVersionedItem(deviceStorage, { key: 'profile', version: 1, schema: profileSchema })
+  const isGuestItem = createVersionedItem(deviceStorage, { key: 'is-guest', version: 1, schema: z.boolean() })
+
+  function createAnonymousState(status: 'signedOut' | 'guest', endReason: SessionEndReason | null): SessionState {
+    const api = createAnonymousApi(apiUrl)
+    return { session: { status, userId: null }, profile: null, endReason, api, queryClient: createQueryClient() }
+  }
+
+  function createAccountState({ userId, ...tokens }: Credentials, profile: Profile | null): SessionState {
+    const isCurrentSession = () => state.getState().api === api
+    const api: Api = createAccountApi({
+      apiUrl,
+      tokens,
+      async saveTokens(newTokens) {
+        if (isCurrentSession()) await credentialsItem.write({ userId, ...newTokens })
+      },
+      async onSessionEnd(reason) {
+        if (isCurrentSession()) await clearSession(reason)
+      },
+    })
+    return { session: { status: 'signedIn', userId }, profile, endReason: null, api, queryClient: createQueryClient() }
+  }
+
+  async function readStoredState(): Promise<SessionState> {
+    const [credentials, profile, isGuest] = await Promise.all([
+      credentialsItem.read().catch(ignoreFailure),
+      profileItem.read().catch(ignoreFailure),
+      isGuestItem.read().catch(ignoreFailure),
+    ])
+    if (!credentials) return createAnonymousState(isGuest ? 'guest' : 'signedOut', null)
+    return createAccountState(credentials, profile?.id === credentials.userId ? profile : null)
+  }
+
+  async function clearSession(endReason: SessionEndReason | null): Promise<void> {
+    await Promise.all([credentialsItem.remove(), profileItem.remove(), isGuestItem.remove()])
+    state.setState(createAnonymousState('signedOut', endReason))
+  }
+
+  const storedState = await readStoredState()
+  const state = createStore<SessionState>(() => storedState)
+
+  return {
+    state,
+
+    async signIn({ profile, accessToken, refreshToken }) {
+      const credentials = { userId: profile.id, accessToken, refreshToken }
+      await Promise.all([credentialsItem.write(credentials), profileItem.write(profile).catch(ignoreFailure)])
+      state.setState(createAccountState(credentials, profile))
+    },
+
+    async signOut() {
+      const credentials = await credentialsItem.read().catch(ignoreFailure)
+      await clearSession(null)
+      if (!credentials) return
+      // Sign-out must work offline. The device has deleted the only copy of the token in any case.
+      const body = { refreshToken: credentials.refreshToken }
+      await sendRequest({ apiUrl }, revokeSession, { body }).catch(ignoreFailure)
+    },
+
+    continueAsGuest() {
+      state.setState({ session: { status: 'guest', userId: null }, endReason: null })
+      isGuestItem.write(true).catch(ignoreFailure)
+    },
+
+    setProfile(profile) {
+      if (profile.id !== state.getState().session.userId) return
+      state.setState({ profile })
+      profileItem.write(profile).catch(ignoreFailure)
+    },
+  }
+}

@@ -1,0 +1,18 @@
+import type { Clock } from '@deck/server/clock'
+import type { PurchaseVerifier } from '@deck/server/features/billing/verify-purchase'
+import { DEV_STORE } from './dev-purchase.ts'
+
+const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60_000
+
+/** Accepts the unsigned tokens of `createDevPurchase`. */
+export function createDevPurchaseVerifier(clock: Clock): PurchaseVerifier {
+  return {
+    store: DEV_STORE,
+    async verifyToken(purchaseToken) {
+      const [, state, purchaseId] = purchaseToken.match(/^(active|expired):([\w-]{1,64})$/) ?? []
+      if (!purchaseId) return null
+      const remainingMs = state === 'active' ? SUBSCRIPTION_PERIOD_MS : 0
+      return { purchaseId, expiresAt: new Date(clock.now().getTime() + remainingMs) }
+    },
+  }
+}

@@ -1,0 +1,3 @@
+export function isProActive(proExpiresAt: Date | null, now: Date): boolean {
+  return proExpiresAt !== null && proExpiresAt > now
+}
