@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { accountRefusals } from './accounts.ts'
 import { billingRefusals } from './billing.ts'
+import { deckRefusals } from './decks.ts'
 import type { RefusalDefinitions } from './endpoint.ts'
 
 export const REFUSALS = {
@@ -13,6 +14,7 @@ export const REFUSALS = {
   service_unavailable: { status: 503, message: 'The service is temporarily unavailable' },
   ...accountRefusals,
   ...billingRefusals,
+  ...deckRefusals,
 } satisfies RefusalDefinitions
 
 export type RefusalCode = keyof typeof REFUSALS

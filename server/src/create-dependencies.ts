@@ -5,6 +5,7 @@ import { createSubscriptionStore } from './adapters/billing/subscription-store.t
 import { isDatabaseOutage } from './adapters/database/outage.ts'
 import { createRateLimiter } from './adapters/database/rate-limiter.ts'
 import type { Database } from './adapters/database/schema.ts'
+import { createDeckStore } from './adapters/decks/deck-store.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
 import type { Mailer } from './features/accounts/sign-in-mail.ts'
@@ -29,6 +30,7 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
     ...services,
     ...createAccountAdapters(db, signingKey, services.clock),
     subscriptions: createSubscriptionStore(db),
+    decks: createDeckStore(db),
     rateLimiter: createRateLimiter(db),
     isOutage: isDatabaseOutage,
     async pingDatabase() {

@@ -1,4 +1,5 @@
 import type { DeckList } from './deck-list.ts'
+import { MAX_DECK_NAME_LENGTH } from './deck-rules.ts'
 
 export const MAX_DECKS_PER_USER = 1000
 
@@ -15,4 +16,13 @@ function serializeContent({ name, cards, energyTypes }: DeckContent): string {
 /** Compares name, printings and energy types, ignoring their order. */
 export function isSameDeckContent(left: DeckContent, right: DeckContent): boolean {
   return serializeContent(left) === serializeContent(right)
+}
+
+/** Returns `name` as one line of at most `maxLength` UTF-16 code units, without a split surrogate pair. */
+export function cleanDeckName(name: string, maxLength = MAX_DECK_NAME_LENGTH): string {
+  const singleLine = name.replace(/[\s\p{Cc}]+/gu, ' ').trim()
+  return singleLine
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()
 }

@@ -2,12 +2,15 @@ import type { Router } from '../http/router.ts'
 import { addAccountRoutes, type AccountDependencies } from './accounts/routes.ts'
 import { addBillingRoutes } from './billing/routes.ts'
 import type { BillingDependencies } from './billing/verify-purchase.ts'
+import { addDeckRoutes } from './decks/routes.ts'
+import type { DeckDependencies } from './decks/sync-decks.ts'
 import { addHealthRoutes, type HealthDependencies } from './health/routes.ts'
 
-export type FeatureDependencies = AccountDependencies & BillingDependencies & HealthDependencies
+export type FeatureDependencies = AccountDependencies & BillingDependencies & DeckDependencies & HealthDependencies
 
 export async function addFeatureRoutes(router: Router, deps: FeatureDependencies): Promise<void> {
   addHealthRoutes(router, deps)
   addAccountRoutes(router, deps)
   addBillingRoutes(router, deps)
+  addDeckRoutes(router, deps)
 }

@@ -1,8 +1,9 @@
 import type { Kysely } from 'kysely'
 import type { AccountTables } from '../accounts/tables.ts'
 import type { BillingTables } from '../billing/tables.ts'
+import type { DeckTables } from '../decks/tables.ts'
 
-export type Tables = AccountTables & BillingTables
+export type Tables = AccountTables & BillingTables & DeckTables
 
 /** Identifiers are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>
