@@ -1,0 +1,5 @@
+export type { DateInput, Formatters } from './formatters.ts'
+export { i18n } from './i18n.ts'
+export { useCardName } from './use-card-name.ts'
+export { useErrorMessage } from './use-error-message.ts'
+export { useFormat } from './use-format.ts'

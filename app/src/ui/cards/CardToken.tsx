@@ -1,0 +1,18 @@
+import type { Card } from '@deck/domain/cards'
+import { LinearGradient } from 'expo-linear-gradient'
+import { memo } from 'react'
+import { getCardArtwork } from '../art/card-artwork.ts'
+import { Drawing } from '../art/Drawing.tsx'
+import { getTileStyle } from '../art/tile-style.ts'
+
+const TOKEN_VIEW_BOX = '-56 -56 112 112'
+
+/** A card's emblem alone. Emblems are not unique, so show the card's name beside it. */
+export const CardToken = memo(function CardToken({ card, size = 44 }: { card: Card | undefined; size?: number }) {
+  const { ground, layers } = getCardArtwork(card)
+  return (
+    <LinearGradient aria-hidden colors={ground} style={getTileStyle(size)}>
+      <Drawing viewBox={TOKEN_VIEW_BOX} layers={layers} />
+    </LinearGradient>
+  )
+})

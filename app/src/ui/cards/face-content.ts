@@ -1,0 +1,44 @@
+import type { Attack, Card } from '@deck/domain/cards'
+import { getCardType } from '../art/card-artwork.ts'
+import {
+  EX_GRADIENT,
+  MEGA_GRADIENT,
+  PLATE_TEXT_COLOR,
+  TRAINER_PLATE_COLOR,
+  TYPE_COLORS,
+  type CardType,
+  type Gradient,
+} from '../theme/card-colors.ts'
+
+const MEGA_PREFIX = /^(M[eé]ga[ -]?|メガ|메가|超級)/
+const EX_SUFFIX = /[ -]?ex$/
+const UNKNOWN_CARD_COLORS = { bright: PLATE_TEXT_COLOR, plate: TRAINER_PLATE_COLOR }
+
+/** Removes "Mega" and "ex" from `localizedName`, because the face shows them on a tab. */
+export function getPrintedName({ isMega, isEx }: Card, localizedName: string): string {
+  const name = isMega ? localizedName.replace(MEGA_PREFIX, '') : localizedName
+  return isEx ? name.replace(EX_SUFFIX, '') : name
+}
+
+export function listCardTypes(card: Card): CardType[] {
+  return card.secondEnergyType ? [getCardType(card), card.secondEnergyType] : [getCardType(card)]
+}
+
+export function getFaceColors(card: Card | undefined): { bright: string; plate: string } {
+  return card ? TYPE_COLORS[getCardType(card)] : UNKNOWN_CARD_COLORS
+}
+
+export function findExGradient(card: Card | undefined): Gradient | undefined {
+  if (card?.isMega) return MEGA_GRADIENT
+  return card?.isEx ? EX_GRADIENT : undefined
+}
+
+export function findStrongestAttack({ attacks }: Card): Attack | undefined {
+  const maxDamage = Math.max(...attacks.map((attack) => attack.damage))
+  return attacks.findLast((attack) => attack.damage === maxDamage)
+}
+
+export function formatDamage({ damage, modifier }: Attack): string {
+  if (damage === 0) return ''
+  return `${damage}${modifier === 'x' ? '×' : (modifier ?? '')}`
+}

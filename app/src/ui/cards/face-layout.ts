@@ -1,0 +1,116 @@
+import { StyleSheet } from 'react-native'
+import { INK, PLATE_TEXT_COLOR, WHITE } from '../theme/card-colors.ts'
+import { THEMES } from '../theme/tokens.ts'
+import { fonts } from '../theme/typography.ts'
+import { CARD_WIDTHS, getCardHeight, type CardFaceSize } from './card-metrics.ts'
+
+function createFaceLayout(size: CardFaceSize, width: number) {
+  /** Selects the length for `size` and scales it to `width`, rounded to half a point. */
+  function scaleLength(small: number, medium: number, large: number): number {
+    return Math.round((2 * { small, medium, large }[size] * width) / CARD_WIDTHS[size]) / 2
+  }
+
+  function createTextStyle(fontFamily: string, fontSize: number, color: string) {
+    return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.15), color }
+  }
+
+  const height = getCardHeight(width)
+  const radius = scaleLength(8, 12, 18)
+  const exFrameWidth = scaleLength(1.5, 2, 3)
+  const tabRadius = scaleLength(6, 9, 14)
+  const tabPadding = scaleLength(3, 6, 12)
+  const rarityMarkSize = scaleLength(8, 7.5, 14)
+
+  const styles = StyleSheet.create({
+    // Only the large face grows, to fit long rules text.
+    frame: {
+      width,
+      borderRadius: radius,
+      padding: 1,
+      overflow: 'hidden',
+      ...(size === 'large' ? { minHeight: height } : { height }),
+    },
+    exFrame: { padding: exFrameWidth },
+    body: { flexGrow: 1, borderRadius: radius - 1, overflow: 'hidden' },
+    exBody: { borderRadius: radius - exFrameWidth },
+
+    art: { flexGrow: 1, minHeight: scaleLength(0, 0, 150), alignItems: 'center', justifyContent: 'center' },
+    missingEmblem: { position: 'absolute', inset: 0, opacity: 0.35 },
+    typeTab: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      padding: scaleLength(2, 3, 6),
+      borderBottomRightRadius: tabRadius,
+    },
+    hpTab: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      paddingHorizontal: tabPadding,
+      paddingVertical: scaleLength(1, 2.5, 5),
+      borderBottomLeftRadius: tabRadius,
+    },
+    hp: createTextStyle(fonts.displayBold, scaleLength(11, 15, 25), WHITE),
+    hpUnit: createTextStyle(fonts.displaySemiBold, scaleLength(8, 10, 13), PLATE_TEXT_COLOR),
+    exTab: {
+      position: 'absolute',
+      bottom: 0,
+      left: 0,
+      paddingHorizontal: tabPadding,
+      paddingVertical: scaleLength(0, 1, 2.5),
+      borderTopRightRadius: tabRadius * 0.75,
+    },
+    exLabel: createTextStyle(fonts.displayBold, scaleLength(10, 11, 16), INK),
+    copiesTab: {
+      position: 'absolute',
+      bottom: 0,
+      right: 0,
+      paddingHorizontal: scaleLength(4, 8, 12),
+      paddingVertical: scaleLength(0.5, 2.5, 4),
+      borderTopLeftRadius: tabRadius * 0.85,
+    },
+    copies: createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
+    missingTag: {
+      paddingHorizontal: scaleLength(4, 8, 14),
+      paddingVertical: scaleLength(1.5, 3, 5),
+      borderRadius: radius,
+      backgroundColor: THEMES.dark.colors.warn,
+    },
+    missingLabel: createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
+
+    plate: {
+      gap: scaleLength(0, 1, 6),
+      paddingHorizontal: scaleLength(3, 7, 12),
+      paddingTop: scaleLength(2, 5, 9),
+      paddingBottom: scaleLength(2, 5, 10),
+    },
+    plateRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: scaleLength(1, 2, 6),
+      minHeight: scaleLength(12, 12, 15),
+    },
+    name: createTextStyle(size === 'small' ? fonts.displaySemiBold : fonts.displayBold, scaleLength(11, 14, 22), WHITE),
+    category: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 1 },
+    printingId: createTextStyle(fonts.displayMedium, scaleLength(10, 10, 13), PLATE_TEXT_COLOR),
+    moveName: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 12, 15), WHITE), flex: 1 },
+    damage: { ...createTextStyle(fonts.displayBold, scaleLength(11, 15, 21), WHITE), marginLeft: 'auto' },
+    description: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: PLATE_TEXT_COLOR },
+  })
+
+  return { size, styles, rarityMarkSize, typePipSize: scaleLength(13, 18, 28), costPipSize: scaleLength(10, 13, 16) }
+}
+
+export type FaceLayout = ReturnType<typeof createFaceLayout>
+
+const layoutCache = new Map<string, FaceLayout>()
+
+/** Returns the styles of a face, shared by every face of the same size and width. */
+export function getFaceLayout(size: CardFaceSize, width: number): FaceLayout {
+  const key = `${size} ${width}`
+  const layout = layoutCache.get(key) ?? createFaceLayout(size, width)
+  layoutCache.set(key, layout)
+  return layout
+}

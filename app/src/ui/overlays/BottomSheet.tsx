@@ -1,0 +1,99 @@
+import X from 'lucide-react-native/icons/x'
+import { useEffect, useMemo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Animated, PanResponder, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from '../controls/IconButton.tsx'
+import { Row } from '../layout/Flex.tsx'
+import { createSpring, useReducedMotion } from '../motion/animation.ts'
+import { useAnimatedValue } from '../motion/hooks.ts'
+import { Text } from '../Text.tsx'
+import { createStyles } from '../theme/ThemeProvider.tsx'
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens.ts'
+import { ModalLayer } from './ModalLayer.tsx'
+
+const ENTRY_OFFSET = 240
+const DRAG_START_DISTANCE = 6
+const DISMISS_DISTANCE = 80
+
+interface BottomSheetProps {
+  visible: boolean
+  title: string
+  onClose: () => void
+  footer?: ReactNode
+  /** Pass false when the content contains its own list. */
+  scroll?: boolean
+  children?: ReactNode
+}
+
+function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomSheetProps, 'visible'>) {
+  const { t } = useTranslation('common')
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const offset = useAnimatedValue(useReducedMotion() ? 0 : ENTRY_OFFSET)
+  // Clamped, so that neither the spring's overshoot nor an upward drag lifts the sheet off the screen's edge.
+  const translateY = offset.interpolate({ inputRange: [0, 1], outputRange: [0, 1], extrapolateLeft: 'clamp' })
+
+  useEffect(() => createSpring(offset, 0).start(), [offset])
+
+  const dragResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
+        onPanResponderMove: (_event, { dy }) => offset.setValue(dy),
+        onPanResponderEnd: (_event, { dy }) => {
+          createSpring(offset, 0).start()
+          if (dy > DISMISS_DISTANCE) onClose()
+        },
+      }),
+    [offset, onClose],
+  )
+
+  const insetStyle = { marginTop: insets.top + spacing.xl, paddingBottom: Math.max(insets.bottom, spacing.lg) }
+  return (
+    <Animated.View style={[styles.sheet, insetStyle, { transform: [{ translateY }] }]}>
+      <View {...dragResponder.panHandlers}>
+        <View style={styles.handle} />
+        <Row style={styles.header}>
+          <Text variant="section" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} color="text2" label={t('actions.close')} onPress={onClose} />
+        </Row>
+      </View>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  )
+}
+
+export function BottomSheet({ visible, ...sheetProps }: BottomSheetProps) {
+  return (
+    <ModalLayer visible={visible} label={sheetProps.title} justify="flex-end" onDismiss={sheetProps.onClose}>
+      <Sheet {...sheetProps} />
+    </ModalLayer>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+  },
+  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 6, borderRadius: 2, backgroundColor: colors.line },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  fixedContent: { flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+}))

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native'
+import { ThemeProvider } from '../theme/ThemeProvider.tsx'
+import { SCRIM_COLOR } from '../theme/tokens.ts'
+import { ToastHost } from './Toast.tsx'
+
+interface ModalLayerProps {
+  visible: boolean
+  label: string
+  justify: 'center' | 'flex-end'
+  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  onDismiss: () => void
+  children: ReactNode
+}
+
+export function ModalLayer({ visible, label, justify, onDismiss, children }: ModalLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={visible}
+      onRequestClose={onDismiss}
+    >
+      {/* Restores the system theme for a modal opened from inside a HeroPanel. */}
+      <ThemeProvider>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.layer, { justifyContent: justify }]}
+          onAccessibilityEscape={onDismiss}
+        >
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+            onPress={onDismiss}
+          />
+          {children}
+          {visible && <ToastHost />}
+        </KeyboardAvoidingView>
+      </ThemeProvider>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  scrim: { backgroundColor: SCRIM_COLOR },
+})
