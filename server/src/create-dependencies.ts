@@ -2,10 +2,12 @@ import { sql } from 'kysely'
 import type { Logger } from 'pino'
 import { createAccountAdapters } from './adapters/accounts/create-account-adapters.ts'
 import { createSubscriptionStore } from './adapters/billing/subscription-store.ts'
+import { createCatalogueSource } from './adapters/catalogue/catalogue-store.ts'
 import { isDatabaseOutage } from './adapters/database/outage.ts'
 import { createRateLimiter } from './adapters/database/rate-limiter.ts'
 import type { Database } from './adapters/database/schema.ts'
 import { createDeckStore } from './adapters/decks/deck-store.ts'
+import { createMetaSource } from './adapters/meta/meta-store.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
 import type { Mailer } from './features/accounts/sign-in-mail.ts'
@@ -29,6 +31,8 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
   return {
     ...services,
     ...createAccountAdapters(db, signingKey, services.clock),
+    ...createCatalogueSource(db),
+    ...createMetaSource(db),
     subscriptions: createSubscriptionStore(db),
     decks: createDeckStore(db),
     rateLimiter: createRateLimiter(db),

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
+import { computeContentVersion } from '@deck/server/features/content/content-version'
 
 const DATA_DIRECTORY = new URL('../../../data/', import.meta.url)
 
@@ -11,7 +11,7 @@ function serializeValue(value: unknown): string {
 
 /** Writes `content` to data/`fileName`, with a `version` key derived from the content. */
 export async function writeDataFile(fileName: string, content: object): Promise<void> {
-  const version = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 16)
+  const version = computeContentVersion(content)
   const members = Object.entries({ version, ...content }).map(([key, value]) => `"${key}":${serializeValue(value)}`)
   await writeFile(new URL(fileName, DATA_DIRECTORY), `{\n${members.join(',\n')}\n}\n`)
 }

@@ -2,15 +2,26 @@ import type { Router } from '../http/router.ts'
 import { addAccountRoutes, type AccountDependencies } from './accounts/routes.ts'
 import { addBillingRoutes } from './billing/routes.ts'
 import type { BillingDependencies } from './billing/verify-purchase.ts'
+import type { CatalogueSource } from './catalogue/catalogue-source.ts'
+import { addCatalogueRoutes } from './catalogue/routes.ts'
 import { addDeckRoutes } from './decks/routes.ts'
 import type { DeckDependencies } from './decks/sync-decks.ts'
 import { addHealthRoutes, type HealthDependencies } from './health/routes.ts'
+import type { MetaSource } from './meta/meta-source.ts'
+import { addMetaRoutes } from './meta/routes.ts'
 
-export type FeatureDependencies = AccountDependencies & BillingDependencies & DeckDependencies & HealthDependencies
+export type FeatureDependencies = AccountDependencies &
+  BillingDependencies &
+  DeckDependencies &
+  HealthDependencies &
+  CatalogueSource &
+  MetaSource
 
 export async function addFeatureRoutes(router: Router, deps: FeatureDependencies): Promise<void> {
   addHealthRoutes(router, deps)
   addAccountRoutes(router, deps)
   addBillingRoutes(router, deps)
+  addCatalogueRoutes(router, deps)
+  addMetaRoutes(router, deps)
   addDeckRoutes(router, deps)
 }
