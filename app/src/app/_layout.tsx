@@ -1,5 +1,22 @@
-import { Stack } from 'expo-router'
+import { Stack, type ErrorBoundaryProps } from 'expo-router'
+import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
+import { CrashScreen } from '../features/errors/CrashScreen.tsx'
+import { AppShell } from '../ui/index.ts'
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppShell>
+      <CrashScreen onRetry={retry} />
+    </AppShell>
+  )
+}
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />
+  return (
+    <AppShell>
+      <SessionProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SessionProvider>
+    </AppShell>
+  )
 }

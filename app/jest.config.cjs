@@ -1,0 +1,21 @@
+const BABEL_PATTERN = '\\.[jt]sx?$'
+
+/** Packages published only as ES modules, in addition to those that jest-expo transforms. */
+const ESM_PACKAGES = ['ky/', 'lucide-react-native', 'intl-pluralrules']
+
+function createProject(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`)
+  const [transformer, babelOptions] = transform[BABEL_PATTERN]
+  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }]
+  const [packagePattern, ...otherPatterns] = transformIgnorePatterns
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    transform: { [BABEL_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...otherPatterns],
+  }
+}
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(createProject) }
