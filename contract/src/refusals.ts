@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { accountRefusals } from './accounts.ts'
+import { analysesRefusals } from './analyses.ts'
 import { billingRefusals } from './billing.ts'
 import { deckRefusals } from './decks.ts'
 import type { RefusalDefinitions } from './endpoint.ts'
@@ -13,6 +14,7 @@ export const REFUSALS = {
   internal_error: { status: 500, message: 'Internal server error' },
   service_unavailable: { status: 503, message: 'The service is temporarily unavailable' },
   ...accountRefusals,
+  ...analysesRefusals,
   ...billingRefusals,
   ...deckRefusals,
 } satisfies RefusalDefinitions

@@ -1,6 +1,9 @@
 import { sql } from 'kysely'
 import type { Logger } from 'pino'
 import { createAccountAdapters } from './adapters/accounts/create-account-adapters.ts'
+import { createAnalysisQueue } from './adapters/analyses/analysis-queue.ts'
+import { createAnalysisStore } from './adapters/analyses/analysis-store.ts'
+import { createReportCache } from './adapters/analyses/report-cache.ts'
 import { createSubscriptionStore } from './adapters/billing/subscription-store.ts'
 import { createCatalogueSource } from './adapters/catalogue/catalogue-store.ts'
 import { isDatabaseOutage } from './adapters/database/outage.ts'
@@ -11,6 +14,7 @@ import { createMetaSource } from './adapters/meta/meta-store.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
 import type { Mailer } from './features/accounts/sign-in-mail.ts'
+import { DEFAULT_ANALYSIS_LIMITS, type AnalysisLimits } from './features/analyses/limits.ts'
 import type { PurchaseVerifier } from './features/billing/verify-purchase.ts'
 import type { JobDependencies } from './features/jobs.ts'
 
@@ -23,6 +27,7 @@ export interface ExternalServices {
   publicUrl: string
   mailer: Mailer
   purchaseVerifiers: PurchaseVerifier[]
+  analysisLimits?: Partial<AnalysisLimits>
 }
 
 export type Dependencies = ServerDependencies & JobDependencies
@@ -35,6 +40,10 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
     ...createMetaSource(db),
     subscriptions: createSubscriptionStore(db),
     decks: createDeckStore(db),
+    analyses: createAnalysisStore(db),
+    analysisQueue: createAnalysisQueue(db),
+    analysisLimits: { ...DEFAULT_ANALYSIS_LIMITS, ...services.analysisLimits },
+    reportCache: createReportCache(db),
     rateLimiter: createRateLimiter(db),
     isOutage: isDatabaseOutage,
     async pingDatabase() {

@@ -1,5 +1,6 @@
 import type { Router } from '../http/router.ts'
 import { addAccountRoutes, type AccountDependencies } from './accounts/routes.ts'
+import { addAnalysisRoutes, type AnalysisDependencies } from './analyses/routes.ts'
 import { addBillingRoutes } from './billing/routes.ts'
 import type { BillingDependencies } from './billing/verify-purchase.ts'
 import type { CatalogueSource } from './catalogue/catalogue-source.ts'
@@ -11,6 +12,7 @@ import type { MetaSource } from './meta/meta-source.ts'
 import { addMetaRoutes } from './meta/routes.ts'
 
 export type FeatureDependencies = AccountDependencies &
+  AnalysisDependencies &
   BillingDependencies &
   DeckDependencies &
   HealthDependencies &
@@ -24,4 +26,5 @@ export async function addFeatureRoutes(router: Router, deps: FeatureDependencies
   addCatalogueRoutes(router, deps)
   addMetaRoutes(router, deps)
   addDeckRoutes(router, deps)
+  addAnalysisRoutes(router, deps)
 }

@@ -1,9 +1,15 @@
 import { Logger as QueueLogger, parseCronItems, run, type Runner } from 'graphile-worker'
 import type { Logger } from 'pino'
+import { createAnalysisJob } from '../features/analyses/jobs.ts'
+import type { RunAnalysisDependencies } from '../features/analyses/run-analysis.ts'
 import { createBackgroundJobs, type JobDependencies } from '../features/jobs.ts'
 import type { Job } from './job.ts'
 
 const BACKGROUND_CONCURRENCY = 3
+/** One analysis already uses every thread of the engine. */
+const ANALYSIS_CONCURRENCY = 1
+
+export type WorkerDependencies = JobDependencies & RunAnalysisDependencies
 
 export interface Worker {
   /** Resolves after the running jobs have finished. */
@@ -17,7 +23,7 @@ function createQueueLogger(logger: Logger): QueueLogger {
   })
 }
 
-export async function startWorker(databaseUrl: string, deps: JobDependencies): Promise<Worker> {
+export async function startWorker(databaseUrl: string, deps: WorkerDependencies): Promise<Worker> {
   const startRunner = (jobs: Job[], concurrency: number): Promise<Runner> =>
     run({
       connectionString: databaseUrl,
@@ -35,7 +41,10 @@ export async function startWorker(databaseUrl: string, deps: JobDependencies): P
       ),
     })
 
-  const runners = [await startRunner(createBackgroundJobs(deps), BACKGROUND_CONCURRENCY)]
+  const runners = [
+    await startRunner(createBackgroundJobs(deps), BACKGROUND_CONCURRENCY),
+    await startRunner([createAnalysisJob(deps)], ANALYSIS_CONCURRENCY),
+  ]
   return {
     async stop() {
       await Promise.all(runners.map((runner) => runner.stop()))

@@ -2,6 +2,7 @@ import { accountsMigration } from './001-accounts.ts'
 import { catalogueMigration } from './002-catalogue.ts'
 import { metaMigration } from './003-meta.ts'
 import { decksMigration } from './004-decks.ts'
+import { analysesMigration } from './005-analyses.ts'
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002-catalogue': catalogueMigration,
   '003-meta': metaMigration,
   '004-decks': decksMigration,
+  '005-analyses': analysesMigration,
 }

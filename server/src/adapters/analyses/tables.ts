@@ -1,0 +1,27 @@
+import type { AnalysisProgress } from '@deck/analysis'
+import type { AnalysisHeadline, AnalysisStatus } from '@deck/contract/analyses'
+import type { AnalysisReport, Plan } from '@deck/domain/analyses'
+import type { DeckList } from '@deck/domain/decks'
+import type { Generated } from 'kysely'
+
+export interface AnalysisTables {
+  usageDays: { userId: string; date: string; count: number }
+  analyses: {
+    rowId: Generated<string>
+    userId: string
+    id: string
+    deckId: string
+    deckName: string
+    deck: DeckList
+    tierAtRun: Plan
+    usageDate: string
+    status: Generated<AnalysisStatus>
+    attemptCount: Generated<number>
+    heartbeatAt: Date
+    progress: AnalysisProgress | null
+    headline: AnalysisHeadline | null
+    report: AnalysisReport | null
+    createdAt: Date
+  }
+  cachedReports: { key: string; report: AnalysisReport; createdAt: Date }
+}

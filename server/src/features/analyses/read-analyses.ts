@@ -1,0 +1,56 @@
+import { ENGINE_VERSION, getDataVersion } from '@deck/analysis'
+import type { Analysis, AnalysisOverview } from '@deck/contract/analyses'
+import { isProActive } from '@deck/domain/accounts'
+import { DAILY_ANALYSIS_LIMIT, getQuotaResetTime, getUsageDate, type Plan } from '@deck/domain/analyses'
+import type { Clock } from '../../clock.ts'
+import { Refusal } from '../../http/refusal.ts'
+import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
+import { presentAnalysis, presentSummary } from './present-analysis.ts'
+import type { AnalysisStore, DeckHistoryQuery } from './stores.ts'
+
+export const HISTORY_PAGE_SIZE = 30
+const MAX_OVERVIEW_DECK_COUNT = 1000
+
+export interface ReadAnalysisDependencies extends AnalysisDataSource {
+  analyses: AnalysisStore
+  clock: Clock
+}
+
+export async function getPlan({ analyses, clock }: ReadAnalysisDependencies, userId: string): Promise<Plan> {
+  return isProActive(await analyses.findProExpiry(userId), clock.now()) ? 'pro' : 'free'
+}
+
+export async function readAnalysis(deps: ReadAnalysisDependencies, userId: string, id: string): Promise<Analysis> {
+  const record = await deps.analyses.findAnalysis(userId, id)
+  if (!record) throw new Refusal('analysis_not_found')
+  return presentAnalysis(record, await getPlan(deps, userId), await deps.getCatalogue())
+}
+
+export async function readDeckHistory(
+  { analyses }: ReadAnalysisDependencies,
+  userId: string,
+  query: Omit<DeckHistoryQuery, 'limit'>,
+) {
+  const records = await analyses.listForDeck(userId, { ...query, limit: HISTORY_PAGE_SIZE })
+  return { analyses: records.map(presentSummary), nextCursor: records[HISTORY_PAGE_SIZE - 1]?.id ?? null }
+}
+
+export async function readOverview(deps: ReadAnalysisDependencies, userId: string): Promise<AnalysisOverview> {
+  const { analyses, clock } = deps
+  const now = clock.now()
+  // Read first, so that an analysis that finishes meanwhile is in both lists rather than in neither.
+  const pending = await analyses.listPending(userId)
+  const [plan, usedCount, latest, data] = await Promise.all([
+    getPlan(deps, userId),
+    analyses.countUsage(userId, getUsageDate(now)),
+    analyses.listLatestPerDeck(userId, MAX_OVERVIEW_DECK_COUNT),
+    loadAnalysisData(deps),
+  ])
+  return {
+    quota: { limit: DAILY_ANALYSIS_LIMIT[plan], usedCount, resetsAt: getQuotaResetTime(now).toISOString() },
+    latest: latest.map(presentSummary),
+    pending: pending.map(presentSummary),
+    engineVersion: ENGINE_VERSION,
+    dataVersion: getDataVersion(data),
+  }
+}

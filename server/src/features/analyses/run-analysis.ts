@@ -1,0 +1,93 @@
+import { once } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
+import type { AnalysisEngine, AnalysisProgress, AnalysisRequest } from '@deck/analysis'
+import type { AnalysisReport } from '@deck/domain/analyses'
+import type { DeckList } from '@deck/domain/decks'
+import type { Logger } from 'pino'
+import type { Clock } from '../../clock.ts'
+import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
+import { getCacheKey } from './cache-key.ts'
+import type { AnalysisLimits } from './limits.ts'
+import type { AnalysisQueue, Attempt, ReportCache } from './stores.ts'
+import { validateReport } from './validate-report.ts'
+
+const HEARTBEAT_INTERVAL_MS = 400
+
+export interface RunAnalysisDependencies extends AnalysisDataSource {
+  analysisEngine: AnalysisEngine
+  analysisLimits: AnalysisLimits
+  analysisQueue: AnalysisQueue
+  reportCache: ReportCache
+  clock: Clock
+  logger: Logger
+}
+
+/** Periodically stores the latest progress of `attempt`, which also shows that its worker is running. */
+function startHeartbeat({ analysisQueue, clock, logger }: RunAnalysisDependencies, attempt: Attempt) {
+  let latestProgress: AnalysisProgress | null = null
+  let isStopped = false
+
+  async function sendHeartbeats() {
+    while (!isStopped) {
+      await analysisQueue
+        .saveHeartbeat(attempt, latestProgress, clock.now())
+        .catch((error) => logger.warn({ err: error, rowId: attempt.rowId }, 'Analysis heartbeat failed'))
+      await sleep(HEARTBEAT_INTERVAL_MS)
+    }
+  }
+  void sendHeartbeats()
+
+  return {
+    setProgress(progress: AnalysisProgress) {
+      latestProgress = progress
+    },
+    stop() {
+      isStopped = true
+    },
+  }
+}
+
+/** Rejects at the timeout even when the engine ignores the signal. */
+function analyseWithTimeout({ analysisEngine, analysisLimits }: RunAnalysisDependencies, request: AnalysisRequest) {
+  const signal = AbortSignal.timeout(analysisLimits.timeoutMs)
+  const timeout = once(signal, 'abort').then(() => Promise.reject(signal.reason))
+  return Promise.race([analysisEngine.analyse({ ...request, signal }), timeout])
+}
+
+async function produceReport(
+  deps: RunAnalysisDependencies,
+  deck: DeckList,
+  onProgress: AnalysisRequest['onProgress'],
+): Promise<AnalysisReport> {
+  const data = await loadAnalysisData(deps)
+  const cacheKey = getCacheKey(deck, data)
+  // The same deck may have been ahead of this one in the queue.
+  const cachedReport = await deps.reportCache.findReport(cacheKey)
+  if (cachedReport) return cachedReport
+
+  const output = await analyseWithTimeout(deps, { ...data, deck, onProgress })
+  const report = validateReport(output, deck, data.catalogue)
+  await deps.reportCache.saveReport(cacheKey, report, deps.clock.now())
+  return report
+}
+
+async function runAttempt(deps: RunAnalysisDependencies, attempt: Attempt): Promise<void> {
+  const heartbeat = startHeartbeat(deps, attempt)
+  try {
+    const report = await produceReport(deps, attempt.deck, heartbeat.setProgress)
+    await deps.analysisQueue.completeAttempt(attempt, report)
+  } catch (error) {
+    deps.logger.error({ err: error, ...attempt }, 'Analysis attempt failed')
+    await deps.analysisQueue.failAttempt(attempt)
+  } finally {
+    heartbeat.stop()
+  }
+}
+
+/** Runs attempts until the analysis is done or has failed. Does nothing when another worker has claimed it. */
+export async function runAnalysis(deps: RunAnalysisDependencies, rowId: string): Promise<void> {
+  const claimAttempt = () => deps.analysisQueue.claimAttempt(rowId, deps.clock.now())
+  for (let attempt = await claimAttempt(); attempt; attempt = await claimAttempt()) {
+    await runAttempt(deps, attempt)
+  }
+}
