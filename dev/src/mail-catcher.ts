@@ -42,3 +42,11 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Pro
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   }
 }
+
+/** Returns the code and link of each sign-in mail to `email`, newest first. */
+export function listSignInSecrets(mails: CaughtMail[], email: string) {
+  return mails
+    .filter(({ to }) => to === email)
+    .map(({ text }) => ({ code: text.match(/^\d{6}$/m)?.[0], link: text.match(/^http\S+$/m)?.[0] }))
+    .reverse()
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createDevPurchase } from '@deck/dev/dev-purchase'
+import { listSignInSecrets } from '@deck/dev/mail-catcher'
 import { phoneOptions } from './chromium.ts'
 
 async function callApi(method, path, body, accessToken) {
@@ -19,13 +20,8 @@ export function createEmailAddress() {
   return `${randomUUID().slice(0, 8)}@example.com`
 }
 
-/** Returns the code and link of each sign-in mail to `email`, newest first. */
 export async function listSignInMails(email) {
-  const mails = await callApi('GET', '/dev/mails')
-  return mails
-    .filter(({ to }) => to === email)
-    .map(({ text }) => ({ code: text.match(/^\d{6}$/m)[0], link: text.match(/^http\S+$/m)[0] }))
-    .reverse()
+  return listSignInSecrets(await callApi('GET', '/dev/mails'), email)
 }
 
 /**

@@ -1,0 +1,18 @@
+import '@expo/metro-runtime'
+import './adapters/abort-signal-polyfill.ts'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { secureStorage } from './adapters/secure-storage.ts'
+import { App } from './App.tsx'
+import type { Services } from './services/services.ts'
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's URL when the app is bundled")
+
+const services: Services = {
+  apiUrl: apiUrl.replace(/\/+$/, ''),
+  deviceStorage: AsyncStorage,
+  secureStorage,
+}
+
+registerRootComponent(() => <App services={services} />)

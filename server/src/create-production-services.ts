@@ -1,0 +1,19 @@
+import { pino } from 'pino'
+import { connectDatabase } from './adapters/database/connect.ts'
+import { createSmtpMailer } from './adapters/mail/smtp-mailer.ts'
+import { systemClock } from './clock.ts'
+import type { ExternalServices } from './create-dependencies.ts'
+import type { Settings } from './settings.ts'
+
+export function createProductionServices(settings: Settings): ExternalServices {
+  const logger = pino({ level: settings.LOG_LEVEL })
+  return {
+    db: connectDatabase(settings.DATABASE_URL),
+    clock: systemClock,
+    logger,
+    signingKey: settings.SIGNING_KEY,
+    publicUrl: settings.PUBLIC_URL,
+    mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, logger }),
+    purchaseVerifiers: [],
+  }
+}

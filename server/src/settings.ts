@@ -1,0 +1,40 @@
+import { z } from 'zod'
+
+const MIN_SIGNING_KEY_LENGTH = 32
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string('Expected a postgres:// URL').regex(/^postgres(ql)?:\/\//),
+  SIGNING_KEY: z
+    .string(`Expected a secret of at least ${MIN_SIGNING_KEY_LENGTH} characters`)
+    .min(MIN_SIGNING_KEY_LENGTH),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "Expected the server's public http(s) URL" })
+    .transform((url) => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('Expected a sender address').includes('@'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+})
+
+export type Settings = z.infer<typeof settingsSchema>
+
+/** Throws an error that names every missing or invalid variable, without its value. An empty variable counts as unset. */
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
+  const result = settingsSchema.safeParse(variables)
+  if (result.success) return result.data
+  const problems = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`)
+  throw new Error(['Invalid settings:', ...problems].join('\n'))
+}
+
+export function readSettingsOrExit(): Settings {
+  try {
+    return parseSettings(process.env)
+  } catch (error) {
+    console.error((error as Error).message)
+    process.exit(1)
+  }
+}
