@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
 import { use, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 import { spacing } from '../theme/tokens.ts'
+
+const SCROLL_THROTTLE_MS = 50
 
 interface ScreenProps {
   header?: ReactNode
@@ -17,6 +19,7 @@ interface ScreenProps {
   scroll?: boolean
   padded?: boolean
   gap?: number
+  onScroll?: ScrollViewProps['onScroll']
   children?: ReactNode
 }
 
@@ -28,6 +31,7 @@ export function Screen({
   scroll = true,
   padded = true,
   gap = spacing.md,
+  onScroll,
   children,
 }: ScreenProps) {
   const styles = useStyles()
@@ -45,6 +49,8 @@ export function Screen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={onScroll}
           contentContainerStyle={[styles.scrollContent, bodyStyle, { paddingBottom: bodyInset + spacing.lg }]}
         >
           {children}
