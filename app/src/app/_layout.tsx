@@ -1,4 +1,5 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router'
+import type { ErrorBoundaryProps } from 'expo-router'
+import { GuardedStack } from '../features/accounts/GuardedStack.tsx'
 import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
 import { AppShell } from '../ui/index.ts'
@@ -15,7 +16,7 @@ export default function RootLayout() {
   return (
     <AppShell>
       <SessionProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <GuardedStack />
       </SessionProvider>
     </AppShell>
   )

@@ -25,7 +25,7 @@ export interface SessionStore {
   state: StoreApi<SessionState>
   signIn(reply: SignInReply): Promise<void>
   signOut(): Promise<void>
-  continueAsGuest(): void
+  continueAsGuest(): Promise<void>
   /** Ignores a profile of any account but the current one. */
   setProfile(profile: Profile): void
 }
@@ -102,9 +102,9 @@ export async function loadSessionStore({
       await sendRequest({ apiUrl }, revokeSession, { body }).catch(ignoreFailure)
     },
 
-    continueAsGuest() {
+    async continueAsGuest() {
       state.setState({ session: { status: 'guest', userId: null }, endReason: null })
-      isGuestItem.write(true).catch(ignoreFailure)
+      await isGuestItem.write(true).catch(ignoreFailure)
     },
 
     setProfile(profile) {

@@ -34,6 +34,8 @@ export function useReplaceProfile() {
 export function useUpdateProfile() {
   const api = useApi()
   return useMutation({
+    // Runs quick successive changes in order.
+    scope: { id: 'profile' },
     mutationFn: (changes: ProfileChanges) => api.call(updateProfile, { body: changes }),
     onSuccess: useReplaceProfile(),
   })
