@@ -1,4 +1,5 @@
 import { createContext, use } from 'react'
+import type { Ads } from './ads.ts'
 import type { AuthProvider } from './auth-provider.ts'
 import type { Billing } from './billing.ts'
 import type { KeyValueStorage } from './storage.ts'
@@ -12,6 +13,8 @@ export interface Services {
   authProviders?: AuthProvider[]
   /** Without it, Pro cannot be bought on this device. */
   billing?: Billing
+  /** Without it, analyses run without an ad. */
+  ads?: Ads
 }
 
 export const ServicesContext = createContext<Services | null>(null)

@@ -6,6 +6,7 @@ import { findDeckProblems, type DeckList } from '@deck/domain/decks'
 function isApplicable(recommendation: Recommendation, deck: DeckList, catalogue: Catalogue): boolean {
   const namedCardIds = recommendation.reasons.flatMap(listFindingCardIds)
   const editedDeck = applyDeckEdit(deck, recommendation, catalogue)
+  if (!editedDeck) return false
   return namedCardIds.every(catalogue.findCard) && findDeckProblems(editedDeck, catalogue).length === 0
 }
 

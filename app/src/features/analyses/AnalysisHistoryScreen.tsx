@@ -1,0 +1,90 @@
+import type { AnalysisSummary } from '@deck/contract/analyses'
+import { router } from 'expo-router'
+import LoaderCircle from 'lucide-react-native/icons/loader-circle'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../i18n/index.ts'
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  GradeBadge,
+  ListPanel,
+  ListRow,
+  radii,
+  RetryBanner,
+  Screen,
+  Skeleton,
+  Tag,
+} from '../../ui/index.ts'
+import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { useDeck } from '../decks/use-decks.ts'
+import { getAnalysisPath } from './routes.ts'
+import { useAnalysisHistory } from './use-analysis.ts'
+import { isSameDeck } from './use-last-analysis.ts'
+import { useStartAnalysis } from './use-start-analysis.ts'
+
+function HistoryRow({ analysis, isCurrentList }: { analysis: AnalysisSummary; isCurrentList: boolean }) {
+  const { t } = useTranslation('analyses')
+  const { formatDateTime, formatPercent } = useFormat()
+  const { id, status, headline, createdAt } = analysis
+  const rowProps = {
+    subtitle: formatDateTime(createdAt),
+    chevron: true,
+    onPress: () => router.push(getAnalysisPath(id)),
+  }
+
+  if (status === 'failed') return <ListRow {...rowProps} icon={TriangleAlert} title={t('failed.title')} />
+  if (!headline) return <ListRow {...rowProps} icon={LoaderCircle} title={t('run.title')} />
+  const { grade, score, winRate } = headline
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<GradeBadge grade={grade} size={36} />}
+      title={t('result.summary', { grade: t(`grades.${grade}`), score, winRate: formatPercent(winRate) })}
+      trailing={isCurrentList && <Tag label={t('history.currentList')} tone="accent" />}
+    />
+  )
+}
+
+export function AnalysisHistoryScreen({ deckId }: { deckId: string }) {
+  const { t } = useTranslation('analyses')
+  const catalogue = useCatalogue()
+  const deck = useDeck(deckId)
+  const startAnalysis = useStartAnalysis()
+  const history = useAnalysisHistory(deckId)
+  const analyses = history.data ?? []
+
+  return (
+    <Screen
+      header={<BackHeader title={t('history.title')} subtitle={deck?.name} />}
+      banner={history.isError && <RetryBanner onRetry={history.refetch} />}
+    >
+      {history.isPending && <Skeleton height={190} radius={radii.panel} />}
+      {history.isSuccess && analyses.length === 0 && (
+        <EmptyState title={t('history.emptyTitle')} message={t('history.emptyMessage')}>
+          {deck && <Button label={t('analyse')} onPress={() => startAnalysis(deck.id)} />}
+        </EmptyState>
+      )}
+      {analyses.length > 0 && (
+        <ListPanel>
+          {analyses.map((analysis) => (
+            <HistoryRow
+              key={analysis.id}
+              analysis={analysis}
+              isCurrentList={deck !== undefined && isSameDeck(deck, analysis.deck, catalogue)}
+            />
+          ))}
+        </ListPanel>
+      )}
+      {history.hasNextPage && (
+        <Button
+          variant="neutral"
+          label={t('history.showOlder')}
+          loading={history.isFetchingNextPage}
+          onPress={() => history.fetchNextPage()}
+        />
+      )}
+    </Screen>
+  )
+}

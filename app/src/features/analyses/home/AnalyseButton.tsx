@@ -1,0 +1,42 @@
+import { findDeckProblems } from '@deck/domain/decks'
+import { router } from 'expo-router'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, OptionSheet } from '../../../ui/index.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { useDecks } from '../../decks/use-decks.ts'
+import { useStartAnalysis } from '../use-start-analysis.ts'
+
+/** Analyses the player's only legal deck, or asks which one. Without a legal deck it opens the deck list. */
+export function AnalyseButton() {
+  const { t } = useTranslation('analyses')
+  const catalogue = useCatalogue()
+  const decks = useDecks()
+  const startAnalysis = useStartAnalysis()
+  const [isChoosing, setIsChoosing] = useState(false)
+  const legalDecks = useMemo(
+    () => decks.filter((deck) => findDeckProblems(deck, catalogue).length === 0),
+    [decks, catalogue],
+  )
+
+  const [firstDeck] = legalDecks
+  if (!firstDeck) return <Button label={t('home.buildDeck')} onPress={() => router.navigate('/decks')} />
+  return (
+    <>
+      <Button
+        icon={Sparkles}
+        label={t('analyse')}
+        onPress={() => (legalDecks.length === 1 ? startAnalysis(firstDeck.id) : setIsChoosing(true))}
+      />
+      <OptionSheet
+        visible={isChoosing}
+        title={t('home.chooseDeck')}
+        options={legalDecks.map(({ id, name }) => ({ value: id, label: name }))}
+        selectedValues={[]}
+        onSelect={startAnalysis}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  )
+}

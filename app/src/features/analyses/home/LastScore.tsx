@@ -1,0 +1,76 @@
+import type { AnalysisHeadline } from '@deck/contract/analyses'
+import { Trans, useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useFormat } from '../../../i18n/index.ts'
+import { CardFace, Column, GRADE_COLORS, GradeBadge, Row, spacing, Text } from '../../../ui/index.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+
+function FeaturedCard({ cardId, width }: { cardId: string; width: number }) {
+  const { findCard, findPrinting } = useCatalogue()
+  return <CardFace size="small" width={width} cardId={cardId} card={findCard(cardId)} printing={findPrinting(cardId)} />
+}
+
+export function FeaturedCards({ cardIds: [frontCardId, backCardId] }: { cardIds: string[] }) {
+  return (
+    <View style={styles.cards} aria-hidden>
+      {backCardId && (
+        <View style={styles.backCard}>
+          <FeaturedCard cardId={backCardId} width={70} />
+        </View>
+      )}
+      {frontCardId && (
+        <View style={styles.frontCard}>
+          <FeaturedCard cardId={frontCardId} width={88} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+interface LastScoreProps {
+  deckName: string
+  headline: AnalysisHeadline
+  isOutOfDate: boolean
+}
+
+export function LastScore({ deckName, headline, isOutOfDate }: LastScoreProps) {
+  const { t } = useTranslation('analyses')
+  const { formatPercent } = useFormat()
+  const { score, grade, winRate, featuredCardIds } = headline
+  return (
+    <Row gap={spacing.xs}>
+      <Column grow gap={spacing.xs}>
+        <Text variant="overline" color="text2">
+          {t('home.lastScore')}
+        </Text>
+        <Text variant="section" numberOfLines={2}>
+          {deckName}
+        </Text>
+        <Row>
+          <Text variant="figure64">{score}</Text>
+          <GradeBadge grade={grade} size={52} />
+        </Row>
+        <Text color="text2">
+          <Trans
+            t={t}
+            i18nKey="home.summary"
+            values={{ grade: t(`grades.${grade}`), winRate: formatPercent(winRate) }}
+            components={{ grade: <Text variant="bodyStrong" style={{ color: GRADE_COLORS[grade].light }} /> }}
+          />
+        </Text>
+        {isOutOfDate && (
+          <Text variant="caption" color="warn">
+            {t('outOfDate')}
+          </Text>
+        )}
+      </Column>
+      <FeaturedCards cardIds={featuredCardIds} />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', alignItems: 'center' },
+  backCard: { marginRight: -8, transform: [{ rotate: '-7deg' }] },
+  frontCard: { transform: [{ rotate: '5deg' }] },
+})

@@ -1,0 +1,138 @@
+import type { Recommendation } from '@deck/domain/analyses'
+import ArrowRight from 'lucide-react-native/icons/arrow-right'
+import { Trans, useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n/index.ts'
+import { Button, CardFace, Column, EnergyPip, Icon, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { useFindingLocale } from '../use-finding-locale.ts'
+
+interface SwapDetailsProps {
+  swap: Recommendation
+  reason: string
+  isPrimary: boolean
+  /** Undefined when the swap cannot be applied to the deck as it is now. */
+  onApply: (() => void) | undefined
+  onCardPress(cardId: string): void
+}
+
+/** Merges identical changes, so that a swap of two copies is shown once. */
+function groupChanges({ changes }: Recommendation) {
+  const groups = new Map<string, { key: string; remove: string; add: string; count: number }>()
+  for (const { remove, add } of changes) {
+    const key = `${remove}>${add}`
+    groups.set(key, { key, remove, add, count: (groups.get(key)?.count ?? 0) + 1 })
+  }
+  return [...groups.values()]
+}
+
+function SwapCardFace({ cardId, count, onPress }: { cardId: string; count: number; onPress(cardId: string): void }) {
+  const catalogue = useCatalogue()
+  return (
+    <CardFace
+      size="small"
+      cardId={cardId}
+      card={catalogue.findCard(cardId)}
+      printing={catalogue.findPrinting(cardId)}
+      copies={count > 1 ? count : undefined}
+      onPress={onPress}
+    />
+  )
+}
+
+function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation }) {
+  const { t } = useTranslation('analyses')
+  const { formatSigned } = useFormat()
+  if (gain === null || gainRange === null) return null
+  const color = kind === 'improvement' ? 'good' : 'text2'
+  return (
+    <Column>
+      <Row gap={spacing.xs} wrap justify="space-between">
+        <Row gap={spacing.xs} align="baseline">
+          <Text variant="figure24" color={color}>
+            {formatSigned(gain)}
+          </Text>
+          <Text variant="bodyStrong" color={color}>
+            {t('swaps.pointsUnit')}
+          </Text>
+        </Row>
+        {kind === 'trade_off' && <Tag tone="warn" label={t('swaps.tradeOff')} />}
+      </Row>
+      <Text variant="caption" color="text3">
+        {t('swaps.gainRange', { low: formatSigned(gainRange[0]), high: formatSigned(gainRange[1]) })}
+      </Text>
+    </Column>
+  )
+}
+
+export function SwapDetails({ swap, reason, isPrimary, onApply, onCardPress }: SwapDetailsProps) {
+  const { t } = useTranslation(['analyses', 'cards'])
+  const { formatList } = useFormat()
+  const { getCardName } = useFindingLocale()
+  const changeGroups = groupChanges(swap)
+
+  return (
+    <Column gap={spacing.md}>
+      <Row gap={spacing.md} align="flex-start">
+        <Column gap={spacing.sm} align="center">
+          {changeGroups.map(({ key, remove, add, count }) => (
+            <Row key={key} gap={2}>
+              <SwapCardFace cardId={remove} count={count} onPress={onCardPress} />
+              <Icon icon={ArrowRight} color="text2" size={16} />
+              <SwapCardFace cardId={add} count={count} onPress={onCardPress} />
+            </Row>
+          ))}
+          {swap.energyTypes && (
+            <Row gap={spacing.xs}>
+              {swap.energyTypes.map((type) => (
+                <EnergyPip key={type} type={type} size={40} decorative />
+              ))}
+            </Row>
+          )}
+        </Column>
+        <Column grow gap={2}>
+          <SwapGain swap={swap} />
+          <Text color="text2">{reason}</Text>
+        </Column>
+      </Row>
+      <Row>
+        <Column grow gap={2}>
+          {changeGroups.map(({ key, remove, add, count }) => (
+            <Text key={key} color="text3">
+              <Trans
+                t={t}
+                i18nKey="swaps.change"
+                count={count}
+                components={{
+                  removed: <CardName name={getCardName(remove)} />,
+                  added: <CardName name={getCardName(add)} />,
+                }}
+              />
+            </Text>
+          ))}
+          {swap.energyTypes && (
+            <Text variant="bodyStrong">
+              {t('swaps.energy', { types: formatList(swap.energyTypes.map((type) => t(`cards:types.${type}`))) })}
+            </Text>
+          )}
+          {!onApply && (
+            <Text variant="caption" color="text3">
+              {t('swaps.notApplicable')}
+            </Text>
+          )}
+        </Column>
+        {onApply && (
+          <Button
+            variant={isPrimary ? 'primary' : 'tonal'}
+            label={t('swaps.apply')}
+            accessibilityLabel={t('swaps.applyLabel')}
+            onPress={onApply}
+          />
+        )}
+      </Row>
+    </Column>
+  )
+}
+
+function CardName({ name }: { name: string }) {
+  return <Text variant="bodyStrong">{name}</Text>
+}

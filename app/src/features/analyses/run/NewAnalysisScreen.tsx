@@ -1,0 +1,50 @@
+import { findDeckProblems } from '@deck/domain/decks'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { useSession } from '../../../services/session.ts'
+import { BackHeader, Button, EmptyState, ErrorPanel, RetryBanner, Screen } from '../../../ui/index.ts'
+import { SignInPrompt } from '../../accounts/SignInPrompt.tsx'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { useDeck } from '../../decks/use-decks.ts'
+import { AnalysisSkeleton } from '../AnalysisSkeleton.tsx'
+import { useAnalysisOverview } from '../use-analysis-overview.ts'
+import { AnalysisLauncher } from './AnalysisLauncher.tsx'
+
+/** Checks that an analysis has an account, a legal deck and a known quota. */
+export function NewAnalysisScreen({ deckId }: { deckId: string }) {
+  const { t } = useTranslation('analyses')
+  const { status } = useSession()
+  const catalogue = useCatalogue()
+  const deck = useDeck(deckId)
+  const { overview, isFromServer, error, refetch } = useAnalysisOverview({ refetchOnMount: false })
+  const header = <BackHeader title={deck?.name ?? t('title')} />
+
+  if (status !== 'signedIn') {
+    return (
+      <Screen header={header}>
+        <SignInPrompt message={t('start.signInMessage')} />
+      </Screen>
+    )
+  }
+  if (!deck || findDeckProblems(deck, catalogue).length > 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState title={t('start.notReadyTitle')} message={t('start.notReadyMessage')}>
+          <Button label={t('start.openDecks')} onPress={() => router.dismissTo('/decks')} />
+        </EmptyState>
+      </Screen>
+    )
+  }
+  if (!overview || !isFromServer) {
+    return (
+      <Screen header={header} banner={error && <RetryBanner onRetry={refetch} />}>
+        {error ? (
+          <ErrorPanel title={t('start.notStartedTitle')} message={t('start.unreachable')} />
+        ) : (
+          <AnalysisSkeleton />
+        )}
+      </Screen>
+    )
+  }
+  return <AnalysisLauncher key={deck.id} deck={deck} overview={overview} />
+}
