@@ -2,6 +2,7 @@ import '@expo/metro-runtime'
 import './adapters/abort-signal-polyfill.ts'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { fileStorage } from './adapters/file-storage.ts'
 import { secureStorage } from './adapters/secure-storage.ts'
 import { App } from './App.tsx'
 import type { Services } from './services/services.ts'
@@ -12,6 +13,7 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's UR
 const services: Services = {
   apiUrl: apiUrl.replace(/\/+$/, ''),
   deviceStorage: AsyncStorage,
+  fileStorage,
   secureStorage,
 }
 

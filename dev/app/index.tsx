@@ -10,6 +10,7 @@ import { testUserAuthProvider } from './src/test-user-auth-provider.ts'
 const services: Services = {
   apiUrl: `${window.location.origin}/api`,
   deviceStorage: AsyncStorage,
+  fileStorage: AsyncStorage,
   // A browser has no keychain.
   secureStorage: AsyncStorage,
   authProviders: [testUserAuthProvider],

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router'
 import { GuardedStack } from '../features/accounts/GuardedStack.tsx'
 import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
+import { ContentProvider } from '../features/content/ContentProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
 import { AppShell } from '../ui/index.ts'
 
@@ -15,9 +16,11 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   return (
     <AppShell>
-      <SessionProvider>
-        <GuardedStack />
-      </SessionProvider>
+      <ContentProvider>
+        <SessionProvider>
+          <GuardedStack />
+        </SessionProvider>
+      </ContentProvider>
     </AppShell>
   )
 }

@@ -48,6 +48,10 @@ export function createFormatters(locale: string, t: TFunction<'common'>) {
     return new Date(date).toLocaleDateString(locale, { day: 'numeric', month: 'short', year: 'numeric' })
   }
 
+  function formatMonthDay(date: DateInput): string {
+    return new Date(date).toLocaleDateString(locale, { day: 'numeric', month: 'short' })
+  }
+
   function formatTime(date: DateInput): string {
     return new Date(date).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' })
   }
@@ -84,6 +88,7 @@ export function createFormatters(locale: string, t: TFunction<'common'>) {
     formatPercent,
     formatSigned,
     formatDate,
+    formatMonthDay,
     formatTime,
     formatDateTime,
     formatRelativeTime,

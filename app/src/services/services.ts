@@ -10,6 +10,8 @@ export interface Services {
   deviceStorage: KeyValueStorage
   /** Holds the session tokens. */
   secureStorage: KeyValueStorage
+  /** For large values: Android cannot read a value above 2 MB from `deviceStorage`. */
+  fileStorage: KeyValueStorage
   authProviders?: AuthProvider[]
   /** Without it, Pro cannot be bought on this device. */
   billing?: Billing

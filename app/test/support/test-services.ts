@@ -12,6 +12,7 @@ export function createTestServices(overrides = {}) {
     apiUrl: 'http://127.0.0.1/api',
     deviceStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    fileStorage: createMemoryStorage(),
     ...overrides,
   }
 }

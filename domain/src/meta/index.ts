@@ -1,2 +1,3 @@
+export * from './display.ts'
 export * from './meta.ts'
 export * from './ranking.ts'

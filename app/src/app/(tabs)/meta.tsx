@@ -1,0 +1,1 @@
+export { TierListScreen as default } from '../../features/meta/TierListScreen.tsx'

@@ -1,0 +1,18 @@
+import { createContext, use } from 'react'
+
+export interface ContentStatus {
+  /** When the server last confirmed the tier list, in epoch milliseconds. Null if it never has. */
+  checkedAt: number | null
+  /** Whether the last check of the tier list failed. */
+  hasCheckFailed: boolean
+  /** Checks the server for a newer catalogue and tier list. Never rejects. */
+  refreshContent(): Promise<void>
+}
+
+export const ContentStatusContext = createContext<ContentStatus | null>(null)
+
+export function useContentStatus(): ContentStatus {
+  const status = use(ContentStatusContext)
+  if (!status) throw new Error('useContentStatus must be called inside <ContentProvider>')
+  return status
+}

@@ -1,0 +1,24 @@
+import type { Card, Catalogue } from '../cards/index.ts'
+import type { Archetype, MetaResults } from './meta.ts'
+
+const DAY_MS = 24 * 60 * 60 * 1000
+
+/** Older results are marked as old. About half of the time between two expansions. */
+export const MAX_FRESH_RESULT_AGE_DAYS = 14
+
+export function getResultAgeDays({ lastResultDate }: Pick<MetaResults, 'lastResultDate'>, now: Date): number {
+  return Math.max(0, Math.floor((now.getTime() - Date.parse(lastResultDate)) / DAY_MS))
+}
+
+/**
+ * Returns the one or two leading key cards whose names form the archetype's name, so that the name can be split and
+ * translated. Returns an empty array for any other name.
+ */
+export function findTitleCards(
+  { name, keyCardIds }: Pick<Archetype, 'name' | 'keyCardIds'>,
+  catalogue: Catalogue,
+): Card[] {
+  const keyCards = keyCardIds.flatMap((cardId) => catalogue.findCard(cardId) ?? [])
+  const candidates = [keyCards.slice(0, 2), keyCards.slice(0, 1)]
+  return candidates.find((cards) => cards.map((card) => card.name).join(' ') === name) ?? []
+}
