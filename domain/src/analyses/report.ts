@@ -1,5 +1,6 @@
 import type { Catalogue, CostType, EnergyType } from '../cards/index.ts'
-import type { DeckEntry, DeckList } from '../decks/index.ts'
+import { applyCardSwaps, type CardSwap, type DeckList } from '../decks/index.ts'
+import type { Tier } from '../meta/index.ts'
 import type { Finding } from './finding.ts'
 import type { Grade } from './grade.ts'
 
@@ -8,14 +9,9 @@ export const MIN_RECOMMENDATION_COUNT = 3
 /** The low and high bounds of an 80% interval. */
 export type Interval = [low: number, high: number]
 
-/** Replaces one copy. Both values are ids of playable cards. */
-export interface CardChange {
-  remove: string
-  add: string
-}
-
 export interface DeckEdit {
-  changes: CardChange[]
+  /** Ids of playable cards, one copy each. */
+  changes: CardSwap[]
   /** The deck's new energy types, or null when they stay the same. */
   energyTypes: EnergyType[] | null
 }
@@ -36,7 +32,7 @@ export interface Matchup {
   archetypeId: string
   /** Name, tier and energy types are copied, because a report outlives the tier list that it used. */
   name: string
-  tier: 'S' | 'A' | 'B'
+  tier: Tier
   energyTypes: EnergyType[]
   winRate: number
   range: Interval
@@ -83,18 +79,8 @@ export interface AnalysisReport {
   dataVersion: string
 }
 
-/** Returns a copy of `deck` with `edit` applied. A change removes any printing of its card. */
-export function applyDeckEdit(deck: DeckList, edit: DeckEdit, catalogue: Catalogue): DeckList {
-  const entries: DeckEntry[] = deck.cards.map((entry) => ({ ...entry }))
-  const findEntry = (cardId: string) =>
-    entries.findLast((entry) => entry.count > 0 && catalogue.findCard(entry.cardId)?.id === cardId)
-
-  for (const { remove, add } of edit.changes) {
-    const removedEntry = findEntry(remove)
-    if (removedEntry) removedEntry.count -= 1
-    const addedEntry = findEntry(add)
-    if (addedEntry) addedEntry.count += 1
-    else entries.push({ cardId: add, count: 1 })
-  }
-  return { cards: entries.filter(({ count }) => count > 0), energyTypes: edit.energyTypes ?? deck.energyTypes }
+/** Returns a copy of `deck` with `edit` applied, or null if a card to remove is absent or one to add is refused. */
+export function applyDeckEdit(deck: DeckList, edit: DeckEdit, catalogue: Catalogue): DeckList | null {
+  const cards = applyCardSwaps(deck.cards, edit.changes, catalogue)
+  return cards && { cards, energyTypes: edit.energyTypes ?? deck.energyTypes }
 }
