@@ -37,7 +37,7 @@ interface TierBadgeProps {
 export function TierBadge({ tier, rank, size = 24 }: TierBadgeProps) {
   return (
     <DiagonalGradient colors={TIER_GRADIENTS[tier]} style={[getTileStyle(size), styles.tierBadge]}>
-      <Text allowFontScaling={false} style={[styles.tierLabel, { fontSize: Math.max(14, size / 2) }]}>
+      <Text allowFontScaling={false} style={[styles.tierLabel, { fontSize: Math.max(14, size * 0.47) }]}>
         {tier}
         {rank}
       </Text>

@@ -7,7 +7,7 @@ import { PipStrip } from './EnergyPip.tsx'
 import { findStrongestAttack, formatDamage, getFaceColors, getPrintedName } from './face-content.ts'
 import type { FaceLayout } from './face-layout.ts'
 import { FaceText } from './FaceText.tsx'
-import { RarityMark } from './RarityMark.tsx'
+import { hasRaritySymbol, RarityMark } from './RarityMark.tsx'
 
 interface PlateSectionProps {
   card: Card
@@ -80,7 +80,8 @@ function Footer({
       <FaceText numberOfLines={1} style={categoryStyle}>
         {card.stage ? t(`stages.${card.stage}`) : t(`types.${getCardType(card)}`)}
       </FaceText>
-      {rarityMark}
+      {/* A medium face has no room for a word here, and a promo's id already identifies it. */}
+      {rarity && (size === 'large' || hasRaritySymbol(rarity)) && rarityMark}
       <FaceText style={styles.printingId}>{printingId}</FaceText>
     </View>
   )

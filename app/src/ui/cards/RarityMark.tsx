@@ -1,7 +1,7 @@
 import type { Rarity } from '@deck/domain/cards'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text } from 'react-native'
+import { Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { listIndexes, transformTemplate } from '../art/geometry.ts'
 import { useTheme } from '../theme/ThemeProvider.tsx'
@@ -50,6 +50,10 @@ const MARKS: Partial<Record<Rarity, ReturnType<typeof repeatSymbol>>> = {
   crown: repeatSymbol(CROWN, 1),
 }
 
+export function hasRaritySymbol(rarity: Rarity): boolean {
+  return rarity in MARKS
+}
+
 interface RarityMarkProps {
   rarity: Rarity
   size?: number
@@ -73,14 +77,10 @@ export const RarityMark = memo(function RarityMark({ rarity, size = 10, scheme, 
     )
   }
   return (
-    <Svg
-      role="img"
-      aria-label={label}
-      width={(size * mark.width) / SYMBOL_HEIGHT}
-      height={size}
-      viewBox={`0 0 ${mark.width} ${SYMBOL_HEIGHT}`}
-    >
-      <Path d={mark.path} fill={color ?? colors[mark.color]} />
-    </Svg>
+    <View accessible role="img" aria-label={label}>
+      <Svg width={(size * mark.width) / SYMBOL_HEIGHT} height={size} viewBox={`0 0 ${mark.width} ${SYMBOL_HEIGHT}`}>
+        <Path d={mark.path} fill={color ?? colors[mark.color]} />
+      </Svg>
+    </View>
   )
 })

@@ -26,7 +26,7 @@ function Segment({ label, count, isSelected, onPress }: SegmentProps) {
         {label}
       </Text>
       {count !== undefined && (
-        <Text variant="caption" color={color}>
+        <Text variant="bodyMedium" color={color}>
           {count}
         </Text>
       )}

@@ -9,7 +9,7 @@ import { createSpring, useReducedMotion } from '../motion/animation.ts'
 import { useAnimatedValue } from '../motion/hooks.ts'
 import { Text } from '../Text.tsx'
 import { createStyles } from '../theme/ThemeProvider.tsx'
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/tokens.ts'
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens.ts'
 import { ModalLayer } from './ModalLayer.tsx'
 
 const ENTRY_OFFSET = 240
@@ -49,7 +49,7 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
     [offset, onClose],
   )
 
-  const insetStyle = { marginTop: insets.top + spacing.xl, paddingBottom: Math.max(insets.bottom, spacing.lg) }
+  const insetStyle = { marginTop: insets.top + MIN_TARGET_SIZE, paddingBottom: Math.max(insets.bottom, spacing.lg) }
   return (
     <Animated.View style={[styles.sheet, insetStyle, { transform: [{ translateY }] }]}>
       <View {...dragResponder.panHandlers}>
