@@ -9,9 +9,16 @@ const MAX_REVISION = 2 ** 31 - 1
 const revisionSchema = z.int().min(0).max(MAX_REVISION)
 const revisionParameterSchema = z.coerce.number<number>().int().min(0).max(MAX_REVISION)
 
+const hasNoDuplicates = (values: string[]) => new Set(values).size === values.length
+
 /** Drafts are allowed, so the deck rules are not checked. */
-export const deckContentSchema = deckListSchema.extend({
+export const deckContentSchema = z.object({
   name: singleLineTextSchema.trim().min(1).max(MAX_DECK_NAME_LENGTH),
+  cards: deckListSchema.shape.cards.refine(
+    (entries) => hasNoDuplicates(entries.map((entry) => entry.cardId)),
+    'Each cardId may appear only once',
+  ),
+  energyTypes: deckListSchema.shape.energyTypes.refine(hasNoDuplicates, 'Each energy type may appear only once'),
 })
 
 export const deckSchema = deckContentSchema.extend({

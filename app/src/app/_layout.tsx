@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router'
 import { GuardedStack } from '../features/accounts/GuardedStack.tsx'
 import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
 import { ContentProvider } from '../features/content/ContentProvider.tsx'
+import { DeckStoreProvider } from '../features/decks/DeckStoreProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
 import { AppShell } from '../ui/index.ts'
 
@@ -18,7 +19,9 @@ export default function RootLayout() {
     <AppShell>
       <ContentProvider>
         <SessionProvider>
-          <GuardedStack />
+          <DeckStoreProvider>
+            <GuardedStack />
+          </DeckStoreProvider>
         </SessionProvider>
       </ContentProvider>
     </AppShell>

@@ -1,4 +1,4 @@
-import { STAGES, TRAINER_KINDS, type Card, type Catalogue } from '../cards/index.ts'
+import { ENERGY_TYPES, STAGES, TRAINER_KINDS, type Card, type Catalogue, type EnergyType } from '../cards/index.ts'
 import { countCards, type DeckEntry } from './deck-list.ts'
 import { DECK_SIZE, MAX_COPIES_PER_NAME } from './deck-rules.ts'
 
@@ -38,10 +38,19 @@ function findEntry(entries: readonly DeckEntry[], cardId: string, catalogue: Cat
   return sameCardEntries.find((entry) => entry.cardId === cardId) ?? sameCardEntries[0]
 }
 
-export function addCopy(entries: readonly DeckEntry[], cardId: string, catalogue: Catalogue): DeckEntry[] {
+export function addCopies(
+  entries: readonly DeckEntry[],
+  cardId: string,
+  count: number,
+  catalogue: Catalogue,
+): DeckEntry[] {
   const target = findEntry(entries, cardId, catalogue)
-  if (!target) return [...entries, { cardId, count: 1 }]
-  return entries.map((entry) => (entry === target ? { ...entry, count: entry.count + 1 } : entry))
+  if (!target) return [...entries, { cardId, count }]
+  return entries.map((entry) => (entry === target ? { ...entry, count: entry.count + count } : entry))
+}
+
+export function addCopy(entries: readonly DeckEntry[], cardId: string, catalogue: Catalogue): DeckEntry[] {
+  return addCopies(entries, cardId, 1, catalogue)
 }
 
 export function removeCopy(entries: readonly DeckEntry[], cardId: string, catalogue: Catalogue): DeckEntry[] {
@@ -67,6 +76,12 @@ export function applyCardSwaps(
     result = addCopy(result, add, catalogue)
   }
   return result
+}
+
+/** Adds or removes `toggledType`. The result is in the game's order. */
+export function toggleEnergyType(energyTypes: readonly EnergyType[], toggledType: EnergyType): EnergyType[] {
+  if (energyTypes.includes(toggledType)) return energyTypes.filter((type) => type !== toggledType)
+  return ENERGY_TYPES.filter((type) => type === toggledType || energyTypes.includes(type))
 }
 
 /** Mega ex, ex, other Pokémon from the highest stage down, Trainers by kind, and last unknown cards. */

@@ -33,9 +33,9 @@ function parseItem(text: string, catalogue: Catalogue): ListItem[] {
   return [isCard && count !== 0 ? { kind: 'card', reference } : { kind: 'remark', text }]
 }
 
-/** Returns whether `item` accounts for all of its text, as a spreadsheet row with one card in several cells does. */
-function isFullyParsed(item: ListItem, catalogue: Catalogue): boolean {
-  if (item.kind !== 'card') return item.kind === 'energy' && item.clause.invalidNames.length <= 1
+/** Returns whether one card accounts for all of the item's text, as in a spreadsheet row with several cells. */
+function isSingleCard(item: ListItem, catalogue: Catalogue): boolean {
+  if (item.kind !== 'card') return false
   return item.reference.name === '' || findCardsByName(item.reference.name, catalogue).length > 0
 }
 
@@ -48,9 +48,10 @@ function parseLine(line: string, catalogue: Catalogue): ListItem[] {
   const content = isSectionHeader(label) ? line.slice(label.length + 1) : line
   const cells = content.split(ITEM_SEPARATORS).map((cell) => cell.replaceAll('"', '').trim())
   const [wholeLineItem] = parseItem(cells.join(' '), catalogue)
-  if (wholeLineItem && isFullyParsed(wholeLineItem, catalogue)) return [wholeLineItem]
+  if (wholeLineItem && isSingleCard(wholeLineItem, catalogue)) return [wholeLineItem]
 
   const items = cells.flatMap((cell) => parseItem(cell, catalogue))
+  if (wholeLineItem?.kind === 'energy' && !items.some((item) => item.kind === 'card')) return [wholeLineItem]
   return items.every((item) => item.kind === 'remark') ? [{ kind: 'remark', text: line }] : items
 }
 

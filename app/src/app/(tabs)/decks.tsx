@@ -1,0 +1,1 @@
+export { DeckArenaScreen as default } from '../../features/decks/DeckArenaScreen.tsx'

@@ -1,0 +1,112 @@
+import {
+  EMPTY_CARD_FILTERS,
+  getSearchIndex,
+  searchCards,
+  type CardSearch,
+  type CardSearchResult,
+} from '@deck/domain/cards'
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentType } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Button, Column, EmptyState, getCardHeight, SearchField, spacing, useCardWidth } from '../../ui/index.ts'
+import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { CardFilterChips } from './CardFilterChips.tsx'
+
+const LARGE_FONT_SCALE = 1.3
+/** Long enough for the screen transition to finish. */
+const INDEX_BUILD_DELAY_MS = 500
+
+export interface CatalogueCellProps extends CardSearchResult {
+  width: number
+}
+
+interface CatalogueBrowserProps {
+  /** Renders one card. Cells are recycled, and read changing state themselves so that the grid need not render. */
+  Cell: ComponentType<CatalogueCellProps>
+  groupBy?: CardSearch['groupBy']
+}
+
+type GridRow = CardSearchResult[]
+
+function splitIntoRows(results: CardSearchResult[], columnCount: number): GridRow[] {
+  const rowCount = Math.ceil(results.length / columnCount)
+  return Array.from({ length: rowCount }, (_, index) => results.slice(index * columnCount, (index + 1) * columnCount))
+}
+
+/** Keyed by position, so that a new search updates the mounted cells instead of replacing them. */
+const getRowKey = (_row: GridRow, index: number) => String(index)
+const dismissKeyboard = () => Keyboard.dismiss()
+
+/** The whole catalogue as a grid with search and filters. It fills its parent's height. */
+export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
+  const { t } = useTranslation(['cards', 'common'])
+  const catalogue = useCatalogue()
+  const [query, setQuery] = useState('')
+  const [filters, setFilters] = useState(EMPTY_CARD_FILTERS)
+  const deferredQuery = useDeferredValue(query)
+  const columnCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3
+  const cardWidth = useCardWidth(columnCount)
+  const rowHeight = getCardHeight(cardWidth) + spacing.sm
+  const listRef = useRef<LegendListRef>(null)
+
+  const rows = useMemo(
+    () => splitIntoRows(searchCards({ ...filters, query: deferredQuery, groupBy }, catalogue), columnCount),
+    [filters, deferredQuery, groupBy, catalogue, columnCount],
+  )
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters, deferredQuery])
+  useEffect(() => {
+    const timer = setTimeout(() => getSearchIndex(catalogue), INDEX_BUILD_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [catalogue])
+
+  const getRowHeight = useCallback(() => rowHeight, [rowHeight])
+  const renderRow = useCallback(
+    ({ item }: { item: GridRow }) => (
+      <View style={[styles.row, { height: rowHeight }]}>
+        {item.map(({ card, printing }, columnIndex) => (
+          <Cell key={columnIndex} card={card} printing={printing} width={cardWidth} />
+        ))}
+      </View>
+    ),
+    [Cell, cardWidth, rowHeight],
+  )
+
+  function clearSearch() {
+    setQuery('')
+    setFilters(EMPTY_CARD_FILTERS)
+  }
+
+  return (
+    <Column grow gap={spacing.xs}>
+      <SearchField value={query} onChangeText={setQuery} placeholder={t('browser.search')} />
+      <CardFilterChips filters={filters} onChange={setFilters} />
+      <View style={styles.grid} testID="catalogue-grid">
+        <LegendList
+          ref={listRef}
+          data={rows}
+          extraData={renderRow}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          getFixedItemSize={getRowHeight}
+          estimatedItemSize={rowHeight}
+          drawDistance={rowHeight}
+          recycleItems
+          ListEmptyComponent={
+            <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
+              <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={clearSearch} />
+            </EmptyState>
+          }
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={dismissKeyboard}
+          style={styles.grid}
+        />
+      </View>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+})

@@ -1,0 +1,142 @@
+import { LegendList } from '@legendapp/list/react-native'
+import { router, useFocusEffect, useIsFocused } from 'expo-router'
+import PencilLine from 'lucide-react-native/icons/pencil-line'
+import Plus from 'lucide-react-native/icons/plus'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import {
+  Button,
+  Column,
+  ConfirmDialog,
+  EmptyState,
+  ErrorPanel,
+  ListPanel,
+  ListRow,
+  Row,
+  Screen,
+  showToast,
+  Text,
+  TitleHeader,
+} from '../../ui/index.ts'
+import { NEW_DECK_ID, openBuilder } from './builder-route.ts'
+import { DeckRow } from './DeckRow.tsx'
+import { DeckSyncBanner } from './DeckSyncBanner.tsx'
+import { useDeckActions, useDecks, useDeckState, type Deck } from './use-decks.ts'
+
+const ESTIMATED_ROW_HEIGHT = 78
+
+function NewDeckButton() {
+  const { t } = useTranslation('decks')
+  return <Button icon={Plus} label={t('arena.newDeck')} onPress={() => openBuilder(NEW_DECK_ID)} />
+}
+
+function ImportButton() {
+  const { t } = useTranslation('decks')
+  return <Button variant="neutral" icon={QrCode} label={t('arena.importQr')} onPress={() => router.push('/import')} />
+}
+
+/** Offers the edits that were open when the app last closed. */
+function UnsavedEditList() {
+  const { t } = useTranslation('decks')
+  const isFocused = useIsFocused()
+  // While the builder covers this screen, every tap there changes `unsavedEdits`.
+  const edits = Object.entries(useDeckState((state) => (isFocused ? state.unsavedEdits : null)) ?? {})
+  if (edits.length === 0) return null
+  return (
+    <ListPanel>
+      {edits.map(([deckId, { content }]) => (
+        <ListRow
+          key={deckId}
+          icon={PencilLine}
+          title={t('arena.resume', { name: content.name })}
+          subtitle={t('arena.resumeHint')}
+          onPress={() => openBuilder(deckId)}
+          chevron
+        />
+      ))}
+    </ListPanel>
+  )
+}
+
+function DeckList({ decks }: { decks: Deck[] }) {
+  const { t } = useTranslation(['decks', 'common'])
+  const { deleteDeck } = useDeckActions()
+  const [deckToDelete, setDeckToDelete] = useState<Deck | null>(null)
+
+  function confirmDeletion({ id }: Deck) {
+    setDeckToDelete(null)
+    deleteDeck(id).catch(() => showToast(t('arena.deleteFailed'), 'bad'))
+  }
+
+  return (
+    <>
+      <Row>
+        <Column grow>
+          <NewDeckButton />
+        </Column>
+        <Column grow>
+          <ImportButton />
+        </Column>
+      </Row>
+      <LegendList
+        data={decks}
+        keyExtractor={(deck) => deck.id}
+        renderItem={({ item }) => <DeckRow deck={item} onDelete={setDeckToDelete} />}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        recycleItems
+        style={styles.list}
+      />
+      {deckToDelete && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('arena.deleteTitle', { name: deckToDelete.name })}
+          message={t('arena.deleteMessage')}
+          confirmLabel={t('common:actions.delete')}
+          onConfirm={() => confirmDeletion(deckToDelete)}
+          onCancel={() => setDeckToDelete(null)}
+        />
+      )}
+    </>
+  )
+}
+
+export function DeckArenaScreen() {
+  const { t } = useTranslation('decks')
+  const decks = useDecks()
+  const isUnreadable = useDeckState((state) => state.status === 'unreadable')
+  const { loadDecks, syncDecks } = useDeckActions()
+  const hasDecks = decks.length > 0
+  useFocusEffect(useCallback(() => void syncDecks(), [syncDecks]))
+
+  function renderContent() {
+    if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadDecks().then(syncDecks)} />
+    if (hasDecks) return <DeckList decks={decks} />
+    return (
+      <EmptyState title={t('arena.emptyTitle')} message={t('arena.emptyMessage')}>
+        <NewDeckButton />
+        <ImportButton />
+      </EmptyState>
+    )
+  }
+
+  const header = (
+    <TitleHeader title={t('arena.title')}>
+      {hasDecks && (
+        <Text variant="caption" color="text3">
+          {t('arena.deckCount', { count: decks.length })}
+        </Text>
+      )}
+    </TitleHeader>
+  )
+  return (
+    <Screen header={header} banner={<DeckSyncBanner />} scroll={!hasDecks}>
+      <UnsavedEditList />
+      {renderContent()}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } })

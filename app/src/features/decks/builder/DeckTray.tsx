@@ -1,0 +1,153 @@
+import { countCards, DECK_SIZE, findDeckProblems, MAX_ENERGY_TYPES } from '@deck/domain/decks'
+import Lock from 'lucide-react-native/icons/lock'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import { memo, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Pressable, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useFormat } from '../../../i18n/index.ts'
+import { useIsOnline } from '../../../services/connectivity.ts'
+import {
+  BottomSheet,
+  Button,
+  Column,
+  createStyles,
+  ProgressSegments,
+  radii,
+  Row,
+  spacing,
+  Text,
+} from '../../../ui/index.ts'
+import { useStartAnalysis } from '../../analyses/use-start-analysis.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { DeckCardGrid } from '../DeckCardGrid.tsx'
+import { EnergyPicker } from '../EnergyPicker.tsx'
+import { useBuilder, useBuilderState } from './builder-store.ts'
+import { RuleStatus } from './RuleStatus.tsx'
+import { SwapNotice } from './SwapNotice.tsx'
+import { TrayCards } from './TrayCards.tsx'
+import { useCardEdits } from './use-card-edits.ts'
+import type { SaveDeck } from './use-save-deck.ts'
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false)
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ]
+    return () => subscriptions.forEach((subscription) => subscription.remove())
+  }, [])
+  return isVisible
+}
+
+const TrayControls = memo(function TrayControls({ isValid, onSave }: { isValid: boolean; onSave: SaveDeck }) {
+  const { t } = useTranslation(['decks', 'cards'])
+  const { formatList } = useFormat()
+  const { toggleEnergy } = useBuilder()
+  const energyTypes = useBuilderState((state) => state.content.energyTypes)
+  const startAnalysis = useStartAnalysis()
+  const isOnline = useIsOnline()
+  const canAnalyse = isValid && isOnline
+  const types = formatList(energyTypes.map((type) => t(`cards:types.${type}`)))
+
+  async function analyseDeck() {
+    const deckId = await onSave()
+    if (deckId) startAnalysis(deckId)
+  }
+
+  return (
+    <Column gap={spacing.xs}>
+      <EnergyPicker selectedTypes={energyTypes} onToggle={toggleEnergy} />
+      <Row>
+        <Column grow>
+          <Text variant="row">{energyTypes.length > 0 ? t('energy.selected', { types }) : t('energy.none')}</Text>
+          <Text variant="caption" color={isOnline ? 'text3' : 'warn'}>
+            {isOnline ? t('energy.hint', { limit: MAX_ENERGY_TYPES }) : t('builder.analyseOffline')}
+          </Text>
+        </Column>
+        <Column grow>
+          <Button
+            label={t('builder.analyse')}
+            icon={canAnalyse ? Sparkles : Lock}
+            disabled={!canAnalyse}
+            onPress={analyseDeck}
+          />
+        </Column>
+      </Row>
+    </Column>
+  )
+})
+
+/** Shrinks to its counter while the keyboard is open, which leaves room for search results. */
+export function DeckTray({ onSave }: { onSave: SaveDeck }) {
+  const { t } = useTranslation('decks')
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const catalogue = useCatalogue()
+  const { removeCard } = useCardEdits()
+  const content = useBuilderState((state) => state.content)
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const cardCount = countCards(content.cards)
+  const countLabel = t('cardCount', { cardCount, deckSize: DECK_SIZE })
+  const [problem] = findDeckProblems(content, catalogue)
+  // The tray extends below the home indicator, into the inset that Screen reserves.
+  const paddingBottom = Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.md)
+
+  return (
+    <View style={[styles.tray, { paddingBottom, marginBottom: -insets.bottom }]} testID="deck-tray">
+      <Pressable
+        role="button"
+        accessibilityHint={t('builder.expandHint')}
+        onPress={() => setIsExpanded(true)}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
+        <View style={styles.handle} />
+        <Row justify="space-between">
+          <Text variant="figure24" style={styles.counter}>
+            {cardCount}
+            <Text variant="figure18" color="text3">{` / ${DECK_SIZE}`}</Text>
+          </Text>
+          <RuleStatus problem={problem} />
+        </Row>
+        <ProgressSegments value={cardCount} total={DECK_SIZE} label={countLabel} highlightNext />
+      </Pressable>
+      <View style={isKeyboardVisible ? styles.hidden : styles.details}>
+        <SwapNotice />
+        <TrayCards entries={content.cards} />
+        <TrayControls isValid={!problem} onSave={onSave} />
+      </View>
+      {isExpanded && (
+        <BottomSheet visible title={countLabel} onClose={() => setIsExpanded(false)}>
+          <Column gap={spacing.md}>
+            <Text color="text3">{t(cardCount > 0 ? 'builder.removeInstruction' : 'builder.emptyTray')}</Text>
+            <DeckCardGrid
+              entries={content.cards}
+              onPressCard={removeCard}
+              accessibilityHint={t('builder.removeHint')}
+            />
+          </Column>
+        </BottomSheet>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tray: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  summary: { gap: spacing.xs, paddingTop: 6, paddingBottom: 2 },
+  pressed: { opacity: 0.7 },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.line },
+  counter: { flexShrink: 0 },
+  details: { gap: spacing.sm },
+  hidden: { display: 'none' },
+}))

@@ -1,0 +1,89 @@
+import { countCopies, sortEntriesForDisplay, type DeckEntry } from '@deck/domain/decks'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { CardFace, createStyles, getCardHeight, radii, spacing, Text } from '../../../ui/index.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { useBuilderState } from './builder-store.ts'
+import { useCardEdits } from './use-card-edits.ts'
+
+const CARD_WIDTH = 65
+
+const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntry & { isSwappedIn: boolean }) {
+  const { t } = useTranslation('decks')
+  const styles = useStyles()
+  const catalogue = useCatalogue()
+  const { removeCard, openCardDetail } = useCardEdits()
+  return (
+    <View>
+      <CardFace
+        size="small"
+        width={CARD_WIDTH}
+        cardId={cardId}
+        card={catalogue.findCard(cardId)}
+        printing={catalogue.findPrinting(cardId)}
+        copies={count}
+        onPress={removeCard}
+        onLongPress={openCardDetail}
+        accessibilityHint={t('builder.removeHint')}
+      />
+      {isSwappedIn && <View style={styles.swapMark} />}
+    </View>
+  )
+})
+
+/** The deck as one scrolling row, with the cards of a suggested swap first. */
+export function TrayCards({ entries }: { entries: DeckEntry[] }) {
+  const { t } = useTranslation('decks')
+  const styles = useStyles()
+  const catalogue = useCatalogue()
+  const swap = useBuilderState((state) => state.swap)
+
+  if (entries.length === 0) {
+    return (
+      <View style={styles.placeholder}>
+        <Text color="text3" align="center">
+          {t('builder.emptyTray')}
+        </Text>
+      </View>
+    )
+  }
+
+  const appliedChanges = swap?.isApplied ? swap.changes : []
+  const isSwappedIn = (entry: DeckEntry) => appliedChanges.some(({ add }) => countCopies([entry], add, catalogue) > 0)
+  const otherEntries = entries.filter((entry) => !isSwappedIn(entry))
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.cards}
+    >
+      {[...entries.filter(isSwappedIn), ...sortEntriesForDisplay(otherEntries, catalogue)].map((entry) => (
+        <TrayCard key={entry.cardId} {...entry} isSwappedIn={isSwappedIn(entry)} />
+      ))}
+    </ScrollView>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  cards: { gap: 6, paddingHorizontal: spacing.lg },
+  placeholder: {
+    minHeight: getCardHeight(CARD_WIDTH),
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.line,
+  },
+  swapMark: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.tag,
+    borderWidth: 3,
+    borderColor: colors.good,
+    pointerEvents: 'none',
+  },
+}))

@@ -1,0 +1,60 @@
+import { getSetCode } from '@deck/domain/cards'
+import type { AmbiguousEntry } from '@deck/domain/exchange'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { CardToken, ListPanel, ListRow, OptionSheet } from '../../../ui/index.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+
+interface CardChooserProps extends AmbiguousEntry {
+  selectedId: string
+  onSelect(cardId: string): void
+}
+
+/** Shows which of several cards with one name is selected, and lets the player change it. */
+export function CardChooser({ text, candidates, selectedId, onSelect }: CardChooserProps) {
+  const { t } = useTranslation(['exchange', 'cards'])
+  const catalogue = useCatalogue()
+  const [isOpen, setIsOpen] = useState(false)
+  const title = t('import.whichCard', { name: text })
+
+  function describeCard(cardId: string): string {
+    const card = catalogue.findCard(cardId)
+    if (!card) return cardId
+    const parts = [
+      cardId,
+      t('cards:label.hp', { hp: card.hp }),
+      card.ability?.name,
+      ...card.attacks.map(({ name }) => name),
+    ]
+    return parts.filter(Boolean).join(' · ')
+  }
+
+  const options = candidates.map((cardId) => ({
+    value: cardId,
+    label: catalogue.findExpansion(getSetCode(cardId))?.name ?? cardId,
+    description: describeCard(cardId),
+    leading: <CardToken card={catalogue.findCard(cardId)} />,
+  }))
+
+  return (
+    <>
+      <ListPanel>
+        <ListRow
+          title={title}
+          subtitle={describeCard(selectedId)}
+          leading={<CardToken card={catalogue.findCard(selectedId)} />}
+          onPress={() => setIsOpen(true)}
+          chevron
+        />
+      </ListPanel>
+      <OptionSheet
+        visible={isOpen}
+        title={title}
+        options={options}
+        selectedValues={[selectedId]}
+        onSelect={onSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,41 @@
+import type { DeckContent } from '@deck/domain/decks'
+import { createContext, use, useMemo } from 'react'
+import { useStore } from 'zustand'
+import type { DeckRecord } from './store/deck-record.ts'
+import type { DeckStore, DeckStoreState } from './store/deck-store.ts'
+
+export interface Deck extends DeckContent {
+  id: string
+  /** ISO timestamp. */
+  updatedAt: string
+}
+
+export const DeckStoreContext = createContext<DeckStore | null>(null)
+
+export function useDeckActions(): DeckStore {
+  const store = use(DeckStoreContext)
+  if (!store) throw new Error('useDeckActions must be called inside <DeckStoreProvider>')
+  return store
+}
+
+export function useDeckState<Selection>(select: (state: DeckStoreState) => Selection): Selection {
+  return useStore(useDeckActions().state, select)
+}
+
+function convertToDeck(record: DeckRecord | undefined): Deck | undefined {
+  return record?.content ? { ...record.content, id: record.id, updatedAt: record.updatedAt } : undefined
+}
+
+/** Returns the decks of the current account or guest, most recently changed first. */
+export function useDecks(): Deck[] {
+  const records = useDeckState((state) => state.records)
+  return useMemo(() => {
+    const decks = [...records.values()].flatMap((record) => convertToDeck(record) ?? [])
+    return decks.sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))
+  }, [records])
+}
+
+export function useDeck(id: string | undefined): Deck | undefined {
+  const record = useDeckState((state) => (id === undefined ? undefined : state.records.get(id)))
+  return useMemo(() => convertToDeck(record), [record])
+}
