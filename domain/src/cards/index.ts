@@ -1,5 +1,6 @@
 export * from './card.ts'
 export * from './catalogue.ts'
+export * from './memoize-by-catalogue.ts'
 export * from './printing-id.ts'
 export * from './card-names.ts'
 export * from './search.ts'
