@@ -136,6 +136,17 @@ export function createDeckStore(options: DeckStoreOptions) {
     void syncDecks()
   }
 
+  /** Stops all writes, so that a late reply cannot overwrite what a newer store of this account has saved. */
+  function close(): void {
+    state.setState({ status: 'closed' })
+  }
+
+  /** For a deleted account. Signing out keeps the data, because the outbox may hold unsent changes. */
+  function eraseDeviceData(): Promise<void> {
+    close()
+    return enqueueWrite(storage.removeAll)
+  }
+
   return {
     state,
     loadDecks,
@@ -144,8 +155,8 @@ export function createDeckStore(options: DeckStoreOptions) {
     deleteDeck,
     setUnsavedEdit,
     createDeck: (content: DeckContent) => saveDeck(createId(), { content, baseContent: null }),
-    /** Stops all writes, so that a late reply cannot overwrite what a newer store of this account has saved. */
-    close: () => state.setState({ status: 'closed' }),
+    close,
+    eraseDeviceData,
   }
 }
 
