@@ -10,7 +10,7 @@ import {
 import type { Catalogue } from '@deck/domain/cards'
 import type { AnalysisRecord, AnalysisSummaryRecord } from './stores.ts'
 
-function presentReport(report: AnalysisReport, plan: Plan, catalogue: Catalogue): AnalysisResult {
+export function presentReport(report: AnalysisReport, plan: Plan, catalogue: Catalogue): AnalysisResult {
   const locale = createEnglishLocale(catalogue)
   return {
     ...report,
