@@ -12,6 +12,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
+    setupFiles: ['<rootDir>/test/support/mock-native-modules.ts'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     transform: { [BABEL_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...otherPatterns],
