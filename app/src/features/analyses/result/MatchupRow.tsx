@@ -1,4 +1,5 @@
 import { formatFinding, type Matchup } from '@deck/domain/analyses'
+import type { Archetype } from '@deck/domain/meta'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, View } from 'react-native'
@@ -15,6 +16,8 @@ import {
   useAnimatedValue,
   useReducedMotion,
 } from '../../../ui/index.ts'
+import { useArchetypeTitle } from '../../meta/use-archetype-title.ts'
+import { useMeta } from '../../meta/use-meta.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
 import { EVEN_WIN_RATE, type WinRateScale } from './win-rate-scale.ts'
 
@@ -53,6 +56,20 @@ function MatchupBar({ matchup: { winRate, range }, scale, index }: MatchupRowPro
   )
 }
 
+function ArchetypeName({ archetype }: { archetype: Archetype }) {
+  const { title, subtitle } = useArchetypeTitle(archetype)
+  return (
+    <>
+      <Text variant="bodyStrong">{title}</Text>
+      {subtitle ? (
+        <Text variant="caption" color="text2" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  )
+}
+
 export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
   const { t } = useTranslation('analyses')
   const { formatNumber, formatPercent } = useFormat()
@@ -60,6 +77,7 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
   const styles = useStyles()
   const [isExpanded, setIsExpanded] = useState(false)
   const { name, energyTypes, range, summary } = matchup
+  const archetype = useMeta().archetypes.find(({ id }) => id === matchup.archetypeId)
   const winRate = formatPercent(matchup.winRate, 0)
   const likelyRange = t('result.likelyRange', { low: formatNumber(range[0]), high: formatPercent(range[1], 0) })
 
@@ -74,7 +92,7 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
           <Row grow>
             <EnergyPip type={energyTypes[0] ?? 'colorless'} size={22} decorative />
             <Column grow>
-              <Text variant="bodyStrong">{name}</Text>
+              {archetype ? <ArchetypeName archetype={archetype} /> : <Text variant="bodyStrong">{name}</Text>}
             </Column>
           </Row>
           <MatchupBar matchup={matchup} scale={scale} index={index} />
@@ -129,7 +147,7 @@ export function MatchupAxis({ tier }: { tier: Matchup['tier'] }) {
 
 const useStyles = createStyles(({ colors }) => ({
   axis: { paddingVertical: 2 },
-  plotColumn: { width: '43%' },
+  plotColumn: { width: '42%' },
   valueColumn: { minWidth: 38 },
   plot: { minHeight: 44, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
   evenLine: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1, backgroundColor: colors.text3 },

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import Lock from 'lucide-react-native/icons/lock'
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Panel, Section, Text } from '../../../ui/index.ts'
+import { Button, Panel, Section, spacing, Text } from '../../../ui/index.ts'
 import { MessagePanel } from '../MessagePanel.tsx'
 import { MatchupAxis, MatchupRow } from './MatchupRow.tsx'
 import { createWinRateScale } from './win-rate-scale.ts'
@@ -29,7 +29,7 @@ function MatchupChart({ matchups }: { matchups: Matchup[] }) {
           <MatchupRow matchup={matchup} scale={scale} index={index} />
         </Fragment>
       ))}
-      <Text variant="caption" color="text3" align="center">
+      <Text variant="caption" color="text3" align="center" style={{ marginTop: spacing.sm }}>
         {t('matchups.hint')}
       </Text>
       {matchups.length > collapsedRowCount && (

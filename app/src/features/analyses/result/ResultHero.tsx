@@ -3,7 +3,7 @@ import { formatFinding, GRADES, MIN_SCORE_BY_GRADE, type Grade } from '@deck/dom
 import Info from 'lucide-react-native/icons/info'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated } from 'react-native'
+import { Animated, useWindowDimensions } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
 import {
   Column,
@@ -26,8 +26,10 @@ import { useFindingLocale } from '../use-finding-locale.ts'
 import { RangeBar } from './RangeBar.tsx'
 
 const MAX_SCORE = 100
+/** Below this window width, the badge and the ring shrink so that the grade name fits between them. */
+const COMPACT_BREAKPOINT = 390
 
-function AnimatedGradeBadge({ grade }: { grade: Grade }) {
+function AnimatedGradeBadge({ grade, size }: { grade: Grade; size: number }) {
   const entrance = useAnimatedValue(0)
   const isMotionReduced = useReducedMotion()
   useEffect(() => {
@@ -36,16 +38,16 @@ function AnimatedGradeBadge({ grade }: { grade: Grade }) {
   }, [entrance])
   return (
     <Animated.View style={{ opacity: entrance, transform: [{ scale: isMotionReduced ? 1 : entrance }] }}>
-      <GradeBadge grade={grade} size={76} />
+      <GradeBadge grade={grade} size={size} />
     </Animated.View>
   )
 }
 
-function AnimatedScoreRing({ score, color }: { score: number; color: string }) {
+function AnimatedScoreRing({ score, color, size }: { score: number; color: string; size: number }) {
   const { t } = useTranslation('analyses')
   const shownScore = useCountUp(score)
   return (
-    <ScoreRing size={96} fraction={shownScore / MAX_SCORE} color={color}>
+    <ScoreRing size={size} fraction={shownScore / MAX_SCORE} color={color}>
       <Text variant="figure40" maxFontSizeMultiplier={1} testID="analysis-score">
         {Math.round(shownScore)}
       </Text>
@@ -60,6 +62,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
   const { t } = useTranslation('analyses')
   const { formatPercent } = useFormat()
   const locale = useFindingLocale()
+  const isCompact = useWindowDimensions().width < COMPACT_BREAKPOINT
   const color = GRADE_COLORS[grade].light
   const nextGrade = GRADES[GRADES.indexOf(grade) + 1]
 
@@ -67,7 +70,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
     <HeroPanel>
       <Column gap={spacing.md}>
         <Row gap={10}>
-          <AnimatedGradeBadge grade={grade} />
+          <AnimatedGradeBadge grade={grade} size={isCompact ? 58 : 76} />
           <Column grow>
             <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={{ color }}>
               {t(`grades.${grade}`)}
@@ -78,7 +81,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
                 : t('result.topGrade')}
             </Text>
           </Column>
-          <AnimatedScoreRing score={score} color={color} />
+          <AnimatedScoreRing score={score} color={color} size={isCompact ? 90 : 96} />
         </Row>
         <Divider />
         <Row gap={spacing.xl} align="flex-start">

@@ -1,6 +1,7 @@
 import type { Recommendation } from '@deck/domain/analyses'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import { Trans, useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
 import { Button, CardFace, Column, EnergyPip, Icon, Row, spacing, Tag, Text } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -37,6 +38,10 @@ function SwapCardFace({ cardId, count, onPress }: { cardId: string; count: numbe
       onPress={onPress}
     />
   )
+}
+
+function CardName({ name }: { name: string }) {
+  return <Text variant="bodyStrong">{name}</Text>
 }
 
 function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation }) {
@@ -126,6 +131,7 @@ export function SwapDetails({ swap, reason, isPrimary, onApply, onCardPress }: S
             label={t('swaps.apply')}
             accessibilityLabel={t('swaps.applyLabel')}
             onPress={onApply}
+            style={styles.applyButton}
           />
         )}
       </Row>
@@ -133,6 +139,4 @@ export function SwapDetails({ swap, reason, isPrimary, onApply, onCardPress }: S
   )
 }
 
-function CardName({ name }: { name: string }) {
-  return <Text variant="bodyStrong">{name}</Text>
-}
+const styles = StyleSheet.create({ applyButton: { minWidth: 92 } })

@@ -1,0 +1,149 @@
+import meta from '@deck/data/meta.json'
+import { getArchetypeDeck } from '@deck/domain/meta'
+import { expect, jest, test } from '@jest/globals'
+import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { AD_TIMEOUT_MS } from '../../src/features/analyses/run/play-ad.ts'
+import { renderApp } from '../support/render-app.tsx'
+import { createMemoryStorage } from '../support/test-services.ts'
+
+const USER_ID = '00000000-0000-4000-8000-000000000001'
+const DECK_ID = '00000000-0000-4000-8000-000000000002'
+const ANALYSIS_ID = '00000000-0000-4000-8000-000000000003'
+const TIMESTAMP = '2027-01-08T12:00:00.000Z'
+
+const [archetype] = meta.archetypes
+const deck = getArchetypeDeck(archetype)
+const unknownFinding = { code: 'from_a_newer_server', parameters: { card: { cardIds: ['Z9-001'] } } }
+const result = {
+  score: 84,
+  grade: 'Platinum',
+  winRate: 52.4,
+  range: [49, 56],
+  basis: { summary: { code: 'basis_simulation', parameters: { gameCount: 9000 } } },
+  synergies: ['English text from the server'],
+  synergyFindings: [unknownFinding],
+  weaknesses: [],
+  weaknessFindings: [],
+  recommendations: [
+    {
+      kind: 'improvement',
+      text: 'Swap',
+      changes: [{ remove: deck.cards[0].cardId, add: 'A1-001' }],
+      energyTypes: null,
+      gain: 2.1,
+      gainRange: [1, 3.2],
+      reasons: [unknownFinding],
+    },
+  ],
+  matchups: [{ ...archetype, archetypeId: archetype.id, summary: unknownFinding }],
+  setup: { cardId: 'A1-036', cost: ['fire'], readyByTurn: [0, 14, 48] },
+  unsimulatedCardIds: ['A1-036'],
+  gameCount: 9000,
+}
+const baseAnalysis = {
+  id: ANALYSIS_ID,
+  deckId: DECK_ID,
+  deckName: 'Test deck',
+  deck,
+  tierAtRun: 'free',
+  createdAt: TIMESTAMP,
+}
+const doneAnalysis = { ...baseAnalysis, status: 'done', result }
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs))
+const serializeItem = (value) => JSON.stringify({ version: 1, value })
+
+/** Presses Analyse on Home for a signed-in player with one deck. */
+async function startAnalysis({
+  isPro = false,
+  usedCount = 0,
+  analysis = doneAnalysis,
+  showPreAnalysisAd = async () => {},
+  replies,
+} = {}) {
+  const profile = {
+    id: USER_ID,
+    email: null,
+    displayName: 'Robin',
+    friendId: null,
+    languages: ['en'],
+    avatarId: 'novice',
+    isPro,
+    proExpiresAt: isPro ? '2099-01-01T00:00:00.000Z' : null,
+    createdAt: TIMESTAMP,
+  }
+  const storage = createMemoryStorage({
+    session: serializeItem({ userId: USER_ID, accessToken: 'access', refreshToken: 'refresh' }),
+    profile: serializeItem(profile),
+  })
+  await renderApp({
+    services: { deviceStorage: storage, secureStorage: storage, ads: { showPreAnalysisAd } },
+    replies: {
+      'GET /me': profile,
+      'GET /decks': {
+        decks: [{ ...deck, id: DECK_ID, name: 'Test deck', revision: 1, updatedAt: TIMESTAMP }],
+        deletedIds: [],
+        revision: 1,
+      },
+      'GET /analyses/overview': { quota: { usedCount, resetsAt: '2099-01-01T00:00:00.000Z' }, latest: [], pending: [] },
+      'POST /analyses': analysis,
+      [`GET /analyses/${ANALYSIS_ID}`]: analysis,
+      ...replies,
+    },
+  })
+  fireEvent.press(await screen.findByRole('button', { name: 'Analyse' }))
+  await advanceTime(100)
+}
+
+test('the result stays hidden while the ad plays', async () => {
+  await startAnalysis({ showPreAnalysisAd: () => new Promise(() => {}) })
+  await advanceTime(AD_TIMEOUT_MS / 2)
+  expect(screen.getByText('Analysing your deck')).toBeOnTheScreen()
+})
+
+test('the result opens when the ad hangs', async () => {
+  await startAnalysis({ showPreAnalysisAd: () => new Promise(() => {}) })
+  await advanceTime(AD_TIMEOUT_MS)
+  expect(await screen.findByText('52.4%')).toBeOnTheScreen()
+})
+
+test('the result opens at once when the ad fails', async () => {
+  await startAnalysis({ showPreAnalysisAd: () => Promise.reject(new Error('No ad available')) })
+  expect(await screen.findByText('52.4%')).toBeOnTheScreen()
+})
+
+test("a running analysis shows the server's progress", async () => {
+  const progress = { stage: 'swaps', fraction: 0.5, gameCount: 4500 }
+  await startAnalysis({ analysis: { ...baseAnalysis, status: 'running', progress } })
+  expect(await screen.findByText('4,500 games played')).toBeOnTheScreen()
+})
+
+test('a failed analysis says that it was not counted', async () => {
+  await startAnalysis({ analysis: { ...baseAnalysis, status: 'failed' } })
+  expect(await screen.findByText('Analysis unavailable, not counted')).toBeOnTheScreen()
+})
+
+test('a full queue gives the time to retry and plays no ad', async () => {
+  const showPreAnalysisAd = jest.fn()
+  const refusal = { code: 'analysis_queue_full', message: '', details: { retryAfterSeconds: 30 } }
+  const replies = { 'POST /analyses': () => new Response(JSON.stringify(refusal), { status: 503 }) }
+  await startAnalysis({ showPreAnalysisAd, replies })
+  expect(await screen.findByText(/Try again in 30 s/)).toBeOnTheScreen()
+  expect(showPreAnalysisAd).not.toHaveBeenCalled()
+})
+
+test("a Pro player's used-up quota shows the reset time without the Pro prompt", async () => {
+  await startAnalysis({ isPro: true, usedCount: 4 })
+  expect(await screen.findByText(/Resets at/)).toBeOnTheScreen()
+  expect(screen.queryByText('Go Pro')).toBeNull()
+})
+
+test("a finding with an unknown code is shown as the server's text", async () => {
+  await startAnalysis()
+  expect(await screen.findByText('English text from the server')).toBeOnTheScreen()
+})
+
+test('a result names the cards that were not simulated', async () => {
+  await startAnalysis()
+  expect(await screen.findByText(/Not simulated: Charizard ex/)).toBeOnTheScreen()
+})
