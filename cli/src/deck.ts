@@ -1,6 +1,8 @@
 import { Command } from 'commander'
+import { analyseCommand } from './deck/analyse-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('deck').description('Read, simulate and analyse decks on the bundled data')
+program.addCommand(analyseCommand)
 
 await runProgram(program)

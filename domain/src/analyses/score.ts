@@ -1,13 +1,13 @@
 /**
  * The score is linear between these points. Tournament archetypes win 44 to 57% of their matches, so the best of them
- * reach Diamond (54.5%) and the others Platinum (49%) or Gold (42%). Bronze ends at 30%.
+ * reach Diamond (54%) and the others Platinum (49%) or Gold (42%). Bronze ends at 30%.
  */
 const SCORE_ANCHORS = [
   { winRate: 0, score: 0 },
   { winRate: 30, score: 40 },
   { winRate: 42, score: 60 },
   { winRate: 49, score: 75 },
-  { winRate: 54.5, score: 90 },
+  { winRate: 54, score: 90 },
   { winRate: 62, score: 100 },
 ] as const
 

@@ -1,0 +1,145 @@
+import type { Catalogue } from '@deck/domain/cards'
+import type { DeckList } from '@deck/domain/decks'
+import { getAdjustedWinRate, getArchetypeDeck, PRIOR_MATCH_COUNT, type Archetype } from '@deck/domain/meta'
+import { sumBy, zipWith } from 'es-toolkit'
+import type { FieldGames, OpponentGames } from '../field.ts'
+import { countOutcomes } from '../pool/series.ts'
+import { compareDecks } from '../similarity.ts'
+import { getRatio, getWeightedMean, toLogit, toProbability, Z_80 } from '../statistics.ts'
+import type { CalibratedOpponent } from './calibration.ts'
+import { correctUntestedStrength, correctVariantDifference } from './corrections.ts'
+import type { DeckEstimate, Estimate, Estimator } from './estimator.ts'
+import { getPairedStandardError, getSimulatedWinRate } from './simulated-rates.ts'
+
+/** Sharpens the similarity weights, so that only near twins of the nearest archetype are pooled with it. */
+const POOLING_EXPONENT = 4
+const MIN_EVIDENCE_SIMILARITY = 0.25
+
+/** The fraction of a simulated matchup effect that is expected in real matches. */
+const MATCHUP_SLOPE = 0.5
+/** Games at the expected rate that are added to each simulated matchup. */
+const MATCHUP_PRIOR_GAME_COUNT = 20
+
+// Standard deviations of the model's error, in logits.
+const TESTED_LIST_ERROR = 0.08
+const UNTESTED_LIST_ERROR = 0.25
+const MATCHUP_ERROR = 0.25
+/** The standard deviation of the model's error in a gain, as a probability. */
+const GAIN_ERROR = 0.004
+const RELATIVE_GAIN_ERROR = 0.25
+
+/** The pooled tournament record of the archetypes that are closest to a deck. */
+interface Reference {
+  archetype: Archetype
+  similarity: number
+  sharedCardCount: number
+  matchCount: number
+  realStrength: number
+  simulatedStrength: number
+}
+
+interface DeckStrength {
+  simulated: number
+  real: number
+  error: number
+}
+
+function getRealStrength(record: { wins: number; losses: number }): number {
+  return toLogit(getAdjustedWinRate(record) / 100)
+}
+
+function createWinRateEstimate(logit: number, error: number): Estimate {
+  const margin = Z_80 * error
+  return { value: toProbability(logit), range: [toProbability(logit - margin), toProbability(logit + margin)] }
+}
+
+function createGainEstimate(value: number, samplingError: number): Estimate {
+  const margin = Z_80 * Math.hypot(samplingError, GAIN_ERROR, RELATIVE_GAIN_ERROR * value)
+  return { value, range: [Math.max(-1, value - margin), Math.min(1, value + margin)] }
+}
+
+function findReference(deck: DeckList, field: readonly CalibratedOpponent[], catalogue: Catalogue): Reference {
+  const neighbors = field.map((opponent) => ({
+    ...opponent,
+    ...compareDecks(deck, getArchetypeDeck(opponent.archetype), catalogue),
+  }))
+  const nearest = neighbors.reduce((best, neighbor) => (neighbor.similarity > best.similarity ? neighbor : best))
+  const pooled = neighbors.map(({ archetype, similarity, simulatedStrength }) => {
+    const closeness = getRatio(similarity, nearest.similarity) ** POOLING_EXPONENT
+    const weight = closeness * Math.max(1, archetype.matchCount)
+    return { weight, simulatedStrength, wins: closeness * archetype.wins, losses: closeness * archetype.losses }
+  })
+  const record = { wins: sumBy(pooled, ({ wins }) => wins), losses: sumBy(pooled, ({ losses }) => losses) }
+  return {
+    archetype: nearest.archetype,
+    similarity: nearest.similarity,
+    sharedCardCount: nearest.sharedCardCount,
+    matchCount: Math.round(record.wins + record.losses),
+    realStrength: getRealStrength(record),
+    simulatedStrength: getWeightedMean(pooled, ({ simulatedStrength }) => simulatedStrength),
+  }
+}
+
+/** Blends two readings of a deck by its similarity: as a variant of `reference`, and as an untested list. */
+function correctStrength(simulatedStrength: number, reference: Reference): number {
+  const asVariant = reference.realStrength + correctVariantDifference(simulatedStrength - reference.simulatedStrength)
+  return reference.similarity * asVariant + (1 - reference.similarity) * correctUntestedStrength(simulatedStrength)
+}
+
+/** Returns the derivative of the corrected win rate with respect to the simulated one. */
+function getCorrectionSlope(simulatedStrength: number, reference: Reference): number {
+  const [low, high] = [simulatedStrength - 0.05, simulatedStrength + 0.05]
+  const rise = toProbability(correctStrength(high, reference)) - toProbability(correctStrength(low, reference))
+  return rise / (toProbability(high) - toProbability(low))
+}
+
+function getStrengthError({ similarity, matchCount }: Reference): number {
+  // The logit of a rate near 50% over n matches has a variance of 4 / n.
+  const testedVariance = 4 / (matchCount + PRIOR_MATCH_COUNT) + TESTED_LIST_ERROR ** 2
+  return Math.sqrt(similarity * testedVariance + (1 - similarity) * UNTESTED_LIST_ERROR ** 2)
+}
+
+/** A Bradley-Terry model on real strengths, plus part of what simulated strengths leave unexplained in the matchup. */
+function estimateMatchup(strength: DeckStrength, opponent: CalibratedOpponent, games: OpponentGames): Estimate {
+  const { wins, losses } = countOutcomes(games.outcomes)
+  const expectedLogit = strength.simulated - opponent.simulatedStrength
+  const priorWins = MATCHUP_PRIOR_GAME_COUNT * toProbability(expectedLogit)
+  const matchupEffect = toLogit((wins + priorWins) / (wins + losses + MATCHUP_PRIOR_GAME_COUNT)) - expectedLogit
+  const logit = strength.real - getRealStrength(opponent.archetype) + MATCHUP_SLOPE * matchupEffect
+  return createWinRateEstimate(logit, Math.hypot(strength.error, MATCHUP_ERROR))
+}
+
+/** Returns an estimator whose evidence is each archetype's overall tournament record. */
+export function createArchetypeEstimator(field: readonly CalibratedOpponent[], catalogue: Catalogue): Estimator {
+  function rateDeck(games: FieldGames): DeckStrength & { reference: Reference } {
+    const reference = findReference(games.deck, field, catalogue)
+    const simulated = toLogit(getSimulatedWinRate(games))
+    return { reference, simulated, real: correctStrength(simulated, reference), error: getStrengthError(reference) }
+  }
+
+  function estimateDeck(games: FieldGames): DeckEstimate {
+    const strength = rateDeck(games)
+    const { archetype, sharedCardCount, matchCount, similarity } = strength.reference
+    const hasEvidence = similarity >= MIN_EVIDENCE_SIMILARITY && matchCount > 0
+    return {
+      winRate: createWinRateEstimate(strength.real, strength.error),
+      matchups: zipWith(field, games.opponents, (opponent, played) => estimateMatchup(strength, opponent, played)),
+      evidence: hasEvidence ? { archetype, sharedCardCount, matchCount } : null,
+    }
+  }
+
+  function estimateGain(before: FieldGames, after: FieldGames): Estimate {
+    const [from, to] = [rateDeck(before), rateDeck(after)]
+    const slope =
+      (getCorrectionSlope(from.simulated, from.reference) + getCorrectionSlope(to.simulated, to.reference)) / 2
+    const gain = toProbability(to.real) - toProbability(from.real)
+    return createGainEstimate(gain, slope * getPairedStandardError(before, after))
+  }
+
+  function estimateMatchupGain(before: FieldGames, after: FieldGames): Estimate {
+    const simulatedGain = getSimulatedWinRate(after) - getSimulatedWinRate(before)
+    return createGainEstimate(MATCHUP_SLOPE * simulatedGain, MATCHUP_SLOPE * getPairedStandardError(before, after))
+  }
+
+  return { estimateDeck, estimateGain, estimateMatchupGain }
+}

@@ -1,0 +1,82 @@
+import type { Finding } from '@deck/domain/analyses'
+import { groupBy, round, sumBy, uniqBy } from 'es-toolkit'
+import { listEvolutions } from '../deck-structure.ts'
+import { getMedianTurn } from '../records/deck-profile.ts'
+import type { AssistKind, GameRecord } from '../records/game-record.ts'
+import { sortDescending } from '../statistics.ts'
+import { splitGames, type RatedProfile } from './compare-games.ts'
+import { createFinding, referToCards, selectFindings, type RankedFinding } from './create-finding.ts'
+
+const MAX_SYNERGY_COUNT = 4
+const MIN_FREQUENCY = 0.08
+/** A card that makes up this share of what a source draws is searched for, not drawn by chance. */
+const MIN_SEARCH_SHARE = 0.25
+
+/** `damage` and `switch` imply a knock-out, which inflates their effect. Nearly every deck has a `draw` assist. */
+const WEIGHT_BY_KIND: Record<AssistKind, number> = {
+  energy: 1.5,
+  evolution: 1.5,
+  healing: 1,
+  tool: 1,
+  damage: 0.6,
+  switch: 0.6,
+  draw: 0.4,
+}
+
+interface Synergy extends RankedFinding {
+  sourceId: string
+  targetId: string
+}
+
+function findAssistSynergies(profile: RatedProfile): Synergy[] {
+  const assists = profile.games.flatMap((game) => game.assists.map((assist) => ({ ...assist, game })))
+  const assistsBySource = groupBy(assists, ({ kind, sourceId }) => `${kind}/${sourceId}`)
+
+  return Object.values(assistsBySource).flatMap((sourceAssists) =>
+    uniqBy(sourceAssists, ({ targetId }) => targetId).flatMap(({ kind, sourceId, targetId }) => {
+      const pairAssists = sourceAssists.filter((assist) => assist.targetId === targetId)
+      const isChanceDraw = kind === 'draw' && pairAssists.length < MIN_SEARCH_SHARE * sourceAssists.length
+      if (sourceId === targetId || isChanceDraw) return []
+
+      const games = new Set(pairAssists.map(({ game }) => game))
+      const { frequency, effect, parameters } = splitGames(profile, (game) => games.has(game))
+      if (frequency < MIN_FREQUENCY) return []
+      const finding = createFinding(`synergy_${kind}`, {
+        source: referToCards(sourceId),
+        target: referToCards(targetId),
+        amount: round(sumBy(pairAssists, ({ amount }) => amount) / games.size, kind === 'energy' ? 1 : 0),
+        ...parameters,
+      })
+      return [{ finding, sourceId, targetId, importance: WEIGHT_BY_KIND[kind] * frequency * effect }]
+    }),
+  )
+}
+
+function findEvolutionLines(profile: RatedProfile): Synergy[] {
+  const deckCards = profile.cards.map(({ card }) => card)
+  return deckCards.flatMap((evolution) => {
+    const earlierStage = deckCards.find((card) => card.name === evolution.evolvesFrom)
+    if (!earlierStage || listEvolutions(evolution, deckCards, profile.catalogue).length > 0) return []
+
+    const getPlayTurn = (game: GameRecord) => game.playTurns[evolution.id]
+    const turn = getMedianTurn(profile.games.map(getPlayTurn))
+    const { frequency, effect, parameters } = splitGames(profile, (game) => (getPlayTurn(game) ?? Infinity) <= turn)
+    if (frequency < MIN_FREQUENCY) return []
+    const [sourceId, targetId] = [earlierStage.id, evolution.id]
+    const cards = { source: referToCards(sourceId), target: referToCards(targetId) }
+    const finding = createFinding('synergy_evolution_line', { ...cards, turn, ...parameters })
+    return [{ finding, sourceId, targetId, importance: frequency * effect }]
+  })
+}
+
+/** Returns the pairs of cards that acted together in games that were won more often than the rest. */
+export function findSynergies(profile: RatedProfile): Finding[] {
+  const isSimulated = (cardId: string) => profile.cards.some((entry) => entry.card.id === cardId && entry.isSimulated)
+  const assistSynergies = findAssistSynergies(profile).filter(({ sourceId }) => isSimulated(sourceId))
+  const synergies = [...assistSynergies, ...findEvolutionLines(profile)].filter(({ importance }) => importance > 0)
+  const ranked = sortDescending(synergies, ({ importance }) => importance)
+  return selectFindings(
+    uniqBy(ranked, ({ sourceId }) => sourceId),
+    MAX_SYNERGY_COUNT,
+  )
+}

@@ -1,0 +1,146 @@
+import type { Finding } from '@deck/domain/analyses'
+import { isBasicPokemon } from '@deck/domain/cards'
+import { groupBy, maxBy, minBy, sumBy } from 'es-toolkit'
+import { getCard, listCopies } from '../deck-cards.ts'
+import { isLostWithEmptyBoard, isReadyByTurn } from '../records/deck-profile.ts'
+import { getFraction, getWeightedMean, toPercentage } from '../statistics.ts'
+import { splitGames, type RatedProfile } from './compare-games.ts'
+import { createFinding, referToCards, selectFindings, type RankedFinding } from './create-finding.ts'
+import { describeDeadCard, describeDefect } from './defects.ts'
+import { findThreat, type RatedMatchup } from './matchups.ts'
+
+const MAX_WEAKNESS_COUNT = 5
+const MAX_DEFECT_COUNT = 3
+const MAX_DEAD_CARD_PLAY_RATE = 0.5
+/** The approximate cost of a card that does nothing, as a fraction of games. */
+const DEAD_CARD_COST = 0.03
+const MIN_EMPTY_BOARD_SHARE = 0.2
+/** The assumed fraction of empty-board losses that one more Pokémon would turn into wins. */
+const EMPTY_BOARD_RECOVERY_RATE = 0.25
+
+type WeaknessFinder = (profile: RatedProfile, matchups: RatedMatchup[]) => RankedFinding | undefined
+
+function getMostImportant(findings: RankedFinding[]): RankedFinding | undefined {
+  return maxBy(findings, ({ importance }) => importance)
+}
+
+/** Compares the matchups of `group` with the whole field. */
+function rateMatchupGroup(group: RatedMatchup[], matchups: RatedMatchup[]) {
+  const fieldShare = sumBy(group, ({ archetype }) => archetype.share) / 100
+  const winRate = getWeightedMean(group, ({ estimate }) => estimate.value)
+  return {
+    importance: fieldShare * (getWeightedMean(matchups, ({ estimate }) => estimate.value) - winRate),
+    parameters: { fieldShare: toPercentage(fieldShare), winRate: toPercentage(winRate) },
+  }
+}
+
+const findDeadCard: WeaknessFinder = ({ cards }) => {
+  const candidates = cards.filter(({ isSimulated, defect }) => isSimulated && defect === null)
+  const leastPlayed = minBy(candidates, ({ playRate }) => playRate)
+  if (!leastPlayed || leastPlayed.playRate > MAX_DEAD_CARD_PLAY_RATE) return undefined
+  return { finding: describeDeadCard(leastPlayed), importance: DEAD_CARD_COST * (1 - leastPlayed.playRate) }
+}
+
+const findBadOpening: WeaknessFinder = (profile) => {
+  const basicIds = profile.cards.filter(({ card }) => isBasicPokemon(card)).map(({ card }) => card.id)
+  const openings = basicIds.map((cardId) => {
+    const { frequency, effect, parameters } = splitGames(profile, ({ openingHandIds }) => {
+      const openingBasicIds = openingHandIds.filter((id) => basicIds.includes(id))
+      return openingBasicIds.length === 1 && openingBasicIds[0] === cardId
+    })
+    const finding = createFinding('bad_opening', { card: referToCards(cardId), ...parameters })
+    return { finding, importance: -frequency * effect }
+  })
+  return getMostImportant(openings)
+}
+
+const findSlowSetup: WeaknessFinder = (profile) => {
+  const { mainAttack } = profile
+  if (!mainAttack) return undefined
+  const turn = mainAttack.medianReadyTurn + 1
+  const { frequency, effect, parameters } = splitGames(profile, (game) => !isReadyByTurn(game, mainAttack, turn))
+  const attack = { card: referToCards(mainAttack.card.id), attack: mainAttack.attack.name }
+  return { finding: createFinding('slow_setup', { ...attack, turn, ...parameters }), importance: -frequency * effect }
+}
+
+const findTurnOrderGap: WeaknessFinder = (profile) => {
+  const { mainAttack } = profile
+  if (!mainAttack) return undefined
+  const turn = mainAttack.medianReadyTurn
+  const isFirstWorse = splitGames(profile, (game) => game.isFirstPlayer).effect < 0
+  const { frequency, effect, parameters } = splitGames(profile, (game) => game.isFirstPlayer === isFirstWorse)
+  const getReadyRate = (isFirstPlayer: boolean) => {
+    const games = profile.games.filter((game) => game.isFirstPlayer === isFirstPlayer)
+    return toPercentage(getFraction(games, (game) => isReadyByTurn(game, mainAttack, turn)))
+  }
+  const [readyRate, otherReadyRate] = [getReadyRate(true), getReadyRate(false)]
+  const card = referToCards(mainAttack.card.id)
+  const finding = isFirstWorse
+    ? createFinding('worse_going_first', { card, turn, readyRate, otherReadyRate, ...parameters })
+    : createFinding('worse_going_second', { card, ...parameters })
+  return { finding, importance: -frequency * effect }
+}
+
+const findEmptyBoardLosses: WeaknessFinder = ({ games, deck, catalogue, winRate }) => {
+  const losses = games.filter((game) => game.result === 'loss')
+  const lossShare = getFraction(losses, isLostWithEmptyBoard)
+  if (lossShare < MIN_EMPTY_BOARD_SHARE) return undefined
+  const basics = listCopies(deck, catalogue).filter(isBasicPokemon)
+  const finding = createFinding('empty_board', {
+    basics: referToCards(...basics.map((card) => card.id)),
+    lossShare: toPercentage(lossShare),
+  })
+  return { finding, importance: EMPTY_BOARD_RECOVERY_RATE * lossShare * (1 - winRate) }
+}
+
+const findTypeWeakness: WeaknessFinder = ({ cards, catalogue }, matchups) => {
+  const weakness = maxBy(cards, ({ concededPointShare }) => concededPointShare)?.card.weakness
+  if (!weakness) return undefined
+  const exploiting = matchups.filter(({ records }) => {
+    const threat = findThreat(records)
+    const attacker = threat && getCard(threat.cardId, catalogue)
+    return attacker?.energyType === weakness || attacker?.secondEnergyType === weakness
+  })
+  const { importance, parameters } = rateMatchupGroup(exploiting, matchups)
+  const weakIds = cards.filter(({ card }) => card.weakness === weakness).map(({ card }) => card.id)
+  const subjects = { cards: referToCards(...weakIds), type: { types: [weakness] } }
+  return { finding: createFinding('type_weakness', { ...subjects, ...parameters }), importance }
+}
+
+const findOpposingThreat: WeaknessFinder = (_profile, matchups) => {
+  const groups = Object.values(groupBy(matchups, ({ records }) => findThreat(records)?.cardId ?? ''))
+  const threats = groups.flatMap((group) => {
+    const threat = findThreat(group.flatMap(({ records }) => records))
+    if (!threat) return []
+    const { importance, parameters } = rateMatchupGroup(group, matchups)
+    const finding = createFinding('opposing_threat', {
+      threat: referToCards(threat.cardId),
+      victim: referToCards(threat.victimId),
+      pointShare: toPercentage(threat.pointShare),
+      ...parameters,
+    })
+    return [{ finding, importance }]
+  })
+  return getMostImportant(threats)
+}
+
+const DECK_FINDERS = [findDeadCard, findBadOpening, findSlowSetup, findTurnOrderGap, findEmptyBoardLosses]
+const FIELD_FINDERS = [findTypeWeakness, findOpposingThreat]
+
+/** Returns unusable cards, then the deck's most costly weaknesses, then its worst exposure to the field. */
+export function findWeaknesses(profile: RatedProfile, matchups: RatedMatchup[]): Finding[] {
+  const runFinders = (finders: WeaknessFinder[], maxCount: number) => {
+    const candidates = finders.flatMap((findWeakness) => findWeakness(profile, matchups) ?? [])
+    return selectFindings(
+      candidates.filter(({ importance }) => importance > 0),
+      maxCount,
+    )
+  }
+  const defectCandidates = profile.cards.flatMap((entry) => {
+    const finding = describeDefect(profile, entry)
+    return finding ? [{ finding, importance: entry.defect === 'never_played' ? DEAD_CARD_COST : 1 }] : []
+  })
+  const defects = selectFindings(defectCandidates, MAX_DEFECT_COUNT)
+  const exposures = runFinders(FIELD_FINDERS, defects.length > 0 ? 1 : FIELD_FINDERS.length)
+  return [...defects, ...runFinders(DECK_FINDERS, MAX_WEAKNESS_COUNT - defects.length - exposures.length), ...exposures]
+}

@@ -1,0 +1,2 @@
+export * from './game-pool.ts'
+export * from './series.ts'

@@ -1,0 +1,48 @@
+import { availableParallelism } from 'node:os'
+import { createSimulationEngine, DEFAULT_SEED } from '@deck/analysis'
+import { createGamePool } from '@deck/analysis/pool'
+import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { bundledMeta } from '@deck/server/bundled/meta'
+import { presentReport } from '@deck/server/features/analyses/present-analysis'
+import { validateReport } from '@deck/server/features/analyses/validate-report'
+import { Command } from 'commander'
+import { createIntegerParser } from '../parse-integer.ts'
+import { formatAnalysis } from './format-analysis.ts'
+import { readDeckFile } from './read-deck-file.ts'
+
+interface AnalyseOptions {
+  json?: boolean
+  seed: number
+  threads: number
+}
+
+function toSeconds(milliseconds: number): number {
+  return Math.round(milliseconds) / 1000
+}
+
+export const analyseCommand = new Command('analyse')
+  .description('Print the Pro analysis of a deck')
+  .argument('<file>', 'deck list')
+  .option('--json', 'print JSON')
+  .option('--seed <number>', 'seed of the simulated games', createIntegerParser(0, 2 ** 32 - 1), DEFAULT_SEED)
+  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .action(async (file: string, { json, seed, threads }: AnalyseOptions) => {
+    const deck = readDeckFile(file)
+    const data = { catalogue: bundledCatalogue, meta: bundledMeta }
+    const pool = createGamePool({ threadCount: threads })
+    try {
+      const engine = createSimulationEngine(pool)
+      await engine.prepare(data)
+      const startTime = performance.now()
+      const report = validateReport(await engine.analyse({ ...data, deck, seed }), deck, data.catalogue)
+      const timing = { seconds: toSeconds(performance.now() - startTime), startupSeconds: toSeconds(startTime) }
+
+      if (json)
+        console.log(
+          JSON.stringify({ ...presentReport(report, 'pro', data.catalogue), games: report.gameCount, ...timing }),
+        )
+      else console.log(formatAnalysis(report, data.catalogue))
+    } finally {
+      await pool.close()
+    }
+  })
