@@ -4,9 +4,8 @@ import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
 import { AD_TIMEOUT_MS } from '../../src/features/analyses/run/play-ad.ts'
 import { renderApp } from '../support/render-app.tsx'
-import { createMemoryStorage } from '../support/test-services.ts'
+import { createSignedInStorage, TEST_PROFILE } from '../support/test-account.ts'
 
-const USER_ID = '00000000-0000-4000-8000-000000000001'
 const DECK_ID = '00000000-0000-4000-8000-000000000002'
 const ANALYSIS_ID = '00000000-0000-4000-8000-000000000003'
 const TIMESTAMP = '2027-01-08T12:00:00.000Z'
@@ -51,7 +50,6 @@ const baseAnalysis = {
 const doneAnalysis = { ...baseAnalysis, status: 'done', result }
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs))
-const serializeItem = (value) => JSON.stringify({ version: 1, value })
 
 /** Presses Analyse on Home for a signed-in player with one deck. */
 async function startAnalysis({
@@ -61,23 +59,9 @@ async function startAnalysis({
   showPreAnalysisAd = async () => {},
   replies,
 } = {}) {
-  const profile = {
-    id: USER_ID,
-    email: null,
-    displayName: 'Robin',
-    friendId: null,
-    languages: ['en'],
-    avatarId: 'novice',
-    isPro,
-    proExpiresAt: isPro ? '2099-01-01T00:00:00.000Z' : null,
-    createdAt: TIMESTAMP,
-  }
-  const storage = createMemoryStorage({
-    session: serializeItem({ userId: USER_ID, accessToken: 'access', refreshToken: 'refresh' }),
-    profile: serializeItem(profile),
-  })
+  const profile = { ...TEST_PROFILE, isPro, proExpiresAt: isPro ? '2099-01-01T00:00:00.000Z' : null }
   await renderApp({
-    services: { deviceStorage: storage, secureStorage: storage, ads: { showPreAnalysisAd } },
+    services: { ...createSignedInStorage(profile), ads: { showPreAnalysisAd } },
     replies: {
       'GET /me': profile,
       'GET /decks': {

@@ -16,6 +16,7 @@ import {
   Spinner,
   Text,
 } from '../../ui/index.ts'
+import { useOpenSignIn } from '../accounts/use-open-sign-in.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { useDecks } from '../decks/use-decks.ts'
 import { useMeta } from '../meta/use-meta.ts'
@@ -87,6 +88,7 @@ function PlayerContent() {
 
 function GuestContent() {
   const { t } = useTranslation('analyses')
+  const openSignIn = useOpenSignIn()
   return (
     <>
       <Introduction />
@@ -95,7 +97,7 @@ function GuestContent() {
         <Column grow>
           <Text variant="row">{t('home.freeAnalyses', { count: DAILY_ANALYSIS_LIMIT.free })}</Text>
         </Column>
-        <Button label={t('home.signIn')} onPress={() => router.push('/sign-in')} />
+        <Button label={t('home.signIn')} onPress={openSignIn} />
       </Row>
     </>
   )
