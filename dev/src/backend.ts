@@ -3,7 +3,7 @@ import { createSmtpMailer } from '@deck/server/adapters/mail/smtp-mailer'
 import { buildServer } from '@deck/server/build-server'
 import { systemClock } from '@deck/server/clock'
 import { createDependencies } from '@deck/server/create-dependencies'
-import { startWorker } from '@deck/server/jobs/start-worker'
+import { startSimulationWorker } from '@deck/server/jobs/start-simulation-worker'
 import { prepareDatabase } from '@deck/server/prepare-database'
 import { pino } from 'pino'
 import { createDevPurchaseVerifier } from './dev-purchase-verifier.ts'
@@ -40,7 +40,7 @@ export async function startBackend({ databaseUrl, appUrl, apiPort, onMail }: Bac
   server.get('/dev/mails', () => mailCatcher.mails)
   server.post('/dev/sign-in', () => signInTestUser(deps))
   const apiUrl = await server.listen({ host: '127.0.0.1', port: apiPort })
-  const worker = await startWorker(databaseUrl, deps)
+  const worker = await startSimulationWorker(databaseUrl, deps)
 
   return {
     apiUrl,

@@ -14,6 +14,7 @@ export function createProductionServices(settings: Settings): ExternalServices {
     signingKey: settings.SIGNING_KEY,
     publicUrl: settings.PUBLIC_URL,
     mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, logger }),
+    analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT },
     purchaseVerifiers: [],
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { DEFAULT_ANALYSIS_LIMITS } from './features/analyses/limits.ts'
 
 const MIN_SIGNING_KEY_LENGTH = 32
 
@@ -16,6 +17,9 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
+  /** Simulation threads of a worker process. Defaults to one per core. */
+  ANALYSIS_THREADS: z.coerce.number().int().min(1).optional(),
+  ANALYSIS_QUEUE_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_ANALYSIS_LIMITS.maxQueuedCount),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 })
 

@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace'
 import { createDependencies } from './create-dependencies.ts'
 import { createProductionServices } from './create-production-services.ts'
-import { startWorker } from './jobs/start-worker.ts'
+import { startSimulationWorker } from './jobs/start-simulation-worker.ts'
 import { prepareDatabase } from './prepare-database.ts'
 import { readSettingsOrExit } from './settings.ts'
 
@@ -12,7 +12,11 @@ const settings = readSettingsOrExit()
 await prepareDatabase(settings.DATABASE_URL)
 
 const services = createProductionServices(settings)
-const worker = await startWorker(settings.DATABASE_URL, createDependencies(services))
+const worker = await startSimulationWorker(
+  settings.DATABASE_URL,
+  createDependencies(services),
+  settings.ANALYSIS_THREADS,
+)
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: services.logger }, async ({ err }) => {
   if (err) services.logger.error({ err }, 'Unhandled error')
