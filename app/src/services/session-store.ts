@@ -1,5 +1,6 @@
 import { profileSchema, revokeSession, tokenPairSchema, type Profile, type SignInReply } from '@deck/contract/accounts'
 import type { QueryClient } from '@tanstack/react-query'
+import type { Href } from 'expo-router'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Api } from './api.ts'
@@ -17,6 +18,8 @@ export interface SessionState {
   profile: Profile | null
   /** Why the server ended the previous session. */
   endReason: SessionEndReason | null
+  /** The screen to open when sign-in completes. */
+  returnHref?: Href
   api: Api
   queryClient: QueryClient
 }
@@ -28,6 +31,7 @@ export interface SessionStore {
   continueAsGuest(): Promise<void>
   /** Ignores a profile of any account but the current one. */
   setProfile(profile: Profile): void
+  setReturnHref(returnHref: Href | undefined): void
 }
 
 const credentialsSchema = tokenPairSchema.extend({ userId: z.string() })
@@ -103,7 +107,7 @@ export async function loadSessionStore({
     },
 
     async continueAsGuest() {
-      state.setState({ session: { status: 'guest', userId: null }, endReason: null })
+      state.setState({ session: { status: 'guest', userId: null }, endReason: null, returnHref: undefined })
       await isGuestItem.write(true).catch(ignoreFailure)
     },
 
@@ -112,5 +116,7 @@ export async function loadSessionStore({
       state.setState({ profile })
       profileItem.write(profile).catch(ignoreFailure)
     },
+
+    setReturnHref: (returnHref) => state.setState({ returnHref }),
   }
 }

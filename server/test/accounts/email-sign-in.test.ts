@@ -69,6 +69,16 @@ test('five wrong attempts disable the code', async () => {
   expect((await sendCode(mail)).body.code).toBe('sign_in_expired')
 })
 
+test('new mails do not allow more than 30 attempts a day', async () => {
+  const email = createEmailAddress()
+  for (let mailCount = 0; mailCount < 6; mailCount++) {
+    const mail = await requestMail(email)
+    await runConcurrently(5, () => sendWrongCode(mail))
+    server.clock.advanceBy(MINUTE_MS)
+  }
+  expect((await sendCode(await requestMail(email))).status).toBe(429)
+})
+
 test('wrong attempts do not disable the link', async () => {
   const mail = await requestMail()
   await runConcurrently(6, () => sendWrongCode(mail))

@@ -2,28 +2,31 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { CardFace, Column, GradeBadge, spacing, Text } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { useIsKeyboardVisible } from './use-is-keyboard-visible.ts'
 
 const styles = StyleSheet.create({
-  fan: { height: 204, alignItems: 'center' },
+  fan: { height: 212, alignItems: 'center' },
+  hidden: { display: 'none' },
   leftCard: { position: 'absolute', transform: [{ translateX: -98 }, { translateY: 18 }, { rotate: '-11deg' }] },
   rightCard: { position: 'absolute', transform: [{ translateX: 98 }, { translateY: 18 }, { rotate: '11deg' }] },
   centerCard: { position: 'absolute' },
-  badge: { position: 'absolute', transform: [{ translateX: 52 }, { translateY: 128 }] },
+  badge: { position: 'absolute', transform: [{ translateY: 138 }] },
 })
 
-/** In drawing order. */
 const FANNED_CARDS = [
   { cardId: 'A1-004', style: styles.leftCard },
-  { cardId: 'A1-056', style: styles.rightCard },
   { cardId: 'A1-036', style: styles.centerCard },
+  { cardId: 'A1-056', style: styles.rightCard },
 ]
 
 export function SignInHero() {
   const { t } = useTranslation(['accounts', 'common'])
   const catalogue = useCatalogue()
+  // Without the cards, the e-mail field and its button fit above the keyboard of a small phone.
+  const isKeyboardVisible = useIsKeyboardVisible()
   return (
     <Column gap={spacing.sm}>
-      <View aria-hidden style={styles.fan}>
+      <View aria-hidden style={isKeyboardVisible ? styles.hidden : styles.fan}>
         {FANNED_CARDS.map(({ cardId, style }) => (
           <View key={cardId} style={style}>
             <CardFace card={catalogue.findCard(cardId)} size="medium" />

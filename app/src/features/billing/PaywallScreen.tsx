@@ -1,10 +1,10 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../services/services.ts'
 import { useProfile, useSession } from '../../services/session.ts'
 import { BackHeader, Button, Column, Notice, Screen, spacing, Text, useGoBack } from '../../ui/index.ts'
 import { AvatarGrid } from '../accounts/AvatarGrid.tsx'
 import { TopGlow } from '../accounts/TopGlow.tsx'
+import { useOpenSignIn } from '../accounts/use-open-sign-in.ts'
 import { useRestorePurchases, type BillingAccount } from './billing-queries.ts'
 import { PlanComparison } from './PlanComparison.tsx'
 import { SubscribeButton } from './SubscribeButton.tsx'
@@ -22,10 +22,11 @@ function PaywallAction({ isPro }: { isPro: boolean }) {
   const { billing } = useServices()
   const { userId } = useSession()
   const goBack = useGoBack()
+  const openSignIn = useOpenSignIn()
 
   if (isPro) return <Button label={t('common:actions.done')} onPress={goBack} />
   if (!billing) return <Notice tone="warn" message={t('paywall.unavailable')} />
-  if (!userId) return <Button label={t('paywall.signIn')} onPress={() => router.push('/sign-in')} />
+  if (!userId) return <Button label={t('paywall.signIn')} onPress={openSignIn} />
   return <SubscribeButton billing={billing} userId={userId} />
 }
 
@@ -55,7 +56,7 @@ export function PaywallScreen({ highlightedAvatarId }: { highlightedAvatarId?: s
       </Column>
       <AvatarGrid isPro={isPro} selectedId={profile?.avatarId} highlightedId={highlightedAvatarId} />
       <PlanComparison />
-      <Column gap={spacing.md}>
+      <Column gap={spacing.md} justify="flex-end" style={{ flexGrow: 1 }}>
         <PaywallAction isPro={isPro} />
         <Column>
           <Text variant="caption" color="text3" align="center">

@@ -13,10 +13,11 @@ import { composeSignInMail, type Mailer } from './sign-in-mail.ts'
 
 const LINK_TOKEN_BYTES = 32
 
-/** Each mail allows more guesses at a code, so this also bounds the guesses at one account. */
 const MAILS_PER_ADDRESS: RateLimit = { name: 'sign-in-address', maxCount: 10, windowSeconds: 3600 }
 /** High, because a mobile carrier puts many players behind one IP address. */
 const MAILS_PER_IP_ADDRESS: RateLimit = { name: 'sign-in-ip', maxCount: 300, windowSeconds: 3600 }
+/** Bounds the guesses at one account across mails. A player who reaches it can still use the link. */
+const CODE_ATTEMPTS_PER_ADDRESS: RateLimit = { name: 'sign-in-code', maxCount: 30, windowSeconds: 24 * 3600 }
 
 /** The secrets of the newest sign-in mail to `email`. */
 export interface SignInChallenge {
@@ -90,6 +91,7 @@ export async function redeemCode(
   // Counted before the comparison, so that simultaneous guesses cannot exceed the limit.
   const attemptCount = await deps.signInChallenges.recordCodeAttempt(email, now)
   if (attemptCount === undefined || attemptCount > MAX_SIGN_IN_CODE_ATTEMPTS) throw new Refusal('sign_in_expired')
+  await deps.rateLimiter.consume(CODE_ATTEMPTS_PER_ADDRESS, email)
 
   const isCorrect = await deps.signInChallenges.consumeCode(email, code)
   if (!isCorrect)

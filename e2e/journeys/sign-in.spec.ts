@@ -1,0 +1,93 @@
+import { expect, test } from '@playwright/test'
+import { createEmailAddress, createPlayer, listSignInMails, signInPlayer, storeSession } from '../support/players.ts'
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true })
+const getTab = (page, name) => page.getByRole('tab', { name })
+
+async function requestMail(page, email) {
+  await page.getByLabel('E-mail address').fill(email)
+  await getButton(page, 'Send me a code').click()
+  await expect(page.getByRole('heading', { name: 'Check your mail' })).toBeVisible()
+  return (await listSignInMails(email))[0]
+}
+
+async function signInByCode(page, email) {
+  const { code } = await requestMail(page, email)
+  await page.getByLabel('Sign-in code').fill(code)
+}
+
+test('a new user types the code, sets up a profile and reaches Home', async ({ page }) => {
+  await page.goto('/')
+  await signInByCode(page, createEmailAddress())
+
+  await page.getByLabel('Display name').fill('Mika')
+  await page.getByLabel('Friend ID').fill('0012 3456-7890 1234')
+  await page.getByRole('radio', { name: 'Moss' }).click()
+  await getButton(page, 'Continue').click()
+  await expect(getTab(page, 'Home')).toHaveAttribute('aria-selected', 'true')
+
+  await getTab(page, 'Profile').click()
+  await expect(page.getByText('0012-3456-7890-1234')).toBeVisible()
+  await expect(page.getByRole('radio', { name: 'Moss' })).toBeChecked()
+})
+
+test('a magic link takes a returning player to Home', async ({ page }) => {
+  const { email } = await createPlayer()
+  await page.goto('/')
+  const { link } = await requestMail(page, email)
+  await page.goto(link)
+  await expect(getTab(page, 'Home')).toBeVisible()
+})
+
+test('a used magic link says so and leads back to sign-in', async ({ page }) => {
+  const { email } = await createPlayer()
+  const [{ link }] = await listSignInMails(email)
+  await page.goto(link)
+  await expect(page.getByText('That code or link no longer works')).toBeVisible()
+  await getButton(page, 'Back to sign-in').click()
+  await expect(page.getByLabel('E-mail address')).toBeVisible()
+})
+
+test('a guest who signs in returns to the screen that asked', async ({ page }) => {
+  const { email } = await createPlayer()
+  await page.goto('/')
+  await getButton(page, 'Look around first').click()
+  await getTab(page, 'Profile').click()
+  await getButton(page, 'Sign in').click()
+  await signInByCode(page, email)
+  await expect(getButton(page, 'Edit profile')).toBeVisible()
+})
+
+test('a second account signs in after a sign-out', async ({ page }) => {
+  await signInPlayer(page)
+  await page.goto('/profile')
+  await getButton(page, 'Sign out').click()
+  await getButton(page.getByRole('dialog'), 'Sign out').click()
+  await getButton(page, 'Continue with test user').click()
+  await getTab(page, 'Profile').click()
+  await expect(page.getByText('test-user@example.com')).toBeVisible()
+})
+
+test('an expired access token is refreshed without the player noticing', async ({ page }) => {
+  const player = await createPlayer()
+  await storeSession(page, { ...player, accessToken: 'expired' })
+  await player.callApi('PATCH', '/me', { friendId: '9999999999999999' })
+  await page.goto('/profile')
+  await expect(page.getByText('9999-9999-9999-9999')).toBeVisible()
+})
+
+test('a revoked session returns the player to sign-in with the reason', async ({ page }) => {
+  const player = await createPlayer()
+  await storeSession(page, { ...player, accessToken: 'expired' })
+  await player.callApi('POST', '/auth/sign-out', { refreshToken: player.refreshToken })
+  await page.goto('/profile')
+  await expect(page.getByText('You have been signed out')).toBeVisible()
+})
+
+test('an unreachable server leaves the player signed in', async ({ page }) => {
+  const player = await signInPlayer(page)
+  await page.route('**/api/**', (route) => route.abort())
+  await page.goto('/profile')
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await expect(page.getByText(player.email)).toBeVisible()
+})
