@@ -3,7 +3,7 @@ import { useFormat } from '../../i18n/index.ts'
 import { useMeta } from './use-meta.ts'
 
 /** Without a time, an ISO date parses as UTC midnight, which is the previous day west of Greenwich. */
-function parseLocalDate(isoDate: string): Date {
+export function parseLocalDate(isoDate: string): Date {
   return new Date(`${isoDate}T12:00:00`)
 }
 
