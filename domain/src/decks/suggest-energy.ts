@@ -7,13 +7,17 @@ const MIN_ATTACK_VALUE = 40
 /** A Pokémon with an Ability is often played for the Ability alone. */
 const ABILITY_HOLDER_WEIGHT = 0.3
 const EX_WEIGHT = 2
+/** An attack with this cost or more is usually powered by an effect instead of the Energy Zone. */
+const HIGH_COST = 4
+const HIGH_COST_WEIGHT = 0.6
 /** Each additional type makes the Energy Zone less reliable, so it must add this share of attack value. */
 const EXTRA_TYPE_PENALTY = 0.9
 
 function getAttackValue(attack: Attack, energyTypes: EnergyType[]): number {
   const typedCost = attack.cost.filter((type) => type !== 'colorless')
   const isEnabledByTypes = typedCost.length > 0 && typedCost.every((type) => energyTypes.includes(type))
-  return isEnabledByTypes ? Math.max(attack.damage, MIN_ATTACK_VALUE) : 0
+  if (!isEnabledByTypes) return 0
+  return Math.max(attack.damage, MIN_ATTACK_VALUE) * (attack.cost.length >= HIGH_COST ? HIGH_COST_WEIGHT : 1)
 }
 
 function getCardValue(card: Card, energyTypes: EnergyType[]): number {

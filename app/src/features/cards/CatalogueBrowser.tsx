@@ -90,7 +90,7 @@ export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
           keyExtractor={getRowKey}
           getFixedItemSize={getRowHeight}
           estimatedItemSize={rowHeight}
-          drawDistance={rowHeight}
+          drawDistance={rowHeight / 2}
           recycleItems
           ListEmptyComponent={
             <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>

@@ -1,0 +1,41 @@
+import { beforeEach, expect, jest, test } from '@jest/globals'
+import { act, fireEvent, screen, within } from 'expo-router/testing-library'
+import { DeviceEventEmitter, ScrollView } from 'react-native'
+import * as cardArtwork from '../../src/ui/art/card-artwork.ts'
+import { renderApp } from '../support/render-app.tsx'
+import { createMemoryStorage } from '../support/test-services.ts'
+
+const GRID_LAYOUT = { x: 0, y: 0, width: 718, height: 600 }
+const LAYOUT_DURATION_MS = 200
+
+const getGrid = () => within(screen.getByTestId('catalogue-grid'))
+const pressGridCard = (name) => act(async () => fireEvent.press(getGrid().getByRole('button', { name })))
+
+beforeEach(async () => {
+  const deviceStorage = createMemoryStorage({ 'is-guest': JSON.stringify({ version: 1, value: true }) })
+  await renderApp({ initialUrl: '/decks/new', services: { deviceStorage } })
+  await act(() => jest.advanceTimersByTimeAsync(LAYOUT_DURATION_MS))
+  fireEvent(getGrid().UNSAFE_getByType(ScrollView), 'layout', { nativeEvent: { layout: GRID_LAYOUT } })
+  await act(() => jest.advanceTimersByTimeAsync(LAYOUT_DURATION_MS))
+})
+
+test('adding a card renders no face of any other card', async () => {
+  const getCardArtwork = jest.spyOn(cardArtwork, 'getCardArtwork')
+  await pressGridCard(/^Ivysaur/)
+  expect(new Set(getCardArtwork.mock.calls.map(([card]) => card.name))).toEqual(new Set(['Ivysaur']))
+})
+
+test('a fourth energy type is refused', async () => {
+  for (const name of ['Grass', 'Fire', 'Water', 'Metal']) {
+    await act(async () => fireEvent.press(screen.getByRole('checkbox', { name })))
+  }
+  expect(screen.getByRole('checkbox', { name: 'Metal' })).not.toBeChecked()
+  expect(screen.getByText('At most 3 energy types')).toBeOnTheScreen()
+})
+
+test('the tray shrinks to its counter while the keyboard is open', async () => {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 }
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }))
+  expect(screen.getByText('0 / 20')).toBeVisible()
+  expect(screen.queryByRole('button', { name: 'Analyse' })).toBeNull()
+})
