@@ -1,8 +1,10 @@
 import { Command } from 'commander'
 import { analyseCommand } from './deck/analyse-command.ts'
+import { simulateCommand } from './deck/simulate-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('deck').description('Read, simulate and analyse decks on the bundled data')
 program.addCommand(analyseCommand)
+program.addCommand(simulateCommand)
 
 await runProgram(program)

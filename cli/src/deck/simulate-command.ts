@@ -1,0 +1,68 @@
+import { createGamePool } from '@deck/analysis/pool'
+import type { DeckList } from '@deck/domain/decks'
+import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { compileDeck, PLAYER_NAMES, type PlayerName } from '@deck/sim'
+import { Command, InvalidArgumentError } from 'commander'
+import { createIntegerParser } from '../parse-integer.ts'
+import { readDeckFile } from './read-deck-file.ts'
+
+/** Enough for every thread to load its code and the catalogue before the clock starts. */
+const WARM_UP_GAMES_PER_THREAD = 128
+
+interface SimulateOptions {
+  games: number
+  players: [PlayerName, PlayerName]
+  threads: number
+  seed: number
+  json?: boolean
+}
+
+export function parsePlayers(text: string): [PlayerName, PlayerName] {
+  const [first, second, ...rest] = text.split(',').map((part) => PLAYER_NAMES.find((name) => name === part.trim()))
+  if (first && second && rest.length === 0) return [first, second]
+  throw new InvalidArgumentError(`Expected two of ${PLAYER_NAMES.join(', ')}, separated by a comma.`)
+}
+
+async function simulateGames(decks: [DeckList, DeckList], { games, players, threads, seed }: SimulateOptions) {
+  const pool = createGamePool({ threadCount: threads })
+  try {
+    const warmUpCount = threads * WARM_UP_GAMES_PER_THREAD
+    await pool.playSeries({
+      catalogue: bundledCatalogue,
+      series: [{ decks, players: ['random', 'random'], seed, gameCount: warmUpCount }],
+    })
+    const startUsage = process.cpuUsage()
+    const startTime = performance.now()
+    const [result] = await pool.playSeries({
+      catalogue: bundledCatalogue,
+      series: [{ decks, players, seed, gameCount: games }],
+    })
+    const { user, system } = process.cpuUsage(startUsage)
+    const { wins, losses, ties, decisionCount } = result!
+    const seconds = Math.round(performance.now() - startTime) / 1000
+    return { wins, losses, ties, decisions: decisionCount, cpuSeconds: (user + system) / 1e6, seconds }
+  } finally {
+    await pool.close()
+  }
+}
+
+export const simulateCommand = new Command('simulate')
+  .description('Play games between two decks and print the results of the first')
+  .argument('<first>', 'deck list')
+  .argument('<second>', 'deck list')
+  .option('--games <count>', 'number of games', createIntegerParser(1, 10_000_000), 1000)
+  .option('--players <first,second>', `two of ${PLAYER_NAMES.join(', ')}`, parsePlayers, ['standard', 'standard'])
+  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), 1)
+  .option('--seed <number>', 'seed of the games', createIntegerParser(0, 2 ** 32 - 1), 1)
+  .option('--json', 'print JSON')
+  .action(async (firstFile: string, secondFile: string, options: SimulateOptions) => {
+    const decks: [DeckList, DeckList] = [readDeckFile(firstFile), readDeckFile(secondFile)]
+    const unsimulated = [...new Set(decks.flatMap((deck) => compileDeck(deck, bundledCatalogue).unsimulatedCardIds))]
+    const result = await simulateGames(decks, options)
+    if (options.json) return console.log(JSON.stringify({ ...result, unsimulated }))
+
+    console.log(`${result.wins} wins, ${result.losses} losses and ${result.ties} ties in ${result.seconds} s`)
+    for (const cardId of unsimulated) {
+      console.log(`Played without its unscripted text: ${bundledCatalogue.findCard(cardId)?.name} ${cardId}`)
+    }
+  })

@@ -1,0 +1,33 @@
+import { STOP, WAIT } from './compiled-card.ts'
+import { createFrame, getFrameContext, getInstructionIndex, getSourceCard } from './context.ts'
+import { settleBoard } from './rules/knock-outs.ts'
+import { continueRetreat } from './rules/retreat.ts'
+import { endTurn, runCheckup, startTurn } from './rules/turns.ts'
+import { Phase } from './state/flags.ts'
+import type { Game } from './state/game.ts'
+
+/** Runs the first queued effect until it ends or asks a question. */
+function runEffect(game: Game): void {
+  const context = getFrameContext(game.runningFrame)
+  const { instructions } = game.cards[getSourceCard(context)]!
+  let index = getInstructionIndex(game.runningFrame)
+  for (;;) {
+    const distance = instructions[index]!(game, context)
+    if (distance === STOP) return game.dequeueFrame()
+    if (distance === WAIT) break
+    index += distance
+  }
+  game.runningFrame = createFrame(context, index)
+}
+
+/** Does everything that needs no decision: queued effects, knock-outs and the steps between turns. */
+export function advanceGame(game: Game): void {
+  while (game.questionOptions === 0 && game.phase !== Phase.SetUp && game.phase !== Phase.Over) {
+    if (game.hasQueuedEffect) runEffect(game)
+    else if (game.phase === Phase.Retreat) continueRetreat(game)
+    else if (!settleBoard(game) || game.phase === Phase.Main) return
+    else if (game.phase === Phase.TurnEnd) endTurn(game)
+    else if (game.phase === Phase.Checkup) runCheckup(game)
+    else startTurn(game)
+  }
+}

@@ -1,0 +1,64 @@
+import type { Amount } from '../../language/index.ts'
+import { NEXT, WAIT, type Instruction } from '../compiled-card.ts'
+import { getController, getSelf } from '../context.ts'
+import { NONE, Stat } from '../indices.ts'
+import { flipCoin } from '../rules/luck.ts'
+import { hasStat, sumStat } from '../rules/passives.ts'
+import { ask } from '../rules/questions.ts'
+import { QuestionKind, Register, TurnFlag } from '../state/flags.ts'
+import type { Game } from '../state/game.ts'
+import { compileAmount } from './amounts.ts'
+import type { CompileScope } from './scope.ts'
+
+const PREVIOUS = -1
+
+function flipEffectCoin(game: Game, player: number): boolean {
+  if (player !== game.turnPlayer || !game.hasTurnFlag(TurnFlag.NextCoinIsHeads)) return flipCoin(game, player)
+  game.turnFlags &= ~TurnFlag.NextCoinIsHeads
+  game.observer?.onCoin?.(player, true)
+  return true
+}
+
+const flipUntilTails: Instruction = (game, context) => {
+  let headsCount = 0
+  while (flipEffectCoin(game, getController(context))) headsCount++
+  game.setRegister(Register.HeadsCount, headsCount)
+  return NEXT
+}
+
+function compileCountedFlips(count: Amount, { attack }: CompileScope): Instruction {
+  const getCount = compileAmount(count, attack?.cost)
+  return (game, context) => {
+    const self = getSelf(context)
+    const extraCount = attack ? sumStat(game, self, Stat.extraCoins, self, attack.nameId) : 0
+    let headsCount = 0
+    for (let remaining = getCount(game, context) + extraCount; remaining > 0; remaining--) {
+      if (flipEffectCoin(game, getController(context))) headsCount++
+    }
+    game.setRegister(Register.HeadsCount, headsCount)
+    return NEXT
+  }
+}
+
+/** Branch 0 flips again, and branch 1 keeps the result. */
+function compileReflipOffer(stat: number, usedFlag: number): Instruction {
+  return (game, context) => {
+    if (!hasStat(game, getSelf(context), stat) || game.hasTurnFlag(usedFlag)) return NEXT
+    const branch = ask(game, getController(context), QuestionKind.Branch, 0b11)
+    if (branch === NONE) return WAIT
+    if (branch === 1) return NEXT
+    game.turnFlags |= usedFlag
+    return PREVIOUS
+  }
+}
+
+/** The instructions leave the number of heads in `Register.HeadsCount`. */
+export function compileFlips(count: Amount | 'untilTails', scope: CompileScope): Instruction[] {
+  const flipCoins = count === 'untilTails' ? flipUntilTails : compileCountedFlips(count, scope)
+  if (scope.effectKind === 'ability') return [flipCoins]
+  const offerReflip =
+    scope.effectKind === 'attack'
+      ? compileReflipOffer(Stat.mayReflipAttackCoins, TurnFlag.ReflippedAttackCoins)
+      : compileReflipOffer(Stat.mayReflipTrainerCoins, TurnFlag.ReflippedTrainerCoins)
+  return [flipCoins, offerReflip]
+}

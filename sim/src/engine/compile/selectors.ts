@@ -1,0 +1,119 @@
+import { STAGES } from '@deck/domain/cards'
+import type { PokemonFilter, PokemonHistory, Selector } from '../../language/index.ts'
+import { getLowestBit, hasBit } from '../bits.ts'
+import type { Query } from '../compiled-card.ts'
+import { getController, getCounterpart, getSelf, type Context } from '../context.ts'
+import { getCardBit, getPokemonOwner, toConditionMask, toEnergyIndex, toTypeMask } from '../indices.ts'
+import type { PokemonIndex } from '../observer.ts'
+import { countAllProvidedEnergy, countProvidedEnergy } from '../rules/energy.ts'
+import { getMaxHp, getRetreatCost, getTypeMask, hasAbility } from '../rules/pokemon-stats.ts'
+import { ALL_CONDITIONS, PokemonFlag, Register } from '../state/flags.ts'
+import type { Game } from '../state/game.ts'
+import { compileCardFilter } from './card-filters.ts'
+
+export type PokemonTest = (game: Game, pokemon: PokemonIndex, context: Context) => boolean
+
+const HISTORY_FLAGS: Record<PokemonHistory, number> = {
+  enteredPlayThisTurn: PokemonFlag.EnteredPlayThisTurn,
+  evolvedThisTurn: PokemonFlag.EvolvedThisTurn,
+  becameActiveThisTurn: PokemonFlag.BecameActiveThisTurn,
+  damagedWhileActiveLastTurn: PokemonFlag.DamagedWhileActiveLastTurn,
+  attackedBefore: PokemonFlag.AttackedBefore,
+}
+
+function compileFlagTest(flags: number): PokemonTest {
+  return (game, pokemon) => game.hasAnyFlag(pokemon, flags)
+}
+
+/** The keys that depend on the state of the game. Every other key is a fact of the top card. */
+const TEST_COMPILERS: { [Key in keyof PokemonFilter]: (value: NonNullable<PokemonFilter[Key]>) => PokemonTest } = {
+  spot: (spot) => (game, pokemon) => hasBit(game.activeMask, pokemon) === (spot === 'active'),
+  exceptSelf: () => (_game, pokemon, context) => pokemon !== getSelf(context),
+  isDamaged: (isDamaged) => (game, pokemon) => (game.getDamage(pokemon) !== 0) === isDamaged,
+  hasAbility: () => hasAbility,
+  hpAtMost: (hp) => (game, pokemon) => getMaxHp(game, pokemon) <= hp,
+  retreatCostAtLeast: (cost) => (game, pokemon) => getRetreatCost(game, pokemon) >= cost,
+  history: (history) => compileFlagTest(HISTORY_FLAGS[history]),
+  condition: (condition) => compileFlagTest(condition === 'any' ? ALL_CONDITIONS : toConditionMask([condition])),
+  stage(stage) {
+    const stageMask = stage === 'evolution' ? 0b110 : 1 << STAGES.indexOf(stage)
+    return (game, pokemon) => hasBit(stageMask, game.getTopCard(pokemon).stage)
+  },
+  types(types) {
+    const typeMask = toTypeMask(types)
+    return (game, pokemon) => (getTypeMask(game, pokemon) & typeMask) !== 0
+  },
+  energy({ type, atLeast }) {
+    if (!type) return (game, pokemon) => countAllProvidedEnergy(game, pokemon) >= atLeast
+    const energyIndex = toEnergyIndex(type)
+    return (game, pokemon) => countProvidedEnergy(game, pokemon, energyIndex) >= atLeast
+  },
+  tool(filter) {
+    const getSlots = compileCardFilter(filter)
+    return (game, pokemon) => (game.getTools(pokemon) & getSlots(game, getPokemonOwner(pokemon))) !== 0
+  },
+  anyOf: (filters) =>
+    filters
+      .map(compilePokemonFilter)
+      .reduce(
+        (left, right) => (game, pokemon, context) => left(game, pokemon, context) || right(game, pokemon, context),
+      ),
+  not(filter) {
+    const test = compilePokemonFilter(filter)
+    return (game, pokemon, context) => !test(game, pokemon, context)
+  },
+}
+
+function compileFilterEntry([key, value]: [string, unknown]): PokemonTest {
+  const compileTest = TEST_COMPILERS[key as keyof PokemonFilter]
+  if (compileTest) return compileTest(value as never)
+  const getSlots = compileCardFilter({ [key]: value })
+  return (game, pokemon) => (getSlots(game, getPokemonOwner(pokemon)) & getCardBit(game.getTopCardIndex(pokemon))) !== 0
+}
+
+/** `filter` must have at least one key. */
+function compilePokemonFilter(filter: PokemonFilter): PokemonTest {
+  return Object.entries(filter)
+    .map(compileFilterEntry)
+    .reduce((left, right) => (game, pokemon, context) => left(game, pokemon, context) && right(game, pokemon, context))
+}
+
+const Spots = { active: 0b01, bench: 0b10, any: 0b11 } as const
+
+function getSpotMask(game: Game, spots: number): number {
+  if (spots === Spots.any) return game.inPlayMask
+  return game.inPlayMask & (spots === Spots.active ? game.activeMask : ~game.activeMask)
+}
+
+function compileGroup(group: Selector['group'], spots: number): Query {
+  switch (group) {
+    case 'self':
+      return (game, context) => getSpotMask(game, spots) & (1 << getSelf(context))
+    case 'counterpart':
+      return (game, context) => getSpotMask(game, spots) & (1 << getCounterpart(context))
+    case 'chosen':
+      return (game) => getSpotMask(game, spots) & game.getRegister(Register.Chosen)
+    case 'own':
+      return (game, context) => getSpotMask(game, spots) & game.getPokemonMask(getController(context))
+    case 'opponent':
+      return (game, context) => getSpotMask(game, spots) & game.getPokemonMask(getController(context) ^ 1)
+    case 'all':
+      return (game) => getSpotMask(game, spots)
+  }
+}
+
+export function narrowSelection(select: Query, test: PokemonTest): Query {
+  return (game, context) => {
+    let selected = 0
+    for (let rest = select(game, context); rest !== 0; rest &= rest - 1) {
+      if (test(game, getLowestBit(rest), context)) selected |= rest & -rest
+    }
+    return selected
+  }
+}
+
+/** The query returns a mask of Pokémon indices. */
+export function compileSelector({ group, spot, ...filter }: Selector): Query {
+  const selectGroup = compileGroup(group, Spots[spot ?? 'any'])
+  return Object.keys(filter).length === 0 ? selectGroup : narrowSelection(selectGroup, compilePokemonFilter(filter))
+}

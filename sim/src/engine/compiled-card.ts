@@ -1,0 +1,87 @@
+import type { Card } from '@deck/domain/cards'
+import type { Clause, Step } from '../language/index.ts'
+import type { Context } from './context.ts'
+import type { Game } from './state/game.ts'
+
+export type Query = (game: Game, context: Context) => number
+export type Predicate = (game: Game, context: Context) => boolean
+
+/**
+ * Returns the distance to the next instruction, or `STOP`. After `WAIT` it runs again with a player's answer, so
+ * everything that it needs in order to continue must be in the game's state.
+ */
+export type Instruction = (game: Game, context: Context) => number
+export const WAIT = 0
+export const NEXT = 1
+export const STOP = 1 << 20
+
+export const CardKind = { Basic: 0, Evolution: 1, Fossil: 2, Item: 3, Supporter: 4, Tool: 5, Stadium: 6 } as const
+
+export interface CompiledCost {
+  /** Parallel arrays of Energy indices and counts, without colorless. */
+  types: readonly number[]
+  counts: readonly number[]
+  colorlessCount: number
+}
+
+export interface CompiledAttack {
+  nameId: number
+  cost: CompiledCost
+  damage: number
+  steps: readonly Step[]
+  isAllowed: Predicate | null
+  /** The index of its first instruction. */
+  entry: number
+}
+
+export interface CompiledActivation {
+  isOncePerTurn: boolean
+  isUsable: Predicate
+  entry: number
+}
+
+export interface CompiledPassive {
+  /** A `Stat` or a `GameEvent`. */
+  hook: number
+  /** The attack name, type, condition or Pokémon name that it is limited to, or `NONE`. */
+  detail: number
+  affectsOnlySelf: boolean
+  /** If it reaches a Pokémon in `subjects`, a modifier returns its amount and a trigger queues its effect. */
+  apply(game: Game, context: Context, subjects: number): number
+}
+
+/** A card in the form that the engine plays. For a Fossil, the Pokémon fields describe it while it is in play. */
+export interface CompiledCard {
+  definition: Card
+  kind: number
+  nameId: number
+  evolvesFromId: number
+  /** For a Stage 2 card, the name of the Basic Pokémon of its line. */
+  basicNameId: number
+  /** 0 for Basic. */
+  stage: number
+  hp: number
+  typeMask: number
+  weaknessMask: number
+  retreatCost: number
+  points: number
+  hasAbility: boolean
+  attacks: readonly CompiledAttack[]
+  /** The script of its Ability or Trainer text. */
+  clauses: readonly Clause[]
+  activation: CompiledActivation | null
+  passives: readonly CompiledPassive[]
+  /** The passives that its lasting effects refer to by index. */
+  lastingPassives: readonly CompiledPassive[]
+  /** All of its programs, one after another. */
+  instructions: readonly Instruction[]
+}
+
+export interface CompiledDeck {
+  /** Indexed by slot. */
+  cards: readonly CompiledCard[]
+  /** Energy indices, ascending. */
+  energyTypes: readonly number[]
+  /** The cards that have an effect without a script. They are played without that effect. */
+  unsimulatedCardIds: readonly string[]
+}

@@ -1,0 +1,144 @@
+import { ActionKind, type ActionList } from './actions.ts'
+import { countBits, getLowestBit } from './bits.ts'
+import { CardKind, type CompiledCard } from './compiled-card.ts'
+import { createContext } from './context.ts'
+import { getCardBit, NONE, Stat, toCardIndex } from './indices.ts'
+import type { CardIndex, PokemonIndex } from './observer.ts'
+import { findFreeBenchSpot } from './rules/board.ts'
+import { canAttachFromZone, countMissingEnergy } from './rules/energy.ts'
+import { hasStat, sumStat } from './rules/passives.ts'
+import { removeCopies } from './rules/questions.ts'
+import { canRetreat } from './rules/retreat.ts'
+import { isFirstTurn } from './rules/turns.ts'
+import { IMMOBILE_CONDITIONS, Phase, PokemonFlag, TurnFlag } from './state/flags.ts'
+import type { Game } from './state/game.ts'
+
+function addForEachTarget(actions: ActionList, kind: number, targets: number): void {
+  for (let rest = targets; rest !== 0; rest &= rest - 1) actions.add(kind, 0, getLowestBit(rest))
+}
+
+function listPlacements(game: Game, actions: ActionList): void {
+  const player = game.turnPlayer
+  const hasActive = game.isInPlay(game.getActive(player))
+  const spot = hasActive ? findFreeBenchSpot(game, player) : game.getActive(player)
+  if (hasActive) actions.add(ActionKind.EndTurn, 0, 0)
+  if (spot === NONE) return
+  const basics = removeCopies(game, player, game.getHand(player) & game.table.basicMasks[player]!)
+  for (let rest = basics; rest !== 0; rest &= rest - 1) {
+    actions.add(ActionKind.PlayCard, toCardIndex(player, getLowestBit(rest)), spot)
+  }
+}
+
+function canEvolveFromHand(game: Game, pokemon: PokemonIndex, { evolvesFromId }: CompiledCard): boolean {
+  const isNextStage =
+    game.getTopCard(pokemon).nameId === evolvesFromId || hasStat(game, pokemon, Stat.evolvesAs, pokemon, evolvesFromId)
+  if (!isNextStage || game.hasAnyFlag(pokemon, PokemonFlag.EvolvedThisTurn)) return false
+  const isTooEarly = isFirstTurn(game) || game.hasAnyFlag(pokemon, PokemonFlag.EnteredPlayThisTurn)
+  return (!isTooEarly || hasStat(game, pokemon, Stat.earlyEvolution)) && !hasStat(game, pokemon, Stat.cannotEvolve)
+}
+
+function canHoldAnotherTool(game: Game, pokemon: PokemonIndex): boolean {
+  const tools = game.getTools(pokemon)
+  return tools === 0 || countBits(tools) <= sumStat(game, pokemon, Stat.extraTools)
+}
+
+function isTrainerAllowed(game: Game, active: PokemonIndex, card: CompiledCard): boolean {
+  if (hasStat(game, active, Stat.cannotPlayTrainers)) return false
+  switch (card.kind) {
+    case CardKind.Supporter:
+      return !game.hasTurnFlag(TurnFlag.PlayedSupporter) && !hasStat(game, active, Stat.cannotPlaySupporters)
+    case CardKind.Stadium:
+      if (game.stadium !== NONE && game.cards[game.stadium]!.nameId === card.nameId) return false
+      return !game.hasTurnFlag(TurnFlag.PlayedStadium) && !hasStat(game, active, Stat.cannotPlayStadiums)
+    case CardKind.Tool:
+      return true
+    default:
+      return !hasStat(game, active, Stat.cannotPlayItems)
+  }
+}
+
+function listCardPlays(game: Game, actions: ActionList, cardIndex: CardIndex, active: PokemonIndex): void {
+  const card = game.cards[cardIndex]!
+  if (card.kind >= CardKind.Fossil && !isTrainerAllowed(game, active, card)) return
+  switch (card.kind) {
+    case CardKind.Basic:
+    case CardKind.Fossil: {
+      const spot = findFreeBenchSpot(game, game.turnPlayer)
+      if (spot !== NONE) actions.add(ActionKind.PlayCard, cardIndex, spot)
+      return
+    }
+    case CardKind.Evolution:
+    case CardKind.Tool:
+      for (let rest = game.getPokemonMask(game.turnPlayer); rest !== 0; rest &= rest - 1) {
+        const pokemon = getLowestBit(rest)
+        const fits =
+          card.kind === CardKind.Tool ? canHoldAnotherTool(game, pokemon) : canEvolveFromHand(game, pokemon, card)
+        if (fits) actions.add(ActionKind.PlayCard, cardIndex, pokemon)
+      }
+      return
+    case CardKind.Stadium:
+      return actions.add(ActionKind.PlayCard, cardIndex, active)
+    default:
+      if (card.activation?.isUsable(game, createContext(cardIndex, active, active))) {
+        actions.add(ActionKind.PlayCard, cardIndex, active)
+      }
+  }
+}
+
+function listActivations(game: Game, actions: ActionList, active: PokemonIndex): void {
+  for (let rest = game.getPokemonMask(game.turnPlayer) & ~game.withoutAbilityMask; rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    const card = game.getTopCardIndex(pokemon)
+    const { activation } = game.cards[card]!
+    if (activation === null || game.hasAnyFlag(pokemon, PokemonFlag.UsedAbilityThisTurn)) continue
+    if (activation.isUsable(game, createContext(card, pokemon, pokemon)))
+      actions.add(ActionKind.UseAbility, card, pokemon)
+  }
+  const { stadium } = game
+  if (stadium === NONE || game.hasTurnFlag(TurnFlag.UsedStadium)) return
+  if (game.cards[stadium]!.activation?.isUsable(game, createContext(stadium, active, active))) {
+    actions.add(ActionKind.UseStadium, stadium, active)
+  }
+}
+
+function listAttacks(game: Game, actions: ActionList, active: PokemonIndex): void {
+  if (game.hasAnyFlag(active, IMMOBILE_CONDITIONS)) return
+  const slots = hasStat(game, active, Stat.earlierAttacks)
+    ? game.getEvolutionStack(active)
+    : getCardBit(game.getTopCardIndex(active))
+  for (let rest = slots; rest !== 0; rest &= rest - 1) {
+    const card = toCardIndex(game.turnPlayer, getLowestBit(rest))
+    const { attacks } = game.cards[card]!
+    for (let index = 0; index < attacks.length; index++) {
+      const { cost, nameId, isAllowed } = attacks[index]!
+      if (countMissingEnergy(game, active, cost) > 0 || hasStat(game, active, Stat.cannotAttack, active, nameId))
+        continue
+      if (isAllowed === null || isAllowed(game, createContext(card, active, active)))
+        actions.add(ActionKind.Attack, card, index)
+    }
+  }
+}
+
+/** Fills `actions` with the legal actions of the deciding player. Copies of a card in the hand count once. */
+export function listActions(game: Game, actions: ActionList): void {
+  actions.count = 0
+  if (game.questionOptions !== 0) return addForEachTarget(actions, ActionKind.Answer, game.questionOptions)
+  if (game.phase === Phase.SetUp) return listPlacements(game, actions)
+
+  const player = game.turnPlayer
+  const active = game.getActive(player)
+  actions.add(ActionKind.EndTurn, 0, 0)
+  listAttacks(game, actions, active)
+  for (let rest = game.getHand(player); rest !== 0;) {
+    const card = toCardIndex(player, getLowestBit(rest))
+    listCardPlays(game, actions, card, active)
+    rest &= ~game.table.copyMasks[card]!
+  }
+  listActivations(game, actions, active)
+  for (let rest = game.zoneEnergy === NONE ? 0 : game.getPokemonMask(player); rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    if (canAttachFromZone(game, pokemon)) actions.add(ActionKind.AttachEnergy, 0, pokemon)
+  }
+  const bench = game.getBenchMask(player)
+  if (bench !== 0 && canRetreat(game, active)) addForEachTarget(actions, ActionKind.Retreat, bench)
+}

@@ -1,0 +1,26 @@
+import { countBits, getLowestBit } from './bits.ts'
+import { vacateSpot } from './rules/board.ts'
+import { dealOpeningHand } from './rules/set-up.ts'
+import { peekDeck } from './rules/zones.ts'
+import { Phase } from './state/flags.ts'
+import type { Game } from './state/game.ts'
+
+/**
+ * Replaces everything that `viewer` cannot know with a sample drawn from `seed`: the opponent's unrevealed hand, the
+ * order of both decks, all future luck and, during set-up, the opponent's placement. Both lists count as known.
+ */
+export function redealHiddenCards(game: Game, viewer: number, seed: number): void {
+  const opponent = viewer ^ 1
+  game.seedLuck(seed)
+  game.forcedCoins = 0
+  if (game.phase === Phase.SetUp) {
+    for (let rest = game.getPokemonMask(opponent); rest !== 0; rest &= rest - 1) vacateSpot(game, getLowestBit(rest))
+    return dealOpeningHand(game, opponent)
+  }
+  const revealed = game.getRevealedHand(opponent)
+  const hiddenHand = game.getHand(opponent) & ~revealed
+  game.setDeck(opponent, game.getDeck(opponent) | hiddenHand)
+  const sampledHand = peekDeck(game, opponent, countBits(hiddenHand))
+  game.setDeck(opponent, game.getDeck(opponent) & ~sampledHand)
+  game.setHand(opponent, revealed | sampledHand)
+}

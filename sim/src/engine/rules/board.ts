@@ -1,0 +1,80 @@
+import type { CardZone } from '../../language/index.ts'
+import { getLowestBit } from '../bits.ts'
+import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE } from '../indices.ts'
+import type { CardIndex, PokemonIndex } from '../observer.ts'
+import { getDiscardHolder } from '../state/board-state.ts'
+import { ALL_CONDITIONS, PokemonFlag } from '../state/flags.ts'
+import type { Game } from '../state/game.ts'
+import { endLastingEffectsOn, swapSpotEffects } from './lasting-effects.ts'
+import { refreshPassives } from './passives.ts'
+import { cureConditions } from './special-conditions.ts'
+import { putCards } from './zones.ts'
+
+const FLAGS_RESET_BY_EVOLUTION =
+  PokemonFlag.UsedAbilityThisTurn | PokemonFlag.AttackedBefore | PokemonFlag.UsedFirstDamagePrevention
+
+/** Returns the index that the next Benched Pokémon of `player` gets, or `NONE` when the Bench is full. */
+export function findFreeBenchSpot(game: Game, player: number): PokemonIndex {
+  return getLowestBit(getSideMask(player) & ~game.inPlayMask & ~(1 << game.getActive(player)))
+}
+
+export function putIntoPlay(game: Game, card: CardIndex, pokemon: PokemonIndex): void {
+  game.inPlayMask |= 1 << pokemon
+  game.setPokemonCards(pokemon, card, getCardBit(card))
+  game.addFlags(pokemon, PokemonFlag.EnteredPlayThisTurn)
+  refreshPassives(game)
+}
+
+export function evolvePokemon(game: Game, pokemon: PokemonIndex, card: CardIndex): void {
+  game.setPokemonCards(pokemon, card, game.getEvolutionStack(pokemon) | getCardBit(card))
+  cureConditions(game, pokemon, ALL_CONDITIONS)
+  game.clearFlags(pokemon, FLAGS_RESET_BY_EVOLUTION)
+  game.addFlags(pokemon, PokemonFlag.EvolvedThisTurn)
+  endLastingEffectsOn(game, pokemon)
+  refreshPassives(game)
+}
+
+export function switchActive(game: Game, newActive: PokemonIndex, reason: 'retreat' | 'effect' | 'promotion'): void {
+  const player = getPokemonOwner(newActive)
+  const oldActive = game.getActive(player)
+  game.setActive(player, newActive)
+  game.addFlags(newActive, PokemonFlag.BecameActiveThisTurn)
+  game.observer?.onSwitch?.(newActive, reason)
+  cureConditions(game, oldActive, ALL_CONDITIONS)
+  endLastingEffectsOn(game, oldActive)
+  swapSpotEffects(game, oldActive, newActive)
+}
+
+/** Discards the Energy of `pokemon` and frees its index. The caller puts its cards into a zone. */
+export function vacateSpot(game: Game, pokemon: PokemonIndex): void {
+  for (let types = game.getEnergyTypeMask(pokemon); types !== 0; types &= types - 1) {
+    const type = getLowestBit(types)
+    const count = game.getEnergy(pokemon, type)
+    game.addEnergy(pokemon, type, -count)
+    game.addEnergy(getDiscardHolder(getPokemonOwner(pokemon)), type, count)
+  }
+  game.clearPokemon(pokemon)
+  endLastingEffectsOn(game, pokemon)
+  refreshPassives(game)
+}
+
+/** Tools follow the Pokémon into the deck, and are otherwise discarded. */
+export function removeFromPlay(game: Game, pokemon: PokemonIndex, zone: CardZone, source: CardIndex): void {
+  const player = getPokemonOwner(pokemon)
+  putCards(game, player, game.getEvolutionStack(pokemon), zone, source)
+  putCards(game, player, game.getTools(pokemon), zone === 'deck' ? 'deck' : 'discard', source)
+  vacateSpot(game, pokemon)
+}
+
+export function removeTools(game: Game, pokemon: PokemonIndex, slots: number, zone: CardZone, source: CardIndex): void {
+  game.setTools(pokemon, game.getTools(pokemon) & ~slots)
+  putCards(game, getPokemonOwner(pokemon), slots, zone, source)
+  refreshPassives(game)
+}
+
+/** Discards the Stadium in play, if any, and puts `stadium`, which may be `NONE`, in its place. */
+export function replaceStadium(game: Game, stadium: CardIndex, source: CardIndex): void {
+  if (game.stadium !== NONE) putCards(game, getCardOwner(game.stadium), getCardBit(game.stadium), 'discard', source)
+  game.stadium = stadium
+  refreshPassives(game)
+}

@@ -1,0 +1,50 @@
+import type { PokemonIndex } from '../observer.ts'
+import type { Game } from '../state/game.ts'
+import {
+  addCopy,
+  Anchor,
+  getLastingAnchor,
+  getLastingHolder,
+  getLastTurn,
+  replaceHolder,
+  toSingleCopy,
+  type LastingEffect,
+} from '../state/lasting-effect.ts'
+import { refreshPassives } from './passives.ts'
+
+export function addLastingEffect(game: Game, effect: LastingEffect): void {
+  for (let index = 0; index < game.lastingCount; index++) {
+    const existing = game.getLasting(index)
+    if (toSingleCopy(existing) === effect) return game.setLasting(index, addCopy(existing))
+  }
+  game.appendLasting(effect)
+  refreshPassives(game)
+}
+
+export function endLastingEffectsOn(game: Game, pokemon: PokemonIndex): void {
+  const previousCount = game.lastingCount
+  for (let index = previousCount - 1; index >= 0; index--) {
+    const effect = game.getLasting(index)
+    if (getLastingAnchor(effect) === Anchor.Pokemon && getLastingHolder(effect) === pokemon) game.removeLasting(index)
+  }
+  if (game.lastingCount < previousCount) refreshPassives(game)
+}
+
+/** Ends the effects whose last turn is the current one. */
+export function expireLastingEffects(game: Game): void {
+  const previousCount = game.lastingCount
+  for (let index = previousCount - 1; index >= 0; index--) {
+    if (getLastTurn(game.getLasting(index)) <= game.turn) game.removeLasting(index)
+  }
+  if (game.lastingCount < previousCount) refreshPassives(game)
+}
+
+/** Keeps the effects on two spots in place when their Pokémon switch. */
+export function swapSpotEffects(game: Game, first: PokemonIndex, second: PokemonIndex): void {
+  for (let index = 0; index < game.lastingCount; index++) {
+    const effect = game.getLasting(index)
+    if (getLastingAnchor(effect) !== Anchor.Spot) continue
+    if (getLastingHolder(effect) === first) game.setLasting(index, replaceHolder(effect, second))
+    else if (getLastingHolder(effect) === second) game.setLasting(index, replaceHolder(effect, first))
+  }
+}

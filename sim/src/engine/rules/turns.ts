@@ -1,0 +1,74 @@
+import { getLowestBit } from '../bits.ts'
+import { GameEvent, getPokemonOwner, NONE } from '../indices.ts'
+import { Outcome } from '../observer.ts'
+import { Phase, PokemonFlag } from '../state/flags.ts'
+import type { Game } from '../state/game.ts'
+import { discardZoneEnergy, produceZoneEnergy } from './energy.ts'
+import { endGame } from './knock-outs.ts'
+import { expireLastingEffects } from './lasting-effects.ts'
+import { raiseEvent } from './passives.ts'
+import { checkConditions } from './special-conditions.ts'
+import { drawCards } from './zones.ts'
+
+export const TURN_LIMIT = 30
+
+const SINGLE_TURN_FLAGS =
+  PokemonFlag.EnteredPlayThisTurn |
+  PokemonFlag.EvolvedThisTurn |
+  PokemonFlag.BecameActiveThisTurn |
+  PokemonFlag.UsedAbilityThisTurn |
+  PokemonFlag.AttackedThisTurn |
+  PokemonFlag.TookLethalAttackDamage
+
+export function isFirstTurn(game: Game): boolean {
+  return game.turn <= 2
+}
+
+function raisePlayerEvent(game: Game, event: number, player: number): void {
+  raiseEvent(game, event, game.getPokemonMask(player), game.getActive(player))
+}
+
+function resetTurnHistory(game: Game, player: number): void {
+  game.turnFlags = 0
+  game.setKnockedOutTypes(player ^ 1, 0)
+  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    if (game.hasAnyFlag(pokemon, PokemonFlag.AttackedThisTurn)) game.addFlags(pokemon, PokemonFlag.AttackedBefore)
+    game.clearFlags(pokemon, SINGLE_TURN_FLAGS)
+    if (getPokemonOwner(pokemon) !== player) game.clearFlags(pokemon, PokemonFlag.DamagedWhileActiveLastTurn)
+  }
+}
+
+export function startTurn(game: Game): void {
+  if (game.turn === TURN_LIMIT) return endGame(game, Outcome.Tie)
+  const player = (game.firstPlayer + game.turn) & 1
+  game.turn++
+  game.turnPlayer = player
+  game.phase = Phase.Main
+  resetTurnHistory(game, player)
+  game.observer?.onTurnStart?.(player, game.turn)
+  drawCards(game, player, 1, NONE)
+  if (game.turn > 1) produceZoneEnergy(game)
+  raisePlayerEvent(game, GameEvent.ownTurnStart, player)
+}
+
+export function endTurn(game: Game): void {
+  const player = game.turnPlayer
+  game.phase = Phase.Checkup
+  game.observer?.onTurnEnd?.(player, game.turn)
+  discardZoneEnergy(game)
+  raisePlayerEvent(game, GameEvent.anyTurnEnd, player)
+  raisePlayerEvent(game, GameEvent.ownTurnEnd, player)
+  raisePlayerEvent(game, GameEvent.opponentTurnEnd, player ^ 1)
+  raisePlayerEvent(game, GameEvent.anyTurnEnd, player ^ 1)
+}
+
+export function runCheckup(game: Game): void {
+  const player = game.turnPlayer
+  game.phase = Phase.TurnStart
+  expireLastingEffects(game)
+  checkConditions(game, player)
+  checkConditions(game, player ^ 1)
+  raisePlayerEvent(game, GameEvent.checkup, player)
+  raisePlayerEvent(game, GameEvent.checkup, player ^ 1)
+}

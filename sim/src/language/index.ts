@@ -1,0 +1,7 @@
+export * from './amounts.ts'
+export * from './conditions.ts'
+export * from './passives.ts'
+export * from './script.ts'
+export * from './selectors.ts'
+export * from './steps.ts'
+export * from './verbs.ts'

@@ -1,0 +1,9 @@
+import type { Action, ActionList } from '../engine/actions.ts'
+import type { Game } from '../engine/state/game.ts'
+
+export interface Player {
+  /** Forgets the previous game. `seed` drives all of the player's own randomness in the next one. */
+  startGame(seed: number): void
+  /** Picks one of two or more `actions`. A player reads `game` only through a copy whose hidden cards it has redealt. */
+  chooseAction(game: Game, actions: ActionList): Action
+}
