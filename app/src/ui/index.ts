@@ -1,6 +1,7 @@
 export * from './AppShell.tsx'
 export * from './art/Badges.tsx'
 export { getCardType } from './art/card-artwork.ts'
+export * from './cards/artwork-url-context.ts'
 export * from './cards/card-metrics.ts'
 export * from './cards/CardFace.tsx'
 export * from './cards/CardToken.tsx'

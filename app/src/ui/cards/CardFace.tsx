@@ -1,12 +1,13 @@
 import type { Card, Printing } from '@deck/domain/cards'
 import type { TFunction } from 'i18next'
-import { memo } from 'react'
+import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCardName } from '../../i18n/index.ts'
 import { PressableScale } from '../controls/PressableScale.tsx'
 import { DiagonalGradient } from '../layout/DiagonalGradient.tsx'
 import { mixColors } from '../theme/mix-colors.ts'
+import { ArtworkUrlContext } from './artwork-url-context.ts'
 import { CARD_WIDTHS, type CardFaceSize } from './card-metrics.ts'
 import { findExGradient, getFaceColors, listCardTypes } from './face-content.ts'
 import { getFaceLayout } from './face-layout.ts'
@@ -24,7 +25,6 @@ export interface CardFaceProps {
   width?: number
   copies?: number
   missingCount?: number
-  artworkUrl?: string
   accessibilityHint?: string
   onPress?: (printingId: string) => void
   onLongPress?: (printingId: string) => void
@@ -56,13 +56,13 @@ export const CardFace = memo(function CardFace({
   width = CARD_WIDTHS[size],
   copies = 0,
   missingCount = 0,
-  artworkUrl,
   accessibilityHint,
   onPress,
   onLongPress,
 }: CardFaceProps) {
   const { t } = useTranslation('cards')
   const getCardName = useCardName()
+  const findArtworkUrl = use(ArtworkUrlContext)
   const layout = getFaceLayout(size, width)
   const { styles } = layout
   const printingId = printing?.id ?? card?.id ?? cardId
@@ -81,7 +81,7 @@ export const CardFace = memo(function CardFace({
           layout={layout}
           copies={copies}
           missingCount={missingCount}
-          artworkUrl={artworkUrl}
+          artworkUrl={findArtworkUrl(printingId)}
           t={t}
         />
         <FacePlate card={card} name={name} printingId={printingId} rarity={printing?.rarity} layout={layout} t={t} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 import { GLYPH_SIZE, TYPE_GLYPHS } from '../art/glyphs.ts'
-import { INK, TYPE_COLORS, type CardType } from '../theme/card-colors.ts'
+import { getInkColor, INK, TYPE_COLORS, type CardType } from '../theme/card-colors.ts'
 import { mixColors } from '../theme/mix-colors.ts'
 import { useTheme } from '../theme/ThemeProvider.tsx'
 import { TILE_RADIUS_RATIO, type Theme } from '../theme/tokens.ts'
@@ -18,13 +18,12 @@ interface PipColors {
   glyphColor?: string
 }
 
-/** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
-export const PipStrip = memo(function PipStrip({
-  types,
-  size,
-  groundColor,
-  glyphColor = INK,
-}: PipColors & { types: readonly CardType[]; size: number }) {
+interface PipStripProps extends PipColors {
+  types: readonly CardType[]
+  size: number
+}
+
+function PipStripSvg({ types, size, groundColor, glyphColor = INK }: PipStripProps) {
   if (types.length === 0) return null
   const viewBoxWidth = types.length * (PIP_SIZE + PIP_GAP) - PIP_GAP
   return (
@@ -54,12 +53,22 @@ export const PipStrip = memo(function PipStrip({
       })}
     </Svg>
   )
-})
+}
+
+/** Compares `types` by value, because consecutive cards in a recycled cell often share a type or an attack cost. */
+function arePipPropsEqual(previous: PipStripProps, next: PipStripProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next)
+}
+
+/** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
+export const PipStrip = memo(PipStripSvg, arePipPropsEqual)
 
 function getMutedColors(type: CardType, { scheme, colors }: Theme): PipColors {
-  const { bright } = TYPE_COLORS[type]
   // The bright colours lack contrast on a light ground.
-  return { groundColor: colors.raised, glyphColor: scheme === 'dark' ? bright : mixColors(bright, INK, 0.5) }
+  return {
+    groundColor: colors.raised,
+    glyphColor: scheme === 'dark' ? TYPE_COLORS[type].bright : mixColors(getInkColor(type), INK, 0.1),
+  }
 }
 
 interface EnergyPipProps {

@@ -17,7 +17,7 @@ interface PlateSectionProps {
 
 function AttackRow({ attack, layout: { size, styles, costPipSize } }: { attack: Attack; layout: FaceLayout }) {
   return (
-    <View style={styles.plateRow}>
+    <View style={styles.attackRow}>
       <PipStrip types={attack.cost} size={costPipSize} />
       {size === 'large' && <FaceText style={styles.moveName}>{attack.name}</FaceText>}
       <FaceText style={styles.damage}>{formatDamage(attack)}</FaceText>

@@ -92,12 +92,18 @@ function createFaceLayout(size: CardFaceSize, width: number) {
       gap: scaleLength(1, 2, 6),
       minHeight: scaleLength(12, 12, 15),
     },
+    attackRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: scaleLength(1, 2, 6),
+      minHeight: scaleLength(13, 17.5, 24),
+    },
     name: createTextStyle(size === 'small' ? fonts.displaySemiBold : fonts.displayBold, scaleLength(11, 14, 22), WHITE),
     category: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 1 },
     printingId: { ...createTextStyle(fonts.displayMedium, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 0 },
     moveName: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 12, 15), WHITE), flex: 1 },
     damage: { ...createTextStyle(fonts.displayBold, scaleLength(11, 15, 21), WHITE), marginLeft: 'auto' },
-    description: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: PLATE_TEXT_COLOR },
+    description: { marginTop: 2, fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: PLATE_TEXT_COLOR },
   })
 
   return { size, styles, rarityMarkSize, typePipSize: scaleLength(13, 18, 28), costPipSize: scaleLength(10, 13, 16) }

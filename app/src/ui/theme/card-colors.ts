@@ -33,7 +33,7 @@ export const TYPE_COLORS: Record<CardType, { bright: string; plate: string }> = 
   fossil: { bright: '#E3C79B', plate: TRAINER_PLATE_COLOR },
 }
 
-export const EMBLEM_PALETTES: Record<PokemonType, { grounds: string[]; accents: string[] }> = {
+export const EMBLEM_PALETTES: Record<PokemonType, { grounds: [string, string, string]; accents: string[] }> = {
   grass: { grounds: ['#238A4A', '#5C8F1C', '#0E8468'], accents: ['#F1F58A', '#6FF0D2', '#FFB8D0'] },
   fire: { grounds: ['#CC3A1E', '#DE4A1C', '#B81F3E'], accents: ['#FFE07A', '#FFC2CE', '#FFF1DC'] },
   water: { grounds: ['#1668D0', '#0B87B0', '#3449CC'], accents: ['#9DFBE8', '#D3C6FF', '#F0FAFF'] },
@@ -54,6 +54,11 @@ export const MOSAIC_INKS: Record<TrainerKind, string> = {
   fossil: '#86602A',
 }
 export const MOSAIC_ACCENTS = ['#F0A01E', '#1B2140', '#14A3A3', '#F06A3C']
+
+/** Returns the type's saturated mid-tone. */
+export function getInkColor(type: CardType): string {
+  return type in MOSAIC_INKS ? MOSAIC_INKS[type as TrainerKind] : EMBLEM_PALETTES[type as PokemonType].grounds[0]
+}
 
 export const GRADE_COLORS: Record<Grade, { light: string; shade: string }> = {
   Bronze: { light: '#F0B088', shade: '#8F4E2A' },
