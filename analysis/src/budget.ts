@@ -22,17 +22,16 @@ export interface GameBudget {
 }
 
 export const DEFAULT_BUDGET: GameBudget = {
-  calibrationGameCount: 6000,
-  fieldGameCount: 4000,
-  minGamesPerOpponent: 100,
+  calibrationGameCount: 4000,
+  fieldGameCount: 2200,
+  minGamesPerOpponent: 60,
   raceRounds: [
-    { candidateCount: 24, totalGameCount: 150 },
-    { candidateCount: 12, totalGameCount: 400 },
-    { candidateCount: 7, totalGameCount: 800 },
+    { candidateCount: 14, totalGameCount: 160 },
+    { candidateCount: 7, totalGameCount: 480 },
   ],
   finalistCount: 4,
-  confirmationGameCount: 1000,
-  tradeOffGameCount: 256,
+  confirmationGameCount: 640,
+  tradeOffGameCount: 128,
 }
 
 /** Returns the approximate number of games that an analysis plays after calibration. */
