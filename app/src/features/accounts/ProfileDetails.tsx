@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import IdCard from 'lucide-react-native/icons/id-card'
 import Languages from 'lucide-react-native/icons/languages'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage, useFormat } from '../../i18n/index.ts'
 import {
@@ -46,7 +47,7 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
               <Text variant="figure24" numberOfLines={2} style={{ flexShrink: 1 }}>
                 {profile.displayName}
               </Text>
-              {profile.isPro && <Tag tone="warn" label={t('common:pro')} />}
+              {profile.isPro && <Tag tone="accent" icon={Sparkles} label={t('common:pro')} />}
             </Row>
             <Text color="text2" numberOfLines={1}>
               {profile.email}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { CardFace, Column, GradeBadge, spacing, Text } from '../../ui/index.ts'
+import { CardFace, Column, GradeBadge, spacing, Text, useIsKeyboardVisible } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
-import { useIsKeyboardVisible } from './use-is-keyboard-visible.ts'
 
 const styles = StyleSheet.create({
   fan: { height: 212, alignItems: 'center' },
   hidden: { display: 'none' },
-  leftCard: { position: 'absolute', transform: [{ translateX: -98 }, { translateY: 18 }, { rotate: '-11deg' }] },
-  rightCard: { position: 'absolute', transform: [{ translateX: 98 }, { translateY: 18 }, { rotate: '11deg' }] },
+  leftCard: { position: 'absolute', transform: [{ translateX: -115 }, { translateY: 16 }, { rotate: '-5deg' }] },
+  rightCard: { position: 'absolute', transform: [{ translateX: 115 }, { translateY: 16 }, { rotate: '5deg' }] },
   centerCard: { position: 'absolute' },
   badge: { position: 'absolute', transform: [{ translateY: 138 }] },
 })
