@@ -23,7 +23,8 @@ interface PipStripProps extends PipColors {
   size: number
 }
 
-function PipStripSvg({ types, size, groundColor, glyphColor = INK }: PipStripProps) {
+/** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
+export const PipStrip = memo(function PipStrip({ types, size, groundColor, glyphColor = INK }: PipStripProps) {
   if (types.length === 0) return null
   const viewBoxWidth = types.length * (PIP_SIZE + PIP_GAP) - PIP_GAP
   return (
@@ -53,15 +54,7 @@ function PipStripSvg({ types, size, groundColor, glyphColor = INK }: PipStripPro
       })}
     </Svg>
   )
-}
-
-/** Compares `types` by value, because consecutive cards in a recycled cell often share a type or an attack cost. */
-function arePipPropsEqual(previous: PipStripProps, next: PipStripProps): boolean {
-  return JSON.stringify(previous) === JSON.stringify(next)
-}
-
-/** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
-export const PipStrip = memo(PipStripSvg, arePipPropsEqual)
+})
 
 function getMutedColors(type: CardType, { scheme, colors }: Theme): PipColors {
   // The bright colours lack contrast on a light ground.
