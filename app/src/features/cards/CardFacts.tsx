@@ -30,7 +30,7 @@ export function CardFacts({ card }: { card: Card }) {
   const previousStage = useCatalogue().cards.find((candidate) => candidate.name === card.evolvesFrom)
   const types = [card.trainerKind ?? card.energyType, card.secondEnergyType].filter((type) => type !== null)
   return (
-    <Column grow gap={spacing.sm}>
+    <Column gap={spacing.sm}>
       <Fact label={t('detail.type')}>
         <Row>
           {types.map((type) => (

@@ -1,7 +1,8 @@
 import { POKEMON_TYPES, RARITIES, TRAINER_KINDS, type CardFilters } from '@deck/domain/cards'
 import { memo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Chip, ChipRow, EnergyPip, OptionSheet, RarityMark, useTheme } from '../../ui/index.ts'
+import { StyleSheet, View } from 'react-native'
+import { Chip, ChipRow, EnergyPip, OptionSheet, RarityMark } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 
 interface FilterChipProps<Value extends string> {
@@ -48,7 +49,6 @@ interface CardFilterChipsProps {
 
 export const CardFilterChips = memo(function CardFilterChips({ filters, onChange }: CardFilterChipsProps) {
   const { t } = useTranslation('cards')
-  const { colors } = useTheme()
   const { expansions } = useCatalogue()
   const typeOptions = [...POKEMON_TYPES, ...TRAINER_KINDS].map((type) => ({
     value: type,
@@ -61,7 +61,11 @@ export const CardFilterChips = memo(function CardFilterChips({ filters, onChange
   const rarityOptions = RARITIES.map((rarity) => ({
     value: rarity,
     label: t(`rarities.${rarity}`),
-    leading: <RarityMark rarity={rarity} color={colors.text2} />,
+    leading: (
+      <View style={styles.rarityMark}>
+        <RarityMark rarity={rarity} />
+      </View>
+    ),
   }))
 
   return (
@@ -87,3 +91,5 @@ export const CardFilterChips = memo(function CardFilterChips({ filters, onChange
     </ChipRow>
   )
 })
+
+const styles = StyleSheet.create({ rarityMark: { minWidth: 48, alignItems: 'center' } })

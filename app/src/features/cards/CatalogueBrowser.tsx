@@ -8,12 +8,21 @@ import {
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Button, Column, EmptyState, getCardHeight, SearchField, spacing, useCardWidth } from '../../ui/index.ts'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import {
+  Button,
+  Column,
+  EmptyState,
+  getCardHeight,
+  SearchField,
+  spacing,
+  useCardColumnCount,
+  useCardWidth,
+} from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CardFilterChips } from './CardFilterChips.tsx'
 
-const LARGE_FONT_SCALE = 1.3
+const COLUMN_COUNT = 3
 /** Long enough for the screen transition to finish. */
 const INDEX_BUILD_DELAY_MS = 500
 
@@ -45,7 +54,7 @@ export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
   const [query, setQuery] = useState('')
   const [filters, setFilters] = useState(EMPTY_CARD_FILTERS)
   const deferredQuery = useDeferredValue(query)
-  const columnCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3
+  const columnCount = useCardColumnCount(COLUMN_COUNT)
   const cardWidth = useCardWidth(columnCount)
   const rowHeight = getCardHeight(cardWidth) + spacing.sm
   const listRef = useRef<LegendListRef>(null)

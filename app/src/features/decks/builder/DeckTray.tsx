@@ -1,9 +1,9 @@
 import { countCards, DECK_SIZE, findDeckProblems, MAX_ENERGY_TYPES } from '@deck/domain/decks'
 import Lock from 'lucide-react-native/icons/lock'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import { memo, useEffect, useState } from 'react'
+import { memo, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFormat } from '../../../i18n/index.ts'
 import { useIsOnline } from '../../../services/connectivity.ts'
@@ -17,6 +17,7 @@ import {
   Row,
   spacing,
   Text,
+  useIsKeyboardVisible,
 } from '../../../ui/index.ts'
 import { useStartAnalysis } from '../../analyses/use-start-analysis.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -28,18 +29,6 @@ import { SwapNotice } from './SwapNotice.tsx'
 import { TrayCards } from './TrayCards.tsx'
 import { useCardEdits } from './use-card-edits.ts'
 import type { SaveDeck } from './use-save-deck.ts'
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false)
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ]
-    return () => subscriptions.forEach((subscription) => subscription.remove())
-  }, [])
-  return isVisible
-}
 
 const TrayControls = memo(function TrayControls({ isValid, onSave }: { isValid: boolean; onSave: SaveDeck }) {
   const { t } = useTranslation(['decks', 'cards'])
@@ -87,6 +76,8 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
   const catalogue = useCatalogue()
   const { removeCard } = useCardEdits()
   const content = useBuilderState((state) => state.content)
+  // The counter responds to a tap first; mounting a card face takes longer.
+  const deferredEntries = useDeferredValue(content.cards)
   const isKeyboardVisible = useIsKeyboardVisible()
   const [isExpanded, setIsExpanded] = useState(false)
   const cardCount = countCards(content.cards)
@@ -115,7 +106,7 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
       </Pressable>
       <View style={isKeyboardVisible ? styles.hidden : styles.details}>
         <SwapNotice />
-        <TrayCards entries={content.cards} />
+        <TrayCards entries={deferredEntries} />
         <TrayControls isValid={!problem} onSave={onSave} />
       </View>
       {isExpanded && (

@@ -20,11 +20,12 @@ export const SwapNotice = memo(function SwapNotice() {
     return card ? getCardName(card) : cardId
   }
 
-  const lines: string[] = swap.changes.map(({ remove, add }) =>
-    t('swap.change', { removed: getNameById(remove), added: getNameById(add) }),
-  )
+  const lines: string[] = swap.changes.map(({ remove, add }) => {
+    const count = swap.changes.filter((change) => change.remove === remove && change.add === add).length
+    return t('swap.change', { count, removed: getNameById(remove), added: getNameById(add) })
+  })
   if (swap.energyTypes) {
     lines.push(t('swap.energy', { types: formatList(swap.energyTypes.map((type) => t(`cards:types.${type}`))) }))
   }
-  return <Notice tone="good" icon={ArrowLeftRight} message={lines.join('\n')} />
+  return <Notice tone="good" icon={ArrowLeftRight} message={[...new Set(lines)].join('\n')} />
 })

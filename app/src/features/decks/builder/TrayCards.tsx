@@ -33,7 +33,7 @@ const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntr
 })
 
 /** The deck as one scrolling row, with the cards of a suggested swap first. */
-export function TrayCards({ entries }: { entries: DeckEntry[] }) {
+export const TrayCards = memo(function TrayCards({ entries }: { entries: DeckEntry[] }) {
   const { t } = useTranslation('decks')
   const styles = useStyles()
   const catalogue = useCatalogue()
@@ -64,7 +64,7 @@ export function TrayCards({ entries }: { entries: DeckEntry[] }) {
       ))}
     </ScrollView>
   )
-}
+})
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexGrow: 0, marginHorizontal: -spacing.lg },

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next'
 import { showToast } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { NEW_DECK_ID, type SuggestedSwap } from '../builder-route.ts'
-import { useDeckActions } from '../use-decks.ts'
+import { useDeckActions, useDeckState } from '../use-decks.ts'
 import { createBuilderStore, type BuilderStore } from './builder-store.ts'
 
 /**
  * Creates the builder for `routeId` once, resuming unsaved changes, and connects it to the deck store.
- * Returns null if there is no such deck.
+ * Returns null while there is no such deck.
  */
 export function useOpenBuilder(routeId: string, swap: SuggestedSwap | null): BuilderStore | null {
   const { t } = useTranslation('decks')
   const catalogue = useCatalogue()
   const deckStore = useDeckActions()
 
-  const [builder] = useState(() => {
+  function createBuilder(): BuilderStore | null {
     const { records, unsavedEdits } = deckStore.state.getState()
     const savedContent = records.get(routeId)?.content ?? null
     const unsavedEdit = Object.hasOwn(unsavedEdits, routeId) ? unsavedEdits[routeId] : undefined
@@ -28,7 +28,12 @@ export function useOpenBuilder(routeId: string, swap: SuggestedSwap | null): Bui
     const store = createBuilderStore({ ...edit, emptyContent, deckId: isNewDeck ? randomUUID() : routeId })
     if (swap) store.applySwap(swap, catalogue)
     return store
-  })
+  }
+
+  const [builder, setBuilder] = useState(createBuilder)
+  // A link can open the builder before the first sync has downloaded the deck.
+  const isStored = useDeckState((state) => Boolean(state.records.get(routeId)?.content))
+  if (!builder && isStored) setBuilder(createBuilder())
 
   useEffect(
     function persistUnsavedEdits() {
