@@ -30,7 +30,7 @@ function measurePower(game: Game, profile: CardProfile, pokemon: PokemonIndex): 
     if (power > bestPower)
       bestPower = Math.max(bestPower, power * getReadiness(countMissingEnergy(game, pokemon, cost)))
   }
-  return bestPower
+  return bestPower | 0
 }
 
 function evaluateTools(game: Game, profiles: readonly CardProfile[], pokemon: PokemonIndex): number {
@@ -50,7 +50,7 @@ function evaluateMaterial(game: Game, pokemon: PokemonIndex): number {
   const damage = game.getDamage(pokemon)
   return (
     WEIGHTS.remainingHp * (maxHp - damage) -
-    (WEIGHTS.knockOutProgress * card.points * damage) / maxHp +
+    (((WEIGHTS.knockOutProgress * card.points * damage) / maxHp) | 0) +
     WEIGHTS.energy * game.getEnergyTotal(pokemon) +
     WEIGHTS.stage * card.stage +
     (card.hasAbility ? WEIGHTS.ability : 0)

@@ -31,7 +31,9 @@ const HEADS_FIRST_COINS = 0b1_0101_0101_0101
 const TAILS_FIRST_COINS = 0b1_1010_1010_1010
 
 /** Puts a useful draw ahead of other useful actions, so that those are chosen with the new cards known. */
-const DRAW_PRIORITY = 1000
+const DRAW_PRIORITY = 10 * WEIGHTS.point
+
+const BELOW_ANY_VALUE = -2 * WEIGHTS.win
 
 /** Takes actions that improve the evaluation, one at a time, and then ends the turn in the best way. */
 export class StandardPlayer implements Player {
@@ -61,7 +63,7 @@ export class StandardPlayer implements Player {
 
   private chooseAnswer(actions: ActionList): Action {
     let bestAction = NONE
-    let bestValue = -Infinity
+    let bestValue = BELOW_ANY_VALUE
     for (let index = 0; index < actions.count; index++) {
       const value = this.evaluateOverCoins(actions.get(index))
       if (value > bestValue) {
@@ -77,7 +79,7 @@ export class StandardPlayer implements Player {
     const child = this.games[1]!
     const currentValue = evaluateGame(root, this.profiles, this.player)
     let bestEnding = NONE
-    let bestEndingValue = -Infinity
+    let bestEndingValue = BELOW_ANY_VALUE
     let bestPlay = NONE
     let bestPlayPriority = 0
     let bestSupporter = NONE
@@ -127,7 +129,7 @@ export class StandardPlayer implements Player {
     const value = this.evaluateAction(0, action)
     if (this.games[1]!.forcedCoins === HEADS_FIRST_COINS) return value
     root.forcedCoins = TAILS_FIRST_COINS
-    return (value + this.evaluateAction(0, action)) / 2
+    return (value + this.evaluateAction(0, action)) >> 1
   }
 
   /** Applies `action` to a copy of the game at `parentDepth`, and scores the result. */
@@ -149,7 +151,7 @@ export class StandardPlayer implements Player {
   /** The value after the deciding player, who may be the opponent, takes the action of `kind` that suits them best. */
   private evaluateBestTarget(depth: number, kind: number, targets: number): number {
     const sign = this.games[depth]!.decidingPlayer === this.player ? 1 : -1
-    let bestValue = -Infinity
+    let bestValue = BELOW_ANY_VALUE
     for (let rest = targets; rest !== 0; rest &= rest - 1) {
       bestValue = Math.max(bestValue, sign * this.evaluateAction(depth, createAction(kind, 0, getLowestBit(rest))))
     }

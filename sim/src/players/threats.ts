@@ -70,7 +70,7 @@ function evaluateHit(game: Game, defender: PokemonIndex, damage: number): number
   const { points } = game.getTopCard(defender)
   const maxHp = getMaxHp(game, defender)
   const remainingHp = maxHp - game.getDamage(defender)
-  const valuePerDamage = WEIGHTS.remainingHp + (WEIGHTS.knockOutProgress * points) / maxHp
+  const valuePerDamage = WEIGHTS.remainingHp + (((WEIGHTS.knockOutProgress * points) / maxHp) | 0)
   if (damage < remainingHp) return valuePerDamage * Math.max(damage, WEIGHTS.attackEffect)
   if (game.getPoints(owner ^ 1) + points >= POINTS_TO_WIN || game.getBenchMask(owner) === 0)
     return WEIGHTS.winningAttack
@@ -81,10 +81,11 @@ function evaluateHit(game: Game, defender: PokemonIndex, damage: number): number
   )
 }
 
+/** In percent. */
 function getAttackChance(game: Game, attacker: PokemonIndex): number {
   if (game.hasAnyFlag(attacker, PokemonFlag.Paralyzed)) return 0
-  if (game.hasAnyFlag(attacker, PokemonFlag.Asleep)) return getPokemonOwner(attacker) === game.turnPlayer ? 0 : 0.5
-  return game.hasAnyFlag(attacker, PokemonFlag.Confused) || hasStat(game, attacker, Stat.attackNeedsHeads) ? 0.5 : 1
+  if (game.hasAnyFlag(attacker, PokemonFlag.Asleep)) return getPokemonOwner(attacker) === game.turnPlayer ? 0 : 50
+  return game.hasAnyFlag(attacker, PokemonFlag.Confused) || hasStat(game, attacker, Stat.attackNeedsHeads) ? 50 : 100
 }
 
 /** Scores the attack that the turn's player can make, less the best reply to it. */
@@ -94,15 +95,14 @@ export function evaluateExchange(game: Game, profiles: readonly CardProfile[]): 
   const defender = game.getActive(opponent)
   const attackChance = getAttackChance(game, attacker)
   const damage = estimateBestDamage(game, profiles, attacker, defender)
-  const isKnockOut = attackChance === 1 && damage >= getRemainingHp(game, defender)
+  const isKnockOut = attackChance === 100 && damage >= getRemainingHp(game, defender)
 
   let replyDamage = NO_ATTACK
   for (let rest = isKnockOut ? game.getBenchMask(opponent) : 1 << defender; rest !== 0; rest &= rest - 1) {
     replyDamage = Math.max(replyDamage, estimateBestDamage(game, profiles, getLowestBit(rest), attacker))
   }
-  const replyChance = isKnockOut ? 1 : getAttackChance(game, defender)
-  return (
-    WEIGHTS.attackThisTurn * attackChance * evaluateHit(game, defender, damage) -
-    WEIGHTS.attackNextTurn * replyChance * evaluateHit(game, attacker, replyDamage)
-  )
+  const replyChance = isKnockOut ? 100 : getAttackChance(game, defender)
+  const gain = WEIGHTS.attackThisTurn * attackChance * evaluateHit(game, defender, damage)
+  const loss = WEIGHTS.attackNextTurn * replyChance * evaluateHit(game, attacker, replyDamage)
+  return ((gain - loss) / 100) | 0
 }

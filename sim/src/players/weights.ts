@@ -1,24 +1,24 @@
-/** The terms of the evaluation, in hundredths of a point. */
+/** The terms of the evaluation. Its functions return integers, because V8 allocates a returned fraction. */
 export const WEIGHTS = {
-  win: 10_000,
-  point: 100,
-  remainingHp: 0.2,
+  win: 1_000_000,
+  point: 10_000,
+  remainingHp: 20,
   /** For each point that a Pokémon is worth, times the share of its HP that it has lost. */
-  knockOutProgress: 55,
-  ability: 14,
-  stage: 6,
-  energy: 3,
-  discardedEnergy: 0.2,
-  servedTool: 9,
-  activeTool: 3,
-  ownStadium: 9,
-  emptyBench: 40,
-  pokemonInHand: 9,
-  trainerInHand: 7,
-  damagingCondition: 10,
+  knockOutProgress: 5500,
+  ability: 1400,
+  stage: 600,
+  energy: 300,
+  discardedEnergy: 20,
+  servedTool: 900,
+  activeTool: 300,
+  ownStadium: 900,
+  emptyBench: 4000,
+  pokemonInHand: 900,
+  trainerInHand: 700,
+  damagingCondition: 1000,
   /** For each unit of damage, of the strongest attacker and of the others. */
-  mainAttackerPower: 0.8,
-  otherAttackerPower: 0.35,
+  mainAttackerPower: 80,
+  otherAttackerPower: 35,
   /** The damage that an attack's text counts as. */
   attackEffect: 15,
   /** For each stage between a Pokémon and the Evolution that has the attack. */
@@ -26,7 +26,7 @@ export const WEIGHTS = {
   /** The share of an attack's value that counts before it is made, for the player on turn and for the reply. */
   attackThisTurn: 0.9,
   attackNextTurn: 0.5,
-  winningAttack: 700,
+  winningAttack: 70_000,
 } as const
 
 /** The share of an attack's power that counts, indexed by the Energy that it lacks. */
