@@ -4,7 +4,7 @@ import { CardFace, Column, GradeBadge, spacing, Text, useIsKeyboardVisible } fro
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 
 const styles = StyleSheet.create({
-  fan: { height: 212, alignItems: 'center' },
+  fan: { height: 212, alignItems: 'center', transform: [{ scale: 0.92 }] },
   hidden: { display: 'none' },
   leftCard: { position: 'absolute', transform: [{ translateX: -115 }, { translateY: 16 }, { rotate: '-5deg' }] },
   rightCard: { position: 'absolute', transform: [{ translateX: 115 }, { translateY: 16 }, { rotate: '5deg' }] },
