@@ -26,12 +26,12 @@ export const DEFAULT_BUDGET: GameBudget = {
   fieldGameCount: 2200,
   minGamesPerOpponent: 60,
   raceRounds: [
-    { candidateCount: 14, totalGameCount: 160 },
-    { candidateCount: 7, totalGameCount: 480 },
+    { candidateCount: 14, totalGameCount: 140 },
+    { candidateCount: 7, totalGameCount: 400 },
   ],
   finalistCount: 4,
-  confirmationGameCount: 640,
-  tradeOffGameCount: 128,
+  confirmationGameCount: 700,
+  tradeOffGameCount: 192,
 }
 
 /** Returns the approximate number of games that an analysis plays after calibration. */

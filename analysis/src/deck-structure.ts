@@ -23,6 +23,11 @@ export function listMissingStageNames(card: Card, deckCards: readonly Card[], ca
   return requiredNames.filter((name) => !hasCardNamed(name))
 }
 
+/** Returns the Evolutions among `deckCards` that lack an earlier stage. */
+export function listStrandedCards(deckCards: readonly Card[], catalogue: Catalogue): Card[] {
+  return deckCards.filter((card) => listMissingStageNames(card, deckCards, catalogue).length > 0)
+}
+
 export function listEvolutions(card: Card, candidates: readonly Card[], catalogue: Catalogue): Card[] {
   return candidates.filter((candidate) => listEarlierStageNames(candidate, catalogue).includes(card.name))
 }

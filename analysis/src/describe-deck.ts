@@ -1,11 +1,13 @@
 import {
   getGrade,
   getScore,
+  MIN_RECOMMENDATION_COUNT,
   RECOMMENDATION_LIMIT,
   type AnalysisReport,
   type EstimateBasis,
   type Recommendation,
 } from '@deck/domain/analyses'
+import { isCardSimulated } from '@deck/sim'
 import { zipWith } from 'es-toolkit'
 import type { DeckEstimate } from './estimator/index.ts'
 import type { FieldGames } from './field.ts'
@@ -17,8 +19,6 @@ import { measureSetupCurve, selectFeaturedCardIds } from './findings/setup.ts'
 import { findSynergies } from './findings/synergies.ts'
 import { findWeaknesses } from './findings/weaknesses.ts'
 import { toPercentage, toPercentageRange } from './statistics.ts'
-
-const MAX_PLAY_TIP_COUNT = 4
 
 interface Measurements {
   baseline: FieldGames
@@ -49,7 +49,7 @@ export function describeDeck(
   }))
   const winRate = toPercentage(estimate.winRate.value, 1)
   const score = getScore(winRate)
-  const playTips = findPlayTips(profile, matchups).slice(0, MAX_PLAY_TIP_COUNT)
+  const playTips = findPlayTips(profile, matchups).slice(0, MIN_RECOMMENDATION_COUNT)
 
   return {
     score,
@@ -63,7 +63,7 @@ export function describeDeck(
     matchups: matchups.map(describeMatchup),
     setup: measureSetupCurve(profile),
     featuredCardIds: selectFeaturedCardIds(profile),
-    unsimulatedCardIds: profile.cards.filter(({ isSimulated }) => !isSimulated).map(({ card }) => card.id),
+    unsimulatedCardIds: profile.cards.filter(({ card }) => !isCardSimulated(card)).map(({ card }) => card.id),
     gameCount,
   }
 }

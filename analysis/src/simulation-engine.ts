@@ -1,5 +1,6 @@
 import type { AnalysisReport } from '@deck/domain/analyses'
 import { describeDeckProblem, findDeckProblems, normalizeEntries, type DeckList } from '@deck/domain/decks'
+import { getArchetypeDeck } from '@deck/domain/meta'
 import {
   DEFAULT_SEED,
   ENGINE_VERSION,
@@ -65,7 +66,11 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     })
     const estimate = estimator.estimateDeck(baseline)
     const games = takeGames(baseline, budget.fieldGameCount).opponents.flatMap(({ records }) => records)
-    const profile = { ...createDeckProfile({ deck, catalogue, games }), winRate: estimate.winRate.value }
+    const tournamentList = estimate.evidence ? getArchetypeDeck(estimate.evidence.archetype) : undefined
+    const profile = {
+      ...createDeckProfile({ deck, catalogue, games, tournamentList }),
+      winRate: estimate.winRate.value,
+    }
     const context = { play, estimator, budget, baseline, field, seed, profile, allowedCopies }
 
     stage = 'swaps'

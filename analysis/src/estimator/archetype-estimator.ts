@@ -1,18 +1,15 @@
 import type { Catalogue } from '@deck/domain/cards'
-import type { DeckList } from '@deck/domain/decks'
-import { getAdjustedWinRate, getArchetypeDeck, PRIOR_MATCH_COUNT, type Archetype } from '@deck/domain/meta'
-import { sumBy, zipWith } from 'es-toolkit'
+import { PRIOR_MATCH_COUNT } from '@deck/domain/meta'
+import { zipWith } from 'es-toolkit'
 import type { FieldGames, OpponentGames } from '../field.ts'
 import { countOutcomes } from '../pool/series.ts'
-import { compareDecks } from '../similarity.ts'
-import { getRatio, getWeightedMean, toLogit, toProbability, Z_80 } from '../statistics.ts'
+import { toLogit, toProbability, Z_80 } from '../statistics.ts'
 import type { CalibratedOpponent } from './calibration.ts'
 import { correctUntestedStrength, correctVariantDifference } from './corrections.ts'
 import type { DeckEstimate, Estimate, Estimator } from './estimator.ts'
+import { findReference, getRealStrength, type Reference } from './reference.ts'
 import { getPairedStandardError, getSimulatedWinRate } from './simulated-rates.ts'
 
-/** Sharpens the similarity weights, so that only near twins of the nearest archetype are pooled with it. */
-const POOLING_EXPONENT = 4
 const MIN_EVIDENCE_SIMILARITY = 0.25
 
 /** The fraction of a simulated matchup effect that is expected in real matches. */
@@ -28,24 +25,10 @@ const MATCHUP_ERROR = 0.25
 const GAIN_ERROR = 0.004
 const RELATIVE_GAIN_ERROR = 0.25
 
-/** The pooled tournament record of the archetypes that are closest to a deck. */
-interface Reference {
-  archetype: Archetype
-  similarity: number
-  sharedCardCount: number
-  matchCount: number
-  realStrength: number
-  simulatedStrength: number
-}
-
 interface DeckStrength {
   simulated: number
   real: number
   error: number
-}
-
-function getRealStrength(record: { wins: number; losses: number }): number {
-  return toLogit(getAdjustedWinRate(record) / 100)
 }
 
 function createWinRateEstimate(logit: number, error: number): Estimate {
@@ -58,31 +41,10 @@ function createGainEstimate(value: number, samplingError: number): Estimate {
   return { value, range: [Math.max(-1, value - margin), Math.min(1, value + margin)] }
 }
 
-function findReference(deck: DeckList, field: readonly CalibratedOpponent[], catalogue: Catalogue): Reference {
-  const neighbors = field.map((opponent) => ({
-    ...opponent,
-    ...compareDecks(deck, getArchetypeDeck(opponent.archetype), catalogue),
-  }))
-  const nearest = neighbors.reduce((best, neighbor) => (neighbor.similarity > best.similarity ? neighbor : best))
-  const pooled = neighbors.map(({ archetype, similarity, simulatedStrength }) => {
-    const closeness = getRatio(similarity, nearest.similarity) ** POOLING_EXPONENT
-    const weight = closeness * Math.max(1, archetype.matchCount)
-    return { weight, simulatedStrength, wins: closeness * archetype.wins, losses: closeness * archetype.losses }
-  })
-  const record = { wins: sumBy(pooled, ({ wins }) => wins), losses: sumBy(pooled, ({ losses }) => losses) }
-  return {
-    archetype: nearest.archetype,
-    similarity: nearest.similarity,
-    sharedCardCount: nearest.sharedCardCount,
-    matchCount: Math.round(record.wins + record.losses),
-    realStrength: getRealStrength(record),
-    simulatedStrength: getWeightedMean(pooled, ({ simulatedStrength }) => simulatedStrength),
-  }
-}
-
 /** Blends two readings of a deck by its similarity: as a variant of `reference`, and as an untested list. */
 function correctStrength(simulatedStrength: number, reference: Reference): number {
-  const asVariant = reference.realStrength + correctVariantDifference(simulatedStrength - reference.simulatedStrength)
+  const simulatedDifference = simulatedStrength - reference.simulatedStrength
+  const asVariant = reference.realStrength + correctVariantDifference(simulatedDifference, reference.unprovenCopyCount)
   return reference.similarity * asVariant + (1 - reference.similarity) * correctUntestedStrength(simulatedStrength)
 }
 

@@ -14,6 +14,11 @@ const FULL_CORRECTION_START = toLogit(0.4)
 const WITHIN_ARCHETYPE_SLOPE = 0.5
 /** A variant that simulates further below its archetype than this has a real defect, which counts in full. */
 const DEFECT_THRESHOLD = -0.4
+/**
+ * In formats A2, A2b, A3 and A4, a variant won about 1.7 points less for each card that no top-30 list played.
+ * This is 1.25 points, which leaves the rest to the simulated difference.
+ */
+const UNPROVEN_COPY_COST = 0.05
 
 function shrinkStrength(simulatedStrength: number): number {
   return UNTESTED_LIST_STRENGTH + BETWEEN_DECKS_SLOPE * simulatedStrength
@@ -28,7 +33,7 @@ export function correctUntestedStrength(simulatedStrength: number): number {
 }
 
 /** Returns the expected real difference of strength between a variant and its archetype. */
-export function correctVariantDifference(simulatedDifference: number): number {
+export function correctVariantDifference(simulatedDifference: number, unprovenCopyCount: number): number {
   const defect = Math.min(0, simulatedDifference - DEFECT_THRESHOLD)
-  return WITHIN_ARCHETYPE_SLOPE * (simulatedDifference - defect) + defect
+  return WITHIN_ARCHETYPE_SLOPE * (simulatedDifference - defect) + defect - UNPROVEN_COPY_COST * unprovenCopyCount
 }

@@ -27,6 +27,8 @@ export function describeDefect({ deck, cards, catalogue }: DeckProfile, cardProf
         deckTypes: { types: deck.energyTypes },
       })
     }
+    case 'missing_evolution':
+      return createFinding('missing_evolution', { card: referToCards(card.id) })
     case 'never_played':
       return describeDeadCard(cardProfile)
     case null:

@@ -116,12 +116,11 @@ function explainEnergyChange(profiles: EditedProfiles): Finding {
   return explainFasterSetup(profiles) ?? createFinding('edit_attack_count', attackCounts)
 }
 
-/** Returns what the games show about the first card that `edit` removes, then about what it adds. */
-export function explainEdit(edit: DeckEdit, profiles: EditedProfiles): Finding[] {
-  const removed = profiles.before.cards.find(({ card }) => card.id === edit.changes[0]?.remove)
-  const added = profiles.after.cards.find(({ card }) => card.id === edit.changes[0]?.add)
-  if (!removed || !added) return [explainEnergyChange(profiles)]
-  return [explainRemoval(profiles.before, removed), explainAddition(profiles, added)].filter(
-    (reason) => reason !== undefined,
-  )
+/** Returns what the games show about each card that `edit` removes, then about the first card that it adds. */
+export function explainEdit({ changes }: DeckEdit, profiles: EditedProfiles): Finding[] {
+  const { before, after } = profiles
+  const added = after.cards.find(({ card }) => card.id === changes[0]?.add)
+  if (!added) return [explainEnergyChange(profiles)]
+  const removedCards = before.cards.filter(({ card }) => changes.some(({ remove }) => remove === card.id))
+  return [...removedCards.flatMap((removed) => explainRemoval(before, removed) ?? []), explainAddition(profiles, added)]
 }

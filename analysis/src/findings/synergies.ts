@@ -4,7 +4,7 @@ import { listEvolutions } from '../deck-structure.ts'
 import { getMedianTurn } from '../records/deck-profile.ts'
 import type { AssistKind, GameRecord } from '../records/game-record.ts'
 import { sortDescending } from '../statistics.ts'
-import { splitGames, type RatedProfile } from './compare-games.ts'
+import { compareGames, splitGames, type RatedProfile } from './compare-games.ts'
 import { createFinding, referToCards, selectFindings, type RankedFinding } from './create-finding.ts'
 
 const MAX_SYNERGY_COUNT = 4
@@ -12,20 +12,27 @@ const MIN_FREQUENCY = 0.08
 /** A card that makes up this share of what a source draws is searched for, not drawn by chance. */
 const MIN_SEARCH_SHARE = 0.25
 
-/** `damage` and `switch` imply a knock-out, which inflates their effect. Nearly every deck has a `draw` assist. */
-const WEIGHT_BY_KIND: Record<AssistKind, number> = {
-  energy: 1.5,
-  evolution: 1.5,
-  healing: 1,
-  tool: 1,
-  damage: 0.6,
-  switch: 0.6,
-  draw: 0.4,
-}
+/** Nearly every deck searches for Pokémon and evolves them, so these say less about a deck than other synergies. */
+const COMMON_SYNERGY_WEIGHT = 0.3
 
 interface Synergy extends RankedFinding {
   sourceId: string
-  targetId: string
+}
+
+/** Whether `game` is a fair control for an assist. Otherwise an assist would get the credit for its precondition. */
+function isControlGame(game: GameRecord, kind: AssistKind, targetId: string): boolean {
+  switch (kind) {
+    case 'energy':
+    case 'healing':
+    case 'tool':
+      return targetId in game.playTurns
+    case 'damage':
+    case 'switch':
+      return game.knockOutsTaken.some(({ sourceId }) => sourceId === targetId)
+    case 'draw':
+    case 'evolution':
+      return true
+  }
 }
 
 function findAssistSynergies(profile: RatedProfile): Synergy[] {
@@ -39,7 +46,8 @@ function findAssistSynergies(profile: RatedProfile): Synergy[] {
       if (sourceId === targetId || isChanceDraw) return []
 
       const games = new Set(pairAssists.map(({ game }) => game))
-      const { frequency, effect, parameters } = splitGames(profile, (game) => games.has(game))
+      const controlGames = profile.games.filter((game) => !games.has(game) && isControlGame(game, kind, targetId))
+      const { frequency, effect, parameters } = compareGames(profile, [...games], controlGames)
       if (frequency < MIN_FREQUENCY) return []
       const finding = createFinding(`synergy_${kind}`, {
         source: referToCards(sourceId),
@@ -47,7 +55,8 @@ function findAssistSynergies(profile: RatedProfile): Synergy[] {
         amount: round(sumBy(pairAssists, ({ amount }) => amount) / games.size, kind === 'energy' ? 1 : 0),
         ...parameters,
       })
-      return [{ finding, sourceId, targetId, importance: WEIGHT_BY_KIND[kind] * frequency * effect }]
+      const weight = kind === 'draw' ? COMMON_SYNERGY_WEIGHT : 1
+      return [{ finding, sourceId, importance: weight * frequency * effect }]
     }),
   )
 }
@@ -62,17 +71,16 @@ function findEvolutionLines(profile: RatedProfile): Synergy[] {
     const turn = getMedianTurn(profile.games.map(getPlayTurn))
     const { frequency, effect, parameters } = splitGames(profile, (game) => (getPlayTurn(game) ?? Infinity) <= turn)
     if (frequency < MIN_FREQUENCY) return []
-    const [sourceId, targetId] = [earlierStage.id, evolution.id]
-    const cards = { source: referToCards(sourceId), target: referToCards(targetId) }
+    const cards = { source: referToCards(earlierStage.id), target: referToCards(evolution.id) }
     const finding = createFinding('synergy_evolution_line', { ...cards, turn, ...parameters })
-    return [{ finding, sourceId, targetId, importance: frequency * effect }]
+    return [{ finding, sourceId: earlierStage.id, importance: COMMON_SYNERGY_WEIGHT * frequency * effect }]
   })
 }
 
 /** Returns the pairs of cards that acted together in games that were won more often than the rest. */
 export function findSynergies(profile: RatedProfile): Finding[] {
-  const isSimulated = (cardId: string) => profile.cards.some((entry) => entry.card.id === cardId && entry.isSimulated)
-  const assistSynergies = findAssistSynergies(profile).filter(({ sourceId }) => isSimulated(sourceId))
+  const isMeasured = (cardId: string) => profile.cards.some((entry) => entry.card.id === cardId && entry.isMeasured)
+  const assistSynergies = findAssistSynergies(profile).filter(({ sourceId }) => isMeasured(sourceId))
   const synergies = [...assistSynergies, ...findEvolutionLines(profile)].filter(({ importance }) => importance > 0)
   const ranked = sortDescending(synergies, ({ importance }) => importance)
   return selectFindings(

@@ -35,7 +35,7 @@ function rateMatchupGroup(group: RatedMatchup[], matchups: RatedMatchup[]) {
 }
 
 const findDeadCard: WeaknessFinder = ({ cards }) => {
-  const candidates = cards.filter(({ isSimulated, defect }) => isSimulated && defect === null)
+  const candidates = cards.filter(({ isMeasured, defect }) => isMeasured && defect === null)
   const leastPlayed = minBy(candidates, ({ playRate }) => playRate)
   if (!leastPlayed || leastPlayed.playRate > MAX_DEAD_CARD_PLAY_RATE) return undefined
   return { finding: describeDeadCard(leastPlayed), importance: DEAD_CARD_COST * (1 - leastPlayed.playRate) }

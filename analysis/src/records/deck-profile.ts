@@ -13,12 +13,13 @@ const MIN_USE_RATE = 0.02
 /** Stands in for the printed damage of an attack whose value lies in its effect. */
 const MIN_ATTACK_DAMAGE = 30
 
-export type CardDefect = 'missing_stage' | 'missing_energy' | 'never_played'
+export type CardDefect = 'missing_stage' | 'missing_energy' | 'missing_evolution' | 'never_played'
 
 /** What one card did in a sample of games. Rates and shares are fractions. */
 export interface CardProfile {
   card: Card
-  isSimulated: boolean
+  /** False when the games say nothing of its value: it is not simulated, or only real players find a use for it. */
+  isMeasured: boolean
   /** The games in which it was played, among those in which it was drawn. */
   playRate: number
   attackRate: number
@@ -41,6 +42,8 @@ export interface DeckSample {
   catalogue: Catalogue
   /** Opponents appear in proportion to their weight in the field. */
   games: GameRecord[]
+  /** The tournament list that the deck is a variant of, if any. */
+  tournamentList?: DeckList
 }
 
 export interface DeckProfile extends DeckSample {
@@ -72,20 +75,21 @@ export function getMedianTurn(turns: readonly (number | undefined)[]): number {
 }
 
 /** Requires both the rules and the games to show a defect, because effects can evolve or power a card in other ways. */
-function findDefect(sample: DeckSample, card: Card, playRate: number, attackRate: number): CardDefect | null {
+function findStructuralDefect(sample: DeckSample, card: Card, playRate: number, attackRate: number): CardDefect | null {
   const { deck, catalogue } = sample
   const deckCards = listDistinctCards(deck, catalogue)
   if (playRate < MIN_USE_RATE && listMissingStageNames(card, deckCards, catalogue).length > 0) return 'missing_stage'
 
-  const isAttacker = card.attacks.length > 0 && !card.ability && listEvolutions(card, deckCards, catalogue).length === 0
-  const isPayable = listPayableAttacks(card, deck.energyTypes).length > 0
-  if (isAttacker && !isPayable && attackRate < MIN_USE_RATE) return 'missing_energy'
+  if (card.ability || listEvolutions(card, deckCards, catalogue).length > 0) return null
+  if (card.trainerKind === 'fossil') return 'missing_evolution'
 
-  return playRate < MIN_USE_RATE && isCardSimulated(card) ? 'never_played' : null
+  const isUnpayable = card.attacks.length > 0 && listPayableAttacks(card, deck.energyTypes).length === 0
+  return isUnpayable && attackRate < MIN_USE_RATE ? 'missing_energy' : null
 }
 
 function createCardProfiles(sample: DeckSample): CardProfile[] {
-  const { deck, catalogue, games } = sample
+  const { deck, catalogue, games, tournamentList } = sample
+  const tournamentCards = tournamentList ? listDistinctCards(tournamentList, catalogue) : []
   const taken = games.flatMap((game) => game.knockOutsTaken)
   const conceded = games.flatMap((game) => game.knockOutsConceded)
   const totalDamage = sumBy(games, (game) => sum(Object.values(game.damageDealt)))
@@ -95,15 +99,18 @@ function createCardProfiles(sample: DeckSample): CardProfile[] {
     const playRate = getFraction(drawnGames, (game) => card.id in game.playTurns)
     const attackRate = getFraction(games, (game) => game.attacks.some(({ cardId }) => cardId === card.id))
     const damage = sumBy(games, (game) => game.damageDealt[card.id] ?? 0)
+    const isNeverPlayed = playRate < MIN_USE_RATE
+    const isMeasured = isCardSimulated(card) && !(isNeverPlayed && tournamentCards.includes(card))
+    const structuralDefect = findStructuralDefect(sample, card, playRate, attackRate)
     return {
       card,
-      isSimulated: isCardSimulated(card),
+      isMeasured,
       playRate,
       attackRate,
       damageShare: getRatio(damage, totalDamage),
       pointShare: getPointShare(taken, ({ sourceId }) => sourceId === card.id),
       concededPointShare: getPointShare(conceded, ({ cardId }) => cardId === card.id),
-      defect: findDefect(sample, card, playRate, attackRate),
+      defect: structuralDefect ?? (isMeasured && isNeverPlayed ? 'never_played' : null),
     }
   })
 }

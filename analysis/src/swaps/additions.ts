@@ -177,6 +177,13 @@ function listCardsOfSimilarLists({ usage, availableCards }: AdditionContext): Ad
   })
 }
 
+/** Replacing two weak cards at once doubles the gain that a fixed number of games has to detect. */
+function combineBestSingles(ranked: Addition[]): Addition[] {
+  const [first, second] = ranked.filter(({ cards, replacedCard }) => cards.length === 1 && !replacedCard)
+  if (!first || !second) return []
+  return [{ cards: [...first.cards, ...second.cards], priorGain: first.priorGain + second.priorGain }]
+}
+
 const ADDITION_SOURCES = [
   listMissingStages,
   listRareCandy,
@@ -188,7 +195,7 @@ const ADDITION_SOURCES = [
   listCardsOfSimilarLists,
 ]
 
-/** Returns the cards worth trying in the deck, most promising first. */
+/** Returns the cards worth trying in the deck. */
 export function listAdditions({ profile, allowedCopies }: ShortlistContext, usage: CardUsage): Addition[] {
   const availableCards = profile.catalogue.cards.filter(
     (card) => (!allowedCopies || (allowedCopies[card.id] ?? 0) > 0) && isCardSimulated(card),
@@ -200,8 +207,9 @@ export function listAdditions({ profile, allowedCopies }: ShortlistContext, usag
     )
     return { ...addition, priorGain: addition.priorGain + COPY_DEFICIT_GAIN * filledDeficit }
   })
-  return uniqBy(
+  const ranked = uniqBy(
     sortDescending(additions, ({ priorGain }) => priorGain),
     ({ cards, replacedCard }) => [replacedCard, ...cards].map((card) => card?.id).join(),
   )
+  return [...combineBestSingles(ranked), ...ranked]
 }

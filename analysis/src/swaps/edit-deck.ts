@@ -1,14 +1,9 @@
 import { applyDeckEdit, type DeckEdit } from '@deck/domain/analyses'
-import type { Card, Catalogue } from '@deck/domain/cards'
+import type { Catalogue } from '@deck/domain/cards'
 import { countCopies, findDeckProblems, type DeckList } from '@deck/domain/decks'
 import { listCopies, listDistinctCards, subtractCopies } from '../deck-cards.ts'
-import { listMissingStageNames } from '../deck-structure.ts'
+import { listStrandedCards } from '../deck-structure.ts'
 import type { ShortlistContext } from './swap-context.ts'
-
-function listStrandedCards(deck: DeckList, catalogue: Catalogue): Card[] {
-  const cards = listDistinctCards(deck, catalogue)
-  return cards.filter((card) => listMissingStageNames(card, cards, catalogue).length > 0)
-}
 
 /** Whether `edit` leaves a legal deck of allowed cards, in which no further Evolution lacks an earlier stage. */
 export function isValidEdit(
@@ -20,7 +15,8 @@ export function isValidEdit(
 
   const isAllowed = (cardId: string) =>
     !allowedCopies || countCopies(edited.cards, cardId, catalogue) <= (allowedCopies[cardId] ?? 0)
-  const newlyStranded = subtractCopies(listStrandedCards(edited, catalogue), listStrandedCards(deck, catalogue))
+  const listStranded = (list: DeckList) => listStrandedCards(listDistinctCards(list, catalogue), catalogue)
+  const newlyStranded = subtractCopies(listStranded(edited), listStranded(deck))
   return newlyStranded.length === 0 && edit.changes.every(({ add }) => isAllowed(add))
 }
 

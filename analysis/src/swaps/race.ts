@@ -65,5 +65,5 @@ export async function raceCandidates(context: SwapContext): Promise<RaceEntrant[
     ranked = sortDescending(measured, ({ expectedGain }) => expectedGain)
     skippedGameCount = totalGameCount
   }
-  return selectFinalists(context, ranked).filter(({ expectedGain }) => expectedGain > 0)
+  return selectFinalists(context, ranked)
 }

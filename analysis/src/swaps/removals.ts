@@ -29,9 +29,9 @@ function getPriorGain(profile: RatedProfile, usage: CardUsage, cardProfile: Card
   )
 }
 
-/** Omits a card that is not simulated, because its value is unknown, unless the deck cannot use it at all. */
+/** Omits a card whose value is unknown, unless the deck cannot use it at all. */
 export function listRemovals(profile: RatedProfile, usage: CardUsage): Removal[] {
   return profile.cards
-    .filter(({ isSimulated, defect }) => isSimulated || defect)
+    .filter(({ isMeasured, defect }) => isMeasured || defect)
     .map((cardProfile) => ({ card: cardProfile.card, priorGain: getPriorGain(profile, usage, cardProfile) }))
 }
