@@ -98,7 +98,7 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
           <MatchupBar matchup={matchup} scale={scale} index={index} />
           <Text
             variant="figure18"
-            color={matchup.winRate >= EVEN_WIN_RATE ? 'good' : 'bad'}
+            color={Math.round(matchup.winRate) >= EVEN_WIN_RATE ? 'good' : 'bad'}
             align="right"
             style={styles.valueColumn}
           >
