@@ -14,6 +14,8 @@ const MAX_DEFECT_COUNT = 3
 const MAX_DEAD_CARD_PLAY_RATE = 0.5
 /** The approximate cost of a card that does nothing, as a fraction of games. */
 const DEAD_CARD_COST = 0.03
+/** In percentage points. */
+const MIN_READY_RATE_GAP = 5
 const MIN_EMPTY_BOARD_SHARE = 0.2
 /** The assumed fraction of empty-board losses that one more Pokémon would turn into wins. */
 const EMPTY_BOARD_RECOVERY_RATE = 0.25
@@ -75,9 +77,10 @@ const findTurnOrderGap: WeaknessFinder = (profile) => {
   }
   const [readyRate, otherReadyRate] = [getReadyRate(true), getReadyRate(false)]
   const card = referToCards(mainAttack.card.id)
-  const finding = isFirstWorse
-    ? createFinding('worse_going_first', { card, turn, readyRate, otherReadyRate, ...parameters })
-    : createFinding('worse_going_second', { card, ...parameters })
+  const isSlowerFirst = otherReadyRate - readyRate >= MIN_READY_RATE_GAP
+  const goingFirstCode = isSlowerFirst ? 'slower_going_first' : 'worse_going_first'
+  const code = isFirstWorse ? goingFirstCode : 'worse_going_second'
+  const finding = createFinding(code, { card, turn, readyRate, otherReadyRate, ...parameters })
   return { finding, importance: -frequency * effect }
 }
 

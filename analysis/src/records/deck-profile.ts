@@ -80,11 +80,14 @@ function findStructuralDefect(sample: DeckSample, card: Card, playRate: number, 
   const deckCards = listDistinctCards(deck, catalogue)
   if (playRate < MIN_USE_RATE && listMissingStageNames(card, deckCards, catalogue).length > 0) return 'missing_stage'
 
-  if (card.ability || listEvolutions(card, deckCards, catalogue).length > 0) return null
+  const finalStages = deckCards.filter((deckCard) => listEvolutions(deckCard, deckCards, catalogue).length === 0)
+  if (!finalStages.includes(card)) return null
   if (card.trainerKind === 'fossil') return 'missing_evolution'
 
-  const isUnpayable = card.attacks.length > 0 && listPayableAttacks(card, deck.energyTypes).length === 0
-  return isUnpayable && attackRate < MIN_USE_RATE ? 'missing_energy' : null
+  const canAttack = (attacker: Card) => listPayableAttacks(attacker, deck.energyTypes).length > 0
+  if (card.attacks.length === 0 || canAttack(card)) return null
+  const hasOtherUse = card.ability ? finalStages.some(canAttack) : attackRate >= MIN_USE_RATE
+  return hasOtherUse ? null : 'missing_energy'
 }
 
 function createCardProfiles(sample: DeckSample): CardProfile[] {
@@ -126,7 +129,8 @@ function findMainAttack(cards: CardProfile[], games: GameRecord[]): MainAttack |
   const uses = games.flatMap((game) => game.attacks).filter(({ cardId }) => cardId === card.id)
   const attack = maxBy(card.attacks, (candidate) => {
     const useCount = uses.filter(({ attackIndex }) => card.attacks[attackIndex] === candidate).length
-    return useCount * Math.max(candidate.damage, MIN_ATTACK_DAMAGE)
+    // Squaring prefers the attack that the deck builds towards to a cheap one that it uses on the way.
+    return useCount * Math.max(candidate.damage, MIN_ATTACK_DAMAGE) ** 2
   })
   if (!attack) return null
 

@@ -158,7 +158,7 @@ function listSecondCopies({ profile, deckCards, availableCards }: AdditionContex
 /** Lists the Trainers whose effect names a Pokémon or a type of the deck, and those that fit any deck. */
 function listTrainers({ usage, deckCards, availableCards }: AdditionContext): Addition[] {
   return availableCards.flatMap((card) => {
-    if (card.type !== 'trainer') return []
+    if (card.type !== 'trainer' || card.name === RARE_CANDY_NAME) return []
     const mentions = Object.values(card.effect?.parameters ?? {}).flat()
     if (deckCards.some(({ name }) => mentions.includes(name))) return [{ cards: [card], priorGain: NAMED_TRAINER_GAIN }]
     if (deckCards.some(({ energyType }) => energyType && mentions.includes(energyType))) {

@@ -12,6 +12,8 @@ import type { SwapContext } from './swap-context.ts'
 
 /** The fewest games from which an opponent may be chosen for a trade-off. */
 const MIN_TRADE_OFF_SELECTION_GAMES = 20
+/** The lowest bound of a matchup gain that makes a trade-off worth showing, as a probability. */
+const MIN_TRADE_OFF_GAIN = 0.01
 
 interface PairedGames {
   before: FieldGames
@@ -56,7 +58,7 @@ async function findTradeOff(context: SwapContext, { before, after }: PairedGames
     gameCount: budget.tradeOffGameCount,
   })
   const gain = estimator.estimateMatchupGain(fresh.before, fresh.after)
-  if (gain.range[0] <= 0) return undefined
+  if (gain.range[0] < MIN_TRADE_OFF_GAIN) return undefined
   return createFinding('edit_matchup_gain', { archetype: archetype.name, gain: toPercentage(gain.value, 1) })
 }
 
@@ -71,13 +73,16 @@ async function confirmFinalist(context: SwapContext, finalist: RaceEntrant): Pro
   const estimate = estimator.estimateGain(before, after)
   if (estimate.value <= 0) return undefined
 
+  const games = after.opponents.flatMap(({ records }) => records)
+  const editedProfile = createDeckProfile({ deck: after.deck, catalogue: profile.catalogue, games })
+  const addedCards = editedProfile.cards.filter(({ card }) => finalist.changes.some(({ add }) => add === card.id))
+  if (addedCards.some(({ defect }) => defect)) return undefined
+
   const gainRange = toPercentageRange(estimate.range)
   const isImprovement = gainRange[0] > 0
   const tradeOff = isImprovement ? undefined : await findTradeOff(context, { before, after })
   if (!isImprovement && !tradeOff) return undefined
 
-  const games = after.opponents.flatMap(({ records }) => records)
-  const editedProfile = createDeckProfile({ deck: after.deck, catalogue: profile.catalogue, games })
   const reasons = explainEdit(finalist, { before: profile, after: editedProfile })
   return {
     kind: isImprovement ? 'improvement' : 'trade_off',

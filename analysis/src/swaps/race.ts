@@ -1,4 +1,3 @@
-import type { DeckEdit } from '@deck/domain/analyses'
 import { union } from 'es-toolkit'
 import type { Estimate } from '../estimator/index.ts'
 import { concatenateGames, playField, takeGames, type FieldGames } from '../field.ts'
@@ -25,7 +24,8 @@ function combineWithPrior(priorGain: number, { value, range: [low, high] }: Esti
 }
 
 /** Whether a player could apply `edit` after all of `selected`, without undoing or repeating any of them. */
-function isCompatible(context: SwapContext, selected: DeckEdit[], edit: DeckEdit): boolean {
+function isCompatible(context: SwapContext, selected: Candidate[], edit: Candidate): boolean {
+  if (selected.some((other) => other.isEnergyRepair || edit.isEnergyRepair)) return false
   const isRepeat = selected.some((other) => sharesCard(other, edit, 'add') || (other.energyTypes && edit.energyTypes))
   const changes = [...selected, edit].flatMap((other) => other.changes)
   const isReversal = changes.some(({ add }) => changes.some(({ remove }) => remove === add))

@@ -21,6 +21,8 @@ const REPEATED_REMOVAL_PENALTY = 0.002
 export interface Candidate extends DeckEdit {
   /** The expected gain before any game is played, as a probability. */
   priorGain: number
+  /** Whether it lets cards attack that could not. Other edits are measured without it, so none is offered with it. */
+  isEnergyRepair?: boolean
 }
 
 export function sharesCard(left: DeckEdit, right: DeckEdit, side: 'add' | 'remove'): boolean {
@@ -63,10 +65,15 @@ function listEnergyChanges({ profile: { deck, cards, catalogue } }: ShortlistCon
   return uniqBy(selections, String)
     .filter((energyTypes) => energyTypes.length > 0 && String(energyTypes) !== String(deck.energyTypes))
     .map((energyTypes) => {
-      const isRepair = cards.some(
+      const isEnergyRepair = cards.some(
         ({ card, defect }) => defect === 'missing_energy' && listPayableAttacks(card, energyTypes).length > 0,
       )
-      return { changes: [], energyTypes, priorGain: isRepair ? ENERGY_REPAIR_GAIN : ENERGY_CHANGE_GAIN }
+      return {
+        changes: [],
+        energyTypes,
+        isEnergyRepair,
+        priorGain: isEnergyRepair ? ENERGY_REPAIR_GAIN : ENERGY_CHANGE_GAIN,
+      }
     })
 }
 
