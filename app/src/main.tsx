@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import { fileStorage } from './adapters/file-storage.ts'
 import { secureStorage } from './adapters/secure-storage.ts'
+import { shareSheet } from './adapters/share-sheet.ts'
 import { App } from './App.tsx'
 import type { Services } from './services/services.ts'
 
@@ -15,6 +16,7 @@ const services: Services = {
   deviceStorage: AsyncStorage,
   fileStorage,
   secureStorage,
+  shareSheet,
 }
 
 registerRootComponent(() => <App services={services} />)

@@ -2,6 +2,7 @@ import { createContext, use } from 'react'
 import type { Ads } from './ads.ts'
 import type { AuthProvider } from './auth-provider.ts'
 import type { Billing } from './billing.ts'
+import type { ShareSheet } from './share-sheet.ts'
 import type { KeyValueStorage } from './storage.ts'
 
 /** The platform adapters that an entry point passes to `<App>`. */
@@ -12,6 +13,7 @@ export interface Services {
   secureStorage: KeyValueStorage
   /** For large values: Android cannot read a value above 2 MB from `deviceStorage`. */
   fileStorage: KeyValueStorage
+  shareSheet: ShareSheet
   authProviders?: AuthProvider[]
   /** Without it, Pro cannot be bought on this device. */
   billing?: Billing

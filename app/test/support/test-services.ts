@@ -13,6 +13,7 @@ export function createTestServices(overrides = {}) {
     deviceStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     fileStorage: createMemoryStorage(),
+    shareSheet: { shareFile: async () => {} },
     ...overrides,
   }
 }
