@@ -2,6 +2,7 @@ import type { AnalysisReport } from '@deck/domain/analyses'
 import type { Catalogue } from '@deck/domain/cards'
 import type { DeckList } from '@deck/domain/decks'
 import type { Meta } from '@deck/domain/meta'
+import type { Evidence } from './evidence/evidence.ts'
 
 /** Increment when a change to the simulator or the analysis alters reports, so that cached ones expire. */
 export const ENGINE_VERSION = '1'
@@ -11,6 +12,8 @@ export const DEFAULT_SEED = 1
 export interface AnalysisData {
   catalogue: Catalogue
   meta: Meta
+  /** Tournament results. When omitted, the records of the tier list stand in. */
+  evidence?: Evidence
 }
 
 export const ANALYSIS_STAGES = ['matchups', 'swaps', 'confirming'] as const
@@ -38,6 +41,6 @@ export interface AnalysisEngine {
   analyse(request: AnalysisRequest): Promise<AnalysisReport>
 }
 
-export function getDataVersion({ catalogue, meta }: AnalysisData): string {
-  return `${catalogue.version}/${meta.version}`
+export function getDataVersion({ catalogue, meta, evidence }: AnalysisData): string {
+  return [catalogue, meta, evidence].flatMap((content) => content?.version ?? []).join('/')
 }

@@ -1,10 +1,12 @@
 import { Command } from 'commander'
 import { catalogueCommand } from './data/catalogue-command.ts'
+import { evidenceCommand } from './data/evidence-command.ts'
 import { metaCommand } from './data/meta-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('data').description('Rebuild the bundled JSON files in data/')
 program.addCommand(catalogueCommand)
+program.addCommand(evidenceCommand)
 program.addCommand(metaCommand)
 
 await runProgram(program)

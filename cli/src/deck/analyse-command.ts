@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os'
 import { createSimulationEngine, DEFAULT_SEED } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { bundledEvidence } from '@deck/server/bundled/evidence'
 import { bundledMeta } from '@deck/server/bundled/meta'
 import { presentReport } from '@deck/server/features/analyses/present-analysis'
 import { validateReport } from '@deck/server/features/analyses/validate-report'
@@ -28,7 +29,7 @@ export const analyseCommand = new Command('analyse')
   .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
   .action(async (file: string, { json, seed, threads }: AnalyseOptions) => {
     const deck = readDeckFile(file)
-    const data = { catalogue: bundledCatalogue, meta: bundledMeta }
+    const data = { catalogue: bundledCatalogue, meta: bundledMeta, evidence: bundledEvidence }
     const pool = createGamePool({ threadCount: threads })
     try {
       const engine = createSimulationEngine(pool)

@@ -1,0 +1,5 @@
+export * from './evidence.ts'
+export * from './json-lines.ts'
+export * from './list-records.ts'
+export * from './read-results.ts'
+export * from './summarize-results.ts'
