@@ -57,3 +57,9 @@ export interface Evidence {
 
 export const NO_RESULTS: FormatResults = { lists: [], matches: [], records: [], matchups: [] }
 export const NO_EVIDENCE: Evidence = { version: 'none', current: NO_RESULTS, earlier: [] }
+
+export function getList({ lists }: FormatResults, listIndex: number): EvidenceList {
+  const list = lists[listIndex]
+  if (!list) throw new Error(`listIndex ${listIndex} is out of range for ${lists.length} lists`)
+  return list
+}
