@@ -1,11 +1,13 @@
 import { Command } from 'commander'
 import { catalogueCommand } from './data/catalogue-command.ts'
+import { checkDeckSamplesCommand } from './data/check-deck-samples-command.ts'
 import { evidenceCommand } from './data/evidence-command.ts'
 import { metaCommand } from './data/meta-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('data').description('Rebuild the bundled JSON files in data/')
 program.addCommand(catalogueCommand)
+program.addCommand(checkDeckSamplesCommand)
 program.addCommand(evidenceCommand)
 program.addCommand(metaCommand)
 

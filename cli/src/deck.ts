@@ -2,10 +2,12 @@ import { Command } from 'commander'
 import { analyseCommand } from './deck/analyse-command.ts'
 import { coverageCommand } from './deck/coverage-command.ts'
 import { replayCommand } from './deck/replay-command.ts'
+import { readCommand } from './deck/read-command.ts'
 import { simulateCommand } from './deck/simulate-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('deck').description('Read, simulate and analyse decks on the bundled data')
+program.addCommand(readCommand)
 program.addCommand(analyseCommand)
 program.addCommand(simulateCommand)
 program.addCommand(replayCommand)

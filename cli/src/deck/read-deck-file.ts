@@ -1,28 +1,41 @@
 import { readFileSync, statSync } from 'node:fs'
 import type { Catalogue } from '@deck/domain/cards'
-import { describeDeckProblem, findDeckProblems, suggestEnergyTypes, type DeckList } from '@deck/domain/decks'
-import { MAX_IMPORT_BYTES, readTextList, type DeckReading, type UnresolvedEntry } from '@deck/domain/exchange'
+import {
+  describeDeckProblem,
+  findDeckProblems,
+  MAX_ENERGY_TYPES,
+  suggestEnergyTypes,
+  type DeckList,
+} from '@deck/domain/decks'
+import { hasInvalidEnergy, MAX_IMPORT_BYTES, readDeck, type DeckReading, type ReadFailure } from '@deck/domain/exchange'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { legacyHookDecode } from '@exodus/bytes/encoding.js'
+import { describeUnresolvedEntry } from './present-reading.ts'
 
-function readListText(path: string): string {
-  const stats = statSync(path, { throwIfNoEntry: false })
-  if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
-  if (stats.size > MAX_IMPORT_BYTES) throw new Error(`${path}: the file exceeds ${MAX_IMPORT_BYTES / 1024} KB`)
-  const text = readFileSync(path, 'utf8')
-  if (text.includes('\0')) throw new Error(`${path}: the file is not UTF-8 text`)
-  return text
+const FAILURE_MESSAGES: Record<ReadFailure, string> = {
+  too_large: `the file exceeds ${MAX_IMPORT_BYTES / 1024} KB`,
+  malformed_code: 'the deck code is truncated or malformed',
+  unsupported_version: 'the deck code has a version newer than v1',
+  multiple_codes: 'the file contains more than one deck code',
+  no_cards: 'the file contains no deck list, game code or v1: payload',
 }
 
-function describeUnresolvedEntry(entry: UnresolvedEntry, catalogue: Catalogue): string {
-  switch (entry.reason) {
-    case 'unknown_name':
-      return `No card is named "${entry.text}"`
-    case 'unknown_set':
-    case 'unknown_number':
-      return `Unknown card "${entry.text}": update expansion ${entry.setCode}`
-    case 'name_id_conflict':
-      return `"${entry.text}" names two cards: ${entry.cardId} is ${catalogue.findCard(entry.cardId)?.name}`
-  }
+function hasDecodingError(text: string): boolean {
+  return text.includes('\ufffd') || text.includes('\0')
+}
+
+/** Reads the text list, game code or `v1:` payload at `path`, or throws an Error with a one-line message. */
+export function parseDeckFile(path: string, catalogue: Catalogue): DeckReading {
+  const stats = statSync(path, { throwIfNoEntry: false })
+  if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
+  if (stats.size > MAX_IMPORT_BYTES) throw new Error(`${path}: ${FAILURE_MESSAGES.too_large}`)
+
+  const text = legacyHookDecode(readFileSync(path))
+  const { reading, failure } = readDeck(text, catalogue)
+  const unreadTexts = reading ? [...reading.unresolved.map((entry) => entry.text), ...reading.ignoredLines] : [text]
+  if (unreadTexts.some(hasDecodingError)) throw new Error(`${path}: the file is not UTF-8 text; save it as UTF-8`)
+  if (!reading) throw new Error(`${path}: ${FAILURE_MESSAGES[failure]}`)
+  return reading
 }
 
 function listReadingErrors(reading: DeckReading, catalogue: Catalogue): string[] {
@@ -30,6 +43,7 @@ function listReadingErrors(reading: DeckReading, catalogue: Catalogue): string[]
     ...reading.unresolved.map((entry) => describeUnresolvedEntry(entry, catalogue)),
     ...reading.ambiguous.map(({ text, candidates }) => `"${text}" is ambiguous: add one of ${candidates.join(', ')}`),
     ...reading.invalidEnergyNames.map((name) => `"${name}" is not an energy type that a deck can use`),
+    ...(hasInvalidEnergy(reading) ? [`1 to ${MAX_ENERGY_TYPES} different energy types required`] : []),
   ]
 }
 
@@ -38,7 +52,7 @@ function listReadingErrors(reading: DeckReading, catalogue: Catalogue): string[]
  * Energy that the file does not state is inferred from attack costs and reported on standard error.
  */
 export function readDeckFile(path: string, catalogue: Catalogue = bundledCatalogue): DeckList {
-  const reading = readTextList(readListText(path), catalogue)
+  const reading = parseDeckFile(path, catalogue)
   const energyTypes = reading.energyTypes ?? suggestEnergyTypes(reading.cards, catalogue)
   const deck = { cards: reading.cards, energyTypes }
   const [error] = [

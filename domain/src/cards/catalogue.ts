@@ -35,3 +35,8 @@ export function createCatalogue(data: CatalogueData): Catalogue {
     listPrintings: (printingId) => printingsByBaseId.get(getBaseId(printingId)) ?? [],
   }
 }
+
+/** Excludes promo sets, which gain cards long after their release date. */
+export function getNewestExpansion(catalogue: CatalogueData): Expansion | undefined {
+  return catalogue.expansions.findLast(({ isPromo, packs }) => !isPromo && packs.length > 0)
+}

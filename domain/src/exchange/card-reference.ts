@@ -28,6 +28,11 @@ const LOOSE_COUNT_PATTERNS = [
   /^(?<name>.*)(?<![\d#])(?<count>\d)[x枚장張]?[)\]]?$/i,
 ]
 
+/** Set codes of the paper card game, such as `SSP`, have no digit. */
+export function isPaperSetCode(setCode: string): boolean {
+  return PAPER_SET_CODE.test(setCode)
+}
+
 function getSetKey(setCode: string): string {
   return getTextKey(setCode).replace(/^promo/, 'p')
 }
@@ -63,14 +68,15 @@ export function parseCardReference(text: string, catalogue: Catalogue): CardRefe
       id: { text: idText, setCode, printingId: formatPrintingId(setCode, Number(number)) },
     }
   })
-  const withKnownSet = referencesWithId.find(({ id }) => catalogue.findExpansion(id.setCode))
-  if (withKnownSet) return withKnownSet
+  const [withKnownSet, ...others] = referencesWithId.filter(({ id }) => catalogue.findExpansion(id.setCode))
+  const hasSeveralIds = others.some(({ id }) => id.printingId !== withKnownSet?.id.printingId)
+  if (withKnownSet && !hasSeveralIds) return withKnownSet
 
   const withoutId = { ...splitCountAndName(text, catalogue), id: null }
-  if (findCardsByName(withoutId.name, catalogue).length > 0) return withoutId
+  if (hasSeveralIds || findCardsByName(withoutId.name, catalogue).length > 0) return withoutId
 
   const withUnknownSet = referencesWithId.find(
-    ({ id, count }) => POCKET_SET_CODE.test(id.setCode) || (count !== null && PAPER_SET_CODE.test(id.setCode)),
+    ({ id, count }) => POCKET_SET_CODE.test(id.setCode) || (count !== null && isPaperSetCode(id.setCode)),
   )
   return withUnknownSet ?? withoutId
 }

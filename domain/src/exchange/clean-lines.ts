@@ -18,11 +18,14 @@ export function isSectionHeader(text: string): boolean {
   return words.length > 0 && words.every((word) => SECTION_WORDS.has(word))
 }
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '')
+}
+
 /** Splits `text` into non-empty lines without chat formatting. Card links and image captions become `SET NUMBER`. */
 export function splitIntoCleanLines(text: string): string[] {
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
     .replace(MARKDOWN_EMPHASIS, '')
     .replace(CARD_LINK, '$1 $2')
     .replace(IMAGE_ALT_TEXT, '$1')

@@ -1,12 +1,14 @@
 import { findCardsByName, getTextKey, listNameKeys, type Catalogue } from '../cards/index.ts'
+import { DECK_SIZE } from '../decks/index.ts'
 import { parseCardReference, type CardReference } from './card-reference.ts'
 import { isSectionHeader, splitIntoCleanLines } from './clean-lines.ts'
-import type { DeckReading } from './deck-reading.ts'
+import { addCardsToReading, createEmptyReading, type DeckReading } from './deck-reading.ts'
 import { parseEnergyClause, type EnergyClause } from './energy-clause.ts'
 
 /** No card reference is longer. The limit also bounds the cost of the patterns that parse one. */
 const MAX_ITEM_LENGTH = 120
-const ITEM_SEPARATORS = /[,;\t、]+/
+/** The second alternative separates `A2 150 2 Sabrina` in a list that has lost its line breaks. */
+const ITEM_SEPARATORS = /[,;\t、]+|(?<=\d) (?=[12]x? \p{L}|Energy:)/u
 const DECK_NAME_LINE = /^(?:deck ?name|name|deck|title) ?: ?(.*\p{L}.*)$/iu
 
 type ListItem =
@@ -71,12 +73,6 @@ function mergeCaptions(references: CardReference[], catalogue: Catalogue): CardR
   return merged
 }
 
-function addCards(reading: DeckReading, cardId: string, count: number): void {
-  const entry = reading.cards.find((candidate) => candidate.cardId === cardId)
-  if (entry) entry.count += count
-  else reading.cards.push({ cardId, count })
-}
-
 function addReference(reading: DeckReading, reference: CardReference, catalogue: Catalogue): void {
   const { id, name } = reference
   const count = reference.count ?? 1
@@ -86,35 +82,43 @@ function addReference(reading: DeckReading, reference: CardReference, catalogue:
 
   if (!id) {
     if (!firstCandidate) reading.unresolved.push({ text, count, reason: 'unknown_name' })
-    else if (candidates.length === 1) addCards(reading, firstCandidate.id, count)
+    else if (candidates.length === 1) addCardsToReading(reading, firstCandidate.id, count)
     else reading.ambiguous.push({ text: firstCandidate.name, count, candidates: candidates.map((card) => card.id) })
   } else if (!catalogue.findPrinting(id.printingId)) {
     const reason = catalogue.findExpansion(id.setCode) ? 'unknown_number' : 'unknown_set'
     reading.unresolved.push({ text, count, reason, setCode: id.setCode })
   } else if (firstCandidate && !isNameOfPrinting(name, id.printingId, catalogue)) {
-    reading.unresolved.push({ text, count, reason: 'name_id_conflict', cardId: id.printingId })
+    reading.unresolved.push({ text, count, reason: 'name_id_conflict', cardId: id.printingId, name })
   } else {
-    addCards(reading, id.printingId, count)
+    addCardsToReading(reading, id.printingId, count)
   }
 }
 
-/** Reads a deck list as sites, tools and people write it. Callers check `exceedsImportLimit` first. */
+/** Returns whether the list starts with a title such as `Pikachu ex`: a bare name above 20 counted cards. */
+function startsWithTitle([first, ...others]: CardReference[]): boolean {
+  if (!first || first.count !== null || first.id !== null || others.some(({ count }) => count === null)) return false
+  return others.reduce((total, { count }) => total + (count ?? 0), 0) === DECK_SIZE
+}
+
+/** Reads a deck list as sites, tools and people write it. */
 export function readTextList(text: string, catalogue: Catalogue): DeckReading {
   const items = splitIntoCleanLines(text).flatMap((line) => parseLine(line, catalogue))
   const energyClauses = items.flatMap((item) => (item.kind === 'energy' ? item.clause : []))
   const energyTypes = [...new Set(energyClauses.flatMap((clause) => clause.energyTypes))]
-  const references = items.flatMap((item) => (item.kind === 'card' ? item.reference : []))
+  const references = mergeCaptions(
+    items.flatMap((item) => (item.kind === 'card' ? item.reference : [])),
+    catalogue,
+  )
+  const title = startsWithTitle(references) ? references.shift() : undefined
   const names = items.flatMap((item) => (item.kind === 'name' ? item.text : []))
 
   const reading: DeckReading = {
-    name: names[0] ?? null,
-    cards: [],
+    ...createEmptyReading('text_list'),
+    name: names[0] ?? title?.name ?? null,
     energyTypes: energyTypes.length > 0 ? energyTypes : null,
     invalidEnergyNames: energyClauses.flatMap((clause) => clause.invalidNames),
-    ambiguous: [],
-    unresolved: [],
     ignoredLines: items.flatMap((item) => (item.kind === 'remark' ? item.text : [])),
   }
-  for (const reference of mergeCaptions(references, catalogue)) addReference(reading, reference, catalogue)
+  for (const reference of references) addReference(reading, reference, catalogue)
   return reading
 }

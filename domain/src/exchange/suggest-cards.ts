@@ -1,0 +1,80 @@
+import { distance } from 'fastest-levenshtein'
+import {
+  findCardsByName,
+  getTextKey,
+  listNameKeys,
+  memoizeByCatalogue,
+  splitIntoWords,
+  type Catalogue,
+} from '../cards/index.ts'
+import type { UnresolvedEntry } from './deck-reading.ts'
+
+const MAX_SUGGESTION_COUNT = 3
+const MIN_QUERY_LENGTH = 3
+const CHARACTERS_PER_EDIT = 3
+const MAX_EDIT_DISTANCE = 3
+
+/** Players' nicknames that share no text with the card's name. */
+const NAMES_BY_NICKNAME = new Map([
+  ['oak', "Professor's Research"],
+  ['profoak', "Professor's Research"],
+  ['professoroak', "Professor's Research"],
+])
+
+interface IndexedName {
+  name: string
+  words: string[]
+  initials: string
+  /** The keys of the name in every language. */
+  keys: string[]
+}
+
+const getNameIndex = memoizeByCatalogue((catalogue): IndexedName[] => {
+  const cardsByName = new Map([...catalogue.cards].reverse().map((card) => [card.name, card]))
+  return [...cardsByName].map(([name, card]) => {
+    const words = splitIntoWords(name)
+    return { name, words, initials: words.map((word) => word[0]).join(''), keys: listNameKeys(card) }
+  })
+})
+
+function listMisspeltNames(queryKey: string, nameIndex: IndexedName[]): string[] {
+  const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(queryKey.length / CHARACTERS_PER_EDIT))
+  const matches: { name: string; editCount: number }[] = []
+  for (const { name, keys } of nameIndex) {
+    for (const key of keys) {
+      if (Math.abs(key.length - queryKey.length) > maxDistance) continue
+      const editCount = distance(key, queryKey)
+      if (editCount <= maxDistance) matches.push({ name, editCount })
+    }
+  }
+  const minEditCount = Math.min(...matches.map(({ editCount }) => editCount))
+  return matches.filter(({ editCount }) => editCount === minEditCount).map(({ name }) => name)
+}
+
+/** Matches initials, such as `pcl`, and shortened names, such as `prof research`. */
+function listAbbreviatedNames(queryWords: string[], nameIndex: IndexedName[]): string[] {
+  const queryKey = queryWords.join('')
+  const isMatch = ({ words, initials }: IndexedName) =>
+    initials === queryKey || queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)))
+  return nameIndex.filter(isMatch).map(({ name }) => name)
+}
+
+function suggestNames(text: string, catalogue: Catalogue): string[] {
+  const queryKey = getTextKey(text)
+  if (queryKey.length < MIN_QUERY_LENGTH) return []
+  const nicknamedCard = NAMES_BY_NICKNAME.get(queryKey)
+  if (nicknamedCard) return [nicknamedCard]
+  const nameIndex = getNameIndex(catalogue)
+  const names = [...listAbbreviatedNames(splitIntoWords(text), nameIndex), ...listMisspeltNames(queryKey, nameIndex)]
+  return [...new Set(names)].slice(0, MAX_SUGGESTION_COUNT)
+}
+
+/** Returns what `entry` may mean, most likely first. Each suggestion lists the ids of the cards with one name. */
+export function suggestCards(entry: UnresolvedEntry, catalogue: Catalogue): string[][] {
+  const listCardIds = (name: string) => findCardsByName(name, catalogue).map((card) => card.id)
+  if (entry.reason === 'name_id_conflict') return [listCardIds(entry.name), [entry.cardId]]
+  if (entry.reason !== 'unknown_name') return []
+  return suggestNames(entry.text, catalogue)
+    .map(listCardIds)
+    .filter((cardIds) => cardIds.length > 0)
+}
