@@ -1,5 +1,6 @@
 import { Command } from 'commander'
 import { analyseCommand } from './deck/analyse-command.ts'
+import { collectionCommand } from './deck/collection-command.ts'
 import { coverageCommand } from './deck/coverage-command.ts'
 import { replayCommand } from './deck/replay-command.ts'
 import { readCommand } from './deck/read-command.ts'
@@ -12,5 +13,6 @@ program.addCommand(analyseCommand)
 program.addCommand(simulateCommand)
 program.addCommand(replayCommand)
 program.addCommand(coverageCommand)
+program.addCommand(collectionCommand)
 
 await runProgram(program)

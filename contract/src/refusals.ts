@@ -2,8 +2,10 @@ import { z } from 'zod'
 import { accountRefusals } from './accounts.ts'
 import { analysesRefusals } from './analyses.ts'
 import { billingRefusals } from './billing.ts'
+import { collectionRefusals } from './collection.ts'
 import { deckRefusals } from './decks.ts'
 import type { RefusalDefinitions } from './endpoint.ts'
+import { tradeRefusals } from './trades.ts'
 
 export const REFUSALS = {
   invalid_request: { status: 400, message: 'The request is malformed' },
@@ -16,7 +18,9 @@ export const REFUSALS = {
   ...accountRefusals,
   ...analysesRefusals,
   ...billingRefusals,
+  ...collectionRefusals,
   ...deckRefusals,
+  ...tradeRefusals,
 } satisfies RefusalDefinitions
 
 export type RefusalCode = keyof typeof REFUSALS

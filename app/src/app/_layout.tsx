@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router'
 import { GuardedStack } from '../features/accounts/GuardedStack.tsx'
 import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
+import { CollectionProvider } from '../features/collection/CollectionProvider.tsx'
 import { ContentProvider } from '../features/content/ContentProvider.tsx'
 import { DeckStoreProvider } from '../features/decks/DeckStoreProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
@@ -20,7 +21,9 @@ export default function RootLayout() {
       <ContentProvider>
         <SessionProvider>
           <DeckStoreProvider>
-            <GuardedStack />
+            <CollectionProvider>
+              <GuardedStack />
+            </CollectionProvider>
           </DeckStoreProvider>
         </SessionProvider>
       </ContentProvider>

@@ -1,4 +1,4 @@
-import { findCardsByName, formatPrintingId, getTextKey, type Catalogue } from '../cards/index.ts'
+import { findCardsByName, formatPrintingId, getTextKey, type Catalogue, type Printing } from '../cards/index.ts'
 import { memoizeByCatalogue } from '../cards/memoize-by-catalogue.ts'
 
 /** The parts of one list item, such as `2 Poké Ball P-A 5`. */
@@ -11,6 +11,7 @@ export interface CardReference {
 }
 
 const SET_AND_NUMBER = /(?<![\p{L}\d])((?:promo|p)[- ]?[a-z]|[a-z]{1,4}\d{0,2}[a-z]?)[\s\-–#/_]+(\d{1,4})(?![\dx])/giu
+const ID_ALONE = /^(.{1,16})[\s\p{Pd}#/_](\d{1,4})$/u
 const POCKET_SET_CODE = /^([a-z]{1,2}\d{1,2}[a-z]?|(promo|p)-[a-z])$/i
 const PAPER_SET_CODE = /^(?!EX$)[A-Z]{2,4}$/
 
@@ -40,6 +41,13 @@ function getSetKey(setCode: string): string {
 const getSetCodesByKey = memoizeByCatalogue(
   (catalogue) => new Map(catalogue.expansions.map(({ code }) => [getSetKey(code), code])),
 )
+
+/** Finds the printing for any spelling of an id alone, such as `A1-1` or `PROMO-A-007`. */
+export function findPrintingByText(idText: string, catalogue: Catalogue): Printing | undefined {
+  const [, writtenSetCode = '', number] = ID_ALONE.exec(idText) ?? []
+  const setCode = getSetCodesByKey(catalogue).get(getSetKey(writtenSetCode))
+  return setCode ? catalogue.findPrinting(formatPrintingId(setCode, Number(number))) : undefined
+}
 
 function trimName(name: string): string {
   return name.replace(/[([] *[)\]]/g, '').replace(/^[\s|:-]+|[\s|:-]+$/g, '')

@@ -43,7 +43,7 @@ async function startDevice(player, items = new Map()) {
     formatCopyName: (name) => `${name} (copy)`,
     onConflictCopy: () => {},
   })
-  await store.loadDecks()
+  await store.loadData()
   const getRecords = () => store.state.getState().records
 
   return Object.assign(device, {
@@ -54,7 +54,7 @@ async function startDevice(player, items = new Map()) {
     /** The device is offline except during this call. */
     async syncOnce(network = 'online') {
       device.network = network
-      await store.syncDecks()
+      await store.syncData()
       device.network = 'offline'
     },
   })

@@ -107,12 +107,12 @@ export function DeckArenaScreen() {
   const { t } = useTranslation('decks')
   const decks = useDecks()
   const isUnreadable = useDeckState((state) => state.status === 'unreadable')
-  const { loadDecks, syncDecks } = useDeckActions()
+  const { loadData, syncData } = useDeckActions()
   const hasDecks = decks.length > 0
-  useFocusEffect(useCallback(() => void syncDecks(), [syncDecks]))
+  useFocusEffect(useCallback(() => void syncData(), [syncData]))
 
   function renderContent() {
-    if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadDecks().then(syncDecks)} />
+    if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadData().then(syncData)} />
     if (hasDecks) return <DeckList decks={decks} />
     return (
       <EmptyState title={t('arena.emptyTitle')} message={t('arena.emptyMessage')}>

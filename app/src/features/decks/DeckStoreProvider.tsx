@@ -1,30 +1,13 @@
-import { focusManager, onlineManager } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '../../services/api.ts'
+import { openSyncedStore } from '../../services/open-synced-store.ts'
 import { useServices } from '../../services/services.ts'
 import { useSession } from '../../services/session.ts'
 import { showToast } from '../../ui/index.ts'
 import { createDeckStore, type DeckStore } from './store/deck-store.ts'
 import { DeckStoreContext } from './use-decks.ts'
-
-const SYNC_RETRY_INTERVAL_MS = 30_000
-
-/** Syncs when the app regains focus or its connection, and periodically after a failure. Returns a cleanup function. */
-function scheduleSyncs(store: DeckStore): () => void {
-  const syncIf = (condition: boolean) => {
-    if (condition) void store.syncDecks()
-  }
-  const unsubscribeFromFocus = focusManager.subscribe(syncIf)
-  const unsubscribeFromConnection = onlineManager.subscribe(syncIf)
-  const retryTimer = setInterval(() => syncIf(store.state.getState().syncError !== null), SYNC_RETRY_INTERVAL_MS)
-  return () => {
-    unsubscribeFromFocus()
-    unsubscribeFromConnection()
-    clearInterval(retryTimer)
-  }
-}
 
 /** Renders `children` once the current account's decks have been read from the device. */
 export function DeckStoreProvider({ children }: PropsWithChildren) {
@@ -45,15 +28,7 @@ export function DeckStoreProvider({ children }: PropsWithChildren) {
       formatCopyName: (name) => formatCopyName(name),
       onConflictCopy: (copy) => announceCopy(copy.name),
     })
-    const cancelSyncs = scheduleSyncs(store)
-    void store.loadDecks().then(() => {
-      setLoadedStore(store)
-      return store.syncDecks()
-    })
-    return () => {
-      cancelSyncs()
-      store.close()
-    }
+    return openSyncedStore(store, () => setLoadedStore(store))
   }, [userId, api, deviceStorage])
 
   return loadedStore && <DeckStoreContext value={loadedStore}>{children}</DeckStoreContext>

@@ -7,9 +7,9 @@ import { useDeckActions, useDeckState } from './use-decks.ts'
 export function DeckSyncBanner() {
   const { t } = useTranslation('decks')
   const getErrorMessage = useErrorMessage()
-  const { syncDecks } = useDeckActions()
+  const { syncData } = useDeckActions()
   const syncError = useDeckState((state) => state.syncError)
   if (!syncError) return null
   const message = isTransientError(syncError) ? t('sync.unreachable') : getErrorMessage(syncError)
-  return <RetryBanner message={message} onRetry={syncDecks} />
+  return <RetryBanner message={message} onRetry={syncData} />
 }

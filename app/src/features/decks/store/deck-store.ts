@@ -1,8 +1,8 @@
 import { deckContentSchema } from '@deck/contract/decks'
 import { cleanDeckName, MAX_DECK_NAME_LENGTH, MAX_DECKS_PER_USER, type DeckContent } from '@deck/domain/decks'
-import { createStore } from 'zustand/vanilla'
 import type { Api } from '../../../services/api.ts'
 import type { KeyValueStorage } from '../../../services/storage.ts'
+import { createSyncedStore, type SyncState } from '../../../services/synced-store.ts'
 import { applyLocalChange, isSameVersion, type DeckRecords } from './deck-record.ts'
 import { createDeckStorage, moveGuestDecks, type UnsavedEdit } from './deck-storage.ts'
 import { createDeckSync } from './deck-sync.ts'
@@ -19,45 +19,28 @@ export interface DeckStoreOptions {
   onConflictCopy(copy: DeckContent): void
 }
 
-export interface DeckStoreState {
-  /** Only a `ready` store writes, so that it never overwrites decks that it has not read. */
-  status: 'loading' | 'ready' | 'unreadable' | 'closed'
+interface DeckData {
   records: DeckRecords
   /** The builder's unsaved changes by deck id, kept in case the system terminates the app. */
   unsavedEdits: Record<string, UnsavedEdit>
-  /** The failure of the most recent sync, or null. */
-  syncError: unknown
 }
 
-/** Returns a function that runs tasks one at a time, in call order. */
-function createTaskQueue() {
-  let lastTask: Promise<unknown> = Promise.resolve()
-  return <Result>(task: () => Promise<Result>): Promise<Result> => {
-    const result = lastTask.then(task, task)
-    lastTask = result
-    return result
-  }
-}
+export type DeckStoreState = DeckData & SyncState
 
 /** One account's decks. A change is written to the device first and reaches the server when it can. */
 export function createDeckStore(options: DeckStoreOptions) {
   const { userId, deviceStorage, createId, formatCopyName, onConflictCopy } = options
   const storage = createDeckStorage(deviceStorage, userId)
-  const state = createStore<DeckStoreState>(() => ({
-    status: 'loading',
-    records: new Map(),
-    unsavedEdits: {},
-    syncError: null,
-  }))
-  const enqueueWrite = createTaskQueue()
-  const enqueueSync = createTaskQueue()
+  const { enqueueWrite, assertReady, ...store } = createSyncedStore<DeckData>({
+    userId,
+    initialData: { records: new Map(), unsavedEdits: {} },
+    readData,
+    removeData: storage.removeAll,
+    runSync: () => runSync(),
+  })
+  const { state } = store
   const getRecords = () => state.getState().records
   const runSync = createDeckSync({ ...options, getRecords, updateRecords, createCopy })
-
-  function assertReady(): void {
-    const { status } = state.getState()
-    if (status !== 'ready') throw new Error(`Cannot write to a deck store whose status is "${status}"`)
-  }
 
   function updateRecords<Result>(update: (records: DeckRecords) => Result): Promise<Result> {
     return enqueueWrite(async () => {
@@ -75,27 +58,10 @@ export function createDeckStore(options: DeckStoreOptions) {
     return { name: formatCopyName(cleanDeckName(name, maxLength)), cards, energyTypes }
   }
 
-  async function loadDecks(): Promise<void> {
-    try {
-      if (userId) await moveGuestDecks(createDeckStorage(deviceStorage, null), storage)
-      const [records, unsavedEdits] = await Promise.all([storage.readRecords(), storage.readUnsavedEdits()])
-      if (state.getState().status !== 'closed') state.setState({ status: 'ready', records, unsavedEdits })
-    } catch {
-      state.setState({ status: 'unreadable' })
-    }
-  }
-
-  /** Never rejects: a failure is reported in `syncError`. */
-  function syncDecks(): Promise<void> {
-    return enqueueSync(async () => {
-      if (!userId || state.getState().status !== 'ready') return
-      try {
-        await runSync()
-        state.setState({ syncError: null })
-      } catch (syncError) {
-        state.setState({ syncError })
-      }
-    })
+  async function readData(): Promise<DeckData> {
+    if (userId) await moveGuestDecks(createDeckStorage(deviceStorage, null), storage)
+    const [records, unsavedEdits] = await Promise.all([storage.readRecords(), storage.readUnsavedEdits()])
+    return { records, unsavedEdits }
   }
 
   /**
@@ -114,7 +80,7 @@ export function createDeckStore(options: DeckStoreOptions) {
       return change
     })
     if (saved.id !== id) onConflictCopy(saved.content)
-    void syncDecks()
+    void store.syncData()
     return saved.id
   }
 
@@ -133,30 +99,15 @@ export function createDeckStore(options: DeckStoreOptions) {
   async function deleteDeck(id: string): Promise<void> {
     await setUnsavedEdit(id, null)
     await updateRecords((records) => applyLocalChange(records, id, null))
-    void syncDecks()
-  }
-
-  /** Stops all writes, so that a late reply cannot overwrite what a newer store of this account has saved. */
-  function close(): void {
-    state.setState({ status: 'closed' })
-  }
-
-  /** For a deleted account. Signing out keeps the data, because the outbox may hold unsent changes. */
-  function eraseDeviceData(): Promise<void> {
-    close()
-    return enqueueWrite(storage.removeAll)
+    void store.syncData()
   }
 
   return {
-    state,
-    loadDecks,
-    syncDecks,
+    ...store,
     saveDeck,
     deleteDeck,
     setUnsavedEdit,
     createDeck: (content: DeckContent) => saveDeck(createId(), { content, baseContent: null }),
-    close,
-    eraseDeviceData,
   }
 }
 

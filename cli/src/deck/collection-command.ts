@@ -1,0 +1,55 @@
+import { statSync } from 'node:fs'
+import { readFile } from 'node:fs/promises'
+import {
+  CollectionFileError,
+  MAX_COLLECTION_FILE_MEGABYTES,
+  MAX_OWNED_COPIES,
+  readCollectionFile,
+  type CollectionFileProblem,
+  type CollectionReading,
+  type RejectedRow,
+} from '@deck/domain/collection'
+import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { Command } from 'commander'
+
+const FILE_PROBLEM_MESSAGES: Record<CollectionFileProblem, string> = {
+  too_large: `the file exceeds ${MAX_COLLECTION_FILE_MEGABYTES} MB`,
+  workbook: 'the file is a workbook. Save it as CSV',
+  not_text: 'the file is not UTF-8 text. Save it as CSV UTF-8',
+  no_id_column: 'no header row has an Id or card_id column',
+  no_count_column: 'the header row has no NumberOwned column',
+}
+
+function describeRejectedRow({ problem, value }: RejectedRow): string {
+  switch (problem) {
+    case 'unknown_card':
+      return `unknown card "${value}"`
+    case 'extra_cells':
+      return 'the row has more cells than the header'
+    case 'empty_count':
+      return 'empty count'
+    case 'invalid_count':
+      return `count "${value}" is not a whole number from 0 to ${MAX_OWNED_COPIES}`
+    case 'conflicting_count':
+      return `conflicts with line ${value}, which has another count for the same card`
+  }
+}
+
+async function readCollectionAt(path: string): Promise<CollectionReading> {
+  const stats = statSync(path, { throwIfNoEntry: false })
+  if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
+  try {
+    return await readCollectionFile({ sizeBytes: stats.size, readText: () => readFile(path, 'utf8') }, bundledCatalogue)
+  } catch (error) {
+    throw error instanceof CollectionFileError ? new Error(`${path}: ${FILE_PROBLEM_MESSAGES[error.problem]}`) : error
+  }
+}
+
+export const collectionCommand = new Command('collection')
+  .description("Read a collection tracker's CSV export")
+  .argument('<file>')
+  .action(async (path: string) => {
+    const { counts, rejectedRows } = await readCollectionAt(path)
+    const rejected = rejectedRows.map((row) => ({ line: row.line, reason: describeRejectedRow(row) }))
+    console.log(JSON.stringify({ owned: Object.entries(counts), rejected }))
+  })

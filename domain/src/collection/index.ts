@@ -1,0 +1,3 @@
+export * from './collection.ts'
+export * from './read-collection-csv.ts'
+export * from './write-collection-csv.ts'

@@ -1,0 +1,2 @@
+export * from './proposal-states.ts'
+export * from './trade-rules.ts'
