@@ -4,6 +4,7 @@ import {
   findDisplayNameProblem,
   FRIEND_ID_LENGTH,
   isValidFriendId,
+  MIN_PLAYER_AGE,
   normalizeDigits,
   normalizeDisplayName,
   SIGN_IN_CODE_LENGTH,
@@ -16,9 +17,14 @@ import { defineEndpoint, type RefusalDefinitions } from './endpoint.ts'
 export const accountRefusals = {
   sign_in_code_incorrect: { status: 400, message: 'The sign-in code is incorrect' },
   sign_in_expired: { status: 400, message: 'The sign-in code or link is expired, already used or out of attempts' },
+  provider_not_supported: { status: 400, message: 'This server has no settings for the sign-in provider' },
+  identity_token_invalid: { status: 400, message: 'The token is forged, expired, already used or for another app' },
   session_ended: { status: 401, message: 'The refresh token is invalid, expired or revoked' },
   account_banned: { status: 403, message: 'The account is banned' },
   avatar_locked: { status: 403, message: 'The avatar requires Pro' },
+  display_name_not_allowed: { status: 422, message: 'displayName is offensive, reserved or contains a web address' },
+  terms_not_accepted: { status: 422, message: 'The first displayName requires acceptsTerms' },
+  provider_unavailable: { status: 503, message: "The provider's public keys could not be downloaded" },
   mail_recipient_rejected: { status: 422, message: 'The mail server rejected the e-mail address' },
   mail_unavailable: { status: 503, message: 'The sign-in mail could not be sent' },
 } satisfies RefusalDefinitions
@@ -62,6 +68,7 @@ const profileChangesSchema = z
     friendId: friendIdSchema.nullable(),
     languages: languagesSchema.min(1).overwrite((languages) => [...new Set(languages)]),
     avatarId: z.enum(AVATAR_IDS),
+    acceptsTerms: z.literal(true).describe(`The player is ${MIN_PLAYER_AGE} or older and accepts the terms`),
   })
   .partial()
   .refine((changes) => Object.keys(changes).length > 0, 'Expected displayName, friendId, languages or avatarId')
@@ -102,6 +109,45 @@ export const signInWithLink = defineEndpoint({
   reply: signInReplySchema,
 })
 
+const providerTokenSchema = z.string().min(1).max(8192)
+const appleCredentialSchema = z.object({ idToken: providerTokenSchema, authorizationCode: providerTokenSchema })
+export type AppleCredential = z.infer<typeof appleCredentialSchema>
+
+export const createSignInNonce = defineEndpoint({
+  method: 'POST',
+  path: '/auth/nonce',
+  summary: 'Returns a single-use nonce for Sign in with Apple',
+  access: 'public',
+  reply: z.object({ nonce: z.string() }),
+})
+
+export const signInWithApple = defineEndpoint({
+  method: 'POST',
+  path: '/auth/apple',
+  summary: "Signs in with an Apple ID token that contains one of this server's nonces",
+  access: 'public',
+  body: appleCredentialSchema,
+  reply: signInReplySchema,
+})
+
+export const receiveAppleNotification = defineEndpoint({
+  method: 'POST',
+  path: '/auth/apple/notifications',
+  summary: 'Receives the server-to-server notifications of Sign in with Apple',
+  access: 'public',
+  body: z.object({ payload: providerTokenSchema }),
+  reply: z.object({}),
+})
+
+export const signInWithGoogle = defineEndpoint({
+  method: 'POST',
+  path: '/auth/google',
+  summary: 'Signs in with a Google ID token',
+  access: 'public',
+  body: z.object({ idToken: providerTokenSchema }),
+  reply: signInReplySchema,
+})
+
 export const refreshSession = defineEndpoint({
   method: 'POST',
   path: '/auth/refresh',
@@ -135,4 +181,20 @@ export const updateProfile = defineEndpoint({
   access: 'player',
   body: profileChangesSchema,
   reply: profileSchema,
+})
+
+export const exportAccount = defineEndpoint({
+  method: 'GET',
+  path: '/me/export',
+  summary: "Returns the caller's data",
+  access: 'player',
+  reply: z.looseObject({ exportedAt: timestampSchema }),
+})
+
+export const deleteAccount = defineEndpoint({
+  method: 'DELETE',
+  path: '/me',
+  summary: "Deletes the caller's account and data, and cancels their open proposals",
+  access: 'player',
+  reply: z.object({}),
 })

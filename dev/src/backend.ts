@@ -26,6 +26,7 @@ export async function startBackend({ databaseUrl, appUrl, apiPort, onMail }: Bac
   const db = connectDatabase(databaseUrl)
   const logger = pino({ level: 'warn' })
   const mailCatcher = await startMailCatcher(onMail)
+  const legalUrl = `${appUrl}/api/dev/legal`
   const deps = createDependencies({
     db,
     logger,
@@ -33,10 +34,12 @@ export async function startBackend({ databaseUrl, appUrl, apiPort, onMail }: Bac
     signingKey: DEV_SIGNING_KEY,
     publicUrl: appUrl,
     mailer: createSmtpMailer({ smtpUrl: mailCatcher.smtpUrl, from: 'sign-in@example.com', logger }),
+    site: { termsUrl: legalUrl, privacyUrl: legalUrl, supportEmail: 'support@example.com' },
     purchaseVerifiers: [createDevPurchaseVerifier(systemClock)],
   })
 
   const server = await buildServer(deps, { loggerInstance: logger })
+  server.get('/dev/legal', () => 'In production, this link opens TERMS_URL or PRIVACY_URL.')
   server.get('/dev/mails', () => mailCatcher.mails)
   server.post('/dev/sign-in', () => signInTestUser(deps))
   const apiUrl = await server.listen({ host: '127.0.0.1', port: apiPort })

@@ -1,5 +1,6 @@
 import type { Clock } from '@deck/server/clock'
-import type { PurchaseVerifier } from '@deck/server/features/billing/verify-purchase'
+import type { PurchaseVerifier } from '@deck/server/features/billing/purchase-verifier'
+import { Refusal } from '@deck/server/http/refusal'
 import { DEV_STORE } from './dev-purchase.ts'
 
 const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60_000
@@ -14,5 +15,7 @@ export function createDevPurchaseVerifier(clock: Clock): PurchaseVerifier {
       const remainingMs = state === 'active' ? SUBSCRIPTION_PERIOD_MS : 0
       return { purchaseId, expiresAt: new Date(clock.now().getTime() + remainingMs) }
     },
+    fetchPurchase: async () => null,
+    verifyNotification: () => Promise.reject(new Refusal('notification_invalid')),
   }
 }

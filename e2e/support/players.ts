@@ -42,6 +42,7 @@ export async function createPlayer({ email = createEmailAddress(), isPro = false
   const profile = await callPlayerApi('PATCH', '/me', {
     displayName: 'Robin',
     friendId: '0012345678901234',
+    acceptsTerms: true,
     ...profileChanges,
   })
   return { id, email, profile, accessToken, refreshToken, callApi: callPlayerApi }

@@ -13,10 +13,12 @@ import { createDeckStore } from './adapters/decks/deck-store.ts'
 import { createMetaSource } from './adapters/meta/meta-store.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
+import type { AppleSignIn, GoogleSignIn } from './features/accounts/provider-sign-in.ts'
 import type { Mailer } from './features/accounts/sign-in-mail.ts'
 import { DEFAULT_ANALYSIS_LIMITS, type AnalysisLimits } from './features/analyses/limits.ts'
-import type { PurchaseVerifier } from './features/billing/verify-purchase.ts'
+import type { PurchaseVerifier } from './features/billing/purchase-verifier.ts'
 import type { JobDependencies } from './features/jobs.ts'
+import type { SiteSettings } from './features/site/routes.ts'
 
 /** What differs between the production, development and test entry points. */
 export interface ExternalServices {
@@ -26,6 +28,9 @@ export interface ExternalServices {
   signingKey: string
   publicUrl: string
   mailer: Mailer
+  site: SiteSettings
+  appleSignIn?: AppleSignIn
+  googleSignIn?: GoogleSignIn
   purchaseVerifiers: PurchaseVerifier[]
   analysisLimits?: Partial<AnalysisLimits>
 }

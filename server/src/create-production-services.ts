@@ -3,6 +3,7 @@ import { connectDatabase } from './adapters/database/connect.ts'
 import { createSmtpMailer } from './adapters/mail/smtp-mailer.ts'
 import { systemClock } from './clock.ts'
 import type { ExternalServices } from './create-dependencies.ts'
+import { createStoreServices } from './create-store-services.ts'
 import type { Settings } from './settings.ts'
 
 export function createProductionServices(settings: Settings): ExternalServices {
@@ -15,6 +16,6 @@ export function createProductionServices(settings: Settings): ExternalServices {
     publicUrl: settings.PUBLIC_URL,
     mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, logger }),
     analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT },
-    purchaseVerifiers: [],
+    ...createStoreServices(settings, logger),
   }
 }

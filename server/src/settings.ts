@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { DEFAULT_ANALYSIS_LIMITS } from './features/analyses/limits.ts'
+import { checkSettingGroups, storeSettingsSchema } from './store-settings.ts'
 
 const MIN_SIGNING_KEY_LENGTH = 32
 
@@ -20,6 +21,7 @@ const settingsSchema = z.object({
   /** Simulation threads of a worker process. Defaults to one per core. */
   ANALYSIS_THREADS: z.coerce.number().int().min(1).optional(),
   ANALYSIS_QUEUE_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_ANALYSIS_LIMITS.maxQueuedCount),
+  ...storeSettingsSchema.shape,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 })
 
@@ -28,7 +30,7 @@ export type Settings = z.infer<typeof settingsSchema>
 /** Throws an error that names every missing or invalid variable, without its value. An empty variable counts as unset. */
 export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
-  const result = settingsSchema.safeParse(variables)
+  const result = settingsSchema.superRefine(checkSettingGroups).safeParse(variables)
   if (result.success) return result.data
   const problems = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`)
   throw new Error(['Invalid settings:', ...problems].join('\n'))

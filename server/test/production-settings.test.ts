@@ -10,6 +10,9 @@ const ENVIRONMENT = {
   PUBLIC_URL: 'https://api.example.com/',
   SMTP_URL: 'smtps://user:password@mail.example.com',
   MAIL_FROM: 'Card Deck Analysis <sign-in@example.com>',
+  TERMS_URL: 'https://example.com/terms',
+  PRIVACY_URL: 'https://example.com/privacy',
+  SUPPORT_EMAIL: 'support@example.com',
 }
 
 test.each([undefined, '', 'too-short'])('SIGNING_KEY = %j is refused', (signingKey) => {

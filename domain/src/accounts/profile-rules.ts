@@ -1,5 +1,6 @@
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 24 }
 export const FRIEND_ID_LENGTH = 16
+export const MIN_PLAYER_AGE = 13
 
 /** Control characters, unpaired surrogates, and the marks that reverse the direction of adjacent text. */
 const FORBIDDEN_CHARACTER = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u

@@ -10,17 +10,20 @@ import type { DeckDependencies } from './decks/sync-decks.ts'
 import { addHealthRoutes, type HealthDependencies } from './health/routes.ts'
 import type { MetaSource } from './meta/meta-source.ts'
 import { addMetaRoutes } from './meta/routes.ts'
+import { addSiteRoutes, type SiteDependencies } from './site/routes.ts'
 
 export type FeatureDependencies = AccountDependencies &
   AnalysisDependencies &
   BillingDependencies &
   DeckDependencies &
   HealthDependencies &
+  SiteDependencies &
   CatalogueSource &
   MetaSource
 
 export async function addFeatureRoutes(router: Router, deps: FeatureDependencies): Promise<void> {
   addHealthRoutes(router, deps)
+  addSiteRoutes(router, deps)
   addAccountRoutes(router, deps)
   addBillingRoutes(router, deps)
   addCatalogueRoutes(router, deps)

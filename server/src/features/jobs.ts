@@ -1,12 +1,21 @@
 import type { Logger } from 'pino'
 import type { Job } from '../jobs/job.ts'
-import { createAccountCleanupJob } from './accounts/cleanup-job.ts'
+import { createAccountCleanupJob, createAppleRevocationJob } from './accounts/jobs.ts'
 import type { AccountDependencies } from './accounts/routes.ts'
 import { createAnalysisMaintenanceJobs, type AnalysisMaintenanceDependencies } from './analyses/jobs.ts'
+import { createSubscriptionRecheckJob } from './billing/recheck-job.ts'
+import type { BillingDependencies } from './billing/verify-purchase.ts'
 
-export type JobDependencies = { logger: Logger } & AccountDependencies & AnalysisMaintenanceDependencies
+export type JobDependencies = { logger: Logger } & AccountDependencies &
+  BillingDependencies &
+  AnalysisMaintenanceDependencies
 
 /** Every job except analyses, which have a runner of their own so that they never delay these. */
 export function createBackgroundJobs(deps: JobDependencies): Job[] {
-  return [createAccountCleanupJob(deps), ...createAnalysisMaintenanceJobs(deps)]
+  return [
+    createAccountCleanupJob(deps),
+    createAppleRevocationJob(deps),
+    createSubscriptionRecheckJob(deps),
+    ...createAnalysisMaintenanceJobs(deps),
+  ]
 }

@@ -6,6 +6,8 @@ interface RefusalOptions {
   details?: Record<string, unknown>
   /** Sent as the Retry-After header and in `details`. */
   retryAfterSeconds?: number
+  /** Logged with a 5xx reply, and never sent. */
+  cause?: unknown
 }
 
 /** An expected failure that the error handler sends to the client. */
@@ -14,8 +16,8 @@ export class Refusal extends Error {
   readonly details?: Record<string, unknown>
   readonly retryAfterSeconds?: number
 
-  constructor(code: RefusalCode, { message, details, retryAfterSeconds }: RefusalOptions = {}) {
-    super(message ?? REFUSALS[code].message)
+  constructor(code: RefusalCode, { message, details, retryAfterSeconds, cause }: RefusalOptions = {}) {
+    super(message ?? REFUSALS[code].message, { cause })
     this.code = code
     this.details = retryAfterSeconds === undefined ? details : { ...details, retryAfterSeconds }
     this.retryAfterSeconds = retryAfterSeconds

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { createAccessTokens } from '../../src/adapters/accounts/tokens.ts'
-import { createAccountCleanupJob } from '../../src/features/accounts/cleanup-job.ts'
+import { createAccountCleanupJob } from '../../src/features/accounts/jobs.ts'
 import { startSession } from '../../src/features/accounts/sessions.ts'
 import { DAY_MS, MINUTE_MS, useTestServer } from '../support/test-server.ts'
 

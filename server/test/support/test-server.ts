@@ -29,6 +29,11 @@ export async function buildTestServer(databaseUrl, overrides = {}) {
     signingKey: 'test-signing-key-with-at-least-32-characters',
     publicUrl: 'https://api.example.com',
     mailer: { sendMail: async () => {} },
+    site: {
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      supportEmail: 'support@example.com',
+    },
     purchaseVerifiers: [],
     ...overrides,
   }

@@ -3,8 +3,8 @@ import type { Database } from '../database/schema.ts'
 
 export function createSessionStore(db: Database): SessionStore {
   return {
-    createSession: (userId, expiresAt) =>
-      db.insertInto('sessions').values({ userId, expiresAt }).returningAll().executeTakeFirstOrThrow(),
+    createSession: (userId, expiresAt, provider) =>
+      db.insertInto('sessions').values({ userId, expiresAt, provider }).returningAll().executeTakeFirstOrThrow(),
 
     rotateSession: ({ sessionId, generation }, expiresAt) =>
       db

@@ -1,5 +1,6 @@
 import type { CardLanguage } from '@deck/domain/cards'
 import type { Generated } from 'kysely'
+import type { ProviderName } from '../../features/accounts/identity-store.ts'
 
 export interface AccountTables {
   users: {
@@ -10,6 +11,7 @@ export interface AccountTables {
     languages: Generated<CardLanguage[]>
     avatarId: Generated<string>
     proExpiresAt: Date | null
+    termsAcceptedAt: Date | null
     lastActiveAt: Date
     bannedAt: Date | null
     createdAt: Date
@@ -22,9 +24,19 @@ export interface AccountTables {
     createdAt: Date
     expiresAt: Date
   }
+  signInNonces: { nonce: string; expiresAt: Date }
+  reviewLinks: { tokenHash: string; email: string; expiresAt: Date }
+  identities: {
+    provider: ProviderName
+    subject: string
+    userId: string
+    refreshToken: string | null
+    signedInAt: Date
+  }
   sessions: {
     id: Generated<string>
     userId: string
+    provider: ProviderName | null
     generation: Generated<number>
     expiresAt: Date
   }

@@ -5,6 +5,8 @@ export function createUserStore(db: Database): UserStore {
   return {
     findUser: (userId) => db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst(),
 
+    findUserByEmail: (email) => db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst(),
+
     findOrCreateUser: (email, now) =>
       db
         .insertInto('users')

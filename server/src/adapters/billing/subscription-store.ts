@@ -1,33 +1,101 @@
-import type { SubscriptionStore } from '../../features/billing/verify-purchase.ts'
+import { sql } from 'kysely'
+import { z } from 'zod'
+import type { PurchaseSnapshot, SubscriptionStore } from '../../features/billing/subscription-store.ts'
 import type { Database } from '../database/schema.ts'
+
+const HOUR_MS = 60 * 60_000
+const RECHECK_INTERVAL_MS = 24 * HOUR_MS
+/** A subscription is rechecked on every run from this long before its expiry until one check has followed it. */
+const RENEWAL_WINDOW_MS = HOUR_MS / 3
+/** Both stores retry a failed payment for at most this long. */
+const BILLING_RETRY_PERIOD_MS = 60 * 24 * HOUR_MS
+
+/** Locks the existing users among `candidateIds`, and resolves to their ids in the given order. */
+async function lockUsers(transaction: Database, candidateIds: (string | undefined)[]): Promise<string[]> {
+  const userIds = candidateIds.flatMap((id) => z.uuid().toLowerCase().safeParse(id).data ?? [])
+  if (userIds.length === 0) return []
+  const users = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute()
+  return userIds.filter((userId) => users.some(({ id }) => id === userId))
+}
+
+async function updateProExpiry(transaction: Database, userIds: string[]): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set(({ selectFrom }) => ({
+      proExpiresAt: selectFrom('subscriptions')
+        .select(({ fn }) => fn.max('expiresAt').as('expiresAt'))
+        .whereRef('subscriptions.userId', '=', 'users.id'),
+    }))
+    .where('id', 'in', userIds)
+    .execute()
+}
+
+async function saveSnapshot(transaction: Database, snapshot: PurchaseSnapshot, claimantId?: string) {
+  const { store, purchaseId, replacedPurchaseId, buyerId, expiresAt, checkedAt } = snapshot
+  const findSubscription = (id: string) =>
+    transaction
+      .selectFrom('subscriptions')
+      .selectAll()
+      .where((row) => row.and({ store, purchaseId: id }))
+      .executeTakeFirst()
+
+  // A row lock would not cover the first two claims of a purchase.
+  await sql`SELECT pg_advisory_xact_lock(hashtext(${store}), hashtext(${purchaseId}))`.execute(transaction)
+  const stored = await findSubscription(purchaseId)
+  if (stored && (stored.isReplaced || stored.checkedAt > checkedAt)) return stored.userId
+
+  const replaced = replacedPurchaseId ? await findSubscription(replacedPurchaseId) : undefined
+  const userIds = await lockUsers(transaction, [buyerId, stored?.userId, replaced?.userId, claimantId])
+  const [ownerId] = userIds
+  if (!ownerId) return undefined
+
+  const columns = { userId: ownerId, expiresAt, checkedAt }
+  await transaction
+    .insertInto('subscriptions')
+    .values({ store, purchaseId, ...columns })
+    .onConflict((conflict) => conflict.columns(['store', 'purchaseId']).doUpdateSet(columns))
+    .execute()
+  if (replaced) {
+    await transaction
+      .updateTable('subscriptions')
+      .set({ isReplaced: true, expiresAt: sql`least(expires_at, ${checkedAt})` })
+      .where((row) => row.and({ store, purchaseId: replaced.purchaseId }))
+      .execute()
+  }
+  await updateProExpiry(
+    transaction,
+    [ownerId, stored?.userId, replaced?.userId].filter((id) => id !== undefined),
+  )
+  return ownerId
+}
 
 export function createSubscriptionStore(db: Database): SubscriptionStore {
   return {
-    saveSubscription: (subscription) =>
-      db.transaction().execute(async (transaction) => {
-        const { userId, expiresAt } = subscription
-        // Serialises a user's verifications, so that the maximum below includes every subscription.
-        await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute()
+    saveSnapshot: (snapshot, claimantId) =>
+      db.transaction().execute((transaction) => saveSnapshot(transaction, snapshot, claimantId)),
 
-        const savedRow = await transaction
-          .insertInto('subscriptions')
-          .values(subscription)
-          .onConflict((conflict) =>
-            conflict
-              .columns(['store', 'purchaseId'])
-              .doUpdateSet({ expiresAt })
-              .where('subscriptions.userId', '=', userId),
-          )
-          .returning('userId')
-          .executeTakeFirst()
-        if (!savedRow) return false
-
-        const latestExpiry = transaction
-          .selectFrom('subscriptions')
-          .select(({ fn }) => fn.max('expiresAt').as('expiresAt'))
-          .where('userId', '=', userId)
-        await transaction.updateTable('users').set({ proExpiresAt: latestExpiry }).where('id', '=', userId).execute()
-        return true
-      }),
+    listDueSubscriptions(store, now, limit) {
+      const offsetNow = (offsetMs: number) => new Date(now.getTime() + offsetMs)
+      return db
+        .selectFrom('subscriptions')
+        .selectAll()
+        .where((row) => row.and({ store, isReplaced: false }))
+        .where('expiresAt', '>', offsetNow(-BILLING_RETRY_PERIOD_MS))
+        .where((row) =>
+          row.or([
+            row('checkedAt', '<', offsetNow(-RECHECK_INTERVAL_MS)),
+            row('expiresAt', '<', offsetNow(RENEWAL_WINDOW_MS)).and('checkedAt', '<', row.ref('expiresAt')),
+          ]),
+        )
+        .orderBy('checkedAt')
+        .limit(limit)
+        .execute()
+    },
   }
 }

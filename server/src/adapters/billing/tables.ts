@@ -1,5 +1,6 @@
-import type { Subscription } from '../../features/billing/verify-purchase.ts'
+import type { Generated } from 'kysely'
+import type { Subscription } from '../../features/billing/subscription-store.ts'
 
 export interface BillingTables {
-  subscriptions: Subscription
+  subscriptions: Subscription & { isReplaced: Generated<boolean> }
 }

@@ -10,6 +10,11 @@ function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url')
 }
 
+/** Deletes the counters of `key` under every limit. */
+export async function deleteRateLimitCounters(db: Database, key: string): Promise<void> {
+  await sql`DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ${hashKey(key)}`.execute(db)
+}
+
 export function createRateLimiter(db: Database): RateLimiter {
   const storeClient = {
     query: ({ text, values }: { text: string; values: unknown[] }) => db.executeQuery(CompiledQuery.raw(text, values)),

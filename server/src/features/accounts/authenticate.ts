@@ -1,4 +1,5 @@
 import type { Clock } from '../../clock.ts'
+import { parseBearerToken } from '../../http/bearer-token.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Authenticator } from '../../http/router.ts'
 import type { UserStore } from './user-store.ts'
@@ -20,7 +21,7 @@ export interface AuthenticatorDependencies {
 
 export function createAuthenticator({ accessTokens, users, clock }: AuthenticatorDependencies): Authenticator {
   return async (authorization) => {
-    const token = authorization?.match(/^Bearer (\S+)$/i)?.[1]
+    const token = parseBearerToken(authorization)
     const userId = token && (await accessTokens.verifyToken(token))
     const user = userId && (await users.findUser(userId))
     if (!user) throw new Refusal('unauthorized')

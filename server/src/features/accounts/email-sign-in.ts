@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto'
+import { randomInt } from 'node:crypto'
 import { SIGN_IN_LINK_PATH, type SignInReply } from '@deck/contract/accounts'
 import {
   MAX_SIGN_IN_CODE_ATTEMPTS,
@@ -6,12 +6,12 @@ import {
   SIGN_IN_LIFETIME_MINUTES,
   SIGN_IN_RESEND_DELAY_SECONDS,
 } from '@deck/domain/accounts'
-import type { RateLimit, RateLimiter } from '../../http/rate-limiter.ts'
+import type { RateLimit } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
+import { createRandomToken } from './random-token.ts'
+import type { ReviewLinkStore } from './review-links.ts'
 import { startSession, type SessionDependencies } from './sessions.ts'
-import { composeSignInMail, type Mailer } from './sign-in-mail.ts'
-
-const LINK_TOKEN_BYTES = 32
+import { composeChallengeMail, type ChallengeMailRequest, type Mailer } from './sign-in-mail.ts'
 
 const MAILS_PER_ADDRESS: RateLimit = { name: 'sign-in-address', maxCount: 10, windowSeconds: 3600 }
 /** High, because a mobile carrier puts many players behind one IP address. */
@@ -43,7 +43,7 @@ export interface SignInChallengeStore {
 
 export interface EmailSignInDependencies extends SessionDependencies {
   signInChallenges: SignInChallengeStore
-  rateLimiter: RateLimiter
+  reviewLinks: ReviewLinkStore
   mailer: Mailer
   /** The base URL of magic links, without a trailing slash. */
   publicUrl: string
@@ -53,16 +53,22 @@ function createChallenge(email: string, now: Date): SignInChallenge {
   return {
     email,
     code: String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'),
-    linkToken: randomBytes(LINK_TOKEN_BYTES).toString('hex'),
+    linkToken: createRandomToken(),
     createdAt: now,
     expiresAt: new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * 60_000),
   }
 }
 
-export async function sendSignInMail(
+export function formatMagicLink(publicUrl: string, linkToken: string): string {
+  return `${publicUrl}/${SIGN_IN_LINK_PATH}?token=${linkToken}`
+}
+
+export async function sendChallengeMail(
   { signInChallenges, rateLimiter, mailer, publicUrl, clock }: EmailSignInDependencies,
-  { email, ipAddress }: { email: string; ipAddress: string },
+  mailRequest: ChallengeMailRequest,
+  ipAddress: string,
 ): Promise<void> {
+  const { email } = mailRequest
   await rateLimiter.consume(MAILS_PER_IP_ADDRESS, ipAddress)
   await rateLimiter.consume(MAILS_PER_ADDRESS, email)
 
@@ -72,9 +78,9 @@ export async function sendSignInMail(
   const isSaved = await signInChallenges.saveChallenge(challenge, replaceableUntil)
   if (!isSaved) return rateLimiter.refund(MAILS_PER_ADDRESS, email)
 
-  const link = `${publicUrl}/${SIGN_IN_LINK_PATH}?token=${challenge.linkToken}`
+  const link = formatMagicLink(publicUrl, challenge.linkToken)
   try {
-    await mailer.sendMail(composeSignInMail({ email, code: challenge.code, link }))
+    await mailer.sendMail(composeChallengeMail(mailRequest, { code: challenge.code, link }))
   } catch (error) {
     // An immediate retry must send a mail, and an outage must not use up the address's limit.
     await signInChallenges.consumeCode(email, challenge.code)
@@ -83,10 +89,13 @@ export async function sendSignInMail(
   }
 }
 
-export async function redeemCode(
-  deps: EmailSignInDependencies,
-  { email, code }: { email: string; code: string },
-): Promise<SignInReply> {
+interface CodeAttempt {
+  email: string
+  code: string
+}
+
+/** Consumes the challenge of `email`, or throws a Refusal when `code` does not match it. */
+export async function verifyCode(deps: EmailSignInDependencies, { email, code }: CodeAttempt): Promise<void> {
   const now = deps.clock.now()
   // Counted before the comparison, so that simultaneous guesses cannot exceed the limit.
   const attemptCount = await deps.signInChallenges.recordCodeAttempt(email, now)
@@ -96,12 +105,17 @@ export async function redeemCode(
   const isCorrect = await deps.signInChallenges.consumeCode(email, code)
   if (!isCorrect)
     throw new Refusal(attemptCount < MAX_SIGN_IN_CODE_ATTEMPTS ? 'sign_in_code_incorrect' : 'sign_in_expired')
-  return startSession(deps, await deps.users.findOrCreateUser(email, now))
+}
+
+export async function redeemCode(deps: EmailSignInDependencies, attempt: CodeAttempt): Promise<SignInReply> {
+  await verifyCode(deps, attempt)
+  return startSession(deps, await deps.users.findOrCreateUser(attempt.email, deps.clock.now()))
 }
 
 export async function redeemLinkToken(deps: EmailSignInDependencies, linkToken: string): Promise<SignInReply> {
   const now = deps.clock.now()
-  const email = await deps.signInChallenges.consumeLinkToken(linkToken, now)
+  const email =
+    (await deps.signInChallenges.consumeLinkToken(linkToken, now)) ?? (await deps.reviewLinks.findEmail(linkToken, now))
   if (!email) throw new Refusal('sign_in_expired')
   return startSession(deps, await deps.users.findOrCreateUser(email, now))
 }

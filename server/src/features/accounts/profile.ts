@@ -2,6 +2,7 @@ import type { Profile, ProfileChanges } from '@deck/contract/accounts'
 import { isProActive, isProAvatar, resolveAvatarId } from '@deck/domain/accounts'
 import type { Clock } from '../../clock.ts'
 import { Refusal } from '../../http/refusal.ts'
+import { isDisplayNameAllowed } from '../moderation/name-filter.ts'
 import type { User, UserStore } from './user-store.ts'
 
 export interface ProfileDependencies {
@@ -33,12 +34,15 @@ export async function loadProfile({ users, clock }: ProfileDependencies, userId:
 export async function changeProfile(
   deps: ProfileDependencies,
   userId: string,
-  changes: ProfileChanges,
+  { acceptsTerms, ...changes }: ProfileChanges,
 ): Promise<Profile> {
-  if (changes.avatarId && isProAvatar(changes.avatarId)) {
-    const { isPro } = await loadProfile(deps, userId)
-    if (!isPro) throw new Refusal('avatar_locked')
+  const profile = await loadProfile(deps, userId)
+  if (changes.avatarId && isProAvatar(changes.avatarId) && !profile.isPro) throw new Refusal('avatar_locked')
+  if (changes.displayName && changes.displayName !== profile.displayName) {
+    // The display name is the first content that other players see.
+    if (profile.displayName === null && !acceptsTerms) throw new Refusal('terms_not_accepted')
+    if (!isDisplayNameAllowed(changes.displayName)) throw new Refusal('display_name_not_allowed')
   }
-  await deps.users.updateProfile(userId, changes)
+  await deps.users.updateProfile(userId, { ...changes, termsAcceptedAt: acceptsTerms && deps.clock.now() })
   return loadProfile(deps, userId)
 }

@@ -1,30 +1,72 @@
 import {
+  createSignInNonce,
+  deleteAccount,
+  exportAccount,
   getProfile,
+  receiveAppleNotification,
   refreshSession,
   requestSignInMail,
   revokeSession,
+  signInWithApple,
   signInWithCode,
+  signInWithGoogle,
   signInWithLink,
   updateProfile,
 } from '@deck/contract/accounts'
+import type { RateLimit } from '../../http/rate-limiter.ts'
 import type { Router } from '../../http/router.ts'
-import { redeemCode, redeemLinkToken, sendSignInMail, type EmailSignInDependencies } from './email-sign-in.ts'
+import { getRequestLanguage } from '../../i18n/i18n.ts'
+import { addDeletionPage } from './deletion-page.ts'
+import { redeemCode, redeemLinkToken, sendChallengeMail, type EmailSignInDependencies } from './email-sign-in.ts'
 import { addLinkPage } from './link-page.ts'
 import { changeProfile, loadProfile, type ProfileDependencies } from './profile.ts'
+import {
+  handleAppleNotification,
+  issueNonce,
+  redeemAppleCredential,
+  redeemGoogleIdToken,
+  type ProviderSignInDependencies,
+} from './provider-sign-in.ts'
 import { endSession, rotateTokens } from './sessions.ts'
 
-export type AccountDependencies = EmailSignInDependencies & ProfileDependencies
+// High, because a mobile carrier puts many players behind one IP address.
+export const SIGN_INS_PER_IP_ADDRESS: RateLimit = { name: 'redeem-ip', maxCount: 120, windowSeconds: 60 }
+const REFRESHES_PER_IP_ADDRESS: RateLimit = { name: 'refresh-ip', maxCount: 1200, windowSeconds: 60 }
+const EXPORTS_PER_USER: RateLimit = { name: 'export-account', maxCount: 10, windowSeconds: 3600 }
 
-export function addAccountRoutes(router: Router, deps: AccountDependencies): void {
-  router.addEndpoint(requestSignInMail, async ({ body, request }) => {
-    await sendSignInMail(deps, { email: body.email, ipAddress: request.ip })
+export type AccountDependencies = EmailSignInDependencies & ProviderSignInDependencies & ProfileDependencies
+
+function addSignInRoutes(router: Router, deps: AccountDependencies): void {
+  const addRateLimitedEndpoint: Router['addEndpoint'] = (endpoint, handler) =>
+    router.addEndpoint(endpoint, async (input) => {
+      await deps.rateLimiter.consume(SIGN_INS_PER_IP_ADDRESS, input.request.ip)
+      return handler(input)
+    })
+
+  router.addEndpoint(requestSignInMail, async ({ body: { email }, request }) => {
+    await sendChallengeMail(deps, { email, purpose: 'signIn', language: getRequestLanguage(request) }, request.ip)
     return {}
   })
-  router.addEndpoint(signInWithCode, ({ body }) => redeemCode(deps, body))
-  router.addEndpoint(signInWithLink, ({ body }) => redeemLinkToken(deps, body.token))
+  addRateLimitedEndpoint(signInWithCode, ({ body }) => redeemCode(deps, body))
+  addRateLimitedEndpoint(signInWithLink, ({ body }) => redeemLinkToken(deps, body.token))
   addLinkPage(router.fastify)
 
-  router.addEndpoint(refreshSession, ({ body }) => rotateTokens(deps, body.refreshToken))
+  addRateLimitedEndpoint(createSignInNonce, async () => ({ nonce: await issueNonce(deps) }))
+  addRateLimitedEndpoint(signInWithApple, ({ body }) => redeemAppleCredential(deps, body))
+  addRateLimitedEndpoint(signInWithGoogle, ({ body }) => redeemGoogleIdToken(deps, body.idToken))
+  router.addEndpoint(receiveAppleNotification, async ({ body }) => {
+    await handleAppleNotification(deps, body.payload)
+    return {}
+  })
+}
+
+export function addAccountRoutes(router: Router, deps: AccountDependencies): void {
+  addSignInRoutes(router, deps)
+
+  router.addEndpoint(refreshSession, async ({ body, request }) => {
+    await deps.rateLimiter.consume(REFRESHES_PER_IP_ADDRESS, request.ip)
+    return rotateTokens(deps, body.refreshToken)
+  })
   router.addEndpoint(revokeSession, async ({ body }) => {
     await endSession(deps, body.refreshToken)
     return {}
@@ -32,4 +74,13 @@ export function addAccountRoutes(router: Router, deps: AccountDependencies): voi
 
   router.addEndpoint(getProfile, ({ userId }) => loadProfile(deps, userId))
   router.addEndpoint(updateProfile, ({ userId, body }) => changeProfile(deps, userId, body))
+  router.addEndpoint(exportAccount, async ({ userId }) => {
+    await deps.rateLimiter.consume(EXPORTS_PER_USER, userId)
+    return { exportedAt: deps.clock.now().toISOString(), ...(await deps.accountData.exportAccount(userId)) }
+  })
+  router.addEndpoint(deleteAccount, async ({ userId }) => {
+    await deps.accountData.deleteAccount(userId)
+    return {}
+  })
+  addDeletionPage(router.fastify, deps)
 }

@@ -1,12 +1,16 @@
 import type { SignInReply, TokenPair } from '@deck/contract/accounts'
 import type { Clock } from '../../clock.ts'
+import type { RateLimit, RateLimiter } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { AccessTokens } from './authenticate.ts'
+import type { ProviderName } from './identity-store.ts'
 import { convertToProfile } from './profile.ts'
 import type { User, UserStore } from './user-store.ts'
 
 /** A session ends after this long without a refresh. */
 const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60_000
+/** An app in constant use refreshes four times an hour. */
+export const REFRESHES_PER_SESSION: RateLimit = { name: 'refresh-session', maxCount: 60, windowSeconds: 3600 }
 
 export interface Session {
   id: string
@@ -28,7 +32,7 @@ export interface RefreshTokens {
 }
 
 export interface SessionStore {
-  createSession(userId: string, expiresAt: Date): Promise<Session>
+  createSession(userId: string, expiresAt: Date, provider?: ProviderName): Promise<Session>
   /**
    * Sets the session's generation to `claims.generation + 1`. Succeeds when it already has that value, and resolves to
    * undefined when it has a later one or does not exist.
@@ -43,6 +47,7 @@ export interface SessionDependencies {
   sessions: SessionStore
   accessTokens: AccessTokens
   refreshTokens: RefreshTokens
+  rateLimiter: RateLimiter
   clock: Clock
 }
 
@@ -57,10 +62,14 @@ async function issueTokenPair(deps: SessionDependencies, session: Session): Prom
   }
 }
 
-/** Signs in a `user` whose identity the caller has verified. */
-export async function startSession(deps: SessionDependencies, user: User): Promise<SignInReply> {
+/** Signs in a `user` whose identity the caller has verified. `provider` is omitted for an e-mail sign-in. */
+export async function startSession(
+  deps: SessionDependencies,
+  user: User,
+  provider?: ProviderName,
+): Promise<SignInReply> {
   if (user.bannedAt) throw new Refusal('account_banned')
-  const session = await deps.sessions.createSession(user.id, getSessionExpiry(deps.clock))
+  const session = await deps.sessions.createSession(user.id, getSessionExpiry(deps.clock), provider)
   return { ...(await issueTokenPair(deps, session)), profile: convertToProfile(user, deps.clock.now()) }
 }
 
@@ -77,6 +86,8 @@ export async function rotateTokens(deps: SessionDependencies, refreshToken: stri
     await deps.sessions.deleteSession(claims.sessionId)
     throw new Refusal('session_ended')
   }
+  // After the reuse check, so that a copied token cannot disable that check by exhausting the limit.
+  await deps.rateLimiter.consume(REFRESHES_PER_SESSION, session.id)
   const user = await deps.users.findUser(session.userId)
   if (user?.bannedAt) throw new Refusal('account_banned')
   return issueTokenPair(deps, session)

@@ -1,4 +1,5 @@
 import { SIGN_IN_LIFETIME_MINUTES } from '@deck/domain/accounts'
+import { getTranslator } from '../../i18n/i18n.ts'
 
 export interface Mail {
   to: string
@@ -11,13 +12,18 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>
 }
 
-export function composeSignInMail({ email, code, link }: { email: string; code: string; link: string }): Mail {
-  const paragraphs = [
-    'Type this code in Card Deck Analysis to sign in:',
-    code,
-    'Or open this link on your phone:',
-    link,
-    `They work once, for ${SIGN_IN_LIFETIME_MINUTES} minutes. If you did not ask to sign in, you can ignore this mail.`,
-  ]
-  return { to: email, subject: `${code} is your Card Deck Analysis code`, text: paragraphs.join('\n\n') }
+export interface ChallengeMailRequest {
+  email: string
+  language: string
+  /** Selects the wording only. Either code proves ownership of `email`. */
+  purpose: 'signIn' | 'deletion'
+}
+
+export function composeChallengeMail(
+  { email, language, purpose }: ChallengeMailRequest,
+  secrets: { code: string; link: string },
+): Mail {
+  const t = getTranslator(language, 'mail')
+  const values = { ...secrets, minutes: SIGN_IN_LIFETIME_MINUTES }
+  return { to: email, subject: t(`${purpose}.subject`, values), text: t(`${purpose}.text`, values) }
 }

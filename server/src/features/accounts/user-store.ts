@@ -9,14 +9,19 @@ export interface User {
   languages: CardLanguage[]
   avatarId: string
   proExpiresAt: Date | null
+  termsAcceptedAt: Date | null
   lastActiveAt: Date
   bannedAt: Date | null
   createdAt: Date
 }
 
+export type UserChanges = Omit<ProfileChanges, 'acceptsTerms'> & { termsAcceptedAt?: Date }
+
 export interface UserStore {
   findUser(userId: string): Promise<User | undefined>
-  findOrCreateUser(verifiedEmail: string, now: Date): Promise<User>
-  updateProfile(userId: string, changes: ProfileChanges): Promise<void>
+  findUserByEmail(email: string): Promise<User | undefined>
+  /** A null `verifiedEmail` always creates a user. */
+  findOrCreateUser(verifiedEmail: string | null, now: Date): Promise<User>
+  updateProfile(userId: string, changes: UserChanges): Promise<void>
   recordActivity(userId: string, now: Date): Promise<void>
 }

@@ -1,0 +1,4 @@
+import mail from './mail.json' with { type: 'json' }
+import pages from './pages.json' with { type: 'json' }
+
+export const en = { mail, pages }
