@@ -5,6 +5,8 @@ import { coverageCommand } from './deck/coverage-command.ts'
 import { replayCommand } from './deck/replay-command.ts'
 import { readCommand } from './deck/read-command.ts'
 import { simulateCommand } from './deck/simulate-command.ts'
+import { measureTiersCommand } from './deck/measure-tiers-command.ts'
+import { tiersCommand } from './deck/tiers-command.ts'
 import { runProgram } from './run-program.ts'
 
 const program = new Command('deck').description('Read, simulate and analyse decks on the bundled data')
@@ -14,5 +16,7 @@ program.addCommand(simulateCommand)
 program.addCommand(replayCommand)
 program.addCommand(coverageCommand)
 program.addCommand(collectionCommand)
+program.addCommand(tiersCommand)
+program.addCommand(measureTiersCommand)
 
 await runProgram(program)

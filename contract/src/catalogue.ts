@@ -71,6 +71,7 @@ export const catalogueSchema = z.object({
   expansions: z.array(expansionSchema),
   cards: z.array(cardSchema),
   printings: z.array(printingSchema),
+  imageUrlTemplate: z.string().optional(),
 }) satisfies z.ZodType<CatalogueData>
 
 export const getCatalogue = defineEndpoint({

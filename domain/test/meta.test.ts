@@ -1,7 +1,14 @@
 import { describe, expect, test } from '@jest/globals'
 import fc from 'fast-check'
 import { createCatalogue } from '../src/cards/index.ts'
-import { findTitleCards, getResultAgeDays, getTier, rankArchetypes, summarizeRecord, TIERS } from '../src/meta/index.ts'
+import {
+  assignTiers,
+  findTitleCards,
+  getResultAgeDays,
+  rankArchetypes,
+  summarizeRecord,
+  TIERS,
+} from '../src/meta/index.ts'
 
 const PROPERTY_OPTIONS = { seed: 1 }
 const recordArbitrary = fc.record({ wins: fc.nat(3000), losses: fc.nat(3000) })
@@ -28,22 +35,32 @@ describe('summarizeRecord', () => {
   })
 })
 
-describe('getTier', () => {
-  test.each([
-    { wins: 280, losses: 220, expected: 'S' },
-    { wins: 279, losses: 221, expected: 'A' },
-    { wins: 20, losses: 0, expected: 'A' },
-    { wins: 250, losses: 250, expected: 'A' },
-    { wins: 249, losses: 251, expected: 'B' },
-  ])('$wins wins and $losses losses is tier $expected', ({ expected, ...record }) => {
-    expect(getTier(record)).toBe(expected)
+describe('assignTiers', () => {
+  const createArchetypes = (records) => records.map((record, index) => ({ id: String(index), name: 'Deck', ...record }))
+
+  test('puts the top sixth in S and the lower half in B', () => {
+    const records = Array.from({ length: 12 }, (_, index) => ({ wins: 500 + index, losses: 500 }))
+    expect(
+      assignTiers(createArchetypes(records))
+        .map(({ tier }) => tier)
+        .join(''),
+    ).toBe('SSAAAABBBBBB')
   })
 
-  test('an additional win never lowers the tier', () => {
-    const getTierIndex = (record) => TIERS.indexOf(getTier(record))
+  test('ranks 53% over 1,000 matches above 20 wins in a row', () => {
+    const [first] = assignTiers(
+      createArchetypes([
+        { wins: 20, losses: 0 },
+        { wins: 530, losses: 470 },
+      ]),
+    )
+    expect(first.wins).toBe(530)
+  })
+
+  test('leaves no tier empty with three or more archetypes', () => {
     const property = fc.property(
-      recordArbitrary,
-      (record) => getTierIndex({ ...record, wins: record.wins + 1 }) <= getTierIndex(record),
+      fc.array(recordArbitrary, { minLength: 3, maxLength: 30 }),
+      (records) => new Set(assignTiers(createArchetypes(records)).map(({ tier }) => tier)).size === TIERS.length,
     )
     fc.assert(property, PROPERTY_OPTIONS)
   })
@@ -71,7 +88,7 @@ describe('findTitleCards', () => {
   const catalogue = createCatalogue({ version: '', expansions: [], printings: [], cards })
 
   test.each([
-    { name: 'Hoopa ex Mega Absol ex', expected: cards },
+    { name: 'Hoopa ex / Mega Absol ex', expected: cards },
     { name: 'Hoopa ex', expected: [cards[0]] },
     { name: 'Dark toolbox', expected: [] },
   ])('splits "$name"', ({ name, expected }) => {

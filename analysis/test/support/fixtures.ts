@@ -15,7 +15,7 @@ export const PROFESSORS_RESEARCH = 'P-A-007'
 export const REPEL = 'A3a-064'
 export const X_SPEED = 'P-A-002'
 
-export const charizardArchetype = meta.archetypes.find(({ name }) => name === 'Mega Charizard Y ex Entei ex')
+export const charizardArchetype = meta.archetypes.find(({ name }) => name === 'Mega Charizard Y ex / Entei ex')
 export const charizardDeck = getArchetypeDeck(charizardArchetype)
 
 /** Two copies each of the Bulbasaur, Weedle and Rattata lines, Poké Ball and Professor's Research. */

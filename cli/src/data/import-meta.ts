@@ -1,18 +1,23 @@
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import { ENERGY_TYPES, type Catalogue } from '@deck/domain/cards'
-import { describeDeckProblem, findDeckProblems } from '@deck/domain/decks'
+import { countCards, describeDeckProblem, findDeckProblems } from '@deck/domain/decks'
 import {
-  getTier,
-  rankArchetypes,
+  assignTiers,
+  DEFAULT_PRIOR_WIN_RATE,
+  joinTitleNames,
+  MAX_FLEXIBLE_CARDS,
   summarizeRecord,
-  type Archetype,
+  type FlexibleCard,
   type Meta,
   type MetaResults,
+  type UntieredArchetype,
 } from '@deck/domain/meta'
 import { createArchetypeId } from '@deck/server/features/meta/archetype-id'
 import { z } from 'zod'
 import type { ArchetypeGuide } from './meta-guides.ts'
+
+const MIN_RELATED_CARD_COUNT = 15
 
 const countSchema = z.int().nonnegative()
 const sourceArchetypeSchema = z.object({
@@ -49,7 +54,7 @@ function convertArchetype(
   source: z.infer<typeof sourceArchetypeSchema>,
   lists: z.infer<typeof sourceListSchema>[],
   { catalogue, guides, results }: ImportContext,
-): Archetype {
+): UntieredArchetype {
   const { id, name, share, wins, losses, ties } = source
   const guide = guides[id]
   if (!guide) throw new Error(`Archetype ${id} has no entry in meta-guides.ts`)
@@ -66,21 +71,40 @@ function convertArchetype(
     return entry.cardId
   })
 
+  const titleNames = guide.keyCards.slice(0, 2)
   return {
     id: createArchetypeId(id),
-    name,
-    tier: getTier(source),
+    name: titleNames.join(' ') === name ? joinTitleNames(titleNames) : name,
     ...summarizeRecord(source),
+    priorWinRate: DEFAULT_PRIOR_WIN_RATE,
     share: Math.round(share * 10_000) / 100,
+    trend: null,
     wins,
     losses,
     ties,
     decklist,
     energyTypes: list.energy,
     keyCardIds,
+    flexibleCards: [],
     strategy: guide.strategy,
     updatedAt: new Date(results.lastResultDate).toISOString(),
   }
+}
+
+/** The source has one list for each archetype, so alternatives come from the lists that play its first key card. */
+function listRelatedCards(archetype: UntieredArchetype, archetypes: UntieredArchetype[]): FlexibleCard[] {
+  const hasCard = ({ decklist }: UntieredArchetype, id?: string) => decklist.some(({ cardId }) => cardId === id)
+  const relatedCardIds = archetypes
+    .filter((other) => hasCard(other, archetype.keyCardIds[0]))
+    .filter(
+      ({ decklist }) =>
+        countCards(decklist.filter(({ cardId }) => hasCard(archetype, cardId))) >= MIN_RELATED_CARD_COUNT,
+    )
+    .flatMap(({ decklist }) => decklist.map(({ cardId }) => cardId))
+  return [...new Set(relatedCardIds)]
+    .filter((cardId) => !hasCard(archetype, cardId))
+    .slice(0, MAX_FLEXIBLE_CARDS)
+    .map((cardId) => ({ cardId, share: null }))
 }
 
 /** Builds a tier list from archetypes.jsonl and lists.jsonl in `directory`. */
@@ -88,5 +112,9 @@ export async function importMeta(directory: string, context: ImportContext): Pro
   const sources = await readRows(path.join(directory, 'archetypes.jsonl'), sourceArchetypeSchema)
   const lists = await readRows(path.join(directory, 'lists.jsonl'), sourceListSchema)
   const archetypes = sources.map((source) => convertArchetype(source, lists, context))
-  return { ...context.results, archetypes: rankArchetypes(archetypes) }
+  const completed = archetypes.map((archetype) => ({
+    ...archetype,
+    flexibleCards: listRelatedCards(archetype, archetypes),
+  }))
+  return { ...context.results, archetypes: assignTiers(completed) }
 }

@@ -7,6 +7,7 @@ export const BUNDLED_RESULTS: MetaResults = {
   lastResultDate: '2026-11-26',
   eventCount: 68,
   entryCount: 7835,
+  isEarly: false,
   sourceName: 'Limitless',
   sourceUrl: 'https://play.limitlesstcg.com',
 }

@@ -7,6 +7,8 @@ export interface CatalogueData {
   expansions: Expansion[]
   cards: Card[]
   printings: Printing[]
+  /** Set by an operator who has the right to show card artwork. See `getArtworkUrl`. */
+  imageUrlTemplate?: string
 }
 
 export interface Catalogue extends CatalogueData {
@@ -38,5 +40,5 @@ export function createCatalogue(data: CatalogueData): Catalogue {
 
 /** Excludes promo sets, which gain cards long after their release date. */
 export function getNewestExpansion(catalogue: CatalogueData): Expansion | undefined {
-  return catalogue.expansions.findLast(({ isPromo, packs }) => !isPromo && packs.length > 0)
+  return catalogue.expansions.findLast(({ isPromo }) => !isPromo)
 }

@@ -1,3 +1,4 @@
+export * from './artwork-url.ts'
 export * from './card.ts'
 export * from './catalogue.ts'
 export * from './memoize-by-catalogue.ts'

@@ -6,8 +6,17 @@ const DAY_MS = 24 * 60 * 60 * 1000
 /** Older results are marked as old. About half of the time between two expansions. */
 export const MAX_FRESH_RESULT_AGE_DAYS = 14
 
+/** Counts the whole days from `start` to `end`, which are ISO dates or timestamps. */
+export function countDaysBetween(start: string, end: string): number {
+  return Math.floor((Date.parse(end) - Date.parse(start)) / DAY_MS)
+}
+
 export function getResultAgeDays({ lastResultDate }: Pick<MetaResults, 'lastResultDate'>, now: Date): number {
-  return Math.max(0, Math.floor((now.getTime() - Date.parse(lastResultDate)) / DAY_MS))
+  return Math.max(0, countDaysBetween(lastResultDate, now.toISOString()))
+}
+
+export function joinTitleNames(cardNames: readonly string[]): string {
+  return cardNames.join(' / ')
 }
 
 /**
@@ -20,5 +29,5 @@ export function findTitleCards(
 ): Card[] {
   const keyCards = keyCardIds.flatMap((cardId) => catalogue.findCard(cardId) ?? [])
   const candidates = [keyCards.slice(0, 2), keyCards.slice(0, 1)]
-  return candidates.find((cards) => cards.map((card) => card.name).join(' ') === name) ?? []
+  return candidates.find((cards) => joinTitleNames(cards.map((card) => card.name)) === name) ?? []
 }

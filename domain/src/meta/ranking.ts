@@ -1,11 +1,14 @@
 import { TIERS, type Archetype, type MatchRecord, type Tier } from './meta.ts'
 
 type DecidedRecord = Pick<MatchRecord, 'wins' | 'losses'>
+export type UntieredArchetype = Omit<Archetype, 'tier'>
 
-/** Matches at 50% that are added to each record. Equivalent to a prior with a standard deviation of 2.2 points. */
-export const PRIOR_MATCH_COUNT = 500
-/** The lowest adjusted win rate of each tier. */
-export const MIN_ADJUSTED_WIN_RATE: Record<Tier, number> = { S: 53, A: 50, B: 0 }
+/** Matches at the prior win rate that are added to each record. */
+export const PRIOR_MATCH_COUNT = 300
+/** Below 50%, because rarely played archetypes lose more often than they win. */
+export const DEFAULT_PRIOR_WIN_RATE = 48
+/** The fraction of the ranking at which each tier ends. */
+const TIER_END_FRACTIONS: Record<Tier, number> = { S: 1 / 6, A: 1 / 2, B: 1 }
 
 const Z_95 = 1.96
 
@@ -13,13 +16,10 @@ function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10
 }
 
-/** Returns the win rate shrunk towards 50%: the fewer the matches, the stronger the shrinkage. */
-export function getAdjustedWinRate({ wins, losses }: DecidedRecord): number {
-  return (100 * (wins + PRIOR_MATCH_COUNT / 2)) / (wins + losses + PRIOR_MATCH_COUNT)
-}
-
-export function getTier(record: DecidedRecord): Tier {
-  return TIERS.find((tier) => getAdjustedWinRate(record) >= MIN_ADJUSTED_WIN_RATE[tier]) ?? 'B'
+/** Returns the win rate shrunk towards `priorWinRate`: the fewer the matches, the stronger the shrinkage. */
+export function getAdjustedWinRate(record: DecidedRecord & { priorWinRate?: number }): number {
+  const { wins, losses, priorWinRate = DEFAULT_PRIOR_WIN_RATE } = record
+  return (100 * wins + priorWinRate * PRIOR_MATCH_COUNT) / (wins + losses + PRIOR_MATCH_COUNT)
 }
 
 /** Returns the win rate over decided matches with its 95% Wilson score interval. */
@@ -37,12 +37,21 @@ export function summarizeRecord({ wins, losses }: DecidedRecord): Pick<Archetype
   }
 }
 
-/** Returns `archetypes` sorted by tier, then by adjusted win rate. */
+function compareStrength(left: UntieredArchetype, right: UntieredArchetype): number {
+  return getAdjustedWinRate(right) - getAdjustedWinRate(left) || (left.name + left.id < right.name + right.id ? -1 : 1)
+}
+
+/** Returns `archetypes` sorted by adjusted win rate, each with the tier of its position. */
+export function assignTiers(archetypes: readonly UntieredArchetype[]): Archetype[] {
+  return [...archetypes].sort(compareStrength).map((archetype, index) => ({
+    ...archetype,
+    tier: TIERS.find((tier) => index / archetypes.length < TIER_END_FRACTIONS[tier]) ?? 'B',
+  }))
+}
+
+/** Returns `archetypes` sorted by their stored tier, then by adjusted win rate. */
 export function rankArchetypes(archetypes: readonly Archetype[]): Archetype[] {
   return [...archetypes].sort(
-    (left, right) =>
-      TIERS.indexOf(left.tier) - TIERS.indexOf(right.tier) ||
-      getAdjustedWinRate(right) - getAdjustedWinRate(left) ||
-      (left.id < right.id ? -1 : 1),
+    (left, right) => TIERS.indexOf(left.tier) - TIERS.indexOf(right.tier) || compareStrength(left, right),
   )
 }

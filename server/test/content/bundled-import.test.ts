@@ -40,9 +40,10 @@ describe('a new bundled catalogue', () => {
     expect(await findRow('cards', 'A1-002')).toMatchObject({ hp: 10 })
   })
 
-  test('skips a row whose edited and imported columns conflict', async () => {
+  test('skips and reports a row whose edited and imported columns conflict', async () => {
     await updateRow('cards', 'A1-004', { isMega: true })
-    await importCard('A1-004', { isEx: false })
+    const skippedRows = await importCard('A1-004', { isEx: false })
+    expect(skippedRows).toMatchObject([{ key: 'A1-004', reason: expect.stringContaining('mega_is_ex') }])
     expect(await findRow('cards', 'A1-004')).toMatchObject({ isEx: true, isMega: true })
   })
 
@@ -84,17 +85,36 @@ describe('a new bundled tier list', () => {
     expect(await findArchetype(id)).toBeUndefined()
   })
 
-  test('removes an omitted archetype unless it was edited', async () => {
-    const [edited, unedited] = bundledMeta.archetypes.slice(2)
-    await updateRow('archetypes', edited.id, { strategy: 'Edited.' })
+  test('deletes an omitted archetype', async () => {
     await importMeta({ archetypes: bundledMeta.archetypes.slice(4) })
-    expect(await findArchetype(edited.id)).toMatchObject({ strategy: 'Edited.' })
-    expect(await findArchetype(unedited.id)).toBeUndefined()
+    expect(await findRow('archetypes', bundledMeta.archetypes[3].id)).toBeUndefined()
   })
 
-  test('skips an archetype with a card that is not in the database', async () => {
-    const archetype = { ...bundledMeta.archetypes[4], id: randomUUID(), decklist: [{ cardId: 'Z9-001', count: 2 }] }
-    await importMeta({ archetypes: [...bundledMeta.archetypes, archetype] })
+  test('hides an edited archetype while it is omitted, and restores it with its edit', async () => {
+    const { id } = bundledMeta.archetypes[2]
+    await importMeta()
+    await updateRow('archetypes', id, { strategy: 'Edited.' })
+    await importMeta({ archetypes: bundledMeta.archetypes.slice(4) })
+    expect(await findArchetype(id)).toBeUndefined()
+    await importMeta()
+    expect(await findArchetype(id)).toMatchObject({ strategy: 'Edited.' })
+  })
+
+  test('keeps listing an archetype that an operator added', async () => {
+    const { decklist, energyTypes, keyCardIds } = bundledMeta.archetypes[0]
+    const row = { id: randomUUID(), name: 'Added', tier: 'A', strategy: 'Attack.', energyTypes, keyCardIds }
+    await server.db
+      .insertInto('archetypes')
+      .values({ ...row, decklist: JSON.stringify(decklist) })
+      .execute()
+    await importMeta()
+    expect(await findArchetype(row.id)).toMatchObject(row)
+  })
+
+  test('skips and reports an archetype with a card that is not in the database', async () => {
+    const archetype = { ...bundledMeta.archetypes[4], decklist: [{ cardId: 'Z9-001', count: 2 }] }
+    const skippedRows = await importMeta({ archetypes: [archetype] })
+    expect(skippedRows).toMatchObject([{ key: archetype.id, reason: expect.stringContaining('illegal') }])
     expect(await findArchetype(archetype.id)).toBeUndefined()
   })
 

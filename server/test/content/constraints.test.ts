@@ -30,6 +30,9 @@ test.each([
   ["energy_types = '{}'", 'archetypes_energy_types_check'],
   ["energy_types = '{fire,fire}'", 'archetypes_energy_types_check'],
   ["key_card_ids = '{A1-001}'", 'must be in its decklist'],
+  [`trend = '{"recentShare": 5}'`, 'archetypes_trend_check'],
+  [`flexible_cards = '[{"cardId": "A1-001", "share": 101}]'`, 'archetypes_flexible_cards_check'],
+  [`flexible_cards = '[{"cardId": "Pikachu", "share": 10}]'`, 'card_id'],
   ["decklist = '{}'", 'expected an array'],
   ["decklist = '[]'", 'at least one Basic'],
   ['decklist = decklist - 0', '20 cards required'],
@@ -48,6 +51,9 @@ test.each([
   ["DELETE FROM cards WHERE name = 'Poké Ball'", 'invalidates the decklist'],
   ["UPDATE cards SET name = 'Poké Ball' WHERE id = 'P-A-007'", 'invalidates the decklist'],
   ["UPDATE meta_results SET source_url = 'not a link'", 'source_url_check'],
+  ["UPDATE catalogue_settings SET image_url_template = 'http://example.com/{id}'", 'image_url_template_check'],
+  ["UPDATE catalogue_settings SET image_url_template = 'https://example.com/{id}/{size}'", 'image_url_template_check'],
+  ['DELETE FROM catalogue_settings', 'DELETE is not allowed'],
   ['DELETE FROM meta_results', 'DELETE is not allowed'],
 ])('rejects %s', async (statement, expected) => {
   await expect(executeSql(statement)).rejects.toThrow(expected)

@@ -1,7 +1,7 @@
 import {
   getResultAgeDays,
   MAX_FRESH_RESULT_AGE_DAYS,
-  MIN_ADJUSTED_WIN_RATE,
+  DEFAULT_PRIOR_WIN_RATE,
   PRIOR_MATCH_COUNT,
 } from '@deck/domain/meta'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
@@ -64,8 +64,7 @@ export function AboutResults() {
       <Text color="text2">
         {t('source.method', {
           priorMatchCount: PRIOR_MATCH_COUNT,
-          minS: formatPercent(MIN_ADJUSTED_WIN_RATE.S, 0),
-          minA: formatPercent(MIN_ADJUSTED_WIN_RATE.A, 0),
+          priorWinRate: formatPercent(DEFAULT_PRIOR_WIN_RATE, 0),
         })}
       </Text>
       {checkedAt !== null && <Text color="text3">{t('source.checked', { time: formatRelativeTime(checkedAt) })}</Text>}

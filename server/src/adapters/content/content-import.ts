@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import pg from 'pg'
+import type { SkippedRow } from '../../features/content/skipped-row.ts'
 import type { Database } from '../database/schema.ts'
 import type { ContentName, ContentRows } from './tables.ts'
 
@@ -21,8 +22,8 @@ export function runImport<Result>(
 export function runBundledImport(
   db: Database,
   { name, version }: { name: ContentName; version: string },
-  writeContent: (transaction: Database) => Promise<void>,
-): Promise<void> {
+  writeContent: (transaction: Database) => Promise<SkippedRow[]>,
+): Promise<SkippedRow[]> {
   return runImport(db, async (transaction) => {
     const { numUpdatedRows } = await transaction
       .updateTable('contentRevisions')
@@ -30,13 +31,18 @@ export function runBundledImport(
       .where('name', '=', name)
       .where('bundledVersion', 'is distinct from', version)
       .executeTakeFirstOrThrow()
-    if (numUpdatedRows > 0) await writeContent(transaction)
+    return numUpdatedRows > 0 ? writeContent(transaction) : []
   })
 }
 
-/** Passes `rows` as one JSON parameter, because a statement is limited to 65,535 parameters. */
-async function executeUpsert(transaction: Database, table: string, keyColumn: string, rows: object[]): Promise<void> {
-  if (!rows[0]) return
+/** Returns the keys that were written. `rows` are one JSON parameter, because a statement allows only 65,535. */
+async function executeUpsert(
+  transaction: Database,
+  table: string,
+  keyColumn: string,
+  rows: object[],
+): Promise<string[]> {
+  if (!rows[0]) return []
   const properties = Object.keys(rows[0])
   const columnNames = new Map(properties.map((name) => [name, name.replace(/[A-Z]/g, '_$&').toLowerCase()]))
   const records = rows.map((row) =>
@@ -44,38 +50,57 @@ async function executeUpsert(transaction: Database, table: string, keyColumn: st
   )
   const columns = sql.join(properties.map((property) => sql.ref(property)))
   const assignments = sql.join(properties.map((property) => sql`${sql.ref(property)} = excluded.${sql.ref(property)}`))
-  await sql`
+  const written = await sql<{ key: string }>`
     INSERT INTO ${sql.table(table)} (${columns})
     SELECT ${columns} FROM jsonb_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})
     ON CONFLICT (${sql.ref(keyColumn)}) DO UPDATE SET ${assignments}
+    RETURNING ${sql.ref(keyColumn)}::text AS key
   `.execute(transaction)
+  return written.rows.map(({ key }) => key)
 }
 
-/**
- * Inserts or updates `rows` inside `runImport`. An edited row stays unchanged if its edited and imported columns would
- * together violate a constraint.
- */
+/** Inserts or updates `rows` inside `runImport`, and returns those that it could not write. */
 export async function upsertRows<Table extends keyof ContentRows>(
   transaction: Database,
   table: Table,
   keyColumn: keyof ContentRows[Table] & string,
   rows: ContentRows[Table][],
-): Promise<void> {
-  const edited = await sql<{ key: unknown }>`
-    SELECT ${sql.ref(keyColumn)} AS key FROM ${sql.table(table)} WHERE edited_columns <> '{}'
+): Promise<SkippedRow[]> {
+  const getKey = (row: ContentRows[Table]) => String(row[keyColumn])
+  const edited = await sql<{ key: string }>`
+    SELECT ${sql.ref(keyColumn)}::text AS key FROM ${sql.table(table)} WHERE edited_columns <> '{}'
   `.execute(transaction)
   const editedKeys = new Set(edited.rows.map(({ key }) => key))
-  const uneditedRows = rows.filter((row) => !editedKeys.has(row[keyColumn]))
-  await executeUpsert(transaction, table, keyColumn, uneditedRows)
+  const tombstones = await transaction
+    .selectFrom('contentTombstones')
+    .select('rowKey')
+    .where('tableName', '=', table)
+    .execute()
+  const skipReasons = new Map(tombstones.map(({ rowKey }) => [rowKey, 'an operator deleted it']))
 
-  for (const editedRow of rows.filter((row) => editedKeys.has(row[keyColumn]))) {
+  const uneditedRows = rows.filter((row) => !editedKeys.has(getKey(row)))
+  const writtenKeys = new Set(await executeUpsert(transaction, table, keyColumn, uneditedRows))
+
+  for (const editedRow of rows.filter((row) => editedKeys.has(getKey(row)))) {
     await sql`SAVEPOINT edited_row`.execute(transaction)
     try {
-      await executeUpsert(transaction, table, keyColumn, [editedRow])
+      for (const key of await executeUpsert(transaction, table, keyColumn, [editedRow])) writtenKeys.add(key)
     } catch (error) {
       if (!(error instanceof pg.DatabaseError && error.code === CHECK_VIOLATION)) throw error
       await sql`ROLLBACK TO SAVEPOINT edited_row`.execute(transaction)
+      skipReasons.set(getKey(editedRow), `with its edited columns it would violate ${error.constraint}`)
     }
     await sql`RELEASE SAVEPOINT edited_row`.execute(transaction)
   }
+
+  // validate_archetype is the only other trigger that drops a row.
+  return rows
+    .map(getKey)
+    .filter((key) => !writtenKeys.has(key))
+    .map((key) => ({
+      table,
+      key,
+      reason: skipReasons.get(key) ?? 'its decklist is illegal in the stored catalogue',
+      isDeleted: tombstones.some(({ rowKey }) => rowKey === key),
+    }))
 }

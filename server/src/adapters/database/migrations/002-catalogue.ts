@@ -9,8 +9,21 @@ CREATE TABLE content_revisions (
 CREATE TABLE content_tombstones (
   table_name text,
   row_key text,
+  deleted_row jsonb NOT NULL,
   PRIMARY KEY (table_name, row_key)
 );
+
+-- The rows that an operator's import added or changed. The bundled catalogue does not overwrite them.
+CREATE TABLE operator_imported_rows (
+  table_name text,
+  row_key text,
+  PRIMARY KEY (table_name, row_key)
+);
+
+CREATE FUNCTION reject_statement() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE check_violation USING MESSAGE = format('%s is not allowed on %s', TG_OP, TG_TABLE_NAME);
+END $$;
 
 CREATE FUNCTION is_import() RETURNS boolean LANGUAGE sql STABLE AS $$
   SELECT current_setting('deck.is_import', true) IS NOT DISTINCT FROM 'on'
@@ -42,7 +55,7 @@ BEGIN
       ));
     END IF;
   ELSIF TG_OP = 'DELETE' THEN
-    INSERT INTO content_tombstones VALUES (TG_TABLE_NAME, old_key) ON CONFLICT DO NOTHING;
+    INSERT INTO content_tombstones VALUES (TG_TABLE_NAME, old_key, old_row) ON CONFLICT DO NOTHING;
   ELSIF old_key <> new_key THEN
     RAISE check_violation USING MESSAGE = format('%s.%s cannot be changed', TG_TABLE_NAME, TG_ARGV[0]);
   ELSE
@@ -171,6 +184,36 @@ CREATE TABLE printings (
 );
 CREATE INDEX ON printings (base_id);
 
+CREATE TABLE catalogue_settings (
+  id integer PRIMARY KEY DEFAULT 1 CONSTRAINT single_row CHECK (id = 1),
+  image_url_template text CHECK (
+    image_url_template ~ '^https://([^\\s{}]|\\{(id|set|lowerCaseSet|number|paddedNumber)\\})+$'
+    AND image_url_template ~ '\\{(id|number|paddedNumber)\\}'
+  )
+);
+INSERT INTO catalogue_settings DEFAULT VALUES;
+
+-- Setting the base_id of a card's own printing links that card to another. These two functions move its reprints too.
+CREATE FUNCTION resolve_base_id() RETURNS trigger LANGUAGE plpgsql SET search_path FROM CURRENT AS $$
+BEGIN
+  NEW.base_id := coalesce((SELECT base_id FROM printings WHERE id = NEW.base_id), NEW.base_id);
+  RETURN NEW;
+END $$;
+
+CREATE FUNCTION move_reprints() RETURNS trigger LANGUAGE plpgsql SET search_path FROM CURRENT AS $$
+BEGIN
+  UPDATE printings SET base_id = NEW.base_id WHERE base_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER resolve_base_id BEFORE INSERT OR UPDATE ON printings
+  FOR EACH ROW WHEN (NEW.base_id <> NEW.id) EXECUTE FUNCTION resolve_base_id();
+CREATE TRIGGER move_reprints AFTER UPDATE ON printings
+  FOR EACH ROW WHEN (OLD.base_id = OLD.id AND NEW.base_id <> NEW.id) EXECUTE FUNCTION move_reprints();
+
+CREATE TRIGGER reject_deletion BEFORE DELETE OR TRUNCATE ON catalogue_settings
+  EXECUTE FUNCTION reject_statement();
+
 CREATE TRIGGER protect_edits BEFORE INSERT OR UPDATE OR DELETE ON expansions
   FOR EACH ROW EXECUTE FUNCTION protect_operator_edits('code');
 CREATE TRIGGER protect_edits BEFORE INSERT OR UPDATE OR DELETE ON cards
@@ -179,6 +222,8 @@ CREATE TRIGGER protect_edits BEFORE INSERT OR UPDATE OR DELETE ON printings
   FOR EACH ROW EXECUTE FUNCTION protect_operator_edits('id');
 
 -- BEFORE, so that every writer locks the revision row first and writers cannot deadlock.
+CREATE TRIGGER bump_revision BEFORE UPDATE ON catalogue_settings
+  EXECUTE FUNCTION bump_content_revision('catalogue');
 CREATE TRIGGER bump_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON expansions
   EXECUTE FUNCTION bump_content_revision('catalogue');
 CREATE TRIGGER bump_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON cards

@@ -1,6 +1,17 @@
 export const metaMigration = `
 INSERT INTO content_revisions (name) VALUES ('meta');
 
+CREATE FUNCTION is_percentage(candidate jsonb) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+  SELECT (candidate @? 'strict $ ? (@ >= 0 && @ <= 100)') IS TRUE
+$$;
+
+CREATE FUNCTION is_valid_flexible_card_list(entries jsonb) RETURNS boolean LANGUAGE sql IMMUTABLE SET search_path FROM CURRENT AS $$
+  SELECT jsonb_typeof(entries) = 'array' AND NOT EXISTS (
+    SELECT FROM jsonb_array_elements(entries) AS entry
+    WHERE ((entry ->> 'cardId')::card_id IS NOT NULL AND (entry -> 'share' = 'null' OR is_percentage(entry -> 'share'))) IS NOT TRUE
+  )
+$$;
+
 CREATE TABLE meta_results (
   id integer PRIMARY KEY DEFAULT 1 CONSTRAINT single_row CHECK (id = 1),
   format_name content_name NOT NULL,
@@ -8,6 +19,7 @@ CREATE TABLE meta_results (
   last_result_date content_date NOT NULL,
   event_count integer NOT NULL CHECK (event_count >= 0),
   entry_count integer NOT NULL CHECK (entry_count >= 0),
+  is_early boolean NOT NULL DEFAULT false,
   source_name content_name NOT NULL,
   source_url text NOT NULL CHECK (source_url ~ '^https://\\S+$'),
   edited_columns text[] NOT NULL DEFAULT '{}',
@@ -22,6 +34,8 @@ CREATE TABLE archetypes (
   wins integer NOT NULL DEFAULT 0 CHECK (wins >= 0),
   losses integer NOT NULL DEFAULT 0 CHECK (losses >= 0),
   ties integer NOT NULL DEFAULT 0 CHECK (ties >= 0),
+  prior_win_rate double precision NOT NULL DEFAULT 48 CHECK (prior_win_rate BETWEEN 0 AND 100),
+  trend jsonb CHECK (trend IS NULL OR (is_percentage(trend -> 'previousShare') AND is_percentage(trend -> 'recentShare'))),
   decklist jsonb NOT NULL,
   energy_types text[] NOT NULL CHECK (
     energy_types <@ '{grass,fire,water,lightning,psychic,fighting,darkness,metal}'
@@ -30,7 +44,9 @@ CREATE TABLE archetypes (
     AND energy_types[1] <> ALL (energy_types[2:]) AND energy_types[2] <> energy_types[3]
   ),
   key_card_ids text[] NOT NULL CHECK (cardinality(key_card_ids) BETWEEN 1 AND 5 AND is_string_array(to_jsonb(key_card_ids))),
+  flexible_cards jsonb NOT NULL DEFAULT '[]' CHECK (is_valid_flexible_card_list(flexible_cards)),
   strategy text NOT NULL CHECK (strategy ~ '\\S' AND char_length(strategy) <= 4000),
+  is_listed boolean NOT NULL DEFAULT true,
   updated_at timestamptz NOT NULL DEFAULT now(),
   edited_columns text[] NOT NULL DEFAULT '{}'
 );
@@ -68,7 +84,7 @@ DECLARE
 BEGIN
   IF is_import() THEN
     -- An operator's card edit can make an imported list illegal. Skipping the row lets the server start.
-    IF problem IS NOT NULL THEN RETURN NULL; END IF;
+    IF problem IS NOT NULL AND NEW.is_listed THEN RETURN NULL; END IF;
     RETURN NEW;
   END IF;
 
@@ -88,16 +104,11 @@ DECLARE
   failure text := (
     SELECT format('The change invalidates the decklist of archetype "%s": %s', name, problem)
     FROM archetypes, find_decklist_problem(decklist) AS problem
-    WHERE problem IS NOT NULL LIMIT 1
+    WHERE is_listed AND problem IS NOT NULL LIMIT 1
   );
 BEGIN
   IF failure IS NOT NULL THEN RAISE check_violation USING MESSAGE = failure; END IF;
   RETURN NULL;
-END $$;
-
-CREATE FUNCTION reject_statement() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  RAISE check_violation USING MESSAGE = format('%s is not allowed on %s', TG_OP, TG_TABLE_NAME);
 END $$;
 
 -- Row triggers fire in name order, so validate_row sees the columns that protect_edits restored.

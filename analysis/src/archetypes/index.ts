@@ -1,0 +1,6 @@
+export * from './build-tier-list.ts'
+export type { KnownArchetype } from './match-known.ts'
+export * from './measure-tiers.ts'
+export { isLegalList } from './played-lists.ts'
+export { addStrategies } from './strategy.ts'
+export * from './summarize-format.ts'

@@ -1,0 +1,36 @@
+import type { Catalogue } from '@deck/domain/cards'
+import type { Archetype } from '@deck/domain/meta'
+import { orderBy } from 'es-toolkit'
+import { createSignature, getOverlap, getTitleKey, MIN_OVERLAP } from './group-lists.ts'
+import type { ArchetypeSummary } from './summarize-format.ts'
+
+/** When twins merge, the archetype whose state comes first keeps its id. */
+const STATE_PRIORITY = ['edited', 'unedited', 'deleted'] as const
+
+/** An archetype of an earlier tier list, and what an operator did with it. */
+export interface KnownArchetype extends Pick<Archetype, 'id' | 'decklist' | 'strategy'> {
+  state: (typeof STATE_PRIORITY)[number]
+}
+
+/** Pairs summaries one to one with the known archetypes that have the same Pokémon. */
+export function matchKnownArchetypes(
+  summaries: readonly ArchetypeSummary[],
+  knownArchetypes: readonly KnownArchetype[],
+  catalogue: Catalogue,
+): Map<ArchetypeSummary, KnownArchetype> {
+  const pairs = summaries.flatMap((summary) => {
+    const signature = createSignature(summary.decklist, catalogue)
+    return knownArchetypes.flatMap((known) => {
+      const knownSignature = createSignature(known.decklist, catalogue)
+      const overlap = getOverlap(signature, knownSignature)
+      const isSameArchetype = overlap >= MIN_OVERLAP || getTitleKey(signature) === getTitleKey(knownSignature)
+      return isSameArchetype ? [{ summary, known, overlap, priority: STATE_PRIORITY.indexOf(known.state) }] : []
+    })
+  })
+
+  const matches = new Map<ArchetypeSummary, KnownArchetype>()
+  for (const { summary, known } of orderBy(pairs, ['priority', 'overlap'], ['asc', 'desc'])) {
+    if (!matches.has(summary) && ![...matches.values()].includes(known)) matches.set(summary, known)
+  }
+  return matches
+}

@@ -1,0 +1,17 @@
+import { getSetCode, memoizeByCatalogue, type Catalogue, type Expansion } from '../cards/index.ts'
+
+/** An expansion with fewer new cards, such as a reprint set, does not start a format. */
+const MIN_NEW_CARD_COUNT = 40
+
+const listFormatExpansions = memoizeByCatalogue(({ cards, expansions }) => {
+  const setCodes = cards.map(({ id }) => getSetCode(id))
+  const countNewCards = (code: string) => setCodes.filter((setCode) => setCode === code).length
+  return expansions.filter(({ code, isPromo }) => !isPromo && countNewCards(code) >= MIN_NEW_CARD_COUNT)
+})
+
+/** Returns the expansion that started the format in effect at `time`. */
+export function findFormatExpansion(catalogue: Catalogue, time: Date): Expansion | undefined {
+  return listFormatExpansions(catalogue)
+    .filter(({ releasedAt }) => Date.parse(releasedAt) <= time.getTime())
+    .at(-1)
+}
