@@ -2,7 +2,11 @@ import '@expo/metro-runtime'
 import './adapters/abort-signal-polyfill.ts'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { openSettings } from 'expo-linking'
+import { camera } from './adapters/camera.tsx'
+import { clipboard } from './adapters/clipboard.ts'
 import { fileStorage } from './adapters/file-storage.ts'
+import { pictures } from './adapters/pictures.ts'
 import { secureStorage } from './adapters/secure-storage.ts'
 import { shareSheet } from './adapters/share-sheet.ts'
 import { App } from './App.tsx'
@@ -17,6 +21,10 @@ const services: Services = {
   fileStorage,
   secureStorage,
   shareSheet,
+  camera,
+  pictures,
+  clipboard,
+  openSystemSettings: openSettings,
 }
 
 registerRootComponent(() => <App services={services} />)

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { useNetworkState } from 'expo-network'
+import { getNetworkStateAsync, useNetworkState } from 'expo-network'
 import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
@@ -17,4 +17,10 @@ export function useDeviceStateSync(): void {
 /** Returns whether the device has a network connection. The server may be unreachable even so. */
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline())
+}
+
+/** Queries the connection again, in case the system did not report its return. */
+export async function refreshIsOnline(): Promise<void> {
+  const { isConnected = true } = await getNetworkStateAsync()
+  onlineManager.setOnline(isConnected)
 }

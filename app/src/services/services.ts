@@ -2,6 +2,9 @@ import { createContext, use } from 'react'
 import type { Ads } from './ads.ts'
 import type { AuthProvider } from './auth-provider.ts'
 import type { Billing } from './billing.ts'
+import type { Camera } from './camera.ts'
+import type { Clipboard } from './clipboard.ts'
+import type { Pictures } from './pictures.ts'
 import type { ShareSheet } from './share-sheet.ts'
 import type { KeyValueStorage } from './storage.ts'
 
@@ -14,6 +17,11 @@ export interface Services {
   /** For large values: Android cannot read a value above 2 MB from `deviceStorage`. */
   fileStorage: KeyValueStorage
   shareSheet: ShareSheet
+  camera: Camera
+  pictures: Pictures
+  clipboard: Clipboard
+  /** Opens the app's page in the system settings, where the player grants permissions. */
+  openSystemSettings(): Promise<void>
   authProviders?: AuthProvider[]
   /** Without it, Pro cannot be bought on this device. */
   billing?: Billing

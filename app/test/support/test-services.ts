@@ -14,6 +14,14 @@ export function createTestServices(overrides = {}) {
     secureStorage: createMemoryStorage(),
     fileStorage: createMemoryStorage(),
     shareSheet: { shareFile: async () => {} },
+    camera: {
+      getPermission: async () => 'undetermined',
+      requestPermission: async () => 'denied',
+      ScannerView: () => null,
+    },
+    pictures: { pickPicture: async () => null, scanQrCodes: async () => [], capturePng: async () => new Uint8Array() },
+    clipboard: { readText: async () => '', writeText: async () => {} },
+    openSystemSettings: async () => {},
     ...overrides,
   }
 }

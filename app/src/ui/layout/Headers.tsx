@@ -47,10 +47,20 @@ interface BackHeaderProps {
   icon?: 'back' | 'close'
   onBack?: () => void
   onTitlePress?: () => void
+  /** Tells a screen reader what `onTitlePress` does. */
+  titleHint?: string
   children?: ReactNode
 }
 
-export function BackHeader({ title, subtitle, icon = 'back', onBack, onTitlePress, children }: BackHeaderProps) {
+export function BackHeader({
+  title,
+  subtitle,
+  icon = 'back',
+  onBack,
+  onTitlePress,
+  titleHint,
+  children,
+}: BackHeaderProps) {
   const { t } = useTranslation('common')
   const goBack = useGoBack()
   const titles = (
@@ -71,7 +81,7 @@ export function BackHeader({ title, subtitle, icon = 'back', onBack, onTitlePres
     <Row gap={0} style={styles.backHeader}>
       <IconButton icon={icon === 'back' ? ChevronLeft : X} label={t(`actions.${icon}`)} onPress={onBack ?? goBack} />
       {onTitlePress ? (
-        <PressableScale style={styles.titles} onPress={onTitlePress}>
+        <PressableScale style={styles.titles} accessibilityHint={titleHint} onPress={onTitlePress}>
           {titles}
         </PressableScale>
       ) : (

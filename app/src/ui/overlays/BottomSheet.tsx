@@ -20,6 +20,8 @@ interface BottomSheetProps {
   visible: boolean
   title: string
   onClose: () => void
+  /** Called once the sheet is presented. iOS cannot present another native view before that. */
+  onShow?: () => void
   footer?: ReactNode
   /** Pass false when the content contains its own list. */
   scroll?: boolean
@@ -73,9 +75,15 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
   )
 }
 
-export function BottomSheet({ visible, ...sheetProps }: BottomSheetProps) {
+export function BottomSheet({ visible, onShow, ...sheetProps }: BottomSheetProps) {
   return (
-    <ModalLayer visible={visible} label={sheetProps.title} justify="flex-end" onDismiss={sheetProps.onClose}>
+    <ModalLayer
+      visible={visible}
+      label={sheetProps.title}
+      justify="flex-end"
+      onDismiss={sheetProps.onClose}
+      onShow={onShow}
+    >
       <Sheet {...sheetProps} />
     </ModalLayer>
   )

@@ -10,10 +10,11 @@ interface ModalLayerProps {
   justify: 'center' | 'flex-end'
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void
+  onShow?: () => void
   children: ReactNode
 }
 
-export function ModalLayer({ visible, label, justify, onDismiss, children }: ModalLayerProps) {
+export function ModalLayer({ visible, label, justify, onDismiss, onShow, children }: ModalLayerProps) {
   return (
     <Modal
       transparent
@@ -23,6 +24,7 @@ export function ModalLayer({ visible, label, justify, onDismiss, children }: Mod
       aria-label={label}
       visible={visible}
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       {/* Restores the system theme for a modal opened from inside a HeroPanel. */}
       <ThemeProvider>

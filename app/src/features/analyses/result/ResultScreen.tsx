@@ -1,11 +1,13 @@
 import type { Analysis, AnalysisResult } from '@deck/contract/analyses'
 import History from 'lucide-react-native/icons/history'
+import Share from 'lucide-react-native/icons/share'
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n/index.ts'
 import { BackHeader, Button, IconButton, Notice, Screen, Text } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useDeck } from '../../decks/use-decks.ts'
+import { ScoreCardSheet } from '../../exchange/score-card/ScoreCardSheet.tsx'
 import { useMeta } from '../../meta/use-meta.ts'
 import { openAnalysisHistory, startAnalysis } from '../routes.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
@@ -71,9 +73,11 @@ const ResultContent = memo(function ResultContent({ analysis, result }: ResultPr
 })
 
 export function ResultScreen({ analysis, result }: ResultProps) {
-  const { t } = useTranslation('analyses')
+  const { t } = useTranslation(['analyses', 'exchange'])
   const { formatPercent, formatRelativeTime } = useFormat()
   const [isHeroHidden, setIsHeroHidden] = useState(false)
+  const [isSharing, setIsSharing] = useState(false)
+  const shareAction = { icon: Share, label: t('exchange:scoreCard.share'), onPress: () => setIsSharing(true) }
   const { grade, score, winRate } = result
   const subtitle = isHeroHidden
     ? t('result.summary', { grade: t(`grades.${grade}`), score, winRate: formatPercent(winRate) })
@@ -85,11 +89,14 @@ export function ResultScreen({ analysis, result }: ResultProps) {
         <BackHeader title={analysis.deckName} subtitle={subtitle}>
           <UsageCounter />
           <IconButton icon={History} label={t('history.title')} onPress={() => openAnalysisHistory(analysis.deckId)} />
+          <IconButton {...shareAction} />
         </BackHeader>
       }
+      footer={<Button variant="neutral" {...shareAction} />}
       onScroll={({ nativeEvent }) => setIsHeroHidden(nativeEvent.contentOffset.y > HERO_HIDDEN_OFFSET)}
     >
       <ResultContent analysis={analysis} result={result} />
+      {isSharing && <ScoreCardSheet analysis={analysis} result={result} onClose={() => setIsSharing(false)} />}
     </Screen>
   )
 }

@@ -24,6 +24,7 @@ import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { DeckCardGrid } from '../DeckCardGrid.tsx'
 import { EnergyPicker } from '../EnergyPicker.tsx'
 import { useBuilder, useBuilderState } from './builder-store.ts'
+import { PastAnalysesButton } from './PastAnalysesButton.tsx'
 import { RuleStatus } from './RuleStatus.tsx'
 import { SwapNotice } from './SwapNotice.tsx'
 import { TrayCards } from './TrayCards.tsx'
@@ -55,6 +56,7 @@ const TrayControls = memo(function TrayControls({ isValid, onSave }: { isValid: 
             {isOnline ? t('energy.hint', { limit: MAX_ENERGY_TYPES }) : t('builder.analyseOffline')}
           </Text>
         </Column>
+        <PastAnalysesButton />
         <Column grow>
           <Button
             label={t('builder.analyse')}

@@ -15,17 +15,25 @@ export const SwapNotice = memo(function SwapNotice() {
   if (!swap) return null
   if (!swap.isApplied) return <Notice tone="warn" message={t('swap.outOfDate')} />
 
-  function getNameById(cardId: string): string {
-    const card = catalogue.findCard(cardId)
-    return card ? getCardName(card) : cardId
+  /** Names each card once, with its count: `2× Potion`. */
+  function formatCards(cardIds: string[]): string {
+    const labels = [...new Set(cardIds)].map((cardId) => {
+      const card = catalogue.findCard(cardId)
+      const name = card ? getCardName(card) : cardId
+      const copyCount = cardIds.filter((id) => id === cardId).length
+      return copyCount > 1 ? t('swap.copies', { copyCount, name }) : name
+    })
+    return formatList(labels)
   }
 
-  const lines: string[] = swap.changes.map(({ remove, add }) => {
-    const count = swap.changes.filter((change) => change.remove === remove && change.add === add).length
-    return t('swap.change', { count, removed: getNameById(remove), added: getNameById(add) })
-  })
+  const lines: string[] = []
+  if (swap.changes.length > 0) {
+    const removed = formatCards(swap.changes.map(({ remove }) => remove))
+    const added = formatCards(swap.changes.map(({ add }) => add))
+    lines.push(t('swap.change', { removed, added }))
+  }
   if (swap.energyTypes) {
     lines.push(t('swap.energy', { types: formatList(swap.energyTypes.map((type) => t(`cards:types.${type}`))) }))
   }
-  return <Notice tone="good" icon={ArrowLeftRight} message={[...new Set(lines)].join('\n')} />
+  return <Notice tone="good" icon={ArrowLeftRight} message={lines.join('\n')} />
 })

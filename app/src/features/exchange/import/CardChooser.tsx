@@ -1,21 +1,24 @@
 import { getSetCode } from '@deck/domain/cards'
-import type { AmbiguousEntry } from '@deck/domain/exchange'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useCardName } from '../../../i18n/index.ts'
 import { CardToken, ListPanel, ListRow, OptionSheet } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 
-interface CardChooserProps extends AmbiguousEntry {
+interface CardChooserProps {
+  candidates: string[]
   selectedId: string
   onSelect(cardId: string): void
 }
 
 /** Shows which of several cards with one name is selected, and lets the player change it. */
-export function CardChooser({ text, candidates, selectedId, onSelect }: CardChooserProps) {
+export function CardChooser({ candidates, selectedId, onSelect }: CardChooserProps) {
   const { t } = useTranslation(['exchange', 'cards'])
   const catalogue = useCatalogue()
+  const getCardName = useCardName()
   const [isOpen, setIsOpen] = useState(false)
-  const title = t('import.whichCard', { name: text })
+  const selectedCard = catalogue.findCard(selectedId)
+  const title = t('import.whichCard', { name: selectedCard ? getCardName(selectedCard) : selectedId })
 
   function describeCard(cardId: string): string {
     const card = catalogue.findCard(cardId)
@@ -42,7 +45,7 @@ export function CardChooser({ text, candidates, selectedId, onSelect }: CardChoo
         <ListRow
           title={title}
           subtitle={describeCard(selectedId)}
-          leading={<CardToken card={catalogue.findCard(selectedId)} />}
+          leading={<CardToken card={selectedCard} />}
           onPress={() => setIsOpen(true)}
           chevron
         />

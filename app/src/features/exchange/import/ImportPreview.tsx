@@ -4,35 +4,21 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice, Section, TextField } from '../../../ui/index.ts'
 import { CardDetailSheet } from '../../cards/CardDetailSheet.tsx'
-import { DeckCardGrid } from '../DeckCardGrid.tsx'
-import { EnergyPicker } from '../EnergyPicker.tsx'
-import { useDeckProblemMessage } from '../use-deck-messages.ts'
+import { DeckCardGrid } from '../../decks/DeckCardGrid.tsx'
+import { EnergyPicker } from '../../decks/EnergyPicker.tsx'
+import { useDeckProblemMessage } from '../../decks/use-deck-messages.ts'
 import { CardChooser } from './CardChooser.tsx'
 import { SkippedLines } from './SkippedLines.tsx'
+import { SuggestionPanel } from './SuggestionPanel.tsx'
 import type { DeckImport } from './use-deck-import.ts'
 
-export function ImportPreview({ reading, deckImport }: { reading: DeckReading; deckImport: DeckImport }) {
+function DeckFields({ deckImport }: { deckImport: DeckImport }) {
   const { t } = useTranslation(['exchange', 'decks'])
   const getProblemMessage = useDeckProblemMessage()
   const [detailCardId, setDetailCardId] = useState<string | null>(null)
-  const { content, problems, choices } = deckImport
-
-  if (deckImport.isTooLarge) return <Notice tone="bad" message={t('import.tooManyCards')} />
-  if (content.cards.length === 0) {
-    return (
-      <>
-        <Notice message={t('import.noCards')} />
-        <SkippedLines reading={reading} />
-      </>
-    )
-  }
-
+  const { content, problems } = deckImport
   return (
     <>
-      <SkippedLines reading={reading} />
-      {choices.map((choice, index) => (
-        <CardChooser key={index} {...choice} onSelect={(cardId) => deckImport.chooseCard(index, cardId)} />
-      ))}
       <Section
         title={t('import.preview')}
         caption={t('decks:cardCount', { cardCount: countCards(content.cards), deckSize: DECK_SIZE })}
@@ -52,8 +38,31 @@ export function ImportPreview({ reading, deckImport }: { reading: DeckReading; d
         value={deckImport.name}
         onChangeText={deckImport.setName}
         maxLength={MAX_DECK_NAME_LENGTH}
+        returnKeyType="done"
       />
       <CardDetailSheet cardId={detailCardId} onClose={() => setDetailCardId(null)} />
+    </>
+  )
+}
+
+export function ImportPreview({ reading, deckImport }: { reading: DeckReading; deckImport: DeckImport }) {
+  const { content, choices, unresolvedLines, chooseCard, toggleSuggestion } = deckImport
+  const correctableLines = unresolvedLines.filter(({ suggestions }) => suggestions.length > 0)
+  return (
+    <>
+      <SkippedLines reading={reading} entries={unresolvedLines.filter(({ suggestions }) => suggestions.length === 0)} />
+      {correctableLines.map((line) => (
+        <SuggestionPanel key={line.key} line={line} onToggle={toggleSuggestion} />
+      ))}
+      {choices.map(({ key, candidates, selectedId }) => (
+        <CardChooser
+          key={key}
+          candidates={candidates}
+          selectedId={selectedId}
+          onSelect={(cardId) => chooseCard(key, cardId)}
+        />
+      ))}
+      {content.cards.length > 0 && <DeckFields deckImport={deckImport} />}
     </>
   )
 }

@@ -1,0 +1,15 @@
+import { pictures } from '@deck/app/adapters/pictures.ts'
+import type { Pictures } from '@deck/app/services/pictures.ts'
+import { prepareZXingModule } from 'barcode-detector'
+import { Asset } from 'expo-asset'
+import { scanFromURLAsync } from 'expo-camera'
+import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm'
+
+// expo-camera decodes with ZXing in a browser, and would otherwise download it from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsset).uri } })
+
+/** ML Kit has no browser build. */
+export const browserPictures: Pictures = {
+  ...pictures,
+  scanQrCodes: async (uri) => (await scanFromURLAsync(uri, ['qr'])).map(({ data }) => data),
+}
