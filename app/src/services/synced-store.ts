@@ -5,6 +5,8 @@ export interface SyncState {
   status: 'loading' | 'ready' | 'unreadable' | 'closed'
   /** The failure of the most recent sync, or null. */
   syncError: unknown
+  /** Whether a sync has succeeded since the store was created. */
+  hasSynced: boolean
 }
 
 interface SyncedStoreOptions<Data> {
@@ -29,7 +31,12 @@ function createTaskQueue() {
 
 /** The life cycle of one account's data that is written to the device first and reaches the server when it can. */
 export function createSyncedStore<Data extends object>(options: SyncedStoreOptions<Data>) {
-  const state = createStore<Data & SyncState>(() => ({ ...options.initialData, status: 'loading', syncError: null }))
+  const state = createStore<Data & SyncState>(() => ({
+    ...options.initialData,
+    status: 'loading',
+    syncError: null,
+    hasSynced: false,
+  }))
   const setSyncState = (changes: Partial<SyncState>) => state.setState((current) => ({ ...current, ...changes }))
   const enqueueWrite = createTaskQueue()
   const enqueueSync = createTaskQueue()
@@ -56,7 +63,7 @@ export function createSyncedStore<Data extends object>(options: SyncedStoreOptio
       if (!options.userId || state.getState().status !== 'ready') return
       try {
         await options.runSync()
-        setSyncState({ syncError: null })
+        setSyncState({ syncError: null, hasSynced: true })
       } catch (syncError) {
         setSyncState({ syncError })
       }

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   Button,
   Column,
@@ -17,15 +17,18 @@ import {
   Row,
   Screen,
   showToast,
+  Skeleton,
+  spacing,
   Text,
   TitleHeader,
 } from '../../ui/index.ts'
 import { NEW_DECK_ID, openBuilder } from './builder-route.ts'
 import { DeckRow } from './DeckRow.tsx'
 import { DeckSyncBanner } from './DeckSyncBanner.tsx'
-import { useDeckActions, useDecks, useDeckState, type Deck } from './use-decks.ts'
+import { useDeckActions, useDecks, useDeckState, useIsFirstSyncPending, type Deck } from './use-decks.ts'
 
 const ESTIMATED_ROW_HEIGHT = 78
+const SKELETON_ROW_COUNT = 3
 
 function NewDeckButton() {
   const { t } = useTranslation('decks')
@@ -35,6 +38,33 @@ function NewDeckButton() {
 function ImportButton() {
   const { t } = useTranslation('decks')
   return <Button variant="neutral" icon={QrCode} label={t('arena.importQr')} onPress={() => router.push('/import')} />
+}
+
+function DeckListActions() {
+  return (
+    <Row>
+      <Column grow>
+        <NewDeckButton />
+      </Column>
+      <Column grow>
+        <ImportButton />
+      </Column>
+    </Row>
+  )
+}
+
+function DeckListSkeleton() {
+  const { t } = useTranslation('common')
+  return (
+    <>
+      <DeckListActions />
+      <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <Skeleton key={index} height={ESTIMATED_ROW_HEIGHT - spacing.sm} />
+        ))}
+      </View>
+    </>
+  )
 }
 
 /** Offers the edits that were open when the app last closed. */
@@ -72,14 +102,7 @@ function DeckList({ decks }: { decks: Deck[] }) {
 
   return (
     <>
-      <Row>
-        <Column grow>
-          <NewDeckButton />
-        </Column>
-        <Column grow>
-          <ImportButton />
-        </Column>
-      </Row>
+      <DeckListActions />
       <LegendList
         data={decks}
         keyExtractor={(deck) => deck.id}
@@ -108,12 +131,14 @@ export function DeckArenaScreen() {
   const decks = useDecks()
   const isUnreadable = useDeckState((state) => state.status === 'unreadable')
   const { loadData, syncData } = useDeckActions()
+  const isFirstSyncPending = useIsFirstSyncPending()
   const hasDecks = decks.length > 0
   useFocusEffect(useCallback(() => void syncData(), [syncData]))
 
   function renderContent() {
     if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadData().then(syncData)} />
     if (hasDecks) return <DeckList decks={decks} />
+    if (isFirstSyncPending) return <DeckListSkeleton />
     return (
       <EmptyState title={t('arena.emptyTitle')} message={t('arena.emptyMessage')}>
         <NewDeckButton />
@@ -139,4 +164,4 @@ export function DeckArenaScreen() {
   )
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } })
+const styles = StyleSheet.create({ list: { flex: 1 }, skeleton: { gap: spacing.sm } })

@@ -1,6 +1,7 @@
 import type { DeckContent } from '@deck/domain/decks'
 import { createContext, use, useMemo } from 'react'
 import { useStore } from 'zustand'
+import { useSession } from '../../services/session.ts'
 import type { DeckRecord } from './store/deck-record.ts'
 import type { DeckStore, DeckStoreState } from './store/deck-store.ts'
 
@@ -20,6 +21,14 @@ export function useDeckActions(): DeckStore {
 
 export function useDeckState<Selection>(select: (state: DeckStoreState) => Selection): Selection {
   return useStore(useDeckActions().state, select)
+}
+
+/** Returns whether the account may have decks that are still being downloaded to this device. */
+export function useIsFirstSyncPending(): boolean {
+  const { userId } = useSession()
+  return useDeckState(
+    (state) => userId !== null && !state.hasSynced && state.syncError === null && state.status === 'ready',
+  )
 }
 
 function convertToDeck(record: DeckRecord | undefined): Deck | undefined {

@@ -3,11 +3,12 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { BackHeader, Button, CardFace, EmptyState, Screen, spacing } from '../../../ui/index.ts'
+import { BackHeader, Button, CardFace, EmptyState, Screen, spacing, Spinner } from '../../../ui/index.ts'
 import { CatalogueBrowser, type CatalogueCellProps } from '../../cards/CatalogueBrowser.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import type { SuggestedSwap } from '../builder-route.ts'
 import { DeckSyncBanner } from '../DeckSyncBanner.tsx'
+import { useIsFirstSyncPending } from '../use-decks.ts'
 import { BuilderContext, useBuilderState } from './builder-store.ts'
 import { BuilderCardDetail } from './BuilderCardDetail.tsx'
 import { BuilderHeader } from './BuilderHeader.tsx'
@@ -59,6 +60,14 @@ function Builder() {
 export function BuilderScreen({ deckId, swap }: { deckId: string; swap: SuggestedSwap | null }) {
   const { t } = useTranslation('decks')
   const builder = useOpenBuilder(deckId, swap)
+  const isFirstSyncPending = useIsFirstSyncPending()
+  if (!builder && isFirstSyncPending) {
+    return (
+      <Screen header={<BackHeader />}>
+        <Spinner size="large" />
+      </Screen>
+    )
+  }
   if (!builder) {
     return (
       <Screen header={<BackHeader />}>
