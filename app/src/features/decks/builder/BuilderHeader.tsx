@@ -1,9 +1,9 @@
-import { router } from 'expo-router'
-import History from 'lucide-react-native/icons/history'
-import Pencil from 'lucide-react-native/icons/pencil'
+import Radar from 'lucide-react-native/icons/radar'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHeader, Button, IconButton } from '../../../ui/index.ts'
+import { ShareDeckButton } from '../../exchange/share/ShareDeckButton.tsx'
+import { openRadar } from '../../trades/routes.ts'
 import { useDeckState } from '../use-decks.ts'
 import { useBuilder, useBuilderState } from './builder-store.ts'
 import { RenameSheet } from './RenameSheet.tsx'
@@ -21,24 +21,33 @@ export function BuilderHeader({ onSave }: { onSave: SaveDeck }) {
   const { t } = useTranslation(['decks', 'common'])
   const { renameDeck } = useBuilder()
   const deckId = useBuilderState((state) => state.deckId)
-  const name = useBuilderState((state) => state.content.name)
-  const wasSaved = useBuilderState((state) => state.baseContent !== null)
+  const content = useBuilderState((state) => state.content)
   const saveStatus = useSaveStatus(deckId)
   const [isRenaming, setIsRenaming] = useState(false)
 
+  async function saveAndOpenRadar() {
+    const savedId = await onSave()
+    if (savedId) openRadar(savedId)
+  }
+
   return (
     <>
-      <BackHeader title={name} subtitle={t(`builder.status.${saveStatus}`)}>
-        <IconButton icon={Pencil} label={t('builder.rename')} onPress={() => setIsRenaming(true)} />
+      <BackHeader
+        title={content.name}
+        subtitle={t(`builder.status.${saveStatus}`)}
+        titleHint={t('builder.rename')}
+        onTitlePress={() => setIsRenaming(true)}
+      >
         <IconButton
-          icon={History}
-          label={t('builder.pastAnalyses')}
-          disabled={!wasSaved}
-          onPress={() => router.push({ pathname: '/analyses', params: { deckId } })}
+          icon={Radar}
+          label={t('builder.radar')}
+          disabled={content.cards.length === 0}
+          onPress={saveAndOpenRadar}
         />
+        <ShareDeckButton deck={content} />
         <Button variant="text" label={t('common:actions.save')} disabled={saveStatus !== 'unsaved'} onPress={onSave} />
       </BackHeader>
-      {isRenaming && <RenameSheet name={name} onRename={renameDeck} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && <RenameSheet name={content.name} onRename={renameDeck} onClose={() => setIsRenaming(false)} />}
     </>
   )
 }

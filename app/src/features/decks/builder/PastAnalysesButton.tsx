@@ -9,7 +9,7 @@ import { useBuilderState } from './builder-store.ts'
 export function PastAnalysesButton() {
   const { t } = useTranslation('decks')
   const deckId = useBuilderState((state) => state.deckId)
-  const { overview } = useAnalysisOverview()
+  const { overview } = useAnalysisOverview({ refetchOnMount: false })
   if (!overview?.latest.some((analysis) => analysis.deckId === deckId)) return null
   return <IconButton icon={History} label={t('builder.pastAnalyses')} onPress={() => openAnalysisHistory(deckId)} />
 }
