@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace'
 import getPort from 'get-port'
 import { startBackend } from './backend.ts'
 import { createDatabaseIfMissing, getDatabaseUrl } from './database.ts'
+import { startDemoTraders } from './demo-traders.ts'
 import { startBundler } from './expo.ts'
 import { startGateway } from './gateway.ts'
 
@@ -21,6 +22,7 @@ const [backend, bundler] = await Promise.all([
   startBackend({ databaseUrl, appUrl, apiPort, onMail: ({ to, text }) => console.log(`\nMail to ${to}:\n${text}`) }),
   startBundler(),
 ])
+const demoTraders = await startDemoTraders(backend)
 const gateway = await startGateway({ port: appPort, apiUrl: backend.apiUrl, app: { bundlerUrl: bundler.url } })
 
 console.log(`App: ${appUrl}`)
@@ -30,6 +32,7 @@ console.log('Sign-in mail is printed here. Ctrl-C stops everything.')
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err }) => {
   if (err) console.error(err)
   bundler.stop()
+  demoTraders.stop()
   await gateway.close()
   await backend.stop()
 })

@@ -6,11 +6,14 @@ import { createAnalysisStore } from './adapters/analyses/analysis-store.ts'
 import { createReportCache } from './adapters/analyses/report-cache.ts'
 import { createSubscriptionStore } from './adapters/billing/subscription-store.ts'
 import { createCatalogueSource } from './adapters/catalogue/catalogue-store.ts'
+import { createCollectionStore } from './adapters/collection/collection-store.ts'
 import { isDatabaseOutage } from './adapters/database/outage.ts'
 import { createRateLimiter } from './adapters/database/rate-limiter.ts'
 import type { Database } from './adapters/database/schema.ts'
 import { createDeckStore } from './adapters/decks/deck-store.ts'
 import { createMetaSource } from './adapters/meta/meta-store.ts'
+import { createPushDeviceStore } from './adapters/notifications/push-device-store.ts'
+import { createTradeAdapters } from './adapters/trades/create-trade-adapters.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
 import type { AppleSignIn, GoogleSignIn } from './features/accounts/provider-sign-in.ts'
@@ -18,6 +21,7 @@ import type { Mailer } from './features/accounts/sign-in-mail.ts'
 import { DEFAULT_ANALYSIS_LIMITS, type AnalysisLimits } from './features/analyses/limits.ts'
 import type { PurchaseVerifier } from './features/billing/purchase-verifier.ts'
 import type { JobDependencies } from './features/jobs.ts'
+import type { PushSender } from './features/notifications/push.ts'
 import type { SiteSettings } from './features/site/routes.ts'
 
 /** What differs between the production, development and test entry points. */
@@ -31,6 +35,7 @@ export interface ExternalServices {
   site: SiteSettings
   appleSignIn?: AppleSignIn
   googleSignIn?: GoogleSignIn
+  pushSender?: PushSender
   purchaseVerifiers: PurchaseVerifier[]
   analysisLimits?: Partial<AnalysisLimits>
 }
@@ -42,8 +47,11 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
     ...services,
     ...createAccountAdapters(db, signingKey, services.clock),
     ...createCatalogueSource(db),
+    ...createTradeAdapters(db),
     ...createMetaSource(db),
     subscriptions: createSubscriptionStore(db),
+    collections: createCollectionStore(db),
+    pushDevices: createPushDeviceStore(db),
     decks: createDeckStore(db),
     analyses: createAnalysisStore(db),
     analysisQueue: createAnalysisQueue(db),

@@ -1,6 +1,7 @@
 import { pino } from 'pino'
 import { connectDatabase } from './adapters/database/connect.ts'
 import { createSmtpMailer } from './adapters/mail/smtp-mailer.ts'
+import { createExpoPushSender } from './adapters/notifications/expo-push-sender.ts'
 import { systemClock } from './clock.ts'
 import type { ExternalServices } from './create-dependencies.ts'
 import { createStoreServices } from './create-store-services.ts'
@@ -15,6 +16,9 @@ export function createProductionServices(settings: Settings): ExternalServices {
     signingKey: settings.SIGNING_KEY,
     publicUrl: settings.PUBLIC_URL,
     mailer: createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, logger }),
+    pushSender: settings.EXPO_ACCESS_TOKEN
+      ? createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }, logger)
+      : undefined,
     analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT },
     ...createStoreServices(settings, logger),
   }

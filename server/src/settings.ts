@@ -22,6 +22,8 @@ const settingsSchema = z.object({
   ANALYSIS_THREADS: z.coerce.number().int().min(1).optional(),
   ANALYSIS_QUEUE_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_ANALYSIS_LIMITS.maxQueuedCount),
   ...storeSettingsSchema.shape,
+  /** Authorises requests to Expo's push service. Without it, no push notification is sent. */
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 })
 

@@ -10,6 +10,7 @@ import {
   type RejectedRow,
 } from '@deck/domain/collection'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
+import { legacyHookDecode } from '@exodus/bytes/encoding.js'
 import { Command } from 'commander'
 
 const FILE_PROBLEM_MESSAGES: Record<CollectionFileProblem, string> = {
@@ -38,8 +39,9 @@ function describeRejectedRow({ problem, value }: RejectedRow): string {
 async function readCollectionAt(path: string): Promise<CollectionReading> {
   const stats = statSync(path, { throwIfNoEntry: false })
   if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
+  const readText = async () => legacyHookDecode(await readFile(path))
   try {
-    return await readCollectionFile({ sizeBytes: stats.size, readText: () => readFile(path, 'utf8') }, bundledCatalogue)
+    return await readCollectionFile({ sizeBytes: stats.size, readText }, bundledCatalogue)
   } catch (error) {
     throw error instanceof CollectionFileError ? new Error(`${path}: ${FILE_PROBLEM_MESSAGES[error.problem]}`) : error
   }

@@ -1,4 +1,5 @@
 import mail from './mail.json' with { type: 'json' }
+import notifications from './notifications.json' with { type: 'json' }
 import pages from './pages.json' with { type: 'json' }
 
-export const en = { mail, pages }
+export const en = { mail, notifications, pages }

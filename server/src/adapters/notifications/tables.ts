@@ -1,0 +1,3 @@
+export interface NotificationTables {
+  pushDevices: { token: string; userId: string; locale: string; receiptId: string | null; registeredAt: Date }
+}

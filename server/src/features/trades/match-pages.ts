@@ -1,0 +1,85 @@
+import type { Match, MatchPage } from '@deck/contract/trades'
+import { countAvailableCopies, findCardPairProblem, type TradeData } from '@deck/domain/trades'
+import { z } from 'zod'
+import { Refusal } from '../../http/refusal.ts'
+import type { MatchIndex, OfferRank, OfferRecord, OfferScope, OfferSearch } from './stores.ts'
+import { findOffer, presentTradedCard, presentTrader } from './trade-context.ts'
+
+const PAGE_SIZE = 20
+
+export interface MatchContext extends OfferScope {
+  data: TradeData
+  matchIndex: MatchIndex
+}
+
+interface Cursor {
+  searchIndex: number
+  after?: OfferRank
+}
+
+const cursorIntegerSchema = z.coerce.number().pipe(z.int32().min(0))
+const cursorPartsSchema = z.tuple([cursorIntegerSchema, z.iso.date().startsWith('2'), cursorIntegerSchema, z.uuid()])
+
+function formatCursor(searchIndex: number, { activeDate, completedCount, listingId }: OfferRank): string {
+  return [searchIndex, activeDate, completedCount, listingId].join('_')
+}
+
+function parseCursor(text: string | undefined): Cursor {
+  if (text === undefined) return { searchIndex: 0 }
+  const { data: parts } = cursorPartsSchema.safeParse(text.split('_'))
+  if (!parts) throw new Refusal('invalid_request', { message: 'cursor must be the nextCursor of an earlier reply' })
+  const [searchIndex, activeDate, completedCount, listingId] = parts
+  return { searchIndex, after: { activeDate, completedCount, listingId } }
+}
+
+function listSwaps({ viewer, data }: MatchContext, printingIds: string[]): OfferSearch['swaps'] {
+  const offers = viewer.listings.filter((listing) => listing.kind === 'offer' && countAvailableCopies(listing) > 0)
+  return printingIds.flatMap((printingId) =>
+    offers
+      .filter(({ cardId }) => !findCardPairProblem(cardId, printingId, data))
+      .map((offer) => ({ printingId, offer })),
+  )
+}
+
+function presentMatch({ viewer, now }: MatchContext, offer: OfferRecord): Match {
+  const { listingId, cardId, language, giveListingId, listedAt } = offer
+  const ownOffer = giveListingId ? findOffer(viewer, giveListingId) : undefined
+  const want = viewer.listings.find((listing) => listing.kind === 'want' && listing.cardId === cardId)
+  return {
+    trader: presentTrader(offer, now),
+    get: { listingId, cardId, language },
+    give: ownOffer ? presentTradedCard(ownOffer) : null,
+    isNew: want !== undefined && (listedAt > viewer.matchesSeenAt || new Date(want.createdAt) > viewer.matchesSeenAt),
+  }
+}
+
+/** Returns one page of the offers of `printingGroups`: group by group, and within a group two-way matches first. */
+export async function readMatchPage(
+  context: MatchContext,
+  printingGroups: string[][],
+  cursorText?: string,
+): Promise<MatchPage> {
+  const { viewer, now, matchIndex } = context
+  const cursor = parseCursor(cursorText)
+  const searches = printingGroups.flatMap((printingIds) => {
+    const swaps = listSwaps(context, printingIds)
+    return [true, false].map((isTwoWay) => ({ viewer, now, printingIds, swaps, isTwoWay }))
+  })
+
+  // One extra result shows whether another page follows.
+  const results: { searchIndex: number; offer: OfferRecord }[] = []
+  for (const [searchIndex, search] of searches.entries()) {
+    const limit = PAGE_SIZE + 1 - results.length
+    if (searchIndex < cursor.searchIndex || limit === 0) continue
+    const after = searchIndex === cursor.searchIndex ? cursor.after : undefined
+    const offers = await matchIndex.searchOffers({ ...search, after, limit })
+    results.push(...offers.map((offer) => ({ searchIndex, offer })))
+  }
+
+  const page = results.slice(0, PAGE_SIZE)
+  const last = page.at(-1)
+  return {
+    matches: page.map(({ offer }) => presentMatch(context, offer)),
+    nextCursor: last && results.length > PAGE_SIZE ? formatCursor(last.searchIndex, last.offer) : null,
+  }
+}
