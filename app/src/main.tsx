@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo'
 import { openSettings } from 'expo-linking'
 import { camera } from './adapters/camera.tsx'
 import { clipboard } from './adapters/clipboard.ts'
+import { createStoreServices } from './adapters/create-store-services.ts'
 import { fileStorage } from './adapters/file-storage.ts'
 import { pictures } from './adapters/pictures.ts'
 import { secureStorage } from './adapters/secure-storage.ts'
@@ -25,6 +26,7 @@ const services: Services = {
   pictures,
   clipboard,
   openSystemSettings: openSettings,
+  ...createStoreServices(),
 }
 
 registerRootComponent(() => <App services={services} />)

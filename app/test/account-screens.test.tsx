@@ -11,7 +11,12 @@ async function pressButton(name) {
 }
 
 async function subscribe({ purchasePro = async () => PURCHASE, replies }) {
-  const billing = { getMonthlyPrice: async () => '4,99 €', purchasePro, finishPurchase: jest.fn() }
+  const billing = {
+    getMonthlyPrice: async () => '4,99 €',
+    purchasePro,
+    watchPurchases: () => () => {},
+    finishPurchase: jest.fn(async () => {}),
+  }
   await renderApp({ initialUrl: '/paywall', services: { ...createSignedInStorage(), billing }, replies })
   await pressButton('Subscribe · 4,99 € a month')
   return billing
@@ -52,4 +57,24 @@ test('a purchase stays unfinished while the server is unreachable', async () => 
   const billing = await subscribe({})
   await screen.findByText(/We couldn’t confirm your purchase yet/)
   expect(billing.finishPurchase).not.toHaveBeenCalled()
+})
+
+test('a purchase that awaits approval says so', async () => {
+  await subscribe({ purchasePro: async () => 'pending' })
+  expect(await screen.findByText(/Your payment is waiting for approval/)).toBeOnTheScreen()
+})
+
+test('an interrupted purchase is verified at the next start', async () => {
+  const billing = { watchPurchases: (listener) => void listener(PURCHASE), finishPurchase: async () => {} }
+  const proProfile = { ...TEST_PROFILE, isPro: true, proExpiresAt: '2027-02-07T12:00:00Z' }
+  const replies = { 'POST /subscriptions/verify': proProfile }
+  await renderApp({ initialUrl: '/profile', services: { ...createSignedInStorage(), billing }, replies })
+  expect(await screen.findByText('Pro is active')).toBeOnTheScreen()
+})
+
+test('a free player can reopen the ad consent form where the law requires it', async () => {
+  const privacyOptions = { isFormRequired: async () => true, showForm: jest.fn(async () => {}) }
+  await renderApp({ initialUrl: '/profile', services: { ...createSignedInStorage(), ads: { privacyOptions } } })
+  await pressButton('Ad privacy choices')
+  expect(privacyOptions.showForm).toHaveBeenCalled()
 })

@@ -107,3 +107,24 @@ test('sign-out works offline', async () => {
   await store.signOut()
   expect((await getStateAfterRestart()).session.status).toBe('signedOut')
 })
+
+test('the token of an offline sign-out is revoked once, after a restart', async () => {
+  sendRequest.mockImplementation(() => rejectWith(0, 'unreachable'))
+  await store.signOut()
+  sendRequest.mockReset()
+  const restartedStore = await loadSessionStore(services)
+  await restartedStore.revokeEndedSessions()
+  await restartedStore.revokeEndedSessions()
+  expect(listCalls(revokeSession).map((call) => call[2].body.refreshToken)).toEqual([`refresh-${ANA_ID}`])
+})
+
+test.each([
+  ['account_deleted', 1],
+  ['session_ended', 0],
+])('a refresh that fails with %s calls the deletion listener %i times', async (code, callCount) => {
+  const listener = jest.fn(async () => {})
+  store.addDeletionListener(listener)
+  mockServer(() => rejectWith(401, code))
+  await expect(callApi()).rejects.toMatchObject({ code })
+  expect(listener).toHaveBeenCalledTimes(callCount)
+})

@@ -20,6 +20,7 @@ export const accountRefusals = {
   provider_not_supported: { status: 400, message: 'This server has no settings for the sign-in provider' },
   identity_token_invalid: { status: 400, message: 'The token is forged, expired, already used or for another app' },
   session_ended: { status: 401, message: 'The refresh token is invalid, expired or revoked' },
+  account_deleted: { status: 401, message: "The refresh token's account has been deleted" },
   account_banned: { status: 403, message: 'The account is banned' },
   avatar_locked: { status: 403, message: 'The avatar requires Pro' },
   display_name_not_allowed: { status: 422, message: 'displayName is offensive, reserved or contains a web address' },

@@ -23,6 +23,7 @@ test('a new user types the code, sets up a profile and reaches Home', async ({ p
   await page.getByLabel('Display name').fill('Mika')
   await page.getByLabel('Friend ID').fill('0012 3456-7890 1234')
   await page.getByRole('radio', { name: 'Moss' }).click()
+  await page.getByRole('checkbox', { name: 'I am 13 or older' }).click()
   await getButton(page, 'Continue').click()
   await expect(getTab(page, 'Home')).toHaveAttribute('aria-selected', 'true')
 

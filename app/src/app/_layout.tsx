@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router'
+import { DeviceDataEraser } from '../features/accounts/DeviceDataEraser.tsx'
 import { GuardedStack } from '../features/accounts/GuardedStack.tsx'
 import { SessionProvider } from '../features/accounts/SessionProvider.tsx'
 import { CollectionProvider } from '../features/collection/CollectionProvider.tsx'
@@ -22,6 +23,7 @@ export default function RootLayout() {
         <SessionProvider>
           <DeckStoreProvider>
             <CollectionProvider>
+              <DeviceDataEraser />
               <GuardedStack />
             </CollectionProvider>
           </DeckStoreProvider>

@@ -3,7 +3,7 @@ import { hasRefusalCode } from './api-error.ts'
 import type { Api } from './api.ts'
 import { sendRequest } from './send-request.ts'
 
-const SESSION_END_REASONS = ['session_ended', 'account_banned'] as const
+const SESSION_END_REASONS = ['session_ended', 'account_banned', 'account_deleted'] as const
 export type SessionEndReason = (typeof SESSION_END_REASONS)[number]
 
 export interface AccountApiOptions {

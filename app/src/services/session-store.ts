@@ -1,4 +1,4 @@
-import { profileSchema, revokeSession, tokenPairSchema, type Profile, type SignInReply } from '@deck/contract/accounts'
+import { profileSchema, tokenPairSchema, type Profile, type SignInReply } from '@deck/contract/accounts'
 import type { QueryClient } from '@tanstack/react-query'
 import type { Href } from 'expo-router'
 import { z } from 'zod'
@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Api } from './api.ts'
 import { createAccountApi, createAnonymousApi, type SessionEndReason } from './create-api.ts'
 import { createQueryClient } from './query-client.ts'
-import { sendRequest } from './send-request.ts'
+import { createRevocationQueue } from './revocation-queue.ts'
 import type { Services } from './services.ts'
 import { createVersionedItem } from './versioned-storage.ts'
 
@@ -24,10 +24,18 @@ export interface SessionState {
   queryClient: QueryClient
 }
 
+type DeletionListener = () => Promise<unknown>
+
 export interface SessionStore {
   state: StoreApi<SessionState>
   signIn(reply: SignInReply): Promise<void>
+  /** Works offline. The refresh token then waits for `revokeEndedSessions`. */
   signOut(): Promise<void>
+  revokeEndedSessions(): Promise<void>
+  /** Ends the session of an account that the server has deleted. */
+  clearDeletedAccount(): Promise<void>
+  /** `listener` is awaited before a deleted account's session ends. Returns a function that removes it. */
+  addDeletionListener(listener: DeletionListener): () => void
   continueAsGuest(): Promise<void>
   /** Ignores a profile of any account but the current one. */
   setProfile(profile: Profile): void
@@ -49,6 +57,8 @@ export async function loadSessionStore({
   const credentialsItem = createVersionedItem(secureStorage, { key: 'session', version: 1, schema: credentialsSchema })
   const profileItem = createVersionedItem(deviceStorage, { key: 'profile', version: 1, schema: profileSchema })
   const isGuestItem = createVersionedItem(deviceStorage, { key: 'is-guest', version: 1, schema: z.boolean() })
+  const revocations = createRevocationQueue(apiUrl, secureStorage)
+  const deletionListeners = new Set<DeletionListener>()
 
   function createAnonymousState(status: 'signedOut' | 'guest', endReason: SessionEndReason | null): SessionState {
     const api = createAnonymousApi(apiUrl)
@@ -81,8 +91,13 @@ export async function loadSessionStore({
   }
 
   async function clearSession(endReason: SessionEndReason | null): Promise<void> {
+    if (endReason === 'account_deleted') await Promise.allSettled([...deletionListeners].map((listener) => listener()))
     await Promise.all([credentialsItem.remove(), profileItem.remove(), isGuestItem.remove()])
     state.setState(createAnonymousState('signedOut', endReason))
+  }
+
+  async function revokeEndedSessions(): Promise<void> {
+    await revocations.revokeTokens().catch(ignoreFailure)
   }
 
   const storedState = await readStoredState()
@@ -99,11 +114,18 @@ export async function loadSessionStore({
 
     async signOut() {
       const credentials = await credentialsItem.read().catch(ignoreFailure)
+      if (credentials) await revocations.enqueueToken(credentials.refreshToken).catch(ignoreFailure)
       await clearSession(null)
-      if (!credentials) return
-      // Sign-out must work offline. The device has deleted the only copy of the token in any case.
-      const body = { refreshToken: credentials.refreshToken }
-      await sendRequest({ apiUrl }, revokeSession, { body }).catch(ignoreFailure)
+      await revokeEndedSessions()
+    },
+
+    revokeEndedSessions,
+
+    clearDeletedAccount: () => clearSession('account_deleted'),
+
+    addDeletionListener(listener) {
+      deletionListeners.add(listener)
+      return () => void deletionListeners.delete(listener)
     },
 
     async continueAsGuest() {

@@ -18,6 +18,10 @@ export function createProToggleBilling(storage: KeyValueStorage): Billing {
       return state === 'active' || state === 'expired' ? [createDevPurchase(userId, state)] : []
     },
 
+    async syncPurchases() {},
+
+    watchPurchases: () => () => {},
+
     async finishPurchase() {},
 
     manageSubscription: (userId) => storage.setItem(getFlagKey(userId), 'expired'),

@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query'
+import { QueryClientProvider, useQuery } from '@tanstack/react-query'
 import { useEffect, useState, type PropsWithChildren } from 'react'
 import { useStore } from 'zustand'
 import { ApiContext } from '../../services/api.ts'
@@ -6,10 +6,15 @@ import { useDeviceStateSync } from '../../services/connectivity.ts'
 import { useServices } from '../../services/services.ts'
 import { loadSessionStore, type SessionStore } from '../../services/session-store.ts'
 import { SessionStoreContext, useSessionStore } from '../../services/session.ts'
+import { usePurchaseSync } from '../billing/billing-queries.ts'
 import { useProfileQuery } from './profile-queries.ts'
 
-function ProfileSync() {
+function AccountSync() {
+  const { revokeEndedSessions } = useSessionStore()
+  // A query, so that it also runs when the connection or the app's focus returns.
+  useQuery({ queryKey: ['session-revocations'], queryFn: () => revokeEndedSessions().then(() => null), staleTime: 0 })
   useProfileQuery()
+  usePurchaseSync()
   return null
 }
 
@@ -18,7 +23,7 @@ function AccountScope({ children }: PropsWithChildren) {
   return (
     <ApiContext key={session.userId} value={api}>
       <QueryClientProvider client={queryClient}>
-        <ProfileSync />
+        <AccountSync />
         {children}
       </QueryClientProvider>
     </ApiContext>

@@ -5,6 +5,7 @@ import {
   formatFriendId,
   FRIEND_ID_LENGTH,
   isValidFriendId,
+  MIN_PLAYER_AGE,
   normalizeDigits,
   normalizeDisplayName,
 } from '@deck/domain/accounts'
@@ -13,7 +14,7 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import type { TFunction } from 'i18next'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { array, object, string, type InferType } from 'yup'
+import { array, boolean, object, string, type InferType } from 'yup'
 
 function createProfileFormSchema(t: TFunction<'accounts'>) {
   return object({
@@ -33,19 +34,28 @@ function createProfileFormSchema(t: TFunction<'accounts'>) {
         (friendId) => friendId === '' || isValidFriendId(friendId),
       ),
     languages: array(string().defined().oneOf(CARD_LANGUAGES)).defined().min(1, t('form.problems.languages_required')),
+    acceptsTerms: boolean()
+      .defined()
+      .oneOf([true], t('form.problems.terms_required', { age: MIN_PLAYER_AGE })),
   })
 }
 
 export type ProfileFormValues = InferType<ReturnType<typeof createProfileFormSchema>>
 
-export function convertToProfileChanges({ friendId, ...values }: ProfileFormValues): ProfileChanges {
-  return { ...values, friendId: friendId || null }
+export function convertToProfileChanges({ displayName, friendId, languages }: ProfileFormValues): ProfileChanges {
+  return { displayName, friendId: friendId || null, languages }
 }
 
 export function useProfileForm({ displayName, friendId, languages }: Profile) {
   const { t } = useTranslation('accounts')
   return useForm<ProfileFormValues>({
-    defaultValues: { displayName: displayName ?? '', friendId: formatFriendId(friendId ?? ''), languages },
+    defaultValues: {
+      displayName: displayName ?? '',
+      friendId: formatFriendId(friendId ?? ''),
+      languages,
+      // A player accepts the terms with their first display name.
+      acceptsTerms: displayName !== null,
+    },
     resolver: yupResolver(createProfileFormSchema(t)),
   })
 }

@@ -3,6 +3,7 @@ import { useServices } from '../../services/services.ts'
 import { useProfile, useSession } from '../../services/session.ts'
 import { BackHeader, Button, Column, Notice, Screen, spacing, Text, useGoBack } from '../../ui/index.ts'
 import { AvatarGrid } from '../accounts/AvatarGrid.tsx'
+import { LegalLinks } from '../accounts/LegalLinks.tsx'
 import { TopGlow } from '../accounts/TopGlow.tsx'
 import { useOpenSignIn } from '../accounts/use-open-sign-in.ts'
 import { useRestorePurchases, type BillingAccount } from './billing-queries.ts'
@@ -62,6 +63,7 @@ export function PaywallScreen({ highlightedAvatarId }: { highlightedAvatarId?: s
           <Text variant="caption" color="text3" align="center">
             {t('paywall.terms')}
           </Text>
+          <LegalLinks />
           <Text variant="caption" color="text3" align="center">
             {t('common:disclaimer')}
           </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { ApiError, isTransientError } from '../../services/api-error.ts'
-import { Button, ErrorPanel } from '../../ui/index.ts'
+import { Button, ErrorPanel, Notice } from '../../ui/index.ts'
 import { useMonthlyPrice, usePurchasePro, type BillingAccount } from './billing-queries.ts'
 
 export function SubscribeButton(account: BillingAccount) {
@@ -19,6 +19,7 @@ export function SubscribeButton(account: BillingAccount) {
   return (
     <>
       {purchase.error && <ErrorPanel message={describePurchaseError(purchase.error)} />}
+      {purchase.data === 'pending' && <Notice message={t('paymentPending')} />}
       <Button
         label={price.data ? t('subscribeFor', { price: price.data }) : t('subscribe')}
         loading={price.isPending || purchase.isPending}

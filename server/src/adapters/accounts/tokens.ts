@@ -39,13 +39,13 @@ export function createAccessTokens(signingKey: string, clock: Clock): AccessToke
 }
 
 export function createRefreshTokens(signingKey: string, clock: Clock): RefreshTokens {
-  const { signClaims, verifyClaims } = createJwtCodec<{ sessionId: string; generation: number }>(
+  const { signClaims, verifyClaims } = createJwtCodec<{ userId: string; sessionId: string; generation: number }>(
     'refresh',
     signingKey,
     clock,
   )
   return {
-    issueToken: ({ id, generation, expiresAt }) => signClaims({ sessionId: id, generation }, expiresAt),
+    issueToken: ({ id, userId, generation, expiresAt }) => signClaims({ userId, sessionId: id, generation }, expiresAt),
     verifyToken: verifyClaims,
   }
 }

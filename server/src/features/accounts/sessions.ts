@@ -21,6 +21,7 @@ export interface Session {
 }
 
 export interface RefreshClaims {
+  userId: string
   sessionId: string
   generation: number
 }
@@ -80,6 +81,9 @@ export async function startSession(
 export async function rotateTokens(deps: SessionDependencies, refreshToken: string): Promise<TokenPair> {
   const claims = await deps.refreshTokens.verifyToken(refreshToken)
   if (!claims) throw new Refusal('session_ended')
+  const user = await deps.users.findUser(claims.userId)
+  if (!user) throw new Refusal('account_deleted')
+  if (user.bannedAt) throw new Refusal('account_banned')
 
   const session = await deps.sessions.rotateSession(claims, getSessionExpiry(deps.clock))
   if (!session) {
@@ -88,8 +92,6 @@ export async function rotateTokens(deps: SessionDependencies, refreshToken: stri
   }
   // After the reuse check, so that a copied token cannot disable that check by exhausting the limit.
   await deps.rateLimiter.consume(REFRESHES_PER_SESSION, session.id)
-  const user = await deps.users.findUser(session.userId)
-  if (user?.bannedAt) throw new Refusal('account_banned')
   return issueTokenPair(deps, session)
 }
 

@@ -1,0 +1,28 @@
+import { useEffect } from 'react'
+import { useServices } from '../../services/services.ts'
+import { useSession, useSessionStore } from '../../services/session.ts'
+import { createStoredOverview } from '../analyses/use-analysis-overview.ts'
+import { useCollectionActions } from '../collection/use-collection.ts'
+import { useDeckActions } from '../decks/use-decks.ts'
+
+/** Erases the account's data from this device when the account is deleted, here or elsewhere. */
+export function DeviceDataEraser() {
+  const { deviceStorage } = useServices()
+  const { userId } = useSession()
+  const { addDeletionListener } = useSessionStore()
+  const decks = useDeckActions()
+  const collection = useCollectionActions()
+
+  useEffect(
+    () =>
+      addDeletionListener(() =>
+        Promise.all([
+          decks.eraseDeviceData(),
+          collection.eraseDeviceData(),
+          createStoredOverview(deviceStorage, userId).remove(),
+        ]),
+      ),
+    [addDeletionListener, decks, collection, deviceStorage, userId],
+  )
+  return null
+}
