@@ -1,44 +1,49 @@
-import { sumBy } from 'es-toolkit'
-
 export interface RaceRound {
   candidateCount: number
   /** The games of each candidate, those of earlier rounds included. */
   totalGameCount: number
 }
 
+export interface TradeOffBudget {
+  candidateCount: number
+  /** The games of each candidate against the target opponent. */
+  selectionGameCount: number
+  /** The games that the best candidate and the unchanged list each play against that opponent on fresh seeds. */
+  matchupGameCount: number
+  fieldGameCount: number
+}
+
 /** An analysis is limited by games, never by time, so that every machine returns the same report. */
 export interface GameBudget {
+  /** Approximate. What the earlier steps leave of it is spent on confirmations and trade-offs. */
+  totalGameCount: number
   /** The field against itself, once for each data version. */
   calibrationGameCount: number
-  /** The deck against the field. At least the `totalGameCount` of the last race round. */
+  /** The deck against the field. More than the `totalGameCount` of the last race round. */
   fieldGameCount: number
   minGamesPerOpponent: number
   raceRounds: [RaceRound, ...RaceRound[]]
-  finalistCount: number
-  /** For each finalist, the games that each of the two lists plays on fresh seeds. */
-  confirmationGameCount: number
-  /** For each finalist without a clear gain, the games that each list plays against one opponent. */
-  tradeOffGameCount: number
+  /** The games that each of the two lists plays in a direction check. */
+  directionGameCount: number
+  /** The fewest games on which a gain is measured. */
+  minConfirmationGameCount: number
+  tradeOff: TradeOffBudget
 }
 
 export const DEFAULT_BUDGET: GameBudget = {
+  totalGameCount: 13_000,
   calibrationGameCount: 4000,
-  fieldGameCount: 2200,
+  fieldGameCount: 2100,
   minGamesPerOpponent: 60,
   raceRounds: [
-    { candidateCount: 14, totalGameCount: 140 },
-    { candidateCount: 7, totalGameCount: 400 },
+    { candidateCount: 16, totalGameCount: 100 },
+    { candidateCount: 7, totalGameCount: 300 },
   ],
-  finalistCount: 4,
-  confirmationGameCount: 700,
-  tradeOffGameCount: 192,
+  directionGameCount: 160,
+  minConfirmationGameCount: 500,
+  tradeOff: { candidateCount: 6, selectionGameCount: 120, matchupGameCount: 400, fieldGameCount: 800 },
 }
 
-/** Returns the approximate number of games that an analysis plays after calibration. */
-export function countPlannedGames(budget: GameBudget): number {
-  const raceGameCount = sumBy(budget.raceRounds, ({ candidateCount, totalGameCount }, roundIndex) => {
-    return candidateCount * (totalGameCount - (budget.raceRounds[roundIndex - 1]?.totalGameCount ?? 0))
-  })
-  const finalistGameCount = 2 * (budget.confirmationGameCount + budget.tradeOffGameCount)
-  return budget.fieldGameCount + raceGameCount + budget.finalistCount * finalistGameCount
+export function countRaceGames({ raceRounds }: GameBudget): number {
+  return Math.max(...raceRounds.map(({ totalGameCount }) => totalGameCount))
 }

@@ -1,32 +1,14 @@
-import {
-  getGrade,
-  getScore,
-  MIN_RECOMMENDATION_COUNT,
-  RECOMMENDATION_LIMIT,
-  type AnalysisReport,
-  type EstimateBasis,
-  type Recommendation,
-} from '@deck/domain/analyses'
+import { createFinding, getGrade, getScore, type AnalysisReport, type EstimateBasis } from '@deck/domain/analyses'
 import { isCardSimulated } from '@deck/sim'
-import { zipWith } from 'es-toolkit'
 import type { DeckEstimate } from './estimator/index.ts'
-import type { FieldGames } from './field.ts'
-import type { RatedProfile } from './findings/compare-games.ts'
-import { createFinding } from './findings/create-finding.ts'
 import { describeMatchup } from './findings/matchups.ts'
-import { findPlayTips } from './findings/play-tips.ts'
 import { measureSetupCurve, selectFeaturedCardIds } from './findings/setup.ts'
 import { findSynergies } from './findings/synergies.ts'
 import { findWeaknesses } from './findings/weaknesses.ts'
 import { toPercentage, toPercentageRange } from './statistics.ts'
+import type { DeckStudy } from './study-deck.ts'
 
-interface Measurements {
-  baseline: FieldGames
-  estimate: DeckEstimate
-  profile: RatedProfile
-  swaps: Recommendation[]
-  gameCount: number
-}
+type DeckDescription = Omit<AnalysisReport, 'recommendations' | 'seed' | 'engineVersion' | 'dataVersion'>
 
 function describeBasis({ evidence }: DeckEstimate, gameCount: number): EstimateBasis {
   if (!evidence)
@@ -40,16 +22,11 @@ function describeBasis({ evidence }: DeckEstimate, gameCount: number): EstimateB
 }
 
 export function describeDeck(
-  measurements: Measurements,
-): Omit<AnalysisReport, 'seed' | 'engineVersion' | 'dataVersion'> {
-  const { baseline, estimate, profile, swaps, gameCount } = measurements
-  const matchups = zipWith(baseline.opponents, estimate.matchups, (games, matchupEstimate) => ({
-    ...games,
-    estimate: matchupEstimate,
-  }))
+  { estimate, profile, matchups, catalogue }: DeckStudy,
+  gameCount: number,
+): DeckDescription {
   const winRate = toPercentage(estimate.winRate.value, 1)
   const score = getScore(winRate)
-  const playTips = findPlayTips(profile, matchups).slice(0, MIN_RECOMMENDATION_COUNT)
 
   return {
     score,
@@ -59,8 +36,7 @@ export function describeDeck(
     basis: describeBasis(estimate, gameCount),
     synergies: findSynergies(profile),
     weaknesses: findWeaknesses(profile, matchups),
-    recommendations: [...swaps, ...playTips].slice(0, RECOMMENDATION_LIMIT.pro),
-    matchups: matchups.map(describeMatchup),
+    matchups: matchups.map((matchup) => describeMatchup(matchup, catalogue)),
     setup: measureSetupCurve(profile),
     featuredCardIds: selectFeaturedCardIds(profile),
     unsimulatedCardIds: profile.cards.filter(({ card }) => !isCardSimulated(card)).map(({ card }) => card.id),

@@ -83,13 +83,13 @@ export async function playField(play: SeriesPlayer, deck: DeckList, schedule: Fi
   }
 }
 
-/** Returns the part of `games` that a schedule of `gameCount` games with the same seed would play. */
-export function takeGames({ deck, opponents }: FieldGames, gameCount: number): FieldGames {
+/** Returns the part of `games` that a schedule with these counts and the same seed would play. */
+export function takeGames({ deck, opponents }: FieldGames, gameCount: number, skippedGameCount = 0): FieldGames {
   return {
     deck,
-    opponents: opponents.map((opponent) => {
-      const end = allocateGames(opponent.weight, gameCount)
-      return { ...opponent, outcomes: opponent.outcomes.slice(0, end), records: opponent.records.slice(0, end) }
+    opponents: opponents.map(({ outcomes, records, ...opponent }) => {
+      const [start, end] = [allocateGames(opponent.weight, skippedGameCount), allocateGames(opponent.weight, gameCount)]
+      return { ...opponent, outcomes: outcomes.slice(start, end), records: records.slice(start, end) }
     }),
   }
 }

@@ -1,6 +1,5 @@
 import type { AnalysisReport } from '@deck/domain/analyses'
 import { describeDeckProblem, findDeckProblems, normalizeEntries, type DeckList } from '@deck/domain/decks'
-import { getArchetypeDeck } from '@deck/domain/meta'
 import {
   DEFAULT_SEED,
   ENGINE_VERSION,
@@ -10,14 +9,14 @@ import {
   type AnalysisRequest,
   type AnalysisStage,
 } from './analysis-engine.ts'
-import { countPlannedGames, DEFAULT_BUDGET, type GameBudget } from './budget.ts'
+import { DEFAULT_BUDGET, type GameBudget } from './budget.ts'
+import { createCardUsage, type CardUsage } from './cards/card-usage.ts'
 import { describeDeck } from './describe-deck.ts'
 import { calibrateField, createArchetypeEstimator, type CalibratedOpponent } from './estimator/index.ts'
-import { createField, playField, takeGames, type SeriesPlayer } from './field.ts'
+import { createField, type SeriesPlayer } from './field.ts'
 import type { GamePool } from './pool/index.ts'
-import { createDeckProfile } from './records/deck-profile.ts'
-import { confirmFinalists } from './swaps/confirm.ts'
-import { raceCandidates } from './swaps/race.ts'
+import { findRecommendations } from './recommend.ts'
+import { studyDeck } from './study-deck.ts'
 
 export interface SimulationEngine extends AnalysisEngine {
   /** Calibrates the estimator for `data`. Otherwise the first analysis of each data version does. */
@@ -33,6 +32,14 @@ function normalizeDeck({ deck, catalogue }: AnalysisRequest): DeckList {
 
 export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFAULT_BUDGET): SimulationEngine {
   let calibration: { dataVersion: string; field: CalibratedOpponent[] } | undefined
+
+  let cardUsage: { dataVersion: string; usage: CardUsage } | undefined
+
+  function getCardUsage(data: AnalysisData): CardUsage {
+    const dataVersion = getDataVersion(data)
+    if (cardUsage?.dataVersion !== dataVersion) cardUsage = { dataVersion, usage: createCardUsage(data) }
+    return cardUsage.usage
+  }
 
   async function getCalibratedField(data: AnalysisData, signal?: AbortSignal): Promise<CalibratedOpponent[]> {
     const dataVersion = getDataVersion(data)
@@ -53,34 +60,30 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     let gameCount = 0
     const onGamesPlayed = (count: number) => {
       gameCount += count
-      onProgress?.({ stage, gameCount, fraction: Math.min(1, gameCount / countPlannedGames(budget)) })
+      onProgress?.({ stage, gameCount, fraction: Math.min(1, gameCount / budget.totalGameCount) })
     }
     const play: SeriesPlayer = (series) => pool.playSeries({ catalogue, series, signal, onGamesPlayed })
 
-    const baseline = await playField(play, deck, {
+    const context = {
+      catalogue,
       field,
+      usage: getCardUsage(request),
+      estimator,
+      budget,
       seed,
-      gameCount: budget.fieldGameCount,
-      minGamesPerOpponent: budget.minGamesPerOpponent,
-      isRecorded: true,
-    })
-    const estimate = estimator.estimateDeck(baseline)
-    const games = takeGames(baseline, budget.fieldGameCount).opponents.flatMap(({ records }) => records)
-    const tournamentList = estimate.evidence ? getArchetypeDeck(estimate.evidence.archetype) : undefined
-    const profile = {
-      ...createDeckProfile({ deck, catalogue, games, tournamentList }),
-      winRate: estimate.winRate.value,
+      allowedCopies,
+      play,
+      getPlayedGameCount: () => gameCount,
+      setStage: (newStage: AnalysisStage) => (stage = newStage),
     }
-    const context = { play, estimator, budget, baseline, field, seed, profile, allowedCopies }
 
-    stage = 'swaps'
-    const finalists = await raceCandidates(context)
-    stage = 'confirming'
-    const swaps = await confirmFinalists(context, finalists)
+    const study = await studyDeck(context, deck)
+    const recommendations = await findRecommendations(study)
     onProgress?.({ stage, gameCount, fraction: 1 })
 
     return {
-      ...describeDeck({ baseline, estimate, profile, swaps, gameCount }),
+      ...describeDeck(study, gameCount),
+      recommendations,
       seed,
       engineVersion: ENGINE_VERSION,
       dataVersion: getDataVersion(request),

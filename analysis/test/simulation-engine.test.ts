@@ -25,9 +25,10 @@ const SMALL_BUDGET = {
     { candidateCount: 5, totalGameCount: 100 },
     { candidateCount: 3, totalGameCount: 250 },
   ],
-  finalistCount: 2,
-  confirmationGameCount: 500,
-  tradeOffGameCount: 50,
+  totalGameCount: 2000,
+  directionGameCount: 60,
+  minConfirmationGameCount: 300,
+  tradeOff: { candidateCount: 2, selectionGameCount: 40, matchupGameCount: 60, fieldGameCount: 100 },
 }
 
 const pool = createGamePool({ threadCount: 2 })

@@ -1,7 +1,7 @@
 import type { Card, Catalogue } from '@deck/domain/cards'
 import type { DeckEntry } from '@deck/domain/decks'
 import { groupBy, maxBy, sum, sumBy } from 'es-toolkit'
-import { listEarlierStageNames } from '../deck-structure.ts'
+import { listEarlierStageNames } from '@deck/domain/hints'
 import { getRatio, sortDescending } from '../statistics.ts'
 import { countEntries, type PlayedList } from './played-lists.ts'
 

@@ -1,5 +1,6 @@
 import type { Catalogue } from '@deck/domain/cards'
 import { PRIOR_MATCH_COUNT } from '@deck/domain/meta'
+import type { DeckList } from '@deck/domain/decks'
 import { zipWith } from 'es-toolkit'
 import type { FieldGames, OpponentGames } from '../field.ts'
 import { countOutcomes } from '../pool/series.ts'
@@ -103,5 +104,12 @@ export function createArchetypeEstimator(field: readonly CalibratedOpponent[], c
     return createGainEstimate(MATCHUP_SLOPE * simulatedGain, MATCHUP_SLOPE * getPairedStandardError(before, after))
   }
 
-  return { estimateDeck, estimateGain, estimateMatchupGain }
+  function predictWinRate(deck: DeckList): number {
+    const reference = findReference(deck, field, catalogue)
+    return toProbability(correctStrength(reference.simulatedStrength, reference))
+  }
+
+  const predictGain = (deck: DeckList, edited: DeckList) => predictWinRate(edited) - predictWinRate(deck)
+
+  return { estimateDeck, predictGain, estimateGain, estimateMatchupGain }
 }

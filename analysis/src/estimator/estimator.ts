@@ -1,4 +1,5 @@
 import type { Interval } from '@deck/domain/analyses'
+import type { DeckList } from '@deck/domain/decks'
 import type { Archetype } from '@deck/domain/meta'
 import type { FieldGames } from '../field.ts'
 
@@ -22,6 +23,8 @@ export interface Estimator {
   estimateDeck(games: FieldGames): DeckEstimate
   /** Estimates the change of the win rate against the field. Both decks must have played the same schedule. */
   estimateGain(before: FieldGames, after: FieldGames): Estimate
+  /** The part of the gain that tournament evidence predicts without any game. */
+  predictGain(deck: DeckList, edited: DeckList): number
   /** Like `estimateGain`, for a schedule that covers one opponent. */
   estimateMatchupGain(before: FieldGames, after: FieldGames): Estimate
 }

@@ -3,7 +3,7 @@ import type { DeckList } from '@deck/domain/decks'
 import { getAdjustedWinRate, getArchetypeDeck, type Archetype } from '@deck/domain/meta'
 import { sumBy } from 'es-toolkit'
 import { listCopies, subtractCopies } from '../deck-cards.ts'
-import { listStrandedCards } from '../deck-structure.ts'
+import { listDeadCopies } from '../cards/rule-defects.ts'
 import { compareDecks } from '../similarity.ts'
 import { getRatio, getWeightedMean, toLogit } from '../statistics.ts'
 import type { CalibratedOpponent } from './calibration.ts'
@@ -35,9 +35,9 @@ function countUnprovenCopies(
 ): number {
   const copies = listCopies(deck, catalogue)
   const provenCards = new Set(field.flatMap(({ archetype }) => listCopies(getArchetypeDeck(archetype), catalogue)))
-  const strandedCards = listStrandedCards(copies, catalogue)
+  const deadCopies = listDeadCopies({ copies, energyTypes: deck.energyTypes }, catalogue)
   const extraCopies = subtractCopies(copies, listCopies(getArchetypeDeck(nearest), catalogue))
-  return extraCopies.filter((card) => !provenCards.has(card) || strandedCards.includes(card)).length
+  return extraCopies.filter((card) => !provenCards.has(card) || deadCopies.includes(card)).length
 }
 
 export function findReference(deck: DeckList, field: readonly CalibratedOpponent[], catalogue: Catalogue): Reference {

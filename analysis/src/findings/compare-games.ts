@@ -1,15 +1,20 @@
 import { partition } from 'es-toolkit'
-import type { DeckProfile } from '../records/deck-profile.ts'
+import { isReadyByTurn, type DeckProfile, type MainAttack } from '../records/deck-profile.ts'
 import type { GameRecord } from '../records/game-record.ts'
-import { getRatio, toLogit, toPercentage, toProbability } from '../statistics.ts'
+import { getFraction, getRatio, toLogit, toPercentage, toProbability } from '../statistics.ts'
 
 /** Stricter than usual, because an analysis makes dozens of comparisons. */
 const MIN_Z_SCORE = 2.5
+/** A deck relies on an attack that is ready in this share of its wins. */
+const MIN_RELIANCE = 0.5
 
-export interface RatedProfile extends DeckProfile {
+export interface RatedGames {
+  games: GameRecord[]
   /** The estimator's win rate, as a probability. */
   winRate: number
 }
+
+export type RatedProfile = DeckProfile & RatedGames
 
 export interface GameComparison {
   /** The first group's fraction of all games. */
@@ -26,14 +31,14 @@ function measureLogOdds(games: readonly GameRecord[]): { logOdds: number; varian
   return { logOdds: Math.log(wins / losses), variance: 1 / wins + 1 / losses }
 }
 
-/** Compares two groups of `profile.games`. Both win rates get the correction that the overall win rate got. */
-export function compareGames(profile: RatedProfile, games: GameRecord[], otherGames: GameRecord[]): GameComparison {
-  const correction = toLogit(profile.winRate) - measureLogOdds(profile.games).logOdds
+/** Compares two groups of `sample.games`. Both win rates get the correction that the overall win rate got. */
+export function compareGames(sample: RatedGames, games: GameRecord[], otherGames: GameRecord[]): GameComparison {
+  const correction = toLogit(sample.winRate) - measureLogOdds(sample.games).logOdds
   const [first, second] = [measureLogOdds(games), measureLogOdds(otherGames)]
   const winRate = toProbability(first.logOdds + correction)
   const otherWinRate = toProbability(second.logOdds + correction)
   const zScore = (first.logOdds - second.logOdds) / Math.sqrt(first.variance + second.variance)
-  const frequency = getRatio(games.length, profile.games.length)
+  const frequency = getRatio(games.length, sample.games.length)
   return {
     frequency,
     effect: Math.abs(zScore) >= MIN_Z_SCORE ? winRate - otherWinRate : 0,
@@ -46,11 +51,27 @@ export function compareGames(profile: RatedProfile, games: GameRecord[], otherGa
 }
 
 /** Compares the games that satisfy `predicate` with all others. */
-export function splitGames(profile: RatedProfile, predicate: (game: GameRecord) => boolean): GameComparison {
-  const [games, otherGames] = partition(profile.games, predicate)
-  return compareGames(profile, games, otherGames)
+export function splitGames(sample: RatedGames, predicate: (game: GameRecord) => boolean): GameComparison {
+  const [games, otherGames] = partition(sample.games, predicate)
+  return compareGames(sample, games, otherGames)
 }
 
-export function splitByOpeningHand(profile: RatedProfile, cardId: string): GameComparison {
-  return splitGames(profile, (game) => game.openingHandIds.includes(cardId))
+/** Among the games that reach `turn`, compares those in which the readiness of the attack equals `isReady` with the rest. */
+export function splitByReadiness(
+  sample: RatedGames,
+  attack: MainAttack,
+  turn: number,
+  isReady: boolean,
+): GameComparison {
+  const longGames = sample.games.filter(({ turnCount }) => turnCount >= turn)
+  const [games, otherGames] = partition(longGames, (game) => isReadyByTurn(game, attack, turn) === isReady)
+  const { effect, parameters } = compareGames(sample, games, otherGames)
+  const frequency = getRatio(games.length, longGames.length)
+  const wins = sample.games.filter(({ result }) => result === 'win')
+  const isReliedOn = getFraction(wins, (game) => attack.key in game.readyTurns) >= MIN_RELIANCE
+  return {
+    frequency,
+    effect: isReliedOn ? effect : 0,
+    parameters: { ...parameters, frequency: toPercentage(frequency) },
+  }
 }

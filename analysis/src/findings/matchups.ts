@@ -1,14 +1,21 @@
-import type { Finding, Matchup } from '@deck/domain/analyses'
-import { maxBy } from 'es-toolkit'
+import { createFinding, referToCards, type Finding, type Matchup } from '@deck/domain/analyses'
+import type { Catalogue, PokemonType } from '@deck/domain/cards'
+import { groupBy, maxBy, meanBy, uniq } from 'es-toolkit'
+import { getCard } from '../deck-cards.ts'
 import type { Estimate } from '../estimator/index.ts'
 import type { OpponentGames } from '../field.ts'
-import { getMedianTurn, getPointShare } from '../records/deck-profile.ts'
+import { countPoints, getMedianTurn } from '../records/deck-profile.ts'
 import type { GameRecord, KnockOut } from '../records/game-record.ts'
-import { toPercentage, toPercentageRange } from '../statistics.ts'
-import { createFinding, referToCards } from './create-finding.ts'
+import { getWeightedMean, sortDescending, toPercentage, toPercentageRange } from '../statistics.ts'
+import { splitGames } from './compare-games.ts'
 
 /** A matchup within this distance of 50% is described as even. */
 const EVEN_MARGIN = 0.03
+/** An opposing attacker that usually starts on this turn or later can be outrun. */
+const MIN_RACE_TURN = 3
+const MIN_RACE_EFFECT = 0.3
+/** The mean chip damage a game from which an opposing card is named for it. */
+const MIN_CHIP_DAMAGE = 50
 
 export interface RatedMatchup extends OpponentGames {
   estimate: Estimate
@@ -21,14 +28,20 @@ export interface TopScorer {
   victimId: string
 }
 
+function findLargestGroup(knockOuts: readonly KnockOut[], getKey: (knockOut: KnockOut) => string): KnockOut[] {
+  return maxBy(Object.values(groupBy(knockOuts, getKey)), countPoints) ?? []
+}
+
 export function findTopScorer(knockOuts: readonly KnockOut[]): TopScorer | undefined {
-  const sourceIds = [...new Set(knockOuts.flatMap(({ sourceId }) => sourceId ?? []))]
-  const getSourceShare = (cardId: string) => getPointShare(knockOuts, ({ sourceId }) => sourceId === cardId)
-  const cardId = maxBy(sourceIds, getSourceShare)
-  const scored = knockOuts.filter(({ sourceId }) => sourceId === cardId)
-  const victimIds = [...new Set(scored.map((knockOut) => knockOut.cardId))]
-  const victimId = maxBy(victimIds, (id) => getPointShare(scored, (knockOut) => knockOut.cardId === id))
-  return cardId && victimId ? { cardId, victimId, pointShare: getSourceShare(cardId) } : undefined
+  const attributed = knockOuts.filter(({ sourceId }) => sourceId !== null)
+  const scored = findLargestGroup(attributed, ({ sourceId }) => String(sourceId))
+  const [typical] = findLargestGroup(scored, ({ cardId }) => cardId)
+  if (!typical?.sourceId) return undefined
+  return {
+    cardId: typical.sourceId,
+    victimId: typical.cardId,
+    pointShare: countPoints(scored) / countPoints(knockOuts),
+  }
 }
 
 /** Returns the opposing card that took the most points. */
@@ -36,36 +49,83 @@ export function findThreat(games: readonly GameRecord[]): TopScorer | undefined 
   return findTopScorer(games.flatMap((game) => game.knockOutsConceded))
 }
 
+export function getFirstAttackTurn({ opponentAttacks }: GameRecord, opposingCardId: string): number | undefined {
+  return opponentAttacks.find(({ cardId }) => cardId === opposingCardId)?.turn
+}
+
+/** Orders `matchups` by the matches that each costs. The square root keeps one popular deck from always being first. */
+export function rankWorstMatchups(matchups: readonly RatedMatchup[]): RatedMatchup[] {
+  const meanWinRate = getWeightedMean(matchups, ({ estimate }) => estimate.value)
+  return sortDescending(matchups, ({ weight, estimate }) => Math.sqrt(weight) * (meanWinRate - estimate.value))
+}
+
 function getMedianLength(games: readonly GameRecord[]): number {
   return getMedianTurn(games.map((game) => game.turnCount))
 }
 
-function summarizeMatchup({ records, estimate }: RatedMatchup): Finding {
+function findExploitedWeakness({ cardId, victimId }: TopScorer, catalogue: Catalogue): PokemonType | null {
+  const { energyType, secondEnergyType } = getCard(cardId, catalogue)
+  const { weakness } = getCard(victimId, catalogue)
+  return weakness === energyType || weakness === secondEnergyType ? weakness : null
+}
+
+function describeRace({ records, estimate }: RatedMatchup, { cardId }: TopScorer): Finding | undefined {
+  const turn = getMedianTurn(records.map((game) => getFirstAttackTurn(game, cardId)))
+  const { effect, parameters } = splitGames(
+    { games: records, winRate: estimate.value },
+    (game) => (getFirstAttackTurn(game, cardId) ?? Infinity) <= turn,
+  )
+  if (turn < MIN_RACE_TURN || -effect < MIN_RACE_EFFECT) return undefined
+  return createFinding('matchup_race', { threat: referToCards(cardId), turn, ...parameters })
+}
+
+function describeChipDamage(losses: GameRecord[], threat: TopScorer): Finding | undefined {
+  const getMeanDamage = (cardId: string) => meanBy(losses, (game) => game.chipDamageTaken[cardId] ?? 0)
+  const sourceIds = uniq(losses.flatMap((game) => Object.keys(game.chipDamageTaken)))
+  const sourceId = maxBy(sourceIds, getMeanDamage)
+  if (!sourceId || sourceId === threat.cardId || getMeanDamage(sourceId) < MIN_CHIP_DAMAGE) return undefined
+  return createFinding('matchup_chip_damage', {
+    source: referToCards(sourceId),
+    amount: Math.round(getMeanDamage(sourceId)),
+    threat: referToCards(threat.cardId),
+    victim: referToCards(threat.victimId),
+  })
+}
+
+function summarizeMatchup(matchup: RatedMatchup, catalogue: Catalogue): Finding {
+  const { records, estimate } = matchup
   const wins = records.filter((game) => game.result === 'win')
   const losses = records.filter((game) => game.result === 'loss')
   const attacker = findTopScorer(wins.flatMap((game) => game.knockOutsTaken))
   const threat = findThreat(losses)
-
-  if (attacker && threat && Math.abs(estimate.value - 0.5) <= EVEN_MARGIN) {
-    return createFinding('matchup_even', {
-      attacker: referToCards(attacker.cardId),
-      target: referToCards(attacker.victimId),
-      threat: referToCards(threat.cardId),
-      victim: referToCards(threat.victimId),
-    })
-  }
   const isAhead = estimate.value > 0.5
+  const isEven = Math.abs(estimate.value - 0.5) <= EVEN_MARGIN
   const scorer = isAhead ? attacker : threat
   if (!scorer) return createFinding('matchup_undecided', { turn: getMedianLength(records) })
-  return createFinding(isAhead ? 'matchup_ahead' : 'matchup_behind', {
+
+  const side = isAhead ? 'ahead' : 'behind'
+  const parameters = {
     scorer: referToCards(scorer.cardId),
     victim: referToCards(scorer.victimId),
     pointShare: toPercentage(scorer.pointShare),
     turn: getMedianLength(isAhead ? wins : losses),
+  }
+  const weakness = isEven ? null : findExploitedWeakness(scorer, catalogue)
+  if (weakness) return createFinding(`matchup_weakness_${side}`, { ...parameters, type: { types: [weakness] } })
+
+  const pattern =
+    threat && ((isAhead ? undefined : describeChipDamage(losses, threat)) ?? describeRace(matchup, threat))
+  if (pattern) return pattern
+  if (!isEven || !attacker || !threat) return createFinding(`matchup_${side}`, parameters)
+  return createFinding('matchup_even', {
+    attacker: referToCards(attacker.cardId),
+    target: referToCards(attacker.victimId),
+    threat: referToCards(threat.cardId),
+    victim: referToCards(threat.victimId),
   })
 }
 
-export function describeMatchup(matchup: RatedMatchup): Matchup {
+export function describeMatchup(matchup: RatedMatchup, catalogue: Catalogue): Matchup {
   const { archetype, estimate } = matchup
   return {
     archetypeId: archetype.id,
@@ -74,6 +134,6 @@ export function describeMatchup(matchup: RatedMatchup): Matchup {
     energyTypes: archetype.energyTypes,
     winRate: toPercentage(estimate.value, 1),
     range: toPercentageRange(estimate.range),
-    summary: summarizeMatchup(matchup),
+    summary: summarizeMatchup(matchup, catalogue),
   }
 }

@@ -1,16 +1,29 @@
-import type { Finding, Recommendation } from '@deck/domain/analyses'
-import { groupBy, maxBy, uniqBy } from 'es-toolkit'
-import { getMedianTurn, isReadyByTurn } from '../records/deck-profile.ts'
+import {
+  createFinding,
+  listFindingCardIds,
+  referToCards,
+  type DeckEdit,
+  type Finding,
+  type Recommendation,
+} from '@deck/domain/analyses'
+import { isBasicPokemon } from '@deck/domain/cards'
+import { groupBy, maxBy, medianBy, uniqBy } from 'es-toolkit'
+import { getMedianTurn } from '../records/deck-profile.ts'
 import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
-import { compareGames, splitGames, type RatedProfile } from './compare-games.ts'
-import { createFinding, referToCards } from './create-finding.ts'
-import { findThreat, type RatedMatchup } from './matchups.ts'
+import type { DeckStudy } from '../study-deck.ts'
+import { compareGames, splitByReadiness, type RatedProfile } from './compare-games.ts'
+import { findThreat, getFirstAttackTurn, rankWorstMatchups, type RatedMatchup } from './matchups.ts'
 
-const MIN_STARTER_FREQUENCY = 0.1
+const MIN_STARTER_FREQUENCY = 0.05
 const MIN_LIABILITY_SHARE = 0.4
 
+/** Compares only hands with no choice of starter, in which chance and not the player decides. */
 function suggestStarter(profile: RatedProfile): Finding | undefined {
-  const starters = Object.entries(groupBy(profile.games, (game) => game.starterId))
+  const basicIds = profile.copies.filter(isBasicPokemon).map(({ id }) => id)
+  const forcedStarts = profile.games.filter(({ openingHandIds, starterId }) =>
+    openingHandIds.every((id) => id === starterId || !basicIds.includes(id)),
+  )
+  const starters = Object.entries(groupBy(forcedStarts, (game) => game.starterId))
     .map(([cardId, games]) => ({ cardId, games }))
     .filter(({ games }) => games.length >= MIN_STARTER_FREQUENCY * profile.games.length)
   const ranked = sortDescending(starters, ({ games }) => getFraction(games, (game) => game.result === 'win'))
@@ -29,7 +42,7 @@ function suggestEnergyPriority(profile: RatedProfile): Finding | undefined {
   const { mainAttack } = profile
   if (!mainAttack) return undefined
   const turn = mainAttack.medianReadyTurn
-  const { effect, parameters } = splitGames(profile, (game) => isReadyByTurn(game, mainAttack, turn))
+  const { effect, parameters } = splitByReadiness(profile, mainAttack, turn, true)
   if (effect <= 0) return undefined
   const card = referToCards(mainAttack.card.id)
   return createFinding('tip_energy_priority', { card, attack: mainAttack.attack.name, turn, ...parameters })
@@ -54,26 +67,28 @@ function suggestProtection({ cards, games }: RatedProfile): Finding | undefined 
 
 /** Returns one tip for each opposing attacker, ordered by the number of matches that its deck costs. */
 function listThreatTips(matchups: RatedMatchup[]): Finding[] {
-  const ranked = sortDescending(matchups, ({ weight, estimate }) => Math.sqrt(weight) * (0.5 - estimate.value))
-  const threats = ranked.flatMap((matchup) => {
+  const threats = rankWorstMatchups(matchups).flatMap((matchup) => {
     const threat = findThreat(matchup.records)
     return threat ? [{ ...matchup, threat }] : []
   })
-  return uniqBy(threats, ({ threat }) => threat.cardId).map(({ archetype, estimate, records, threat }) => {
-    const attackTurns = records.map((game) => game.opponentAttacks.find(({ cardId }) => cardId === threat.cardId)?.turn)
+  return uniqBy(threats, ({ threat }) => threat.cardId).flatMap(({ archetype, estimate, records, threat }) => {
+    const attackTurns = records.map((game) => getFirstAttackTurn(game, threat.cardId))
+    const attacks = records.flatMap((game) => game.opponentAttacks).filter(({ cardId }) => cardId === threat.cardId)
+    if (attacks.length === 0) return []
     return createFinding('tip_threat', {
+      damage: 10 * Math.round(medianBy(attacks, ({ damage }) => damage) / 10),
       threat: referToCards(threat.cardId),
       victim: referToCards(threat.victimId),
       archetype: archetype.name,
       winRate: toPercentage(estimate.value),
-      pointShare: toPercentage(threat.pointShare),
       turn: getMedianTurn(attackTurns),
     })
   })
 }
 
-/** Returns advice on playing the deck unchanged, most useful first. */
-export function findPlayTips(profile: RatedProfile, matchups: RatedMatchup[]): Recommendation[] {
+/** Returns advice on playing the deck unchanged, most useful first. Omits advice on cards that `swaps` remove. */
+export function findPlayTips({ profile, matchups }: DeckStudy, swaps: readonly DeckEdit[]): Recommendation[] {
+  const removedIds = swaps.flatMap(({ changes }) => changes.map(({ remove }) => remove))
   const [worstThreat, ...otherThreats] = listThreatTips(matchups)
   return [
     suggestStarter(profile),
@@ -83,5 +98,6 @@ export function findPlayTips(profile: RatedProfile, matchups: RatedMatchup[]): R
     ...otherThreats,
   ]
     .filter((tip) => tip !== undefined)
+    .filter((tip) => tip.code === 'tip_threat' || !listFindingCardIds(tip).some((id) => removedIds.includes(id)))
     .map((tip) => ({ kind: 'play_tip', changes: [], energyTypes: null, gain: null, gainRange: null, reasons: [tip] }))
 }

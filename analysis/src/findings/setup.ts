@@ -1,5 +1,5 @@
 import type { SetupCurve } from '@deck/domain/analyses'
-import { listEvolutions } from '../deck-structure.ts'
+import { listEvolutions } from '@deck/domain/hints'
 import { isReadyByTurn, type DeckProfile } from '../records/deck-profile.ts'
 import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
 

@@ -1,19 +1,20 @@
-import type { DeckEdit, Finding } from '@deck/domain/analyses'
-import { groupBy, maxBy, meanBy, round, sumBy } from 'es-toolkit'
+import { createFinding, referToCards, type DeckEdit, type Finding } from '@deck/domain/analyses'
+import { countCopiesOf } from '@deck/domain/hints'
+import { compact, groupBy, maxBy, meanBy, minBy, round, sumBy } from 'es-toolkit'
 import { isLostWithEmptyBoard, isReadyByTurn, type CardProfile, type DeckProfile } from '../records/deck-profile.ts'
 import type { GameRecord } from '../records/game-record.ts'
-import { getFraction, toPercentage } from '../statistics.ts'
-import { splitByOpeningHand, type RatedProfile } from './compare-games.ts'
-import { createFinding, referToCards } from './create-finding.ts'
+import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
+import type { DeckStudy } from '../study-deck.ts'
 import { describeDeadCard, describeDefect } from './defects.ts'
 
-const MAX_DEAD_CARD_PLAY_RATE = 0.65
+const MAX_DEAD_CARD_PLAY_RATE = 0.7
 /** The smallest change of a frequency that is given as a reason, in percentage points. */
-const MIN_RATE_CHANGE = 5
+const MIN_RATE_CHANGE = 4
 const MIN_ATTACKER_POINT_SHARE = 0.12
+const MAX_DEFECT_COUNT = 2
 
 interface EditedProfiles {
-  before: RatedProfile
+  before: DeckProfile
   after: DeckProfile
 }
 
@@ -25,23 +26,28 @@ function compareRates({ before, after }: EditedProfiles, predicate: (game: GameR
   }
 }
 
-function explainRemoval(profile: RatedProfile, removed: CardProfile): Finding | undefined {
-  const defect = describeDefect(profile, removed)
-  if (defect) return defect
-  if (removed.playRate <= MAX_DEAD_CARD_PLAY_RATE) return describeDeadCard(removed)
-
-  const card = referToCards(removed.card.id)
-  const [pointShare, concededShare] = [toPercentage(removed.pointShare), toPercentage(removed.concededPointShare)]
+function explainLiveRemoval({ profile, similarLists }: DeckStudy, removed: CardProfile[]): Finding | undefined {
+  const pokemon = removed.filter(({ card }) => card.hp !== null)
+  const pointShare = toPercentage(sumBy(pokemon, (entry) => entry.pointShare))
+  const concededShare = toPercentage(sumBy(pokemon, (entry) => entry.concededPointShare))
   if (concededShare - pointShare >= MIN_RATE_CHANGE) {
-    return createFinding('removal_concedes_points', { card, pointShare, concededShare })
+    const cards = referToCards(...pokemon.map(({ card }) => card.id))
+    return createFinding('removal_concedes_points', { cards, pointShare, concededShare })
   }
-  const { effect, parameters } = splitByOpeningHand(profile, removed.card.id)
-  return effect < 0 ? createFinding('removal_weak_opening', { card, ...parameters }) : undefined
+
+  const measured = removed.filter(({ isMeasured }) => isMeasured)
+  const leastPlayed = minBy(measured, ({ playRate }) => playRate)
+  if (leastPlayed && leastPlayed.playRate <= MAX_DEAD_CARD_PLAY_RATE) return describeDeadCard(leastPlayed)
+
+  const unusual = removed.find(({ card }) => similarLists.isOmitted(card, countCopiesOf(card, profile.copies)))?.card
+  if (!unusual) return undefined
+  const code = similarLists.isOmitted(unusual, 1) ? 'removal_unusual' : 'removal_unusual_copy'
+  return createFinding(code, { card: referToCards(unusual.id) })
 }
 
 function explainFasterSetup(profiles: EditedProfiles): Finding | undefined {
   const { mainAttack } = profiles.after
-  if (!mainAttack || !profiles.before.cards.some(({ card }) => card === mainAttack.card)) return undefined
+  if (!mainAttack || !profiles.before.copies.includes(mainAttack.card)) return undefined
   const turn = mainAttack.medianReadyTurn
   const rates = compareRates(profiles, (game) => isReadyByTurn(game, mainAttack, turn))
   if (rates.rateAfter - rates.rateBefore < MIN_RATE_CHANGE) return undefined
@@ -81,8 +87,9 @@ function describeCardUse({ games }: DeckProfile, { card, playRate }: CardProfile
   )
   const sameKind = maxBy(Object.values(groupBy(assists, ({ kind }) => kind)), (group) => group.length) ?? []
   const typical = maxBy(Object.values(groupBy(sameKind, ({ targetId }) => targetId)), (group) => group.length)?.[0]
-  if (!typical)
+  if (!typical) {
     return createFinding('addition_played', { card: referToCards(card.id), playRate: toPercentage(playRate) })
+  }
 
   const gameCount = new Set(sameKind.map(({ game }) => game)).size
   const meanAmount = sumBy(sameKind, ({ amount }) => amount) / gameCount
@@ -95,9 +102,8 @@ function describeCardUse({ games }: DeckProfile, { card, playRate }: CardProfile
 }
 
 function explainAddition(profiles: EditedProfiles, added: CardProfile): Finding {
-  const isNewCard = !profiles.before.cards.some(({ card }) => card === added.card)
   return (
-    (isNewCard ? explainNewAttacker(added) : undefined) ??
+    (profiles.before.copies.includes(added.card) ? undefined : explainNewAttacker(added)) ??
     explainFasterSetup(profiles) ??
     explainEnabledEvolution(profiles) ??
     explainFewerEmptyBoards(profiles) ??
@@ -107,20 +113,20 @@ function explainAddition(profiles: EditedProfiles, added: CardProfile): Finding 
 }
 
 function explainEnergyChange(profiles: EditedProfiles): Finding {
-  const countAttacks = ({ games }: DeckProfile) =>
-    round(
-      meanBy(games, (game) => game.attacks.length),
-      1,
-    )
-  const attackCounts = { countBefore: countAttacks(profiles.before), countAfter: countAttacks(profiles.after) }
-  return explainFasterSetup(profiles) ?? createFinding('edit_attack_count', attackCounts)
+  const countAttacks = ({ games }: DeckProfile) => meanBy(games, (game) => game.attacks.length)
+  const [countBefore, countAfter] = [round(countAttacks(profiles.before), 1), round(countAttacks(profiles.after), 1)]
+  return explainFasterSetup(profiles) ?? createFinding('edit_attack_count', { countBefore, countAfter })
 }
 
-/** Returns what the games show about each card that `edit` removes, then about the first card that it adds. */
-export function explainEdit({ changes }: DeckEdit, profiles: EditedProfiles): Finding[] {
-  const { before, after } = profiles
-  const added = after.cards.find(({ card }) => card.id === changes[0]?.add)
+/** Returns what the games show about the cards that `edit` removes, then about the most important one that it adds. */
+export function explainEdit({ changes }: DeckEdit, study: DeckStudy, after: DeckProfile): Finding[] {
+  const profiles = { before: study.profile, after }
+  const addedCards = after.cards.filter(({ card }) => changes.some(({ add }) => add === card.id))
+  const [added] = sortDescending(addedCards, ({ card, pointShare }) => pointShare + Number(card.hp !== null))
   if (!added) return [explainEnergyChange(profiles)]
-  const removedCards = before.cards.filter(({ card }) => changes.some(({ remove }) => remove === card.id))
-  return [...removedCards.flatMap((removed) => explainRemoval(before, removed) ?? []), explainAddition(profiles, added)]
+
+  const removed = study.profile.cards.filter(({ card }) => changes.some(({ remove }) => remove === card.id))
+  const defects = compact(removed.map((entry) => describeDefect(study.profile, entry))).slice(0, MAX_DEFECT_COUNT)
+  const removalReasons = defects.length > 0 ? defects : compact([explainLiveRemoval(study, removed)])
+  return [...removalReasons, explainAddition(profiles, added)]
 }

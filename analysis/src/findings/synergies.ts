@@ -1,11 +1,12 @@
-import type { Finding } from '@deck/domain/analyses'
-import { groupBy, round, sumBy, uniqBy } from 'es-toolkit'
-import { listEvolutions } from '../deck-structure.ts'
+import { createFinding, referToCards, type Finding } from '@deck/domain/analyses'
+import { listEvolutions } from '@deck/domain/hints'
+import { groupBy, partition, round, sumBy, uniqBy } from 'es-toolkit'
+import { listRoles } from '../cards/card-roles.ts'
 import { getMedianTurn } from '../records/deck-profile.ts'
 import type { AssistKind, GameRecord } from '../records/game-record.ts'
 import { sortDescending } from '../statistics.ts'
 import { compareGames, splitGames, type RatedProfile } from './compare-games.ts'
-import { createFinding, referToCards, selectFindings, type RankedFinding } from './create-finding.ts'
+import { selectFindings, type RankedFinding } from './ranked-finding.ts'
 
 const MAX_SYNERGY_COUNT = 4
 const MIN_FREQUENCY = 0.08
@@ -28,6 +29,7 @@ function isControlGame(game: GameRecord, kind: AssistKind, targetId: string): bo
       return targetId in game.playTurns
     case 'damage':
     case 'switch':
+    case 'bonus':
       return game.knockOutsTaken.some(({ sourceId }) => sourceId === targetId)
     case 'draw':
     case 'evolution':
@@ -61,6 +63,28 @@ function findAssistSynergies(profile: RatedProfile): Synergy[] {
   )
 }
 
+/** Covers Abilities and Stadiums whose effect is continuous, so that no event shows it. */
+function findSupportSynergies(profile: RatedProfile, assistSourceIds: string[]): Synergy[] {
+  const { cards, games, mainAttack } = profile
+  if (!mainAttack) return []
+  const turn = mainAttack.medianReadyTurn
+  const isInPlay = (game: GameRecord, cardId: string) => (game.playTurns[cardId] ?? Infinity) <= turn
+  const attackerGames = games.filter((game) => isInPlay(game, mainAttack.card.id))
+
+  return cards.flatMap(({ card }) => {
+    const isContinuous = (card.ability !== null || card.trainerKind === 'stadium') && listRoles(card).length > 0
+    const isAttackerLine =
+      card === mainAttack.card || listEvolutions(card, [mainAttack.card], profile.catalogue).length > 0
+    if (!isContinuous || isAttackerLine || assistSourceIds.includes(card.id)) return []
+    const [supportedGames, otherGames] = partition(attackerGames, (game) => isInPlay(game, card.id))
+    const { frequency, effect, parameters } = compareGames(profile, supportedGames, otherGames)
+    if (frequency < MIN_FREQUENCY) return []
+    const pair = { source: referToCards(card.id), target: referToCards(mainAttack.card.id) }
+    const finding = createFinding('synergy_support', { ...pair, turn, ...parameters })
+    return [{ finding, sourceId: card.id, importance: frequency * effect }]
+  })
+}
+
 function findEvolutionLines(profile: RatedProfile): Synergy[] {
   const deckCards = profile.cards.map(({ card }) => card)
   return deckCards.flatMap((evolution) => {
@@ -79,9 +103,14 @@ function findEvolutionLines(profile: RatedProfile): Synergy[] {
 
 /** Returns the pairs of cards that acted together in games that were won more often than the rest. */
 export function findSynergies(profile: RatedProfile): Finding[] {
-  const isMeasured = (cardId: string) => profile.cards.some((entry) => entry.card.id === cardId && entry.isMeasured)
-  const assistSynergies = findAssistSynergies(profile).filter(({ sourceId }) => isMeasured(sourceId))
-  const synergies = [...assistSynergies, ...findEvolutionLines(profile)].filter(({ importance }) => importance > 0)
+  const assistSynergies = findAssistSynergies(profile)
+  const supportSynergies = findSupportSynergies(
+    profile,
+    assistSynergies.map(({ sourceId }) => sourceId),
+  )
+  const synergies = [...assistSynergies, ...supportSynergies, ...findEvolutionLines(profile)].filter(
+    ({ importance }) => importance > 0,
+  )
   const ranked = sortDescending(synergies, ({ importance }) => importance)
   return selectFindings(
     uniqBy(ranked, ({ sourceId }) => sourceId),

@@ -1,13 +1,13 @@
-import type { Finding } from '@deck/domain/analyses'
+import { createFinding, referToCards, type Finding } from '@deck/domain/analyses'
 import { isBasicPokemon } from '@deck/domain/cards'
 import { groupBy, maxBy, minBy, sumBy } from 'es-toolkit'
-import { getCard, listCopies } from '../deck-cards.ts'
+import { getCard } from '../deck-cards.ts'
 import { isLostWithEmptyBoard, isReadyByTurn } from '../records/deck-profile.ts'
 import { getFraction, getWeightedMean, toPercentage } from '../statistics.ts'
-import { splitGames, type RatedProfile } from './compare-games.ts'
-import { createFinding, referToCards, selectFindings, type RankedFinding } from './create-finding.ts'
+import { splitByReadiness, splitGames, type RatedProfile } from './compare-games.ts'
 import { describeDeadCard, describeDefect } from './defects.ts'
 import { findThreat, type RatedMatchup } from './matchups.ts'
+import { selectFindings, type RankedFinding } from './ranked-finding.ts'
 
 const MAX_WEAKNESS_COUNT = 5
 const MAX_DEFECT_COUNT = 3
@@ -60,7 +60,7 @@ const findSlowSetup: WeaknessFinder = (profile) => {
   const { mainAttack } = profile
   if (!mainAttack) return undefined
   const turn = mainAttack.medianReadyTurn + 1
-  const { frequency, effect, parameters } = splitGames(profile, (game) => !isReadyByTurn(game, mainAttack, turn))
+  const { frequency, effect, parameters } = splitByReadiness(profile, mainAttack, turn, false)
   const attack = { card: referToCards(mainAttack.card.id), attack: mainAttack.attack.name }
   return { finding: createFinding('slow_setup', { ...attack, turn, ...parameters }), importance: -frequency * effect }
 }
@@ -84,11 +84,11 @@ const findTurnOrderGap: WeaknessFinder = (profile) => {
   return { finding, importance: -frequency * effect }
 }
 
-const findEmptyBoardLosses: WeaknessFinder = ({ games, deck, catalogue, winRate }) => {
+const findEmptyBoardLosses: WeaknessFinder = ({ games, copies, winRate }) => {
   const losses = games.filter((game) => game.result === 'loss')
   const lossShare = getFraction(losses, isLostWithEmptyBoard)
   if (lossShare < MIN_EMPTY_BOARD_SHARE) return undefined
-  const basics = listCopies(deck, catalogue).filter(isBasicPokemon)
+  const basics = copies.filter(isBasicPokemon)
   const finding = createFinding('empty_board', {
     basics: referToCards(...basics.map((card) => card.id)),
     lossShare: toPercentage(lossShare),

@@ -1,27 +1,34 @@
 import type { Attack, Card, Catalogue } from '@deck/domain/cards'
 import type { DeckList } from '@deck/domain/decks'
+import { listCopies, listPayableAttacks } from '@deck/domain/hints'
 import { isCardSimulated } from '@deck/sim'
-import { maxBy, median, sum, sumBy } from 'es-toolkit'
-import { listDistinctCards } from '../deck-cards.ts'
-import { listEvolutions, listMissingStageNames, listPayableAttacks } from '../deck-structure.ts'
+import { groupBy, maxBy, median, sum, sumBy, uniq } from 'es-toolkit'
+import type { CardUsage } from '../cards/card-usage.ts'
+import { findRuleDefect, type RuleDefect } from '../cards/rule-defects.ts'
 import { getFraction, getRatio } from '../statistics.ts'
 import { getAttackKey, type GameRecord, type KnockOut } from './game-record.ts'
 
 const POINTS_TO_WIN = 3
 /** A card that is used in fewer games than this counts as unusable. */
 const MIN_USE_RATE = 0.02
-/** Stands in for the printed damage of an attack whose value lies in its effect. */
-const MIN_ATTACK_DAMAGE = 30
+/** A Trainer that is played less often than this is either situational or misplayed. */
+const LOW_PLAY_RATE = 0.5
+/** A low play rate is this deck's fault when tier decks play the card this many times as often. */
+const MIN_PLAY_RATE_FACTOR = 2
+const MIN_REFERENCE_PLAY_RATE = 0.1
+const MIN_REFERENCE_GAME_COUNT = 30
 
-export type CardDefect = 'missing_stage' | 'missing_energy' | 'missing_evolution' | 'never_played'
+export type CardDefect = RuleDefect | 'never_played'
 
 /** What one card did in a sample of games. Rates and shares are fractions. */
 export interface CardProfile {
   card: Card
-  /** False when the games say nothing of its value: it is not simulated, or only real players find a use for it. */
+  /** False when the games say nothing of its value: it is not simulated, or the simulated player may misplay it. */
   isMeasured: boolean
   /** The games in which it was played, among those in which it was drawn. */
   playRate: number
+  /** `playRate` in the opposing tier decks. Null when they drew the card too rarely. */
+  referencePlayRate: number | null
   attackRate: number
   damageShare: number
   pointShare: number
@@ -42,11 +49,13 @@ export interface DeckSample {
   catalogue: Catalogue
   /** Opponents appear in proportion to their weight in the field. */
   games: GameRecord[]
-  /** The tournament list that the deck is a variant of, if any. */
-  tournamentList?: DeckList
+  /** When omitted, no card counts as played in tournaments. */
+  usage?: CardUsage
 }
 
 export interface DeckProfile extends DeckSample {
+  /** In slot order. */
+  copies: Card[]
   cards: CardProfile[]
   /** Null when the deck never attacked. */
   mainAttack: MainAttack | null
@@ -74,71 +83,85 @@ export function getMedianTurn(turns: readonly (number | undefined)[]): number {
   return definedTurns.length === 0 ? 1 : Math.max(1, Math.round(median(definedTurns)))
 }
 
-/** Requires both the rules and the games to show a defect, because effects can evolve or power a card in other ways. */
-function findStructuralDefect(sample: DeckSample, card: Card, playRate: number, attackRate: number): CardDefect | null {
-  const { deck, catalogue } = sample
-  const deckCards = listDistinctCards(deck, catalogue)
-  if (playRate < MIN_USE_RATE && listMissingStageNames(card, deckCards, catalogue).length > 0) return 'missing_stage'
+type CardStatistics = Omit<CardProfile, 'defect'>
 
-  const finalStages = deckCards.filter((deckCard) => listEvolutions(deckCard, deckCards, catalogue).length === 0)
-  if (!finalStages.includes(card)) return null
-  if (card.trainerKind === 'fossil') return 'missing_evolution'
-
-  const canAttack = (attacker: Card) => listPayableAttacks(attacker, deck.energyTypes).length > 0
-  if (card.attacks.length === 0 || canAttack(card)) return null
-  const hasOtherUse = card.ability ? finalStages.some(canAttack) : attackRate >= MIN_USE_RATE
-  return hasOtherUse ? null : 'missing_energy'
+/** Whether a Pokémon with an Ability is in the deck for nothing, because it cannot attack and supports no attacker. */
+function isIdleAbilityHolder({ deck, games, usage }: DeckSample, copies: Card[], card: Card): boolean {
+  const canAttack = (pokemon: Card) => listPayableAttacks(pokemon, deck.energyTypes).length > 0
+  if (!card.ability || canAttack(card)) return false
+  const isEarlierStage = copies.some(({ evolvesFrom }) => evolvesFrom === card.name)
+  const givesAssists = games.some(({ assists }) => assists.some(({ sourceId }) => sourceId === card.id))
+  return !copies.some(canAttack) || !(isEarlierStage || givesAssists || usage?.isPlayed(card))
 }
 
-function createCardProfiles(sample: DeckSample): CardProfile[] {
-  const { deck, catalogue, games, tournamentList } = sample
-  const tournamentCards = tournamentList ? listDistinctCards(tournamentList, catalogue) : []
+function findDefect(sample: DeckSample, copies: Card[], statistics: CardStatistics): CardDefect | null {
+  const { card, isMeasured, playRate, attackRate } = statistics
+  const ruleDefect = isIdleAbilityHolder(sample, copies, card)
+    ? 'missing_energy'
+    : findRuleDefect(card, { copies, energyTypes: sample.deck.energyTypes }, sample.catalogue)
+  // Effects can put a card into play or power it in ways that the rules do not foresee.
+  if (ruleDefect === 'missing_stage' && playRate >= MIN_USE_RATE) return null
+  if (ruleDefect === 'missing_energy' && attackRate >= MIN_USE_RATE) return null
+  return ruleDefect ?? (isMeasured && playRate < MIN_USE_RATE ? 'never_played' : null)
+}
+
+function measureReferencePlayRate(games: GameRecord[], card: Card): number | null {
+  const plays = games.flatMap((game) => game.opponentTrainerPlays[card.id] ?? [])
+  return plays.length < MIN_REFERENCE_GAME_COUNT ? null : getFraction(plays, Boolean)
+}
+
+/** Whether tournament players value a Trainer for which the simulated player finds little use in any deck. */
+function mayBeMisplayed(
+  { usage }: DeckSample,
+  card: Card,
+  playRate: number,
+  referencePlayRate: number | null,
+): boolean {
+  if (card.type !== 'trainer' || playRate >= LOW_PLAY_RATE || !usage?.isPlayed(card)) return false
+  return (referencePlayRate ?? 0) < Math.max(MIN_REFERENCE_PLAY_RATE, MIN_PLAY_RATE_FACTOR * playRate)
+}
+
+function createCardProfiles(sample: DeckSample, copies: Card[]): CardProfile[] {
+  const { games } = sample
   const taken = games.flatMap((game) => game.knockOutsTaken)
   const conceded = games.flatMap((game) => game.knockOutsConceded)
   const totalDamage = sumBy(games, (game) => sum(Object.values(game.damageDealt)))
 
-  return listDistinctCards(deck, catalogue).map((card) => {
+  return uniq(copies).map((card) => {
     const drawnGames = games.filter((game) => card.id in game.drawTurns || card.id in game.playTurns)
     const playRate = getFraction(drawnGames, (game) => card.id in game.playTurns)
-    const attackRate = getFraction(games, (game) => game.attacks.some(({ cardId }) => cardId === card.id))
+    const referencePlayRate = measureReferencePlayRate(games, card)
     const damage = sumBy(games, (game) => game.damageDealt[card.id] ?? 0)
-    const isNeverPlayed = playRate < MIN_USE_RATE
-    const isMeasured = isCardSimulated(card) && !(isNeverPlayed && tournamentCards.includes(card))
-    const structuralDefect = findStructuralDefect(sample, card, playRate, attackRate)
-    return {
+    const statistics = {
       card,
-      isMeasured,
+      isMeasured: isCardSimulated(card) && !mayBeMisplayed(sample, card, playRate, referencePlayRate),
       playRate,
-      attackRate,
+      referencePlayRate,
+      attackRate: getFraction(games, (game) => game.attacks.some(({ cardId }) => cardId === card.id)),
       damageShare: getRatio(damage, totalDamage),
       pointShare: getPointShare(taken, ({ sourceId }) => sourceId === card.id),
       concededPointShare: getPointShare(conceded, ({ cardId }) => cardId === card.id),
-      defect: structuralDefect ?? (isMeasured && isNeverPlayed ? 'never_played' : null),
     }
+    return { ...statistics, defect: findDefect(sample, copies, statistics) }
   })
 }
 
-function findMainAttack(cards: CardProfile[], games: GameRecord[]): MainAttack | null {
-  const attackers = cards.filter(({ attackRate }) => attackRate > 0)
-  const card = maxBy(attackers, ({ attackRate, damageShare, pointShare }) => {
-    // The factor discounts a Pokémon whose damage comes from its Ability.
-    return Math.sqrt(attackRate) * (damageShare + pointShare)
-  })?.card
-  if (!card) return null
+function findMainAttack({ games, catalogue }: DeckSample): MainAttack | null {
+  const allUses = games.flatMap((game) => game.attacks)
+  const usesByKey = groupBy(allUses, ({ cardId, attackIndex }) => getAttackKey(cardId, attackIndex))
+  // The exponent prefers the attack that the deck builds towards to a cheap one that it uses on the way.
+  const mainUses = maxBy(Object.values(usesByKey), (uses) => sumBy(uses, ({ damage }) => damage ** 1.5))
+  const use = mainUses?.[0]
+  const card = use && catalogue.findCard(use.cardId)
+  const attack = use && card?.attacks[use.attackIndex]
+  if (!card || !attack) return null
 
-  const uses = games.flatMap((game) => game.attacks).filter(({ cardId }) => cardId === card.id)
-  const attack = maxBy(card.attacks, (candidate) => {
-    const useCount = uses.filter(({ attackIndex }) => card.attacks[attackIndex] === candidate).length
-    // Squaring prefers the attack that the deck builds towards to a cheap one that it uses on the way.
-    return useCount * Math.max(candidate.damage, MIN_ATTACK_DAMAGE) ** 2
-  })
-  if (!attack) return null
-
-  const key = getAttackKey(card.id, card.attacks.indexOf(attack))
+  const key = getAttackKey(card.id, use.attackIndex)
   return { card, attack, key, medianReadyTurn: getMedianTurn(games.map((game) => game.readyTurns[key])) }
 }
 
 export function createDeckProfile(sample: DeckSample): DeckProfile {
-  const cards = createCardProfiles(sample)
-  return { ...sample, cards, mainAttack: findMainAttack(cards, sample.games) }
+  const copies = listCopies(sample.deck, sample.catalogue)
+  const cards = createCardProfiles(sample, copies)
+  return { ...sample, copies, cards, mainAttack: findMainAttack(sample) }
 }

@@ -4,8 +4,9 @@
  * - `draw`: the source moves the target from the deck to the hand or the Bench.
  * - `evolution`: the source evolves a Pokémon into the target.
  * - `damage`, `switch`: the source damages, or switches in, a Pokémon that the target then knocks out.
+ * - `bonus`: the source is an Item or Supporter that raises the damage of a turn in which the target scores.
  */
-export type AssistKind = 'energy' | 'healing' | 'tool' | 'draw' | 'evolution' | 'damage' | 'switch'
+export type AssistKind = 'energy' | 'healing' | 'tool' | 'draw' | 'evolution' | 'damage' | 'switch' | 'bonus'
 
 export interface Assist {
   kind: AssistKind
@@ -19,6 +20,8 @@ export interface AttackUse {
   cardId: string
   attackIndex: number
   turn: number
+  /** Dealt to all of the other player's Pokémon. */
+  damage: number
 }
 
 export interface KnockOut {
@@ -44,6 +47,10 @@ export interface GameRecord {
   readyTurns: Record<string, number>
   /** By card id, the damage dealt to the opponent's Pokémon. */
   damageDealt: Record<string, number>
+  /** By opposing card id, the damage that it dealt other than by an attack on the Active Pokémon. */
+  chipDamageTaken: Record<string, number>
+  /** For each Trainer that the opponent drew, whether they played a copy. */
+  opponentTrainerPlays: Record<string, boolean>
   attacks: AttackUse[]
   opponentAttacks: AttackUse[]
   knockOutsTaken: KnockOut[]

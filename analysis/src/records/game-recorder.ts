@@ -4,12 +4,14 @@ import {
   getCardOwner,
   getPokemonOwner,
   Outcome,
+  toCardIndex,
   type CardIndex,
   type DamageCause,
   type GameObserver,
   type GameView,
   type PokemonIndex,
 } from '@deck/sim'
+import { listRoles } from '../cards/card-roles.ts'
 import { getAttackKey, type Assist, type AssistKind, type GameRecord } from './game-record.ts'
 
 /** The recorded player. Its card indexes equal its slots, and its Pokémon indexes start at 0. */
@@ -35,6 +37,8 @@ function createEmptyRecord(): GameRecord {
     playTurns: {},
     readyTurns: {},
     damageDealt: {},
+    chipDamageTaken: {},
+    opponentTrainerPlays: {},
     attacks: [],
     opponentAttacks: [],
     knockOutsTaken: [],
@@ -59,6 +63,8 @@ export class GameRecorder implements GameObserver {
   /** The own card whose effect is resolving. */
   #actingCard: CardIndex = NONE
   #forcedSwitch: { pokemon: PokemonIndex; source: CardIndex } | null = null
+  /** The own Item or Supporter that raises this turn's damage. */
+  #bonusCard: CardIndex = NONE
 
   onGameStart(view: GameView): void {
     this.#view = view
@@ -66,17 +72,17 @@ export class GameRecorder implements GameObserver {
   }
 
   onOpeningHand(player: number, handMask: number): void {
-    if (player !== PLAYER) return
     for (let slot = 0; slot < DECK_SIZE; slot++) {
       if ((handMask & (1 << slot)) === 0) continue
-      this.#record.openingHandIds.push(this.#getCardId(slot))
-      this.#record.drawTurns[this.#getCardId(slot)] = 0
+      if (player === PLAYER) this.#record.openingHandIds.push(this.#getCardId(slot))
+      this.#recordDraw(toCardIndex(player, slot))
     }
   }
 
   onTurnStart(_player: number, turn: number): void {
     this.#actingCard = NONE
     this.#forcedSwitch = null
+    this.#bonusCard = NONE
     if (turn === 1) this.#record.starterId = this.#getPokemonCardId(this.#view.getActive(PLAYER))
   }
 
@@ -86,16 +92,18 @@ export class GameRecorder implements GameObserver {
   }
 
   onDraw(card: CardIndex, source: CardIndex): void {
-    if (!isOwnCard(card)) return
-    this.#record.drawTurns[this.#getCardId(card)] ??= this.#countTurns(PLAYER)
-    if (isOwnCard(source)) this.#addAssist('draw', source, card)
+    this.#recordDraw(card)
+    if (isOwnCard(card) && isOwnCard(source)) this.#addAssist('draw', source, card)
   }
 
   onCardPlayed(card: CardIndex, target: PokemonIndex): void {
     this.#recordPlay(card, target)
     if (!isOwnCard(card)) return
     this.#actingCard = card
-    if (this.#view.getCard(card).trainerKind === 'tool') this.#assistPokemon('tool', card, target)
+    const definition = this.#view.getCard(card)
+    if (definition.trainerKind === 'tool') this.#assistPokemon('tool', card, target)
+    const isOneTurnEffect = definition.trainerKind === 'item' || definition.trainerKind === 'supporter'
+    if (isOneTurnEffect && listRoles(definition).includes('damageBonus')) this.#bonusCard = card
   }
 
   onCardPutIntoPlay(card: CardIndex, target: PokemonIndex, source: CardIndex): void {
@@ -124,7 +132,7 @@ export class GameRecorder implements GameObserver {
   onAttack(attacker: PokemonIndex, card: CardIndex, attackIndex: number): void {
     const player = getPokemonOwner(attacker)
     const attacks = player === PLAYER ? this.#record.attacks : this.#record.opponentAttacks
-    attacks.push({ cardId: this.#getCardId(card), attackIndex, turn: this.#countTurns(player) })
+    attacks.push({ cardId: this.#getCardId(card), attackIndex, turn: this.#countTurns(player), damage: 0 })
     if (player !== PLAYER) return
     this.#actingCard = card
     // The attack may discard its Energy or end the game before the turn ends.
@@ -132,11 +140,17 @@ export class GameRecorder implements GameObserver {
   }
 
   onDamage(target: PokemonIndex, amount: number, source: CardIndex, cause: DamageCause): void {
-    if (getPokemonOwner(target) !== OPPONENT || !isOwnCard(source)) return
+    const owner = getPokemonOwner(target)
+    if (source === NONE || getCardOwner(source) === owner) return
     const sourceId = this.#getCardId(source)
-    this.#record.damageDealt[sourceId] = (this.#record.damageDealt[sourceId] ?? 0) + amount
-    const isOrdinaryAttack = cause === 'attack' && target === this.#view.getActive(OPPONENT)
-    if (!isOrdinaryAttack) this.#pendingAssists.get(target)?.push({ kind: 'damage', sourceId, amount })
+    const { damageDealt, chipDamageTaken, attacks, opponentAttacks } = this.#record
+    if (owner === OPPONENT) damageDealt[sourceId] = (damageDealt[sourceId] ?? 0) + amount
+    const attack = (owner === OPPONENT ? attacks : opponentAttacks).at(-1)
+    if (attack && (cause === 'attack' || cause === 'attackEffect')) attack.damage += amount
+
+    if (cause === 'attack' && target === this.#view.getActive(owner)) return
+    if (owner === OPPONENT) this.#pendingAssists.get(target)?.push({ kind: 'damage', sourceId, amount })
+    else chipDamageTaken[sourceId] = (chipDamageTaken[sourceId] ?? 0) + amount
   }
 
   onKnockOut(target: PokemonIndex, card: CardIndex, source: CardIndex, points: number): void {
@@ -150,6 +164,7 @@ export class GameRecorder implements GameObserver {
       this.#record.assists.push({ ...assist, targetId: sourceId })
     }
     if (this.#forcedSwitch?.pokemon === target) this.#addAssist('switch', this.#forcedSwitch.source, source)
+    if (this.#bonusCard !== NONE) this.#addAssist('bonus', this.#bonusCard, source)
   }
 
   onGameEnd(outcome: Outcome): void {
@@ -175,9 +190,16 @@ export class GameRecorder implements GameObserver {
     return player === firstPlayer ? Math.ceil(turn / 2) : Math.floor(turn / 2)
   }
 
+  #recordDraw(card: CardIndex): void {
+    const { id, type } = this.#view.getCard(card)
+    if (isOwnCard(card)) this.#record.drawTurns[id] ??= this.#countTurns(PLAYER)
+    else if (type === 'trainer') this.#record.opponentTrainerPlays[id] ??= false
+  }
+
   #recordPlay(card: CardIndex, target: PokemonIndex): void {
     const definition = this.#view.getCard(card)
     if (isOwnCard(card)) this.#record.playTurns[definition.id] ??= this.#countTurns(PLAYER)
+    else if (definition.type === 'trainer') this.#record.opponentTrainerPlays[definition.id] = true
 
     if (definition.evolvesFrom) {
       for (const assist of this.#receivedAssists.get(target) ?? []) assist.targetId = definition.id

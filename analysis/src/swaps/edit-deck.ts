@@ -1,23 +1,35 @@
 import { applyDeckEdit, type DeckEdit } from '@deck/domain/analyses'
-import type { Catalogue } from '@deck/domain/cards'
-import { countCopies, findDeckProblems, type DeckList } from '@deck/domain/decks'
-import { listCopies, listDistinctCards, subtractCopies } from '../deck-cards.ts'
-import { listStrandedCards } from '../deck-structure.ts'
-import type { ShortlistContext } from './swap-context.ts'
+import type { Card, Catalogue } from '@deck/domain/cards'
+import { findDeckProblems, type DeckList } from '@deck/domain/decks'
+import { listCopies, subtractCopies } from '@deck/domain/hints'
+import { listDeadCopies } from '../cards/rule-defects.ts'
 
-/** Whether `edit` leaves a legal deck of allowed cards, in which no further Evolution lacks an earlier stage. */
-export function isValidEdit(
-  { profile: { deck, catalogue }, allowedCopies }: ShortlistContext,
-  edit: DeckEdit,
-): boolean {
+export function listDeadDeckCopies(deck: DeckList, catalogue: Catalogue): Card[] {
+  return listDeadCopies({ copies: listCopies(deck, catalogue), energyTypes: deck.energyTypes }, catalogue)
+}
+
+/** Whether `edit` leaves a legal deck with no new dead card. A change of energy alone must not raise their number. */
+export function isValidEdit(deck: DeckList, edit: DeckEdit, catalogue: Catalogue): boolean {
   const edited = applyDeckEdit(deck, edit, catalogue)
   if (!edited || findDeckProblems(edited, catalogue).length > 0) return false
+  const [deadBefore, deadAfter] = [listDeadDeckCopies(deck, catalogue), listDeadDeckCopies(edited, catalogue)]
+  if (edit.changes.length === 0) return deadAfter.length <= deadBefore.length
+  return subtractCopies(deadAfter, deadBefore).length === 0
+}
 
-  const isAllowed = (cardId: string) =>
-    !allowedCopies || countCopies(edited.cards, cardId, catalogue) <= (allowedCopies[cardId] ?? 0)
-  const listStranded = (list: DeckList) => listStrandedCards(listDistinctCards(list, catalogue), catalogue)
-  const newlyStranded = subtractCopies(listStranded(edited), listStranded(deck))
-  return newlyStranded.length === 0 && edit.changes.every(({ add }) => isAllowed(add))
+export function combineEdits(edits: readonly DeckEdit[]): DeckEdit {
+  return {
+    changes: edits.flatMap(({ changes }) => changes),
+    energyTypes: edits.find(({ energyTypes }) => energyTypes)?.energyTypes ?? null,
+  }
+}
+
+/** Returns the edit that restores `deck` after `edit`. */
+export function invertEdit(deck: DeckList, { changes, energyTypes }: DeckEdit): DeckEdit {
+  return {
+    changes: changes.map(({ remove, add }) => ({ remove: add, add: remove })),
+    energyTypes: energyTypes && deck.energyTypes,
+  }
 }
 
 /** Puts each added card into the slot of the removed one, so that all other cards are drawn in the same order. */

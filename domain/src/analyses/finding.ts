@@ -15,6 +15,14 @@ export interface Finding {
   parameters: Record<string, FindingParameter>
 }
 
+export function createFinding(code: FindingCode, parameters: Record<string, FindingParameter>): Finding {
+  return { code, parameters }
+}
+
+export function referToCards(...cardIds: string[]): FindingParameter {
+  return { cardIds }
+}
+
 export function isKnownFinding(finding: Finding): boolean {
   return finding.code in templates.codes
 }

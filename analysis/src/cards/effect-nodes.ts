@@ -1,0 +1,31 @@
+import type { Card } from '@deck/domain/cards'
+import { resolveCardEffects } from '@deck/sim'
+import type { Modifier, Step } from '@deck/sim/language'
+
+/** Returns every object nested in `value`, except those under `skippedKeys`. A card's effects are plain data. */
+export function listNodes(value: unknown, skippedKeys: readonly string[] = []): object[] {
+  if (typeof value !== 'object' || value === null) return []
+  const children = Object.entries(value).flatMap(([key, child]) =>
+    skippedKeys.includes(key) ? [] : listNodes(child, skippedKeys),
+  )
+  return Array.isArray(value) ? children : [value, ...children]
+}
+
+export function listSteps(effects: unknown): Step[] {
+  return listNodes(effects).filter((node): node is Step => 'verb' in node)
+}
+
+export function listModifiers(effects: unknown): Modifier[] {
+  return listNodes(effects).filter((node): node is Modifier => 'kind' in node && node.kind === 'modifier')
+}
+
+/** The cache is weak, so that the cards of a replaced catalogue can be collected. */
+export function memoizeByCard<Value>(compute: (card: Card) => Value): (card: Card) => Value {
+  const cache = new WeakMap<Card, Value>()
+  return (card) => {
+    if (!cache.has(card)) cache.set(card, compute(card))
+    return cache.get(card) as Value
+  }
+}
+
+export const listVerbs = memoizeByCard((card) => listSteps(resolveCardEffects(card)).map(({ verb }) => verb))

@@ -1,0 +1,41 @@
+import {
+  createFinding,
+  MIN_RECOMMENDATION_COUNT,
+  RECOMMENDATION_LIMIT,
+  type Recommendation,
+} from '@deck/domain/analyses'
+import { partition } from 'es-toolkit'
+import { findPlayTips } from './findings/play-tips.ts'
+import { studyDeck, type DeckStudy } from './study-deck.ts'
+import { findEnergyChange } from './swaps/energy-change.ts'
+import { findImprovements } from './swaps/improvements.ts'
+import { findTradeOffs } from './swaps/trade-offs.ts'
+
+const MAX_PLAY_TIP_COUNT = 3
+
+async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Promise<Recommendation[]> {
+  const [minCount, maxCount] = [MIN_RECOMMENDATION_COUNT - earlierCount, RECOMMENDATION_LIMIT.pro - earlierCount]
+  const improvements = await findImprovements(study, maxCount)
+  const techSwaps = await findTradeOffs(study, improvements, minCount - improvements.length)
+  const swaps = [...improvements, ...partition(techSwaps, ({ kind }) => kind === 'improvement').flat()]
+
+  // Advice on playing a list that needs rebuilding is given only to reach the minimum count.
+  const needsRebuilding = earlierCount > 0 || improvements.length >= minCount
+  const tipCount = Math.min(MAX_PLAY_TIP_COUNT, (needsRebuilding ? minCount : maxCount) - swaps.length)
+  return [...swaps, ...findPlayTips(study, improvements).slice(0, Math.max(0, tipCount))]
+}
+
+/** Returns 3 to 6 recommendations, the worst flaw first. */
+export async function findRecommendations(study: DeckStudy): Promise<Recommendation[]> {
+  study.setStage('swaps')
+  const energyChange = await findEnergyChange(study)
+  if (!energyChange?.energyTypes) return recommendSwapsAndPlay(study, 0)
+
+  // Games with the wrong energy say little about the cards, so all other advice is measured with the new energy.
+  const { energyTypes } = energyChange
+  const budget = { ...study.budget, fieldGameCount: study.budget.fieldGameCount / 2, minGamesPerOpponent: 0 }
+  const repaired = await studyDeck({ ...study, budget }, { ...study.profile.deck, energyTypes })
+  const condition = createFinding('edit_after_energy_change', { types: { types: energyTypes } })
+  const others = await recommendSwapsAndPlay(repaired, 1)
+  return [energyChange, ...others.map((other) => ({ ...other, reasons: [...other.reasons, condition] }))]
+}

@@ -1,0 +1,50 @@
+import type { DeckEdit } from '@deck/domain/analyses'
+import type { Card } from '@deck/domain/cards'
+import { getDeckKey, type DeckList } from '@deck/domain/decks'
+import { getArchetypeDeck } from '@deck/domain/meta'
+import { listRoles, type CardRole } from '../cards/card-roles.ts'
+import { getCard } from '../deck-cards.ts'
+import type { DeckStudy } from '../study-deck.ts'
+import { editInPlace, invertEdit, isValidEdit } from './edit-deck.ts'
+
+const hasRole = (card: Card, ...roles: CardRole[]) => listRoles(card).some((role) => roles.includes(role))
+
+/** For each role of a tech card, the opposing cards that it answers. */
+const IS_ANSWERED_BY_ROLE: Partial<Record<CardRole, (opposingCard: Card) => boolean>> = {
+  toolRemoval: ({ trainerKind }) => trainerKind === 'tool' || trainerKind === 'stadium',
+  cure: (card) => hasRole(card, 'condition'),
+  damagePrevention: (card) => hasRole(card, 'benchDamage'),
+  healing: (card) => hasRole(card, 'chipDamage', 'benchDamage'),
+  handDisruption: (card) => card.stage === 'stage2' || hasRole(card, 'evolution'),
+  gust: ({ retreat, ability }) => ability !== null && (retreat ?? 0) >= 2,
+  damageBonus: ({ isEx }) => isEx,
+  durability: ({ isEx, attacks }) => isEx && attacks.some(({ damage }) => damage < 100),
+}
+
+/** A tech card is a tournament-played Trainer that answers opposing cards, and is no part of its deck's set-up. */
+export function isTechCard({ usage }: DeckStudy, card: Card): boolean {
+  const roles = card.type === 'trainer' && usage.isPlayed(card) ? listRoles(card) : []
+  return roles.length > 0 && roles.every((role) => role in IS_ANSWERED_BY_ROLE)
+}
+
+export function countAnsweredCopies(techCard: Card, opposingCopies: readonly Card[]): number {
+  return opposingCopies.filter((card) => listRoles(techCard).some((role) => IS_ANSWERED_BY_ROLE[role]?.(card))).length
+}
+
+export function isTierList({ field, catalogue }: DeckStudy, deck: DeckList): boolean {
+  const key = getDeckKey(deck, catalogue)
+  return field.some(({ archetype }) => getDeckKey(getArchetypeDeck(archetype), catalogue) === key)
+}
+
+/**
+ * Whether `edit` only turns a tier list with one exchanged tech card back into that list. Such a deck may follow an
+ * earlier trade-off, so it is taken as a deliberate choice.
+ */
+export function revertsTechSwap(study: DeckStudy, edit: DeckEdit): boolean {
+  const { deck, catalogue } = study.profile
+  const [change, ...otherChanges] = edit.changes
+  if (!change || otherChanges.length > 0) return false
+  if (![change.remove, change.add].every((cardId) => isTechCard(study, getCard(cardId, catalogue)))) return false
+  const edited = editInPlace(deck, edit, catalogue)
+  return isTierList(study, edited) && isValidEdit(edited, invertEdit(deck, edit), catalogue)
+}

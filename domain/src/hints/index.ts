@@ -1,0 +1,5 @@
+export * from './deck-copies.ts'
+export * from './deck-structure.ts'
+export * from './find-hints.ts'
+export * from './nearest-list.ts'
+export * from './opening-hand.ts'
