@@ -12,4 +12,12 @@ prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsse
 export const browserPictures: Pictures = {
   ...pictures,
   scanQrCodes: async (uri) => (await scanFromURLAsync(uri, ['qr'])).map(({ data }) => data),
+
+  capturePng(view, size) {
+    // html2canvas blurs an element that an animation has moved to a fractional offset.
+    const element = view as unknown as HTMLElement
+    element.style.top = '0'
+    element.style.top = `${-(element.getBoundingClientRect().top % 1)}px`
+    return pictures.capturePng(view, size)
+  },
 }

@@ -9,18 +9,21 @@ export function listNameKeys(card: Card): string[] {
   return [...new Set([...names].map(getTextKey))]
 }
 
-const getCardsByNameKey = memoizeByCatalogue((catalogue) => {
-  const cardsByNameKey = new Map<string, Card[]>()
-  for (const card of catalogue.cards) {
-    for (const key of listNameKeys(card)) cardsByNameKey.set(key, [...(cardsByNameKey.get(key) ?? []), card])
+function groupCards(cards: Card[], listKeys: (card: Card) => string[]): Map<string, Card[]> {
+  const cardsByKey = new Map<string, Card[]>()
+  for (const card of cards) {
+    for (const key of listKeys(card)) cardsByKey.set(key, [...(cardsByKey.get(key) ?? []), card])
   }
-  return cardsByNameKey
+  return cardsByKey
+}
+
+/** Built on first use. Calling it early keeps that cost out of the first import. */
+export const getCardsByNameKey = memoizeByCatalogue(({ cards }) => {
+  const cardsByEnglishKey = groupCards(cards, (card) => [getTextKey(card.name)])
+  return new Map([...groupCards(cards, listNameKeys), ...cardsByEnglishKey])
 })
 
 /** Returns the playable cards called `name`, in release order. An English name takes precedence over translations. */
 export function findCardsByName(name: string, catalogue: Catalogue): Card[] {
-  const key = getTextKey(name)
-  const cards = getCardsByNameKey(catalogue).get(key) ?? []
-  const englishMatches = cards.filter((card) => getTextKey(card.name) === key)
-  return englishMatches.length > 0 ? englishMatches : cards
+  return getCardsByNameKey(catalogue).get(getTextKey(name))?.slice() ?? []
 }

@@ -1,13 +1,19 @@
 import { findCardsByName, formatPrintingId, getTextKey, type Catalogue, type Printing } from '../cards/index.ts'
 import { memoizeByCatalogue } from '../cards/memoize-by-catalogue.ts'
 
+interface WrittenId {
+  text: string
+  setCode: string
+  printingId: string
+}
+
 /** The parts of one list item, such as `2 Poké Ball P-A 5`. */
 export interface CardReference {
   /** Null when the item states no count. */
   count: number | null
   /** Empty when the item has only an id. */
   name: string
-  id: { text: string; setCode: string; printingId: string } | null
+  id: WrittenId | null
 }
 
 const SET_AND_NUMBER = /(?<![\p{L}\d])((?:promo|p)[- ]?[a-z]|[a-z]{1,4}\d{0,2}[a-z]?)[\s\-–#/_]+(\d{1,4})(?![\dx])/giu
@@ -45,8 +51,13 @@ const getSetCodesByKey = memoizeByCatalogue(
 /** Finds the printing for any spelling of an id alone, such as `A1-1` or `PROMO-A-007`. */
 export function findPrintingByText(idText: string, catalogue: Catalogue): Printing | undefined {
   const [, writtenSetCode = '', number] = ID_ALONE.exec(idText) ?? []
-  const setCode = getSetCodesByKey(catalogue).get(getSetKey(writtenSetCode))
+  const setCode = findSetCode(writtenSetCode, catalogue)
   return setCode ? catalogue.findPrinting(formatPrintingId(setCode, Number(number))) : undefined
+}
+
+/** Returns the catalogue's spelling of a set code, such as `P-A` for `promo-a`. */
+export function findSetCode(text: string, catalogue: Catalogue): string | undefined {
+  return getSetCodesByKey(catalogue).get(getSetKey(text))
 }
 
 function trimName(name: string): string {
@@ -64,27 +75,35 @@ function matchCountPatterns(text: string, patterns: RegExp[]) {
 function splitCountAndName(text: string, catalogue: Catalogue): Omit<CardReference, 'id'> {
   const withoutCount = { count: null, name: trimName(text) }
   const explicitSplits = matchCountPatterns(withoutCount.name, EXPLICIT_COUNT_PATTERNS)
-  const splits = [withoutCount, ...explicitSplits, ...matchCountPatterns(withoutCount.name, LOOSE_COUNT_PATTERNS)]
-  return splits.find(({ name }) => findCardsByName(name, catalogue).length > 0) ?? explicitSplits[0] ?? withoutCount
+  const hasCardName = ({ name }: { name: string }) => findCardsByName(name, catalogue).length > 0
+  return (
+    explicitSplits.find(hasCardName) ??
+    [withoutCount, ...matchCountPatterns(withoutCount.name, LOOSE_COUNT_PATTERNS)].find(hasCardName) ??
+    explicitSplits[0] ??
+    withoutCount
+  )
+}
+
+function listWrittenIds(text: string, catalogue: Catalogue): WrittenId[] {
+  return [...text.matchAll(SET_AND_NUMBER)].map(([idText, writtenSetCode = '', number]) => {
+    const setCode = findSetCode(writtenSetCode, catalogue) ?? writtenSetCode
+    return { text: idText, setCode, printingId: formatPrintingId(setCode, Number(number)) }
+  })
 }
 
 export function parseCardReference(text: string, catalogue: Catalogue): CardReference {
-  const referencesWithId = [...text.matchAll(SET_AND_NUMBER)].map(([idText, writtenSetCode = '', number]) => {
-    const setCode = getSetCodesByKey(catalogue).get(getSetKey(writtenSetCode)) ?? writtenSetCode
-    return {
-      ...splitCountAndName(text.replace(idText, ''), catalogue),
-      id: { text: idText, setCode, printingId: formatPrintingId(setCode, Number(number)) },
-    }
-  })
-  const [withKnownSet, ...others] = referencesWithId.filter(({ id }) => catalogue.findExpansion(id.setCode))
-  const hasSeveralIds = others.some(({ id }) => id.printingId !== withKnownSet?.id.printingId)
-  if (withKnownSet && !hasSeveralIds) return withKnownSet
+  if (!/\d/.test(text)) return { count: null, name: trimName(text), id: null }
+  const ids = listWrittenIds(text, catalogue)
+  const splitAroundId = (id: WrittenId) => ({ ...splitCountAndName(text.replace(id.text, ''), catalogue), id })
+  const [knownSetId, ...otherIds] = ids.filter(({ setCode }) => catalogue.findExpansion(setCode))
+  const hasSeveralIds = otherIds.some(({ printingId }) => printingId !== knownSetId?.printingId)
+  if (knownSetId && !hasSeveralIds) return splitAroundId(knownSetId)
 
   const withoutId = { ...splitCountAndName(text, catalogue), id: null }
-  if (hasSeveralIds || findCardsByName(withoutId.name, catalogue).length > 0) return withoutId
+  if (ids.length === 0 || hasSeveralIds || findCardsByName(withoutId.name, catalogue).length > 0) return withoutId
 
-  const withUnknownSet = referencesWithId.find(
-    ({ id, count }) => POCKET_SET_CODE.test(id.setCode) || (count !== null && isPaperSetCode(id.setCode)),
-  )
+  const withUnknownSet = ids
+    .map(splitAroundId)
+    .find(({ id, count }) => POCKET_SET_CODE.test(id.setCode) || (count !== null && isPaperSetCode(id.setCode)))
   return withUnknownSet ?? withoutId
 }

@@ -2,6 +2,8 @@ import { splitIntoWords } from '../cards/index.ts'
 
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu
 const MARKDOWN_EMPHASIS = /```\w*|`|\*\*|__/g
+/** Gender signs are part of card names, and U+FFFD marks a decoding error. */
+const PICTOGRAPHS = /(?![♀♂\ufffd])\p{So}|\p{Me}|\ufe0f/gu
 const LIST_MARKER = /^(?:[\s>*•·\-–—]+|\d{1,2}[.)] )/
 const CARD_LINK = /https?:\/\/[^\s/]{1,80}\/cards\/([\w-]{1,12})\/(\d{1,4})[^\s,;]*/gi
 const IMAGE_ALT_TEXT = /pok[eé]mon tcg pocket ?- ?([\w-]{1,12} \d{1,4}) card/gi
@@ -14,8 +16,9 @@ const SECTION_WORDS = new Set(
 
 /** Recognises `Pokémon: 10`, `Trainers (13)` and `[pokemon]`. */
 export function isSectionHeader(text: string): boolean {
-  const words = splitIntoWords(text).filter((word) => !/^\d+$/.test(word))
-  return words.length > 0 && words.every((word) => SECTION_WORDS.has(word))
+  const words = splitIntoWords(text)
+  const isSectionWord = (word: string) => SECTION_WORDS.has(word)
+  return words.some(isSectionWord) && words.every((word) => isSectionWord(word) || /^\d+$/.test(word))
 }
 
 export function removeInvisibleCharacters(text: string): string {
@@ -30,8 +33,9 @@ export function splitIntoCleanLines(text: string): string[] {
     .replace(CARD_LINK, '$1 $2')
     .replace(IMAGE_ALT_TEXT, '$1')
     .replace(/[×✕✖]/g, 'x')
+    .replace(PICTOGRAPHS, '')
     .replace(/ +/g, ' ')
     .split(/[\r\n\u2028\u2029]+/)
     .map((line) => line.replace(LIST_MARKER, '').trim())
-    .filter((line) => splitIntoWords(line).length > 0)
+    .filter((line) => /[\p{L}\p{N}]/u.test(line))
 }

@@ -31,6 +31,7 @@ function listValueWords(text: string): string[] {
 
 /** Parses `Energy: Fire, Water`, `Fire Energy` or a bare type name. Returns null for any other text. */
 export function parseEnergyClause(text: string): EnergyClause | null {
+  if (!splitIntoWords(text).some((word) => ENERGY_LABELS.has(word) || TYPES_BY_WORD.has(word))) return null
   const [label = ''] = text.split(/[:=(]/)
   const hasLabel = splitIntoWords(label).some((word) => ENERGY_LABELS.has(word)) && listValueWords(label).length === 0
   const words = listValueWords(text)

@@ -4,9 +4,11 @@ import { parseCardReference, type CardReference } from './card-reference.ts'
 import { isSectionHeader, splitIntoCleanLines } from './clean-lines.ts'
 import { addCardsToReading, createEmptyReading, type DeckReading } from './deck-reading.ts'
 import { parseEnergyClause, type EnergyClause } from './energy-clause.ts'
+import { parseTableRow } from './table-row.ts'
 
 /** No card reference is longer. The limit also bounds the cost of the patterns that parse one. */
 const MAX_ITEM_LENGTH = 120
+const MAX_TABLE_COLUMNS = 20
 /** The second alternative separates `A2 150 2 Sabrina` in a list that has lost its line breaks. */
 const ITEM_SEPARATORS = /[,;\t、]+|(?<=\d) (?=[12]x? \p{L}|Energy:)/u
 const DECK_NAME_LINE = /^(?:deck ?name|name|deck|title) ?: ?(.*\p{L}.*)$/iu
@@ -41,20 +43,37 @@ function isSingleCard(item: ListItem, catalogue: Catalogue): boolean {
   return item.reference.name === '' || findCardsByName(item.reference.name, catalogue).length > 0
 }
 
+function parseCells(cells: string[], catalogue: Catalogue): ListItem[] {
+  const wholeLineItems = parseItem(cells.join(' '), catalogue)
+  const [wholeLineItem] = wholeLineItems
+  if (!wholeLineItem || cells.length === 1 || isSingleCard(wholeLineItem, catalogue)) return wholeLineItems
+
+  const row = cells.length <= MAX_TABLE_COLUMNS ? parseTableRow(cells, catalogue) : null
+  const items = (row ? [row.text, ...row.otherCells] : cells).flatMap((cell) => parseItem(cell, catalogue))
+  // A table's type column states the type of a Pokémon, which need not be the deck's energy.
+  if (row) return items.filter((item) => item.kind !== 'energy')
+  const isEnergyLine = wholeLineItem.kind === 'energy' && !items.some((item) => item.kind === 'card')
+  return isEnergyLine ? wholeLineItems : items
+}
+
+/** Removes the `Trainers:` of `Trainers: 2 Sabrina, 1 Cyrus`. */
+function removeSectionLabel(line: string): string {
+  const colonIndex = line.indexOf(':')
+  if (colonIndex < 0 || !isSectionHeader(line.slice(0, colonIndex))) return line
+  return isSectionHeader(line) ? '' : line.slice(colonIndex + 1)
+}
+
 function parseLine(line: string, catalogue: Catalogue): ListItem[] {
-  if (isSectionHeader(line)) return []
   const deckName = DECK_NAME_LINE.exec(line)?.[1]
   if (deckName && !/^\d/.test(deckName)) return [{ kind: 'name', text: deckName }]
 
-  const [label = ''] = line.split(':')
-  const content = isSectionHeader(label) ? line.slice(label.length + 1) : line
-  const cells = content.split(ITEM_SEPARATORS).map((cell) => cell.replaceAll('"', '').trim())
-  const [wholeLineItem] = parseItem(cells.join(' '), catalogue)
-  if (wholeLineItem && isSingleCard(wholeLineItem, catalogue)) return [wholeLineItem]
-
-  const items = cells.flatMap((cell) => parseItem(cell, catalogue))
-  if (wholeLineItem?.kind === 'energy' && !items.some((item) => item.kind === 'card')) return [wholeLineItem]
-  return items.every((item) => item.kind === 'remark') ? [{ kind: 'remark', text: line }] : items
+  const cells = removeSectionLabel(line).replaceAll('"', '').split(ITEM_SEPARATORS)
+  const items = parseCells(
+    cells.map((cell) => cell.trim()),
+    catalogue,
+  )
+  const isRemark = items.length > 0 && items.every((item) => item.kind === 'remark')
+  return isRemark ? [{ kind: 'remark', text: line }] : items
 }
 
 /** Joins a bare id with the caption after it, which is how a copied table of card images arrives. */
@@ -73,6 +92,11 @@ function mergeCaptions(references: CardReference[], catalogue: Catalogue): CardR
   return merged
 }
 
+/** Returns whether a name that matches no card contains a number that may be the intended count. */
+function hasUnreadCount({ count, name }: CardReference): boolean {
+  return (count === null ? /\d/ : /^\d/).test(name)
+}
+
 function addReference(reading: DeckReading, reference: CardReference, catalogue: Catalogue): void {
   const { id, name } = reference
   const count = reference.count ?? 1
@@ -89,6 +113,8 @@ function addReference(reading: DeckReading, reference: CardReference, catalogue:
     reading.unresolved.push({ text, count, reason, setCode: id.setCode })
   } else if (firstCandidate && !isNameOfPrinting(name, id.printingId, catalogue)) {
     reading.unresolved.push({ text, count, reason: 'name_id_conflict', cardId: id.printingId, name })
+  } else if (!firstCandidate && hasUnreadCount(reference)) {
+    reading.unresolved.push({ text, count, reason: 'unknown_name' })
   } else {
     addCardsToReading(reading, id.printingId, count)
   }

@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein'
 import {
   findCardsByName,
+  getCardsByNameKey,
   getTextKey,
-  listNameKeys,
   memoizeByCatalogue,
   splitIntoWords,
   type Catalogue,
@@ -25,38 +25,36 @@ interface IndexedName {
   name: string
   words: string[]
   initials: string
-  /** The keys of the name in every language. */
-  keys: string[]
 }
 
-const getNameIndex = memoizeByCatalogue((catalogue): IndexedName[] => {
-  const cardsByName = new Map([...catalogue.cards].reverse().map((card) => [card.name, card]))
-  return [...cardsByName].map(([name, card]) => {
+const getEnglishNames = memoizeByCatalogue((catalogue): IndexedName[] =>
+  [...new Set(catalogue.cards.map((card) => card.name))].map((name) => {
     const words = splitIntoWords(name)
-    return { name, words, initials: words.map((word) => word[0]).join(''), keys: listNameKeys(card) }
-  })
-})
+    return { name, words, initials: words.map((word) => word[0]).join('') }
+  }),
+)
 
-function listMisspeltNames(queryKey: string, nameIndex: IndexedName[]): string[] {
+/** Compares `queryKey` with the names in every language, and returns the English names of the closest. */
+function listMisspeltNames(queryKey: string, catalogue: Catalogue): string[] {
   const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(queryKey.length / CHARACTERS_PER_EDIT))
   const matches: { name: string; editCount: number }[] = []
-  for (const { name, keys } of nameIndex) {
-    for (const key of keys) {
-      if (Math.abs(key.length - queryKey.length) > maxDistance) continue
-      const editCount = distance(key, queryKey)
-      if (editCount <= maxDistance) matches.push({ name, editCount })
-    }
-  }
+  getCardsByNameKey(catalogue).forEach((cards, key) => {
+    if (Math.abs(key.length - queryKey.length) > maxDistance) return
+    const editCount = distance(key, queryKey)
+    if (editCount <= maxDistance) matches.push(...cards.map(({ name }) => ({ name, editCount })))
+  })
   const minEditCount = Math.min(...matches.map(({ editCount }) => editCount))
   return matches.filter(({ editCount }) => editCount === minEditCount).map(({ name }) => name)
 }
 
 /** Matches initials, such as `pcl`, and shortened names, such as `prof research`. */
-function listAbbreviatedNames(queryWords: string[], nameIndex: IndexedName[]): string[] {
+function listAbbreviatedNames(queryWords: string[], catalogue: Catalogue): string[] {
   const queryKey = queryWords.join('')
   const isMatch = ({ words, initials }: IndexedName) =>
     initials === queryKey || queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)))
-  return nameIndex.filter(isMatch).map(({ name }) => name)
+  return getEnglishNames(catalogue)
+    .filter(isMatch)
+    .map(({ name }) => name)
 }
 
 function suggestNames(text: string, catalogue: Catalogue): string[] {
@@ -64,8 +62,7 @@ function suggestNames(text: string, catalogue: Catalogue): string[] {
   if (queryKey.length < MIN_QUERY_LENGTH) return []
   const nicknamedCard = NAMES_BY_NICKNAME.get(queryKey)
   if (nicknamedCard) return [nicknamedCard]
-  const nameIndex = getNameIndex(catalogue)
-  const names = [...listAbbreviatedNames(splitIntoWords(text), nameIndex), ...listMisspeltNames(queryKey, nameIndex)]
+  const names = [...listAbbreviatedNames(splitIntoWords(text), catalogue), ...listMisspeltNames(queryKey, catalogue)]
   return [...new Set(names)].slice(0, MAX_SUGGESTION_COUNT)
 }
 

@@ -18,6 +18,9 @@ test.each([
   '2\tPoké Ball\tP-A\t5',
   '"Poké Ball","P-A-005","2"',
   '\ufeff2\u00a0Poke\u0301 Ball\r\n',
+  '5,P-A,Poké Ball,2',
+  '2.0;Poké Ball;P-A;5.0;Item',
+  '▪️ Poké Ball ✖️2 🔥',
   '２ 精靈球',
   'Poké Ball\nPoké Ball',
   '2 https://example.com/cards/promo-a/5/poke-ball/',
@@ -34,6 +37,7 @@ test.each([
   ['2 Type: Null A3A 60', { 'A3a-060': 2 }],
   ['red, 2 red card', { 'A2b-071': 1, 'P-A-006': 2 }],
   ['Nidoran♀\n2 Nidoran ♂', { 'A1-166': 1, 'A1-169': 2 }],
+  ['2 Cyrus A2 150 1 Sabrina A1 225', { 'A2-150': 2, 'A1-225': 1 }],
   ['Trainers: 2 Sabrina, 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
 ])('%j separates counts from names', (text, expectedCounts) => {
   expect(readList(text).cards).toEqual(createEntries(expectedCounts))
@@ -61,12 +65,25 @@ test('section headers are neither cards nor remarks', () => {
   expect(readList('Pokémon: 10\nTrainers (10)\n[items]')).toMatchObject({ cards: [], unresolved: [], ignoredLines: [] })
 })
 
+test("a table's type column is not the deck's energy", () => {
+  expect(readList('2,Greninja,A1,89,Water')).toMatchObject({ cards: createEntries({ 'A1-089': 2 }), energyTypes: null })
+})
+
+test('a count inside a remark is not replaced by 1', () => {
+  expect(readList('maybe 2 of Sabrina A1 225').cards).toEqual([])
+})
+
 test('remarks are listed', () => {
   expect(readList('Went 5-1, what now?\n2 Sabrina').ignoredLines).toEqual(['Went 5-1, what now?'])
 })
 
 test('a name line sets the deck name', () => {
   expect(readList('Name: Sparks').name).toBe('Sparks')
+})
+
+test('a bare card name above 20 counted cards is the deck name', () => {
+  const reading = readList(`Pikachu ex\n${'2 Sabrina\n'.repeat(10)}`)
+  expect(reading).toMatchObject({ name: 'Pikachu ex', cards: createEntries({ 'A1-225': 20 }), ambiguous: [] })
 })
 
 test('a name that fits several cards is ambiguous', () => {
@@ -81,6 +98,8 @@ test.each([
   ['2 Sabrina GYM 20', { reason: 'unknown_set', setCode: 'GYM' }],
   ['2 Sabrina A1 999', { reason: 'unknown_number', setCode: 'A1' }],
   ['2 Sabrina A1 1', { reason: 'name_id_conflict', cardId: 'A1-001' }],
+  ['2 A1 225 or A2 150', { reason: 'unknown_name' }],
+  ['2,1,Sabrina,A1,225', { reason: 'unknown_name' }],
   ['2 Sabrinna', { reason: 'unknown_name' }],
 ])('%j is unresolved, not guessed', (text, expectedCause) => {
   expect(readList(text)).toMatchObject({ cards: [], unresolved: [{ count: 2, ...expectedCause }] })

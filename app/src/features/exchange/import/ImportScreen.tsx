@@ -1,4 +1,4 @@
-import type { Catalogue } from '@deck/domain/cards'
+import { getCardsByNameKey, type Catalogue } from '@deck/domain/cards'
 import { DECK_SIZE } from '@deck/domain/decks'
 import {
   countStatedCards,
@@ -8,7 +8,7 @@ import {
   type DeckReading,
   type ReadFailure,
 } from '@deck/domain/exchange'
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { BackHeader, Button, Screen, TextField } from '../../../ui/index.ts'
@@ -19,6 +19,8 @@ import { useDeckImport } from './use-deck-import.ts'
 
 /** Includes a 60-card list of the paper game, whose lines get their own message. */
 const MAX_PREVIEW_CARDS = 3 * DECK_SIZE
+/** Longer than the screen's opening transition. */
+const INDEX_BUILD_DELAY_MS = 400
 const EMPTY_READING = createEmptyReading('text_list')
 
 function readPreview(
@@ -81,6 +83,12 @@ function ImportForm({ initialText, onReset }: { initialText: string; onReset(): 
 
 /** `linkedText` is the code or list of the deep link that opened the screen. */
 export function ImportScreen({ linkedText }: { linkedText: string }) {
+  const catalogue = useCatalogue()
+  useEffect(() => {
+    const timer = setTimeout(() => getCardsByNameKey(catalogue), INDEX_BUILD_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [catalogue])
+
   // A new key discards the text together with the choices, name and energy that belong to it.
   const [resetCount, setResetCount] = useState(0)
   const initialText = resetCount === 0 ? linkedText : ''

@@ -38,10 +38,8 @@ export function SuggestionPanel({ line, onToggle }: SuggestionPanelProps) {
       <Text variant="bodyMedium" color={line.acceptedSuggestion ? 'text2' : 'warn'}>
         {getMessage(line)}
       </Text>
-      <Row wrap>
-        <Text variant="row">{t('import.didYouMean')}</Text>
-        {line.suggestions.map(renderSuggestion)}
-      </Row>
+      <Text color="text2">{t(line.acceptedSuggestion ? 'import.suggestionAdded' : 'import.pickSuggestion')}</Text>
+      <Row wrap>{line.suggestions.map(renderSuggestion)}</Row>
     </Panel>
   )
 }
