@@ -39,3 +39,7 @@ test('the tray shrinks to its counter while the keyboard is open', async () => {
   expect(screen.getByText('0 / 20')).toBeVisible()
   expect(screen.queryByRole('button', { name: 'Analyse' })).toBeNull()
 })
+
+test('Share QR is disabled while the deck breaks a rule', () => {
+  expect(screen.getByRole('button', { name: 'Share QR' })).toBeDisabled()
+})

@@ -1,68 +1,10 @@
-import { randomUUID } from 'node:crypto'
-import { createDeckStore } from '@deck/app/features/decks/store/deck-store.ts'
-import { ApiError } from '@deck/app/services/api-error.ts'
 import { beforeEach, expect, test } from '@jest/globals'
 import { useTestServer } from '../support/test-server.ts'
 import { createDraft } from './deck-fixtures.ts'
+import { startDevice, syncInOrder } from './test-device.ts'
 
 // These tests run the app's deck store against the real server.
 const server = useTestServer()
-
-function createDeviceApi(player, device) {
-  const unreachableError = new ApiError(0, { code: 'unreachable', message: 'No reply' })
-  return {
-    async call({ method, path }, { params, query, body }) {
-      if (device.network === 'offline') throw unreachableError
-      const reply = await player.sendRequest(
-        method,
-        `${path.replace(':id', params?.id)}?${new URLSearchParams(query)}`,
-        body,
-      )
-      if (device.network === 'dropsReplies') throw unreachableError
-      if (reply.status >= 400) throw new ApiError(reply.status, reply.body)
-      return reply.body
-    },
-  }
-}
-
-/** Starts the app for `player`, or for the guest if null. `items` is the device's storage. */
-async function startDevice(player, items = new Map()) {
-  const device = { items, network: 'offline', isStorageFull: false }
-  const store = createDeckStore({
-    userId: player?.id ?? null,
-    api: createDeviceApi(player, device),
-    deviceStorage: {
-      getItem: async (key) => items.get(key) ?? null,
-      removeItem: async (key) => items.delete(key),
-      async setItem(key, value) {
-        if (device.isStorageFull) throw new Error('Storage is full')
-        items.set(key, value)
-      },
-    },
-    createId: randomUUID,
-    formatCopyName: (name) => `${name} (copy)`,
-    onConflictCopy: () => {},
-  })
-  await store.loadData()
-  const getRecords = () => store.state.getState().records
-
-  return Object.assign(device, {
-    store,
-    listNames: () => [...getRecords().values()].flatMap(({ content }) => content?.name ?? []).sort(),
-    renameDeck: (id, name) =>
-      store.saveDeck(id, { content: createDraft(name), baseContent: getRecords().get(id).content }),
-    /** The device is offline except during this call. */
-    async syncOnce(network = 'online') {
-      device.network = network
-      await store.syncData()
-      device.network = 'offline'
-    },
-  })
-}
-
-async function syncInOrder(...devices) {
-  for (const device of devices) await device.syncOnce()
-}
 
 let player, phone, tablet, deckId
 
@@ -114,6 +56,23 @@ test('an edit after a lost reply and a restart creates no copy', async () => {
   expectNamesOnBothDevices(['Second edit'])
 })
 
+// A conflicting edit takes 11 steps: 4 for the refused save, 4 for its copy and 3 for the download.
+const SYNC_STEP_INDEXES = Array.from({ length: 11 }, (_, index) => index)
+
+test.each(SYNC_STEP_INDEXES)('closing the app at step %i of a sync loses and duplicates nothing', async (stepIndex) => {
+  await tablet.renameDeck(deckId, 'Tablet')
+  await phone.renameDeck(deckId, 'Phone')
+  await tablet.syncOnce()
+
+  phone.remainingStepCount = stepIndex
+  await phone.syncOnce()
+  expect(phone.store.state.getState().syncError).toEqual(new Error('The app was terminated'))
+
+  phone = await startDevice(player, phone.items)
+  await syncInOrder(phone, tablet)
+  expectNamesOnBothDevices(['Phone (copy)', 'Tablet'])
+})
+
 test('a retry after a lost reply does not restore a deck that was deleted since', async () => {
   await phone.renameDeck(deckId, 'Edited')
   await phone.syncOnce('dropsReplies')
@@ -143,6 +102,16 @@ test("a second account on the device receives none of the first account's decks"
   const secondAccount = await startDevice(await server.createPlayer(), phone.items)
   await secondAccount.syncOnce()
   expect(secondAccount.listNames()).toEqual([])
+})
+
+test("an account's queued edit survives a second account's session on the device", async () => {
+  await phone.renameDeck(deckId, 'Queued')
+  const secondAccount = await startDevice(await server.createPlayer(), phone.items)
+  await secondAccount.store.createDeck(createDraft('Second account'))
+  await secondAccount.syncOnce()
+  phone = await startDevice(player, phone.items)
+  await syncInOrder(phone, tablet)
+  expectNamesOnBothDevices(['Queued'])
 })
 
 test("the guest's decks move to the account at sign-in", async () => {

@@ -1,0 +1,15 @@
+import { expect, test } from '@jest/globals'
+import { screen } from 'expo-router/testing-library'
+import { renderApp } from '../support/render-app.tsx'
+import { createSignedInStorage } from '../support/test-account.ts'
+
+test('the empty prompt appears only after the first sync has found no decks', async () => {
+  let resolveReply
+  const reply = new Promise((resolve) => (resolveReply = resolve))
+  await renderApp({ initialUrl: '/decks', services: createSignedInStorage(), replies: { 'GET /decks': () => reply } })
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+  expect(screen.queryByText('Build your first deck')).toBeNull()
+
+  resolveReply({ decks: [], deletedIds: [], revision: 0 })
+  expect(await screen.findByText('Build your first deck')).toBeOnTheScreen()
+})
