@@ -16,6 +16,7 @@ import {
 import type { RateLimit } from '../../http/rate-limiter.ts'
 import type { Router } from '../../http/router.ts'
 import { getRequestLanguage } from '../../i18n/i18n.ts'
+import type { TradeDependencies } from '../trades/stores.ts'
 import { addDeletionPage } from './deletion-page.ts'
 import { redeemCode, redeemLinkToken, sendChallengeMail, type EmailSignInDependencies } from './email-sign-in.ts'
 import { addLinkPage } from './link-page.ts'
@@ -34,7 +35,10 @@ export const SIGN_INS_PER_IP_ADDRESS: RateLimit = { name: 'redeem-ip', maxCount:
 const REFRESHES_PER_IP_ADDRESS: RateLimit = { name: 'refresh-ip', maxCount: 1200, windowSeconds: 60 }
 const EXPORTS_PER_USER: RateLimit = { name: 'export-account', maxCount: 10, windowSeconds: 3600 }
 
-export type AccountDependencies = EmailSignInDependencies & ProviderSignInDependencies & ProfileDependencies
+export type AccountDependencies = EmailSignInDependencies &
+  ProviderSignInDependencies &
+  ProfileDependencies &
+  Pick<TradeDependencies, 'exportTradeData'>
 
 function addSignInRoutes(router: Router, deps: AccountDependencies): void {
   const addRateLimitedEndpoint: Router['addEndpoint'] = (endpoint, handler) =>
@@ -76,7 +80,8 @@ export function addAccountRoutes(router: Router, deps: AccountDependencies): voi
   router.addEndpoint(updateProfile, ({ userId, body }) => changeProfile(deps, userId, body))
   router.addEndpoint(exportAccount, async ({ userId }) => {
     await deps.rateLimiter.consume(EXPORTS_PER_USER, userId)
-    return { exportedAt: deps.clock.now().toISOString(), ...(await deps.accountData.exportAccount(userId)) }
+    const [account, trading] = await Promise.all([deps.accountData.exportAccount(userId), deps.exportTradeData(userId)])
+    return { exportedAt: deps.clock.now().toISOString(), ...account, ...trading }
   })
   router.addEndpoint(deleteAccount, async ({ userId }) => {
     await deps.accountData.deleteAccount(userId)
