@@ -31,8 +31,12 @@ export function compileDeck(list: DeckList, catalogue: Catalogue): CompiledDeck 
   if (cards.length !== DECK_SIZE) throw new Error(`list has ${cards.length} cards, expected ${DECK_SIZE}`)
   if (!cards.some(isBasicPokemon)) throw new Error('list has no Basic Pokémon')
   if (list.energyTypes.length === 0) throw new Error('list.energyTypes is empty')
+  const compiledCards = cards.map((card) => getCompiledCard(card, catalogue))
+  const rentalNames = new Set(compiledCards.flatMap((card) => card.rentalNames))
+  const rentalCards = [...rentalNames].flatMap((name) => catalogue.cards.find((card) => card.name === name) ?? [])
   return {
-    cards: cards.map((card) => getCompiledCard(card, catalogue)),
+    cards: compiledCards,
+    rentalCards: rentalCards.map((card) => getCompiledCard(card, catalogue)),
     energyTypes: [...new Set(list.energyTypes)].map(toEnergyIndex).sort((left, right) => left - right),
     unsimulatedCardIds: [...new Set(cards)].filter((card) => !isCardSimulated(card)).map((card) => card.id),
   }

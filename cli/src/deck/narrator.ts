@@ -77,6 +77,8 @@ export function createNarrator(printLine: (line: string) => void): GameObserver 
     },
     onAttack: (attacker, card, attackIndex) =>
       printLine(`  ${formatPokemon(attacker)} attacks with ${view.getCard(card).attacks[attackIndex]?.name}.`),
+    onCopy: (card, attackIndex) =>
+      printEffect(`It copies ${view.getCard(card).attacks[attackIndex]?.name ?? getName(card)}`),
     onDamage: (target, amount, source, cause) =>
       printEffect(
         `${formatPokemon(target)} takes ${amount} damage${formatCause(source, cause)} (${view.getRemainingHp(target)} HP left)`,

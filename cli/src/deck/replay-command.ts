@@ -23,5 +23,8 @@ export const replayCommand = new Command('replay')
   .option('--game <index>', 'index of the game; A goes first in even ones', createIntegerParser(0, 2 ** 31 - 1), 0)
   .action((firstFile: string, secondFile: string, { players, seed, game }: ReplayOptions) => {
     const match = createMatch([compileDeckFile(firstFile), compileDeckFile(secondFile)], players)
-    match.playGame(seed, game, createNarrator(console.log))
+    const lines: string[] = []
+    const narrator = createNarrator((line) => lines.push(line))
+    match.playGame(seed, game, narrator)
+    console.log(lines.join('\n'))
   })

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import type { CardEffect } from '@deck/domain/cards'
 import bundledFingerprints from './fingerprints.json' with { type: 'json' }
 import { isValidParameter, SCRIPTS } from './registry.ts'
@@ -14,7 +15,9 @@ export function bindParameters(scriptName: string, values: TextTemplate['values'
   for (const [index, name] of names.entries()) {
     const value = values[index]!
     if (typeof name === 'number' ? name !== value : !isValidParameter(name, value)) return null
-    if (typeof name === 'string') parameters[name] = value
+    if (typeof name === 'number') continue
+    if (name in parameters && !isDeepStrictEqual(parameters[name], value)) return null
+    parameters[name] = value
   }
   return parameters
 }

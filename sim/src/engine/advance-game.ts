@@ -20,12 +20,18 @@ function runEffect(game: Game): void {
   game.runningFrame = createFrame(context, index)
 }
 
+function queueDeferredEffect(game: Game): void {
+  game.enqueueFrame(game.deferredFrame)
+  game.deferredFrame = 0
+}
+
 /** Does everything that needs no decision: queued effects, knock-outs and the steps between turns. */
 export function advanceGame(game: Game): void {
   while (game.questionOptions === 0 && game.phase !== Phase.SetUp && game.phase !== Phase.Over) {
     if (game.hasQueuedEffect) runEffect(game)
     else if (game.phase === Phase.Retreat) continueRetreat(game)
     else if (!settleBoard(game) || game.phase === Phase.Main) return
+    else if (game.deferredFrame !== 0) queueDeferredEffect(game)
     else if (game.phase === Phase.TurnEnd) endTurn(game)
     else if (game.phase === Phase.Checkup) runCheckup(game)
     else startTurn(game)

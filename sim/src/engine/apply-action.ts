@@ -4,14 +4,15 @@ import { CardKind } from './compiled-card.ts'
 import { createContext, createFrame } from './context.ts'
 import { GameEvent, getCardBit, NONE, Stat } from './indices.ts'
 import type { CardIndex, PokemonIndex } from './observer.ts'
+import { queueAttack } from './rules/attacks.ts'
 import { evolvePokemon, putIntoPlay, replaceStadium } from './rules/board.ts'
 import { attachFromZone } from './rules/energy.ts'
 import { flipCoin } from './rules/luck.ts'
-import { hasStat, raiseEvent, refreshPassives } from './rules/passives.ts'
+import { raiseEvent, refreshPassives, sumStat } from './rules/passives.ts'
 import { startRetreat } from './rules/retreat.ts'
 import { finishPlacement } from './rules/set-up.ts'
 import { addToDiscard, takeFromHand } from './rules/zones.ts'
-import { Phase, PokemonFlag, Register, TurnFlag } from './state/flags.ts'
+import { Phase, PokemonFlag, TurnFlag } from './state/flags.ts'
 import type { Game } from './state/game.ts'
 
 function queueActivation(game: Game, card: CardIndex, self: PokemonIndex): void {
@@ -50,11 +51,12 @@ function startAttack(game: Game, card: CardIndex, attackIndex: number): void {
   game.phase = Phase.TurnEnd
   game.observer?.onAttack?.(attacker, card, attackIndex)
   if (game.hasAnyFlag(attacker, PokemonFlag.Confused) && !flipCoin(game, player)) return
-  if (hasStat(game, attacker, Stat.attackNeedsHeads) && !flipCoin(game, player)) return
-  const attack = game.cards[card]!.attacks[attackIndex]!
+  for (let coinCount = sumStat(game, attacker, Stat.attackNeedsHeads); coinCount > 0; coinCount--) {
+    if (!flipCoin(game, player)) return
+  }
   game.addFlags(attacker, PokemonFlag.AttackedThisTurn)
-  game.setRegister(Register.AttackDamage, attack.damage)
-  game.enqueueFrame(createFrame(createContext(card, attacker, game.getActive(player ^ 1)), attack.entry))
+  game.logAttack(game.turn, card, attackIndex)
+  queueAttack(game, attacker, card, attackIndex)
 }
 
 /** Applies an action from `listActions`, and plays on until the next decision or the end of the game. */
@@ -81,6 +83,7 @@ export function applyAction(game: Game, action: Action): void {
       break
     case ActionKind.UseAbility:
       if (game.cards[card]!.activation!.isOncePerTurn) game.addFlags(target, PokemonFlag.UsedAbilityThisTurn)
+      else game.repeatedUseCount++
       game.observer?.onAbility?.(card, target)
       queueActivation(game, card, target)
       break

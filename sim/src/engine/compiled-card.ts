@@ -27,6 +27,10 @@ export interface CompiledCost {
 export interface CompiledAttack {
   nameId: number
   cost: CompiledCost
+  /** A second cost that pays for the attack while `applies` holds. */
+  alternativeCost: { applies: Predicate; cost: CompiledCost } | null
+  /** An attack that copies another cannot itself be copied. */
+  isCopyable: boolean
   damage: number
   steps: readonly Step[]
   isAllowed: Predicate | null
@@ -45,6 +49,7 @@ export interface CompiledPassive {
   hook: number
   /** The attack name, type, condition or Pokémon name that it is limited to, or `NONE`. */
   detail: number
+  doesNotStack: boolean
   affectsOnlySelf: boolean
   /** If it reaches a Pokémon in `subjects`, a modifier returns its amount and a trigger queues its effect. */
   apply(game: Game, context: Context, subjects: number): number
@@ -75,11 +80,17 @@ export interface CompiledCard {
   lastingPassives: readonly CompiledPassive[]
   /** All of its programs, one after another. */
   instructions: readonly Instruction[]
+  /** The names of the cards that it adds from outside the game. */
+  rentalNames: readonly string[]
+  /** Each matches cards that it can take from the opponent. */
+  stealTests: readonly ((card: Card) => boolean)[]
 }
 
 export interface CompiledDeck {
   /** Indexed by slot. */
   cards: readonly CompiledCard[]
+  /** One of each card that its cards add from outside the game. */
+  rentalCards: readonly CompiledCard[]
   /** Energy indices, ascending. */
   energyTypes: readonly number[]
   /** The cards that have an effect without a script. They are played without that effect. */

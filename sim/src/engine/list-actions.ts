@@ -1,17 +1,22 @@
-import { ActionKind, type ActionList } from './actions.ts'
+import type { ActionList } from './actions.ts'
+import { ActionKind } from './actions.ts'
 import { countBits, getLowestBit } from './bits.ts'
 import { CardKind, type CompiledCard } from './compiled-card.ts'
 import { createContext } from './context.ts'
 import { getCardBit, NONE, Stat, toCardIndex } from './indices.ts'
 import type { CardIndex, PokemonIndex } from './observer.ts'
+import { canPayForAttack } from './rules/attacks.ts'
 import { findFreeBenchSpot } from './rules/board.ts'
-import { canAttachFromZone, countMissingEnergy } from './rules/energy.ts'
+import { canAttachFromZone } from './rules/energy.ts'
 import { hasStat, sumStat } from './rules/passives.ts'
 import { removeCopies } from './rules/questions.ts'
 import { canRetreat } from './rules/retreat.ts'
 import { isFirstTurn } from './rules/turns.ts'
 import { IMMOBILE_CONDITIONS, Phase, PokemonFlag, TurnFlag } from './state/flags.ts'
 import type { Game } from './state/game.ts'
+
+/** Stands in for the turn timer: two Abilities that undo each other could otherwise prolong a turn forever. */
+const MAX_REPEATED_USES = 40
 
 function addForEachTarget(actions: ActionList, kind: number, targets: number): void {
   for (let rest = targets; rest !== 0; rest &= rest - 1) actions.add(kind, 0, getLowestBit(rest))
@@ -91,6 +96,7 @@ function listActivations(game: Game, actions: ActionList, active: PokemonIndex):
     const card = game.getTopCardIndex(pokemon)
     const { activation } = game.cards[card]!
     if (activation === null || game.hasAnyFlag(pokemon, PokemonFlag.UsedAbilityThisTurn)) continue
+    if (!activation.isOncePerTurn && game.repeatedUseCount >= MAX_REPEATED_USES) continue
     if (activation.isUsable(game, createContext(card, pokemon, pokemon)))
       actions.add(ActionKind.UseAbility, card, pokemon)
   }
@@ -110,11 +116,12 @@ function listAttacks(game: Game, actions: ActionList, active: PokemonIndex): voi
     const card = toCardIndex(game.turnPlayer, getLowestBit(rest))
     const { attacks } = game.cards[card]!
     for (let index = 0; index < attacks.length; index++) {
-      const { cost, nameId, isAllowed } = attacks[index]!
-      if (countMissingEnergy(game, active, cost) > 0 || hasStat(game, active, Stat.cannotAttack, active, nameId))
+      const attack = attacks[index]!
+      const context = createContext(card, active, active)
+      if (!canPayForAttack(game, attack, context) || hasStat(game, active, Stat.cannotAttack, active, attack.nameId))
         continue
-      if (isAllowed === null || isAllowed(game, createContext(card, active, active)))
-        actions.add(ActionKind.Attack, card, index)
+      if (hasStat(game, active, Stat.attackDisabled, active, index) && card === game.getTopCardIndex(active)) continue
+      if (attack.isAllowed === null || attack.isAllowed(game, context)) actions.add(ActionKind.Attack, card, index)
     }
   }
 }

@@ -68,6 +68,8 @@ export interface GameObserver {
   onSwitch?(newActive: PokemonIndex, reason: 'retreat' | 'effect' | 'promotion'): void
   /** `attackIndex` indexes the attacks of `card`. */
   onAttack?(attacker: PokemonIndex, card: CardIndex, attackIndex: number): void
+  /** The running effect continues as an attack of `card` or, if `attackIndex` is -1, as the Supporter `card`. */
+  onCopy?(card: CardIndex, attackIndex: number): void
   /** For Poison and Burn, `source` is the card that inflicted the condition. */
   onDamage?(target: PokemonIndex, amount: number, source: CardIndex, cause: DamageCause): void
   onHeal?(target: PokemonIndex, amount: number, source: CardIndex): void

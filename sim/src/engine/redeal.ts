@@ -1,5 +1,6 @@
 import { countBits, getLowestBit } from './bits.ts'
 import { vacateSpot } from './rules/board.ts'
+import { unpinUnseenCards } from './rules/deck-order.ts'
 import { dealOpeningHand } from './rules/set-up.ts'
 import { peekDeck } from './rules/zones.ts'
 import { Phase } from './state/flags.ts'
@@ -7,7 +8,7 @@ import type { Game } from './state/game.ts'
 
 /**
  * Replaces everything that `viewer` cannot know with a sample drawn from `seed`: the opponent's unrevealed hand, the
- * order of both decks, all future luck and, during set-up, the opponent's placement. Both lists count as known.
+ * unseen order of both decks, all future luck and, during set-up, the opponent's placement. Both lists count as known.
  */
 export function redealHiddenCards(game: Game, viewer: number, seed: number): void {
   const opponent = viewer ^ 1
@@ -19,8 +20,10 @@ export function redealHiddenCards(game: Game, viewer: number, seed: number): voi
   }
   const revealed = game.getRevealedHand(opponent)
   const hiddenHand = game.getHand(opponent) & ~revealed
-  game.setDeck(opponent, game.getDeck(opponent) | hiddenHand)
+  unpinUnseenCards(game, viewer, viewer)
+  const knownInDeck = unpinUnseenCards(game, opponent, viewer)
+  game.setDeck(opponent, (game.getDeck(opponent) & ~knownInDeck) | hiddenHand)
   const sampledHand = peekDeck(game, opponent, countBits(hiddenHand))
-  game.setDeck(opponent, game.getDeck(opponent) & ~sampledHand)
+  game.setDeck(opponent, (game.getDeck(opponent) & ~sampledHand) | knownInDeck)
   game.setHand(opponent, revealed | sampledHand)
 }

@@ -11,6 +11,7 @@ export type Condition =
   | { kind: 'firstTurn' }
   | { kind: 'supporterPlayed' }
   | { kind: 'knockedOutLastTurn'; type?: PokemonType }
+  | { kind: 'attackUsedLastTurn'; attackName: string }
   | { kind: 'not'; condition: Condition }
   | { kind: 'allOf' | 'anyOf'; conditions: readonly Condition[] }
 
@@ -30,10 +31,13 @@ export const allOf = (...conditions: Condition[]): Condition => ({ kind: 'allOf'
 export const anyOf = (...conditions: Condition[]): Condition => ({ kind: 'anyOf', conditions })
 /** One of the controller's Pokémon was Knocked Out by attack damage during the opponent's last turn. */
 export const wasKnockedOutLastTurn = (type?: PokemonType): Condition => ({ kind: 'knockedOutLastTurn', type })
+/** One of the controller's Pokémon used the attack in the controller's previous turn. */
+export const wasUsedLastTurn = (attackName: string): Condition => ({ kind: 'attackUsedLastTurn', attackName })
 
 export const selfIsActive = exists(self, { spot: 'active' })
 export const selfIsBenched = exists(self, { spot: 'bench' })
 export const stadiumIsInPlay: Condition = { kind: 'stadiumInPlay' }
-/** The current turn is its player's first. */
+export const opponentHasStadium: Condition = { kind: 'stadiumInPlay', side: 'opponent' }
+/** The current turn is the controller's first. */
 export const isFirstTurn: Condition = { kind: 'firstTurn' }
 export const supporterWasPlayed: Condition = { kind: 'supporterPlayed' }

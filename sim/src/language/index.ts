@@ -1,5 +1,6 @@
 export * from './amounts.ts'
 export * from './conditions.ts'
+export * from './idioms.ts'
 export * from './passives.ts'
 export * from './script.ts'
 export * from './selectors.ts'

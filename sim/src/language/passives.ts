@@ -15,6 +15,8 @@ export const NUMERIC_STATS = [
   'damagePreventedUpTo',
   'poisonDamage',
   'extraCoins',
+  'extraRepeats',
+  'extraPoints',
   'extraTools',
 ] as const
 
@@ -23,6 +25,7 @@ export const FLAG_STATS = [
   'noRetreatCost',
   'cannotRetreat',
   'cannotAttack',
+  'attackDisabled',
   'attackNeedsHeads',
   'damagePrevented',
   'damagePreventedOnHeads',
@@ -60,17 +63,19 @@ export interface ModifierOptions {
   when?: Condition
   /** For damage: the other Pokémon in the attack. */
   against?: Selector
-  /** Limits the modifier to attacks of this name. `THIS_ATTACK` is the attack that the script belongs to. */
+  /** Limits the modifier to attacks of this name. */
   attackName?: string
+  /** Required by `attackDisabled`: an index into the attacks of the top card. */
+  attackIndex?: number
   /** Required by `attackCost`, `doubleEnergy` and `extraType`. */
   type?: PokemonType
   /** Limits `conditionImmunity`. */
   condition?: SpecialCondition
   /** Required by `evolvesAs`. */
   pokemonName?: string
+  /** Further copies of the Ability on the same side, or of the lasting effect on the same Pokémon, do nothing. */
+  doesNotStack?: true
 }
-
-export const THIS_ATTACK = '(this attack)'
 
 /** Changes a property of every Pokémon in `scope` for as long as its source is in play. */
 export interface Modifier extends ModifierOptions {

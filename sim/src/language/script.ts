@@ -26,7 +26,10 @@ type ParameterValue<Name extends string> = Name extends 'type' | `${string}Type`
       ? string[]
       : number
 
-/** One element for each value in the rules text, in order: a name, or the only number that the script supports. */
+/**
+ * One element for each value in the rules text, in order: a name, or the only number that the script supports. Values
+ * that share a name must be equal.
+ */
 export type ParameterList = readonly (string | number)[]
 
 type ScriptArguments<List extends ParameterList> = { [Name in Extract<List[number], string>]: ParameterValue<Name> }

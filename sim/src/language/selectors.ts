@@ -22,12 +22,18 @@ export interface CardFilter {
   evolvesFrom?: readonly string[]
   hasAttack?: string
   hasAbility?: true
+  exceptAbility?: string
   hpAtMost?: number
   retreatCostAtLeast?: number
 }
 
 export type PokemonHistory =
-  'enteredPlayThisTurn' | 'evolvedThisTurn' | 'becameActiveThisTurn' | 'damagedWhileActiveLastTurn' | 'attackedBefore'
+  | 'enteredPlayThisTurn'
+  | 'evolvedThisTurn'
+  | 'becameActiveThisTurn'
+  | 'damagedWhileActiveLastTurn'
+  | 'attackedBefore'
+  | 'tookLethalAttackDamage'
 
 /** Matches a Pokémon in play. Types, HP, Retreat Cost and Abilities are the current ones, not the printed ones. */
 export interface PokemonFilter extends Omit<CardFilter, 'kind'> {
@@ -38,6 +44,8 @@ export interface PokemonFilter extends Omit<CardFilter, 'kind'> {
   tool?: CardFilter
   condition?: SpecialCondition | 'any'
   history?: PokemonHistory
+  /** A card of one of these names is under it, which `evolvesFrom` does not imply once a Stage is skipped. */
+  evolvedFrom?: readonly string[]
   anyOf?: readonly PokemonFilter[]
   not?: PokemonFilter
 }

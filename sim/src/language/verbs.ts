@@ -6,6 +6,7 @@ import {
   SPECIAL_CONDITIONS,
   type CardFilter,
   type CardZone,
+  type Selector,
   type Side,
   type SpecialCondition,
   type Target,
@@ -31,9 +32,18 @@ export const flipCoins = (count: Amount | 'untilTails'): Step => ({ verb: 'flipC
 export const forceNextHeads: Step = { verb: 'forceNextHeads' }
 /** Cannot be nested. */
 export const repeat = (count: Amount, ...steps: Step[]): Step => ({ verb: 'repeat', count, steps })
+/** Like `repeat`, but the controller may stop before each round. `previousResult` is then the number of rounds. */
+export const repeatUpTo = (count: Amount, ...steps: Step[]): Step => ({
+  verb: 'repeat',
+  count,
+  steps,
+  isOptional: true,
+})
 export const choosePokemon = (target: Target): Step => ({ verb: 'choosePokemon', target })
 export const chooseBranch = (...branches: Steps[]): Step => ({ verb: 'chooseBranch', branches: branches.map(toSteps) })
 export const optionally = (...steps: Step[]): Step => ({ verb: 'optionally', steps })
+/** Usable if any of `steps` can do something. A plain sequence depends on its first step. */
+export const independently = (...steps: Step[]): Step => ({ verb: 'independently', steps })
 export const endTurn: Step = { verb: 'endTurn' }
 
 // Attack damage
@@ -47,6 +57,32 @@ export const ignoreWeakness: Step = { verb: 'ignore', what: 'weakness' }
 export const ignoreDefenderEffects: Step = { verb: 'ignore', what: 'defenderEffects' }
 export const cancelAttack: Step = { verb: 'cancelAttack' }
 export const afterDamage = (...steps: Step[]): Step => ({ verb: 'afterDamage', steps })
+/** While `condition` holds, `count` Energy of `type` also pays for the attack. */
+export const allowCost = (condition: Condition, type: PokemonType, count: number): Step => ({
+  verb: 'allowCost',
+  condition,
+  type,
+  count,
+})
+/** A second hit, after the knock-outs and promotions that the first one causes. */
+export const attackAgain = (damage: number): Step => ({ verb: 'attackAgain', damage })
+
+// Copies
+
+/** Replaces the rest of the attack with one that the controller picks from `target`. */
+export const copyAttack = (target: Target, options?: { needsEnergy: true }): Step => ({
+  verb: 'copyAttack',
+  target,
+  ...options,
+})
+/** Replaces the rest of the attack with a random one of the cards in the opponent's `zones`. */
+export const copyRandomAttack = (...zones: CardZone[]): Step => ({ verb: 'copyRandomAttack', zones })
+/** Uses the effect of a random Supporter in the opponent's `zone`. */
+export const copySupporter = (zone: CardZone, cards?: CardFilter): Step => ({
+  verb: 'copySupporter',
+  zone,
+  cards: { kind: 'supporter', ...cards },
+})
 
 // Pokémon
 
@@ -58,6 +94,14 @@ export const hurt = (target: Target, amount: Amount, options?: { appliesWeakness
   ...options,
 })
 export const heal = (target: Target, amount: Amount | 'all'): Step => ({ verb: 'heal', target, amount })
+export const lowerHpTo = (target: Target, amount: Amount): Step => ({ verb: 'lowerHpTo', target, amount })
+/** Moves at most the damage that `target` has. This does not count as healing. */
+export const moveDamage = (target: Target, to: Selector, amount: Amount | 'all'): Step => ({
+  verb: 'moveDamage',
+  target,
+  to,
+  amount,
+})
 export const inflict = (target: Target, ...conditions: SpecialCondition[]): Step => ({
   verb: 'inflict',
   target,
@@ -69,6 +113,20 @@ export const inflictPoison = (target: Target, poisonDamage: number): Step => ({
   conditions: ['poisoned'],
   poisonDamage,
 })
+/** Sleep that ends only when two coins are both heads. */
+export const inflictDeepSleep = (target: Target): Step => ({
+  verb: 'inflict',
+  target,
+  conditions: ['asleep'],
+  isDeepSleep: true,
+})
+/** Inflicts one of the `conditions` that `target` does not have yet. */
+export const inflictRandom = (target: Target, conditions: readonly SpecialCondition[]): Step => ({
+  verb: 'inflictRandom',
+  target,
+  conditions,
+})
+export const cureRandom = (target: Target): Step => ({ verb: 'cureRandom', target })
 export const cure = (target: Target, conditions: readonly SpecialCondition[] = SPECIAL_CONDITIONS): Step => ({
   verb: 'cure',
   target,
@@ -89,6 +147,8 @@ export const removeTools = (target: Target, to: CardZone, count: 1 | 'all' = 'al
 export const evolveFromDeck = (target: Target, cards?: CardFilter): Step => ({ verb: 'evolveFromDeck', target, cards })
 /** Evolves the Basic `target` into a Stage 2 card from the hand. */
 export const evolveSkippingStage = (target: Target): Step => ({ verb: 'evolveSkippingStage', target })
+/** Returns the top card of the evolved `target` to its owner's hand. */
+export const devolve = (target: Target): Step => ({ verb: 'devolve', target })
 
 // Lasting effects
 
@@ -108,6 +168,11 @@ export const affectSpot = (target: Target, duration: Duration, passive: Passive)
 })
 /** The controller gains `passive`, so it outlasts switches and reaches Pokémon that enter play later. */
 export const affectGame = (duration: Duration, passive: Passive): Step => ({ verb: 'affectGame', duration, passive })
+export const disableRandomAttack = (target: Target, duration: Duration): Step => ({
+  verb: 'disableRandomAttack',
+  target,
+  duration,
+})
 
 // Energy
 
@@ -117,6 +182,19 @@ export const attachFromZone = (target: Target, type: PokemonType, count: Amount 
   type,
   count,
 })
+export const attachRandomEnergy = (target: Target, types: readonly PokemonType[]): Step => ({
+  verb: 'attachRandomEnergy',
+  target,
+  types,
+})
+/** One random Energy on `target` becomes a random one of `types`. */
+export const changeEnergyType = (target: Target, types: readonly PokemonType[]): Step => ({
+  verb: 'changeEnergyType',
+  target,
+  types,
+})
+/** The next Energy of the opponent's Energy Zone becomes a random one of `types`. */
+export const changeNextEnergy = (types: readonly PokemonType[]): Step => ({ verb: 'changeNextEnergy', types })
 export const moveEnergy = (move: EnergyMove): Step => ({ verb: 'moveEnergy', ...move })
 export const discardEnergy = (from: Target, count: Amount | 'all', types?: readonly PokemonType[]): Step =>
   moveEnergy({ from, to: 'discard', count, types })
@@ -141,9 +219,26 @@ export const searchDeck = (cards: CardFilter, count: Amount, to: 'hand' | 'bench
 export const redrawHand = (side: Side, count: Amount): Step => ({ verb: 'redrawHand', side, count })
 /** The controller picks a `give` card in the hand and swaps it with a random `take` card in the deck. */
 export const exchangeWithDeck = (give: CardFilter, take: CardFilter): Step => ({ verb: 'exchangeWithDeck', give, take })
-export const shuffleDeck: Step = { verb: 'shuffleDeck' }
-export const revealOpponentHand: Step = { verb: 'revealOpponentHand' }
+/** One random card of both hands together goes into its owner's deck. */
+export const shuffleAwayFromEitherHand: Step = { verb: 'shuffleAwayFromEitherHand' }
+/** Adds a card from outside the game to the hand. */
+export const rentCard = (name: string): Step => ({ verb: 'rentCard', name })
+/** Moves a random card from the opponent's discard pile to the controller's hand. */
+export const stealCard = (cards: CardFilter): Step => ({ verb: 'stealCard', cards })
 /** The Trainer being played returns to the hand. */
 export const returnThisCard: Step = { verb: 'returnThisCard' }
 export const discardThisTool: Step = { verb: 'discardThisTool' }
 export const discardStadium: Step = { verb: 'discardStadium' }
+
+// Hidden cards
+
+export const lookAtDeck = (side: Side, count: Amount): Step => ({ verb: 'lookAtDeck', side, count })
+export const reorderDeck = (side: Side, count: Amount): Step => ({ verb: 'reorderDeck', side, count })
+export const putTopCardOnBottom: Step = { verb: 'putTopCardOnBottom' }
+export const shuffleDeck: Step = { verb: 'shuffleDeck' }
+export const revealOpponentHand: Step = { verb: 'revealOpponentHand' }
+/** Shows one random card of the opponent's hand. */
+export const revealRandomCard: Step = { verb: 'revealRandomCard' }
+export const revealOpponentDeck = (cards: CardFilter): Step => ({ verb: 'revealOpponentDeck', cards })
+/** Shows the matching cards in the controller's hand to the opponent. */
+export const revealFromHand = (cards: CardFilter): Step => ({ verb: 'revealFromHand', cards })

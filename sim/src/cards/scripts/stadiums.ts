@@ -1,16 +1,25 @@
 import {
   allPokemon,
+  drawCards,
   drawUntil,
+  exchangeWithDeck,
+  flipCoins,
+  grant,
+  hasHeads,
   heal,
+  ifDone,
   modify,
+  moveFromOwnHand,
   ofType,
   on,
   oncePerTurn,
+  onHeads,
   opponentActive,
   ownPokemon,
   replaceZoneEnergy,
   searchDeck,
   stadium,
+  when,
   where,
 } from '../../language/index.ts'
 
@@ -40,4 +49,24 @@ export const offerTypedBasicSearch = stadium('B3-153', ['count', 'type'], ({ cou
 
 export const reduceEveryTypedRetreat = stadium('B2-155', ['type', 'reduction'], ({ type, reduction }) =>
   modify(ofType(allPokemon, type), 'retreatCost', -reduction),
+)
+
+export const offerPokemonSearchOnHeads = stadium('B2a-093', [], () =>
+  oncePerTurn(onHeads(searchDeck({ kind: 'pokemon' }, 1))),
+)
+
+export const offerDrawOnHeads = stadium('C1-131', ['count'], ({ count }) => oncePerTurn(onHeads(drawCards(count))))
+
+export const offerRefillOnAllHeads = stadium('B4a-072', ['count', 'handCount'], ({ count, handCount }) =>
+  oncePerTurn(flipCoins(count), when(hasHeads(count), drawUntil(handCount))),
+)
+
+export const offerDrawForBasic = stadium('B3a-074', ['count'], ({ count }) =>
+  oncePerTurn(moveFromOwnHand('deck', 1, { stage: 'basic' }), ifDone(drawCards(count))),
+)
+
+export const offerToolExchange = stadium('B3b-069', [], () => oncePerTurn(exchangeWithDeck({}, { kind: 'tool' })))
+
+export const doubleWeaknessExceptForMega = stadium('B3-155', [2], () =>
+  grant(where(allPokemon, { isMega: false }), 'doubleWeakness'),
 )

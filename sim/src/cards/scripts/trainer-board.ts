@@ -1,7 +1,10 @@
 import {
   allPokemon,
   anyNumberOfTimes,
+  BENCH_SIZE,
   chooseBranch,
+  compare,
+  countPokemonTypes,
   discardStadium,
   evolveFromDeck,
   evolveSkippingStage,
@@ -9,15 +12,21 @@ import {
   fossil,
   grant,
   isFirstTurn,
+  moveCards,
+  moveChosenFromOpponentHand,
+  moveDamage,
   not,
   opponentActive,
   opponentBench,
+  opponentPokemon,
   ownActive,
   ownPokemon,
   pickOne,
   removeFromPlay,
   removeTools,
+  repeatUpTo,
   requireThat,
+  revealOpponentHand,
   self,
   switchIn,
   switchOut,
@@ -65,4 +74,49 @@ export const switchOutOpponent = trainer('A1-225', [], () => switchOut(opponentA
 export const switchInOpponentWithNamed = trainer('C1-126', ['names'], ({ names }) => [
   requireThat(exists(ownPokemon, { names })),
   switchIn(pickOne(opponentBench)),
+])
+
+export const evolveTypeFromDeck = trainer('B1a-067', ['type', 1, 'evolutionType'], ({ type, evolutionType }) => [
+  requireThat(not(isFirstTurn)),
+  evolveFromDeck(pickOne(where(ownPokemon, { types: [type], not: { history: 'enteredPlayThisTurn' } })), {
+    types: [evolutionType],
+  }),
+])
+
+export const returnDamagedTypeToHand = trainer('A3-149', ['type'], ({ type }) =>
+  removeFromPlay(pickOne(where(ownPokemon, { types: [type], isDamaged: true })), 'hand'),
+)
+
+export const returnNonExTypeToHand = trainer('B3-152', ['type'], ({ type }) =>
+  removeFromPlay(pickOne(where(ownPokemon, { types: [type], isEx: false })), 'hand'),
+)
+
+export const discardOpponentTools = trainer('A3-151', [], () => removeTools(opponentPokemon, 'discard'))
+
+export const returnAllTools = trainer('B3b-066', [], () => removeTools(allPokemon, 'hand'))
+
+export const moveNamedDamageToOpponent = trainer('A3-148', ['names', 'amount'], ({ names, amount }) =>
+  moveDamage(pickOne(where(ownPokemon, { names })), opponentActive, amount),
+)
+
+export const switchOutDamagedActive = trainer('A4-157', [], () => switchOut(where(ownActive, { isDamaged: true })))
+
+export const switchOutStage1Active = trainer('B4-152', [], () => switchOut(where(ownActive, { stage: 'stage1' })))
+
+export const switchOutWithPokemonTypes = trainer('C1-130', ['count'], ({ count }) => [
+  requireThat(compare(countPokemonTypes(ownPokemon), 'atLeast', count)),
+  switchOut(ownActive),
+])
+
+export const switchOutOpponentStage2 = trainer('C1-121', [], () =>
+  switchOut(where(opponentActive, { stage: 'stage2' })),
+)
+
+export const benchFromOpponentDiscard = trainer('A1a-064', [], () =>
+  moveCards({ side: 'opponent', from: 'discard', to: 'bench', cards: { stage: 'basic' }, count: 1, by: 'controller' }),
+)
+
+export const benchFromOpponentHand = trainer('B4a-071', [], () => [
+  revealOpponentHand,
+  repeatUpTo(BENCH_SIZE, moveChosenFromOpponentHand('bench', { stage: 'basic' })),
 ])

@@ -2,19 +2,22 @@ import {
   choosePokemon,
   chosen,
   cure,
+  cureRandom,
   discardEnergy,
   discardRandomEnergy,
   flip,
+  flipCoins,
+  headsCount,
   heal,
-  isPositive,
+  ifDone,
+  independently,
+  multiply,
   ofType,
   ownActive,
   ownPokemon,
   pickOne,
-  previousResult,
   returnThisCard,
   trainer,
-  when,
   where,
 } from '../../language/index.ts'
 
@@ -30,7 +33,7 @@ export const healOneStage2 = trainer('A3-155', ['amount'], ({ amount }) =>
 
 export const healActiveAndReturnOnHeads = trainer('B2-145', ['amount', 'names'], ({ amount }) => [
   heal(ownActive, amount),
-  when(isPositive(previousResult), flip({ heads: returnThisCard })),
+  ifDone(flip({ heads: returnThisCard })),
 ])
 
 export const healAndCureOne = trainer('A2b-070', ['amount'], ({ amount }) => [
@@ -41,7 +44,7 @@ export const healAndCureOne = trainer('A2b-070', ['amount'], ({ amount }) => [
 
 export const healForRandomEnergy = trainer('C1-120', ['amount', 'count'], ({ amount, count }) => [
   heal(pickOne(where(ownPokemon, { energy: { atLeast: 1 } })), amount),
-  when(isPositive(previousResult), discardRandomEnergy(chosen, count)),
+  ifDone(discardRandomEnergy(chosen, count)),
 ])
 
 export const healEachWithTypedEnergy = trainer('A2a-072', ['amount', 'energyType'], ({ amount, energyType }) =>
@@ -56,6 +59,42 @@ export const healForTypedEnergy = trainer(
       pickOne(where(ownPokemon, { types: [type], energy: { type: requiredEnergyType, atLeast: requiredCount } })),
       amount,
     ),
-    when(isPositive(previousResult), discardEnergy(chosen, count, [energyType])),
+    ifDone(discardEnergy(chosen, count, [energyType])),
   ],
 )
+
+export const healNamed = trainer('B1-221', ['amount', 'names'], ({ amount, names }) =>
+  heal(pickOne(where(ownPokemon, { names })), amount),
+)
+
+export const healNamedForAllEnergy = trainer('A3-154', ['names'], ({ names }) => [
+  heal(pickOne(where(ownPokemon, { names })), 'all'),
+  ifDone(discardEnergy(chosen, 'all')),
+])
+
+export const healOnePerHeads = trainer('C1-119', ['amount'], ({ amount }) => [
+  choosePokemon(pickOne(where(ownPokemon, { isDamaged: true }))),
+  flipCoins('untilTails'),
+  heal(chosen, multiply(amount, headsCount)),
+])
+
+export const healAndCureActiveAtRandom = trainer('A3-142', ['amount'], ({ amount }) =>
+  independently(heal(ownActive, amount), cureRandom(ownActive)),
+)
+
+const EXCLUSIVE_CONDITIONS = ['asleep', 'paralyzed', 'confused'] as const
+
+export const healAndCureNamed = trainer('A4a-069', ['amount', 'names'], ({ amount, names }) => [
+  choosePokemon(
+    pickOne(
+      where(ownPokemon, {
+        names,
+        anyOf: [{ isDamaged: true }, ...EXCLUSIVE_CONDITIONS.map((condition) => ({ condition }))],
+      }),
+    ),
+  ),
+  heal(chosen, amount),
+  cure(chosen, EXCLUSIVE_CONDITIONS),
+])
+
+export const cureActive = trainer('C1-122', [], () => cure(ownActive))

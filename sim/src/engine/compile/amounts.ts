@@ -8,18 +8,20 @@ import type {
   Side,
 } from '../../language/index.ts'
 import { countBits, getLowestBit } from '../bits.ts'
-import type { CompiledCost, Query } from '../compiled-card.ts'
+import type { CompiledCost, Predicate, Query } from '../compiled-card.ts'
 import { getSelf, getSourceCard } from '../context.ts'
-import { getCardBit, getCardOwner, toEnergyIndex } from '../indices.ts'
+import { getCardBit, getCardOwner, internName, toEnergyIndex } from '../indices.ts'
 import type { PokemonIndex } from '../observer.ts'
+import { countAttackUses } from '../rules/attacks.ts'
 import { countAllProvidedEnergy, countExtraEnergy, countProvidedEnergy } from '../rules/energy.ts'
 import { POINTS_TO_WIN } from '../rules/knock-outs.ts'
-import { getMaxHp, getRemainingHp, getRetreatCost } from '../rules/pokemon-stats.ts'
-import { getZone } from '../rules/zones.ts'
+import { getMaxHp, getRemainingHp, getRetreatCost, getTypeMask } from '../rules/pokemon-stats.ts'
+import { TURN_LIMIT } from '../rules/turns.ts'
+import { getZone, peekDeck } from '../rules/zones.ts'
 import { ALL_CONDITIONS, Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { compileCardFilter } from './card-filters.ts'
-import { getPlayer, toPlayerOffset } from './scope.ts'
+import { ALWAYS, getPlayer, toPlayerOffset } from './scope.ts'
 import { compileSelector } from './selectors.ts'
 
 type PokemonQuery = (game: Game, pokemon: PokemonIndex) => number
@@ -36,6 +38,8 @@ const POKEMON_MEASURES: Record<PokemonMeasure, PokemonQuery> = {
 const PLAYER_MEASURES: Record<PlayerMeasure, (game: Game, player: number) => number> = {
   points: (game, player) => game.getPoints(player),
   pointsNeeded: (game, player) => POINTS_TO_WIN - game.getPoints(player),
+  pointsLastTurn: (game, player) => game.getTurnPoints(player),
+  knockOutsSuffered: (game, player) => game.getKnockOutsSuffered(player),
 }
 
 function compileSum(selector: Selector, measure: PokemonQuery): Query {
@@ -47,15 +51,29 @@ function compileSum(selector: Selector, measure: PokemonQuery): Query {
   }
 }
 
-/** The query returns the matching slots in a zone. A Trainer does not count itself, before or after it is played. */
-export function compileZoneQuery(side: Side, zone: CardZone, cards?: CardFilter): Query {
+const getEnergyTypes: PokemonQuery = (game, pokemon) => game.getEnergyTypeMask(pokemon)
+
+function compileUnion(selector: Selector, getMask: PokemonQuery): Query {
+  const select = compileSelector(selector)
+  return (game, context) => {
+    let union = 0
+    for (let rest = select(game, context); rest !== 0; rest &= rest - 1) union |= getMask(game, getLowestBit(rest))
+    return union
+  }
+}
+
+/**
+ * The query returns the matching slots in a zone, or in the `top` cards of a deck. The controller's own Trainer does not
+ * count itself, before or after it is played.
+ */
+export function compileZoneQuery(side: Side, zone: CardZone, cards?: CardFilter, top?: number): Query {
   const playerOffset = toPlayerOffset(side)
   const getSlots = compileCardFilter(cards)
   return (game, context) => {
     const player = getPlayer(context, playerOffset)
     const source = getSourceCard(context)
-    const slots = getZone(game, player, zone) & getSlots(game, player)
-    return getCardOwner(source) === player ? slots & ~getCardBit(source) : slots
+    const slots = (top ? peekDeck(game, player, top) : getZone(game, player, zone)) & getSlots(game, player)
+    return side === 'own' && getCardOwner(source) === player ? slots & ~getCardBit(source) : slots
   }
 }
 
@@ -74,14 +92,15 @@ export function compileAmount(amount: Amount, attackCost?: CompiledCost): Query 
       const type = toEnergyIndex(amount.type)
       return compileSum(amount.pokemon, (game, pokemon) => countProvidedEnergy(game, pokemon, type))
     }
-    case 'energyTypeCount': {
-      const select = compileSelector(amount.pokemon)
-      return (game, context) => {
-        let types = 0
-        for (let rest = select(game, context); rest !== 0; rest &= rest - 1)
-          types |= game.getEnergyTypeMask(getLowestBit(rest))
-        return countBits(types)
-      }
+    case 'energyTypeCount':
+    case 'pokemonTypeCount': {
+      const getTypes = compileUnion(amount.pokemon, amount.kind === 'energyTypeCount' ? getEnergyTypes : getTypeMask)
+      return (game, context) => countBits(getTypes(game, context))
+    }
+    case 'sharedEnergyTypeCount': {
+      const getTypes = compileUnion(amount.pokemon, getEnergyTypes)
+      const getOtherTypes = compileUnion(amount.otherPokemon, getEnergyTypes)
+      return (game, context) => countBits(getTypes(game, context) & getOtherTypes(game, context))
     }
     case 'extraEnergyCount': {
       if (!attackCost) throw new Error('extraEnergyCount is valid only inside an attack')
@@ -89,7 +108,7 @@ export function compileAmount(amount: Amount, attackCost?: CompiledCost): Query 
       return (game, context) => countExtraEnergy(game, getSelf(context), attackCost, type)
     }
     case 'cardCount': {
-      const getSlots = compileZoneQuery(amount.side, amount.zone, amount.cards)
+      const getSlots = compileZoneQuery(amount.side, amount.zone, amount.cards, amount.top)
       return (game, context) => countBits(getSlots(game, context))
     }
     case 'playerMeasure': {
@@ -97,16 +116,26 @@ export function compileAmount(amount: Amount, attackCost?: CompiledCost): Query 
       const playerOffset = toPlayerOffset(amount.side)
       return (game, context) => measure(game, getPlayer(context, playerOffset))
     }
+    case 'attackUseCount': {
+      const nameId = internName(amount.attackName)
+      return (game) => countAttackUses(game, nameId, TURN_LIMIT)
+    }
     case 'headsCount':
       return (game) => game.getRegister(Register.HeadsCount)
     case 'previousResult':
       return (game) => game.getRegister(Register.Result)
     case 'damageDone':
       return (game) => game.getRegister(Register.AttackDamage)
+    case 'half': {
+      const getWhole = compileAmount(amount.amount, attackCost)
+      return (game, context) => ((getWhole(game, context) / 20) | 0) * 10
+    }
+    case 'sum':
     case 'product':
     case 'difference': {
       const getLeft = compileAmount(amount.left, attackCost)
       const getRight = compileAmount(amount.right, attackCost)
+      if (amount.kind === 'sum') return (game, context) => getLeft(game, context) + getRight(game, context)
       if (amount.kind === 'product')
         return (game, context) => Math.imul(getLeft(game, context), getRight(game, context))
       return (game, context) => Math.max(0, getLeft(game, context) - getRight(game, context))
@@ -119,4 +148,17 @@ const UNLIMITED = 9999
 
 export function compileCount(count: Amount | 'all', attackCost?: CompiledCost): Query {
   return compileAmount(count === 'all' ? UNLIMITED : count, attackCost)
+}
+
+function dependsOnEarlierSteps(amount: Amount): boolean {
+  if (typeof amount === 'number') return false
+  if ('left' in amount) return dependsOnEarlierSteps(amount.left) || dependsOnEarlierSteps(amount.right)
+  return amount.kind === 'headsCount' || amount.kind === 'previousResult' || amount.kind === 'damageDone'
+}
+
+/** The predicate is false if `count` is known to be 0 before its effect starts. */
+export function compileMayBePositive(count: Amount | 'all', attackCost?: CompiledCost): Predicate {
+  if (typeof count !== 'object' || dependsOnEarlierSteps(count)) return ALWAYS
+  const getCount = compileAmount(count, attackCost)
+  return (game, context) => getCount(game, context) > 0
 }

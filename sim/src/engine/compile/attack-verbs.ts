@@ -1,10 +1,12 @@
 import type { AttackStep } from '../../language/index.ts'
 import { NEXT, STOP, type Instruction } from '../compiled-card.ts'
-import { createFrame } from '../context.ts'
+import { createFrame, getController, getSelf } from '../context.ts'
+import { NONE } from '../indices.ts'
+import { resolveAttackDamage } from '../rules/damage.ts'
 import { Register, TurnFlag } from '../state/flags.ts'
 import { compileAmount } from './amounts.ts'
 import { compileTurnFlag } from './control-verbs.ts'
-import type { VerbCompilers } from './scope.ts'
+import { compileSimpleStep, type VerbCompilers } from './scope.ts'
 import { compileTarget, forEachTarget } from './targets.ts'
 
 export const ATTACK_VERBS: VerbCompilers<AttackStep> = {
@@ -48,5 +50,23 @@ export const ATTACK_VERBS: VerbCompilers<AttackStep> = {
       return NEXT
     }
     return { instructions: [queueSteps] }
+  },
+
+  // Like `require`, this is read when the legal attacks are listed.
+  allowCost: () => ({ instructions: [] }),
+
+  attackAgain({ damage }, scope) {
+    const nameId = scope.attack?.nameId ?? NONE
+    const hitAgain: Instruction = (game, context) => {
+      const attacker = getSelf(context)
+      if (attacker !== game.getActive(getController(context))) return STOP
+      game.setRegister(Register.AttackDamage, damage)
+      resolveAttackDamage(game, attacker, nameId)
+      return STOP
+    }
+    const entry = scope.addProgram([hitAgain])
+    return compileSimpleStep((game, context) => {
+      game.deferredFrame = createFrame(context, entry)
+    })
   },
 }

@@ -20,6 +20,7 @@ const CARD_TESTS: CardTests = {
   evolvesFrom: (card, names) => card.evolvesFrom !== null && names.includes(card.evolvesFrom),
   hasAttack: (card, name) => card.attacks.some((attack) => attack.name === name),
   hasAbility: (card) => card.ability !== null,
+  exceptAbility: (card, name) => card.ability?.name !== name,
   hpAtMost: (card, hp) => card.type === 'pokemon' && card.hp !== null && card.hp <= hp,
   retreatCostAtLeast: (card, cost) => card.retreat !== null && card.retreat >= cost,
 }
@@ -34,7 +35,7 @@ export function compileCardFilter(filter: CardFilter = {}): SlotQuery {
   const masks = new Int32Array(2)
   function cacheMasks(table: CardTable): void {
     cachedTable = table
-    masks.set(table.decks.map((deck) => findSlots(deck, (card) => matchesCard(card.definition, filter))))
+    masks.set(table.pools.map((pool) => findSlots(pool, (card) => matchesCard(card.definition, filter))))
   }
   return (game, player) => {
     if (game.table !== cachedTable) cacheMasks(game.table)

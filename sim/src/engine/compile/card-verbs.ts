@@ -1,23 +1,33 @@
 import type { CardMove, CardStep } from '../../language/index.ts'
-import { countBits } from '../bits.ts'
-import { NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
+import { countBits, getLowestBit } from '../bits.ts'
+import { NEXT, WAIT, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard, type Context } from '../context.ts'
 import { getCardBit, getCardOwner, NONE, toCardIndex } from '../indices.ts'
 import { findFreeBenchSpot, putIntoPlay, removeTools, replaceStadium } from '../rules/board.ts'
-import { pickRandomBit } from '../rules/luck.ts'
+import { pickRandomBit, pickRandomIndex } from '../rules/luck.ts'
+import { findRentalSlot, findSlotForStolenCard } from '../rules/outside-cards.ts'
 import { askForCard } from '../rules/questions.ts'
-import { drawCards, getZone, isHandFull, moveCards, peekDeck, shuffleDeck, takeCard } from '../rules/zones.ts'
+import { drawCards, isHandFull, moveCards, putCards, shuffleSearchedDeck, takeCard } from '../rules/zones.ts'
 import { Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
-import { compileAmount, compileCount, compileZoneQuery } from './amounts.ts'
-import { ALWAYS, getPlayer, toPlayerOffset, type CompiledStep, type CompileScope, type VerbCompilers } from './scope.ts'
+import { compileAmount, compileCount, compileMayBePositive, compileZoneQuery } from './amounts.ts'
+import { compileCardFilter, matchesCard } from './card-filters.ts'
+import { requireBoth } from './conditions.ts'
+import {
+  compileSimpleStep,
+  getPlayer,
+  toPlayerOffset,
+  type CompiledStep,
+  type CompileScope,
+  type VerbCompilers,
+} from './scope.ts'
 
 function compileCardMove({ side, from, top, to, cards, count, by }: CardMove, scope: CompileScope): CompiledStep {
   const ownerOffset = toPlayerOffset(side)
   const pickerOffset = toPlayerOffset(by)
-  const getMatches = compileZoneQuery(side, from, cards)
+  const getMatches = compileZoneQuery(side, from, cards, top)
   const getCount = compileCount(count, scope.attack?.cost)
-  const isSourceHidden = from === 'deck' || (from === 'hand' && side === 'opponent')
+  const isSearch = from === 'deck' && !top
 
   function hasRoom(game: Game, owner: number): boolean {
     if (to === 'bench') return findFreeBenchSpot(game, owner) !== NONE
@@ -34,11 +44,8 @@ function compileCardMove({ side, from, top, to, cards, count, by }: CardMove, sc
   }
 
   const findCandidates: Instruction = (game, context) => {
-    const matches = getMatches(game, context)
-    game.setRegister(
-      Register.Candidates,
-      top ? matches & peekDeck(game, getPlayer(context, ownerOffset), top) : matches,
-    )
+    if (isSearch) shuffleSearchedDeck(game, getPlayer(context, ownerOffset))
+    game.setRegister(Register.Candidates, getMatches(game, context))
     game.setRegister(Register.RemainingCount, getCount(game, context))
     game.setRegister(Register.Result, 0)
     return NEXT
@@ -72,27 +79,28 @@ function compileCardMove({ side, from, top, to, cards, count, by }: CardMove, sc
     // An Item or Supporter makes room in a full hand by being played.
     const makesRoom = to === 'hand' && scope.effectKind === 'trainer'
     if (!makesRoom && !hasRoom(game, owner)) return false
-    return (isSourceHidden ? getZone(game, owner, from) : getMatches(game, context)) !== 0
+    if (from === 'deck') return game.getDeck(owner) !== 0
+    const hasHiddenCards = from === 'hand' && side === 'opponent' && game.getHand(owner) !== game.getRevealedHand(owner)
+    return hasHiddenCards || getMatches(game, context) !== 0
   }
-  return { instructions: [findCandidates, moveCandidates], isUseful }
-}
-
-function compileSimpleStep(run: (game: Game, context: Context) => void, isUseful = ALWAYS): CompiledStep {
-  const instruction: Instruction = (game, context) => {
-    run(game, context)
-    return NEXT
+  return {
+    instructions: [findCandidates, moveCandidates],
+    isUseful: requireBoth(isUseful, compileMayBePositive(count, scope.attack?.cost)),
   }
-  return { instructions: [instruction], isUseful }
 }
 
 export const CARD_VERBS: VerbCompilers<CardStep> = {
   draw({ side, count }, scope) {
     const playerOffset = toPlayerOffset(side)
     const getCount = compileAmount(count, scope.attack?.cost)
+    const canDraw: Predicate = (game, context) => {
+      const player = getPlayer(context, playerOffset)
+      return game.getDeck(player) !== 0 && (scope.effectKind === 'trainer' || !isHandFull(game, player))
+    }
     return compileSimpleStep(
       (game, context) =>
         drawCards(game, getPlayer(context, playerOffset), getCount(game, context), getSourceCard(context)),
-      (game, context) => game.getDeck(getPlayer(context, playerOffset)) !== 0,
+      requireBoth(canDraw, compileMayBePositive(count, scope.attack?.cost)),
     )
   },
 
@@ -120,6 +128,7 @@ export const CARD_VERBS: VerbCompilers<CardStep> = {
       const player = getController(context)
       const givenSlot = askForCard(game, player, player, getHandMatches(game, context))
       if (givenSlot === NONE) return WAIT
+      shuffleSearchedDeck(game, player)
       const takenSlot = pickRandomBit(game, player, getDeckMatches(game, context))
       if (takenSlot === NONE) return NEXT
       moveCards(game, player, 1 << givenSlot, 'hand', 'deck', getSourceCard(context))
@@ -132,13 +141,70 @@ export const CARD_VERBS: VerbCompilers<CardStep> = {
     }
   },
 
-  shuffleDeck: () => compileSimpleStep((game, context) => shuffleDeck(game, getController(context))),
+  shuffleAwayFromEitherHand() {
+    const getOwnHand = compileZoneQuery('own', 'hand')
+    const countCards: Query = (game, context) =>
+      countBits(getOwnHand(game, context)) + countBits(game.getHand(getController(context) ^ 1))
+    return compileSimpleStep(
+      (game, context) => {
+        const player = getController(context)
+        const cardCount = countCards(game, context)
+        if (cardCount === 0) return
+        const owner = pickRandomIndex(game, player, cardCount) < countBits(game.getHand(player)) ? player : player ^ 1
+        moveCards(
+          game,
+          owner,
+          1 << pickRandomBit(game, owner, game.getHand(owner)),
+          'hand',
+          'deck',
+          getSourceCard(context),
+        )
+      },
+      (game, context) => countCards(game, context) > 0,
+    )
+  },
 
-  revealOpponentHand: () =>
-    compileSimpleStep(
-      (game, context) => game.setRevealedHand(getController(context) ^ 1, game.getHand(getController(context) ^ 1)),
-      (game, context) => game.getHand(getController(context) ^ 1) !== 0,
-    ),
+  rentCard({ name }, scope) {
+    scope.addRentalName(name)
+    const getSlots = compileCardFilter({ names: [name] })
+    const findSlot: Query = (game, context) => {
+      const player = getController(context)
+      return isHandFull(game, player) ? NONE : findRentalSlot(game, player, getSlots(game, player))
+    }
+    return compileSimpleStep(
+      (game, context) => {
+        const player = getController(context)
+        const slot = findSlot(game, context)
+        if (slot !== NONE) moveCards(game, player, 1 << slot, 'discard', 'hand', getSourceCard(context))
+      },
+      (game, context) => findSlot(game, context) !== NONE,
+    )
+  },
+
+  stealCard({ cards }, scope) {
+    scope.addStealTest((card) => matchesCard(card, cards))
+    const getMatches = compileZoneQuery('opponent', 'discard', cards)
+    const getCandidates: Query = (game, context) => {
+      const player = getController(context)
+      let candidates = 0
+      for (let rest = getMatches(game, context); rest !== 0; rest &= rest - 1) {
+        if (findSlotForStolenCard(game, player, toCardIndex(player ^ 1, getLowestBit(rest))) !== NONE)
+          candidates |= rest & -rest
+      }
+      return candidates
+    }
+    return compileSimpleStep(
+      (game, context) => {
+        const player = getController(context)
+        const slot = pickRandomBit(game, player, getCandidates(game, context))
+        if (slot === NONE) return
+        const card = toCardIndex(player ^ 1, slot)
+        takeCard(game, card, 'discard')
+        putCards(game, player, 1 << findSlotForStolenCard(game, player, card), 'hand', getSourceCard(context))
+      },
+      (game, context) => getCandidates(game, context) !== 0,
+    )
+  },
 
   returnThisCard: () =>
     compileSimpleStep((game, context) => {

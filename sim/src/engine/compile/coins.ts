@@ -1,14 +1,14 @@
 import type { Amount } from '../../language/index.ts'
-import { NEXT, WAIT, type Instruction } from '../compiled-card.ts'
-import { getController, getSelf } from '../context.ts'
-import { NONE, Stat } from '../indices.ts'
+import { CardKind, NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
+import { getController, getSelf, getSourceCard } from '../context.ts'
+import { getCardOwner, NONE, Stat } from '../indices.ts'
 import { flipCoin } from '../rules/luck.ts'
 import { hasStat, sumStat } from '../rules/passives.ts'
 import { ask } from '../rules/questions.ts'
 import { QuestionKind, Register, TurnFlag } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { compileAmount } from './amounts.ts'
-import type { CompileScope } from './scope.ts'
+import { ALWAYS, type CompileScope } from './scope.ts'
 
 const PREVIOUS = -1
 
@@ -40,10 +40,17 @@ function compileCountedFlips(count: Amount, { attack }: CompileScope): Instructi
   }
 }
 
+/** The opponent's Stadium and a Supporter that an Ability copied are not the controller's Trainers. */
+const isOwnTrainer: Predicate = (game, context) => {
+  const card = getSourceCard(context)
+  if (getCardOwner(card) === getController(context)) return true
+  return game.cards[card]!.kind === CardKind.Supporter && game.hasTurnFlag(TurnFlag.TrainerCopiedSupporter)
+}
+
 /** Branch 0 flips again, and branch 1 keeps the result. */
-function compileReflipOffer(stat: number, usedFlag: number): Instruction {
+function compileReflipOffer(stat: number, usedFlag: number, applies = ALWAYS): Instruction {
   return (game, context) => {
-    if (!hasStat(game, getSelf(context), stat) || game.hasTurnFlag(usedFlag)) return NEXT
+    if (!hasStat(game, getSelf(context), stat) || game.hasTurnFlag(usedFlag) || !applies(game, context)) return NEXT
     const branch = ask(game, getController(context), QuestionKind.Branch, 0b11)
     if (branch === NONE) return WAIT
     if (branch === 1) return NEXT
@@ -59,6 +66,6 @@ export function compileFlips(count: Amount | 'untilTails', scope: CompileScope):
   const offerReflip =
     scope.effectKind === 'attack'
       ? compileReflipOffer(Stat.mayReflipAttackCoins, TurnFlag.ReflippedAttackCoins)
-      : compileReflipOffer(Stat.mayReflipTrainerCoins, TurnFlag.ReflippedTrainerCoins)
+      : compileReflipOffer(Stat.mayReflipTrainerCoins, TurnFlag.ReflippedTrainerCoins, isOwnTrainer)
   return [flipCoins, offerReflip]
 }

@@ -1,5 +1,12 @@
-import { STAGES, type Attack, type Card, type CostType } from '@deck/domain/cards'
-import type { Activation, CardEffects, Effect, EffectKind, Step } from '../../language/index.ts'
+import { STAGES, type Attack, type Card, type PokemonType } from '@deck/domain/cards'
+import {
+  bindAttackName,
+  type Activation,
+  type CardEffects,
+  type Effect,
+  type EffectKind,
+  type Step,
+} from '../../language/index.ts'
 import {
   CardKind,
   STOP,
@@ -18,19 +25,29 @@ import { ATTACK_VERBS } from './attack-verbs.ts'
 import { CARD_VERBS } from './card-verbs.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { CONTROL_VERBS } from './control-verbs.ts'
+import { COPY_VERBS } from './copy-verbs.ts'
 import { ENERGY_VERBS } from './energy-verbs.ts'
+import { EVOLUTION_VERBS } from './evolution-verbs.ts'
+import { HIDDEN_CARD_VERBS } from './hidden-card-verbs.ts'
+import { LASTING_VERBS } from './lasting-verbs.ts'
 import { compilePassive } from './passives.ts'
 import { POKEMON_VERBS } from './pokemon-verbs.ts'
 import type { CompiledStep, CompileScope, VerbCompilers } from './scope.ts'
+import { SPECIAL_CONDITION_VERBS } from './special-condition-verbs.ts'
 
 type StepCompiler = (step: Step, scope: CompileScope) => CompiledStep
 
 const VERBS: VerbCompilers<Step> = {
   ...CONTROL_VERBS,
   ...ATTACK_VERBS,
+  ...COPY_VERBS,
   ...POKEMON_VERBS,
+  ...SPECIAL_CONDITION_VERBS,
+  ...EVOLUTION_VERBS,
+  ...LASTING_VERBS,
   ...ENERGY_VERBS,
   ...CARD_VERBS,
+  ...HIDDEN_CARD_VERBS,
 }
 
 const TRAINER_CARD_KINDS = {
@@ -44,6 +61,8 @@ const TRAINER_CARD_KINDS = {
 interface CardPrograms {
   instructions: Instruction[]
   lastingPassives: CompiledPassive[]
+  rentalNames: string[]
+  stealTests: ((card: Card) => boolean)[]
 }
 
 function compileRequirements(steps: readonly Step[], scope: CompileScope): Predicate[] {
@@ -71,33 +90,48 @@ function createScope(programs: CardPrograms, effectKind: EffectKind, attack?: Co
       return entry
     },
     addLastingPassive: (passive) => programs.lastingPassives.push(compilePassive(passive, scope)) - 1,
+    addRentalName: (name) => programs.rentalNames.push(name),
+    addStealTest: (canSteal) => programs.stealTests.push(canSteal),
   }
   return scope
 }
 
-function compileCost(cost: readonly CostType[]): CompiledCost {
-  const countSymbols = (type: CostType) => cost.filter((symbol) => symbol === type).length
+function compileCost(cost: readonly PokemonType[]): CompiledCost {
+  const countSymbols = (type: PokemonType) => cost.filter((symbol) => symbol === type).length
   const types = [...new Set(cost)].filter((type) => type !== 'colorless')
   return { types: types.map(toEnergyIndex), counts: types.map(countSymbols), colorlessCount: countSymbols('colorless') }
+}
+
+function compileAlternativeCost(steps: readonly Step[]): CompiledAttack['alternativeCost'] {
+  const step = steps.find((candidate) => candidate.verb === 'allowCost')
+  if (!step) return null
+  return {
+    applies: compileCondition(step.condition),
+    cost: compileCost(Array.from({ length: step.count }, () => step.type)),
+  }
 }
 
 function compileAttack(attack: Attack, effect: Effect | null, programs: CardPrograms): CompiledAttack {
   const nameId = internName(attack.name)
   const cost = compileCost(attack.cost)
-  const steps = effect?.kind === 'attack' ? effect.steps : []
-  const scope = createScope(programs, 'attack', { nameId, cost })
+  const steps = effect?.kind === 'attack' ? bindAttackName(effect.steps, attack.name) : []
+  const facts = { nameId, cost, isCopyable: true }
+  const scope = createScope(programs, 'attack', facts)
   const requirements = compileRequirements(steps, scope)
   const doDamage: Instruction = (game, context) => {
     resolveAttackDamage(game, getSelf(context), nameId)
     return STOP
   }
+  const entry = scope.addProgram([...scope.compileSteps(steps).instructions, doDamage])
   return {
     nameId,
     cost,
+    alternativeCost: compileAlternativeCost(steps),
+    isCopyable: facts.isCopyable,
     damage: attack.damage,
     steps,
     isAllowed: requirements.length > 0 ? requirements.reduce(requireBoth) : null,
-    entry: scope.addProgram([...scope.compileSteps(steps).instructions, doDamage]),
+    entry,
   }
 }
 
@@ -118,7 +152,7 @@ function getPoints(card: Card): number {
 
 /** `basicName` is the Basic Pokémon of a Stage 2 card's line. */
 export function compileCard(card: Card, basicName: string | null, effects: CardEffects): CompiledCard {
-  const programs: CardPrograms = { instructions: [], lastingPassives: [] }
+  const programs: CardPrograms = { instructions: [], lastingPassives: [], rentalNames: [], stealTests: [] }
   const clauses = effects.main && effects.main.kind !== 'attack' ? effects.main.clauses : []
   const scope = createScope(programs, effects.main?.kind ?? 'ability')
   const activation = clauses.find((clause) => clause.kind === 'activation')
@@ -141,5 +175,7 @@ export function compileCard(card: Card, basicName: string | null, effects: CardE
     passives: clauses.flatMap((clause) => (clause.kind === 'activation' ? [] : compilePassive(clause, scope))),
     lastingPassives: programs.lastingPassives,
     instructions: programs.instructions,
+    rentalNames: programs.rentalNames,
+    stealTests: programs.stealTests,
   }
 }

@@ -2,11 +2,12 @@ import { POKEMON_TYPES } from '@deck/domain/cards'
 import type { Comparison, Condition } from '../../language/index.ts'
 import type { CompiledCost, Predicate, Query } from '../compiled-card.ts'
 import { getController } from '../context.ts'
-import { getCardOwner, NONE, toTypeMask } from '../indices.ts'
+import { getCardOwner, internName, NONE, toTypeMask } from '../indices.ts'
+import { countAttackUses } from '../rules/attacks.ts'
 import { isFirstTurn } from '../rules/turns.ts'
 import { TurnFlag } from '../state/flags.ts'
 import { compileAmount } from './amounts.ts'
-import { getPlayer, toPlayerOffset } from './scope.ts'
+import { ALWAYS, getPlayer, toPlayerOffset } from './scope.ts'
 import { compileSelector } from './selectors.ts'
 
 const COMPARISONS: Record<Comparison, (left: Query, right: Query) => Predicate> = {
@@ -18,6 +19,7 @@ const COMPARISONS: Record<Comparison, (left: Query, right: Query) => Predicate> 
 }
 
 export function requireBoth(left: Predicate, right: Predicate): Predicate {
+  if (right === ALWAYS) return left
   return (game, context) => left(game, context) && right(game, context)
 }
 
@@ -43,12 +45,16 @@ export function compileCondition(condition: Condition, attackCost?: CompiledCost
       return (game, context) => game.stadium !== NONE && getCardOwner(game.stadium) === getPlayer(context, playerOffset)
     }
     case 'firstTurn':
-      return isFirstTurn
+      return (game, context) => isFirstTurn(game) && game.turnPlayer === getController(context)
     case 'supporterPlayed':
       return (game) => game.hasTurnFlag(TurnFlag.PlayedSupporter)
     case 'knockedOutLastTurn': {
       const typeMask = toTypeMask(condition.type ? [condition.type] : POKEMON_TYPES)
       return (game, context) => (game.getKnockedOutTypes(getController(context)) & typeMask) !== 0
+    }
+    case 'attackUsedLastTurn': {
+      const nameId = internName(condition.attackName)
+      return (game) => countAttackUses(game, nameId, 1) > 0
     }
     case 'not': {
       const holds = compileCondition(condition.condition, attackCost)

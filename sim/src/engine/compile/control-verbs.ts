@@ -1,7 +1,8 @@
 import type { ControlStep } from '../../language/index.ts'
 import { NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
-import { getController } from '../context.ts'
-import { NONE } from '../indices.ts'
+import { getController, getSelf } from '../context.ts'
+import { NONE, Stat } from '../indices.ts'
+import { sumStat } from '../rules/passives.ts'
 import { ask } from '../rules/questions.ts'
 import { Phase, QuestionKind, Register, TurnFlag } from '../state/flags.ts'
 import { compileAmount } from './amounts.ts'
@@ -11,6 +12,10 @@ import { ALWAYS, skipInstructions, type CompiledStep, type VerbCompilers } from 
 import { compileTarget } from './targets.ts'
 
 type Block = Required<CompiledStep>
+
+/** The branches of a question that offers something optional. */
+const ACCEPT: number = 0
+const DECLINE: number = 1
 
 function compileIfElse(holds: Predicate, ifTrue: Block, ifFalse: Block): Instruction[] {
   const distanceToElse = ifTrue.instructions.length + 2
@@ -77,17 +82,26 @@ export const CONTROL_VERBS: VerbCompilers<ControlStep> = {
 
   forceNextHeads: () => ({ instructions: [compileTurnFlag(TurnFlag.NextCoinIsHeads)], isUseful: ALWAYS }),
 
-  repeat({ count, steps }, scope) {
-    const getCount = compileAmount(count, scope.attack?.cost)
-    const { instructions: body, isUseful } = scope.compileSteps(steps)
+  repeat({ count, steps, isOptional }, { attack, compileSteps }) {
+    const getCount = compileAmount(count, attack?.cost)
+    const { instructions: body, isUseful } = compileSteps(steps)
     const startLoop: Instruction = (game, context) => {
-      game.setRegister(Register.RepeatCount, getCount(game, context))
+      const self = getSelf(context)
+      const extraCount = attack ? sumStat(game, self, Stat.extraRepeats, self, attack.nameId) : 0
+      game.setRegister(Register.RepeatCount, getCount(game, context) + extraCount)
+      game.setRegister(Register.RoundCount, 0)
       return NEXT + body.length
     }
-    const continueLoop: Instruction = (game) => {
-      if (game.getRegister(Register.RepeatCount) === 0) return NEXT
-      game.addToRegister(Register.RepeatCount, -1)
-      return -body.length
+    const continueLoop: Instruction = (game, context) => {
+      const roundCount = game.getRegister(Register.RoundCount)
+      let answer = roundCount < game.getRegister(Register.RepeatCount) ? ACCEPT : DECLINE
+      if (isOptional && answer === ACCEPT) {
+        answer = isUseful(game, context) ? ask(game, getController(context), QuestionKind.Branch, 0b11) : DECLINE
+      }
+      if (answer === NONE) return WAIT
+      game.setRegister(Register.Result, roundCount)
+      game.setRegister(Register.RoundCount, roundCount + 1)
+      return answer === ACCEPT ? -body.length : NEXT
     }
     return { instructions: [startLoop, ...body, continueLoop], isUseful }
   },
@@ -110,6 +124,14 @@ export const CONTROL_VERBS: VerbCompilers<ControlStep> = {
     return {
       instructions: compileBranchChoice([block, { instructions: [], isUseful: ALWAYS }]),
       isUseful: block.isUseful,
+    }
+  },
+
+  independently({ steps }, scope) {
+    const blocks = steps.map((step) => scope.compileSteps([step]))
+    return {
+      instructions: blocks.flatMap((block) => block.instructions),
+      isUseful: blocks.map((block) => block.isUseful).reduce(requireEither),
     }
   },
 

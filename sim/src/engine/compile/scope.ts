@@ -1,6 +1,8 @@
+import type { Card } from '@deck/domain/cards'
 import type { EffectKind, Passive, Picker, Side, Step } from '../../language/index.ts'
 import { NEXT, type CompiledCost, type Instruction, type Predicate } from '../compiled-card.ts'
 import { getController, type Context } from '../context.ts'
+import type { Game } from '../state/game.ts'
 
 export interface CompiledStep {
   instructions: Instruction[]
@@ -11,13 +13,16 @@ export interface CompiledStep {
 /** What a step can refer to while one effect of one card is compiled. */
 export interface CompileScope {
   effectKind: EffectKind
-  /** Present inside an attack. */
-  attack?: { nameId: number; cost: CompiledCost }
+  /** Present inside an attack. A verb that copies an attack clears `isCopyable`. */
+  attack?: { nameId: number; cost: CompiledCost; isCopyable: boolean }
   compileSteps(steps: readonly Step[]): Required<CompiledStep>
   /** Appends a program to the card's instructions and returns its entry. */
   addProgram(instructions: readonly Instruction[]): number
   /** Returns the index of `passive` among the card's lasting passives. */
   addLastingPassive(passive: Passive): number
+  /** These two have the card table reserve slots for cards from outside the deck. */
+  addRentalName(name: string): void
+  addStealTest(canSteal: (card: Card) => boolean): void
 }
 
 /** One compile function for each verb of the steps in `Group`. */
@@ -36,3 +41,12 @@ export const skipInstructions =
   (count: number): Instruction =>
   () =>
     NEXT + count
+
+/** For a verb that asks no question. */
+export function compileSimpleStep(run: (game: Game, context: Context) => void, isUseful = ALWAYS): CompiledStep {
+  const instruction: Instruction = (game, context) => {
+    run(game, context)
+    return NEXT
+  }
+  return { instructions: [instruction], isUseful }
+}

@@ -13,15 +13,18 @@ import { compileCardFilter } from './card-filters.ts'
 
 export type PokemonTest = (game: Game, pokemon: PokemonIndex, context: Context) => boolean
 
+export const isActive: PokemonTest = (game, pokemon) => hasBit(game.activeMask, pokemon)
+
 const HISTORY_FLAGS: Record<PokemonHistory, number> = {
   enteredPlayThisTurn: PokemonFlag.EnteredPlayThisTurn,
   evolvedThisTurn: PokemonFlag.EvolvedThisTurn,
   becameActiveThisTurn: PokemonFlag.BecameActiveThisTurn,
   damagedWhileActiveLastTurn: PokemonFlag.DamagedWhileActiveLastTurn,
   attackedBefore: PokemonFlag.AttackedBefore,
+  tookLethalAttackDamage: PokemonFlag.TookLethalAttackDamage,
 }
 
-function compileFlagTest(flags: number): PokemonTest {
+export function compileFlagTest(flags: number): PokemonTest {
   return (game, pokemon) => game.hasAnyFlag(pokemon, flags)
 }
 
@@ -51,6 +54,13 @@ const TEST_COMPILERS: { [Key in keyof PokemonFilter]: (value: NonNullable<Pokemo
   tool(filter) {
     const getSlots = compileCardFilter(filter)
     return (game, pokemon) => (game.getTools(pokemon) & getSlots(game, getPokemonOwner(pokemon))) !== 0
+  },
+  evolvedFrom(names) {
+    const getSlots = compileCardFilter({ names })
+    return (game, pokemon) => {
+      const earlierStages = game.getEvolutionStack(pokemon) & ~getCardBit(game.getTopCardIndex(pokemon))
+      return (earlierStages & getSlots(game, getPokemonOwner(pokemon))) !== 0
+    }
   },
   anyOf: (filters) =>
     filters

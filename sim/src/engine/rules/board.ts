@@ -1,6 +1,6 @@
 import type { CardZone } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
-import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE } from '../indices.ts'
+import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder } from '../state/board-state.ts'
 import { ALL_CONDITIONS, PokemonFlag } from '../state/flags.ts'
@@ -11,7 +11,10 @@ import { cureConditions } from './special-conditions.ts'
 import { putCards } from './zones.ts'
 
 const FLAGS_RESET_BY_EVOLUTION =
-  PokemonFlag.UsedAbilityThisTurn | PokemonFlag.AttackedBefore | PokemonFlag.UsedFirstDamagePrevention
+  PokemonFlag.BecameActiveThisTurn |
+  PokemonFlag.UsedAbilityThisTurn |
+  PokemonFlag.AttackedBefore |
+  PokemonFlag.UsedFirstDamagePrevention
 
 /** Returns the index that the next Benched Pokémon of `player` gets, or `NONE` when the Bench is full. */
 export function findFreeBenchSpot(game: Game, player: number): PokemonIndex {
@@ -25,13 +28,31 @@ export function putIntoPlay(game: Game, card: CardIndex, pokemon: PokemonIndex):
   refreshPassives(game)
 }
 
-export function evolvePokemon(game: Game, pokemon: PokemonIndex, card: CardIndex): void {
-  game.setPokemonCards(pokemon, card, game.getEvolutionStack(pokemon) | getCardBit(card))
+function replaceTopCard(game: Game, pokemon: PokemonIndex, card: CardIndex, evolutionStack: number): void {
+  game.setPokemonCards(pokemon, card, evolutionStack)
   cureConditions(game, pokemon, ALL_CONDITIONS)
   game.clearFlags(pokemon, FLAGS_RESET_BY_EVOLUTION)
-  game.addFlags(pokemon, PokemonFlag.EvolvedThisTurn)
   endLastingEffectsOn(game, pokemon)
   refreshPassives(game)
+}
+
+export function evolvePokemon(game: Game, pokemon: PokemonIndex, card: CardIndex): void {
+  game.addFlags(pokemon, PokemonFlag.EvolvedThisTurn)
+  replaceTopCard(game, pokemon, card, game.getEvolutionStack(pokemon) | getCardBit(card))
+}
+
+/** `pokemon` must have a card under its top card. */
+export function devolvePokemon(game: Game, pokemon: PokemonIndex, source: CardIndex): void {
+  const owner = getPokemonOwner(pokemon)
+  const topBit = getCardBit(game.getTopCardIndex(pokemon))
+  const stack = game.getEvolutionStack(pokemon) & ~topBit
+  let newTop = toCardIndex(owner, getLowestBit(stack))
+  for (let rest = stack; rest !== 0; rest &= rest - 1) {
+    const card = toCardIndex(owner, getLowestBit(rest))
+    if (game.cards[card]!.stage > game.cards[newTop]!.stage) newTop = card
+  }
+  putCards(game, owner, topBit, 'hand', source)
+  replaceTopCard(game, pokemon, newTop, stack)
 }
 
 export function switchActive(game: Game, newActive: PokemonIndex, reason: 'retreat' | 'effect' | 'promotion'): void {

@@ -25,7 +25,11 @@ export function addDamage(
 }
 
 export function canBeHealed(game: Game, pokemon: PokemonIndex): boolean {
-  return game.getDamage(pokemon) > 0 && !hasStat(game, pokemon, Stat.cannotBeHealed)
+  return (
+    game.getDamage(pokemon) > 0 &&
+    !game.hasAnyFlag(pokemon, PokemonFlag.KnockedOutByEffect) &&
+    !hasStat(game, pokemon, Stat.cannotBeHealed)
+  )
 }
 
 /** Returns the damage that was healed. */

@@ -55,7 +55,7 @@ export function countExtraEnergy(game: Game, pokemon: PokemonIndex, cost: Compil
   return Math.max(0, Math.min(spareOfType, spareTotal))
 }
 
-function changeEnergy(game: Game, holder: EnergyHolder, type: number, count: number, source: CardIndex): void {
+export function changeEnergy(game: Game, holder: EnergyHolder, type: number, count: number, source: CardIndex): void {
   game.addEnergy(holder, type, count)
   if (holder < POKEMON_COUNT) game.observer?.onEnergyChange?.(holder, COST_TYPES[type]!, count, source)
 }

@@ -6,7 +6,7 @@ import { Phase, PokemonFlag, QuestionKind } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { switchActive, vacateSpot } from './board.ts'
 import { flipCoin } from './luck.ts'
-import { hasStat } from './passives.ts'
+import { hasStat, sumStat } from './passives.ts'
 import { getMaxHp, getTypeMask } from './pokemon-stats.ts'
 import { ask } from './questions.ts'
 import { applyImmunities } from './special-conditions.ts'
@@ -32,15 +32,27 @@ function findKnockedOut(game: Game): number {
   return knockedOut
 }
 
+/** Returns the points that were awarded. */
+function awardPoints(game: Game, pokemon: PokemonIndex, isByAttack: boolean): number {
+  const scorer = getPokemonOwner(pokemon) ^ 1
+  if (hasStat(game, pokemon, Stat.noPointsOnHeads) && flipCoin(game, scorer ^ 1)) return 0
+  const extraPoints = isByAttack ? sumStat(game, game.getActive(scorer), Stat.extraPoints, pokemon) : 0
+  const points = game.getTopCard(pokemon).points + extraPoints
+  game.addPoints(scorer, points)
+  // Knock-outs in the phase `TurnStart` come from Checkup, which belongs to neither turn.
+  if (scorer === game.turnPlayer && game.phase !== Phase.TurnStart)
+    game.setTurnPoints(scorer, game.getTurnPoints(scorer) + points)
+  return points
+}
+
 function scoreKnockOut(game: Game, pokemon: PokemonIndex): void {
   const owner = getPokemonOwner(pokemon)
-  const deniesPoints = hasStat(game, pokemon, Stat.noPointsOnHeads) && flipCoin(game, owner)
-  const points = deniesPoints ? 0 : game.getTopCard(pokemon).points
-  game.addPoints(owner ^ 1, points)
+  const isByAttack = game.hasAnyFlag(pokemon, PokemonFlag.TookLethalAttackDamage)
+  const points = awardPoints(game, pokemon, isByAttack)
+  game.addKnockOutSuffered(owner)
   const source = game.getDamageDetail(pokemon, DamageDetail.LastSource)
   game.observer?.onKnockOut?.(pokemon, game.getTopCardIndex(pokemon), source, points)
 
-  const isByAttack = game.hasAnyFlag(pokemon, PokemonFlag.TookLethalAttackDamage)
   if (isByAttack) game.setKnockedOutTypes(owner, game.getKnockedOutTypes(owner) | getTypeMask(game, pokemon))
   const stack = game.getEvolutionStack(pokemon)
   if (isByAttack && hasStat(game, pokemon, Stat.returnsToHandWhenKnockedOut)) putCards(game, owner, stack, 'hand', NONE)

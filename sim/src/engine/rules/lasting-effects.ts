@@ -10,11 +10,23 @@ import {
   toSingleCopy,
   type LastingEffect,
 } from '../state/lasting-effect.ts'
-import { refreshPassives } from './passives.ts'
+import { getLastingPassive, refreshPassives } from './passives.ts'
+
+function isRedundant(game: Game, effect: LastingEffect, existing: LastingEffect): boolean {
+  const passive = getLastingPassive(game, effect)
+  const existingPassive = getLastingPassive(game, existing)
+  return (
+    passive.doesNotStack &&
+    existingPassive.doesNotStack &&
+    passive.hook === existingPassive.hook &&
+    getLastingHolder(effect) === getLastingHolder(existing)
+  )
+}
 
 export function addLastingEffect(game: Game, effect: LastingEffect): void {
   for (let index = 0; index < game.lastingCount; index++) {
     const existing = game.getLasting(index)
+    if (isRedundant(game, effect, existing)) return
     if (toSingleCopy(existing) === effect) return game.setLasting(index, addCopy(existing))
   }
   game.appendLasting(effect)

@@ -24,6 +24,10 @@ export function pickRandomBit(game: Game, player: number, mask: number): number 
   return findFirstInOrder(mask, game.nextRandom(player, RandomStream.Pick))
 }
 
+export function pickRandomIndex(game: Game, player: number, count: number): number {
+  return scaleRandom(game.nextRandom(player, RandomStream.Pick), count)
+}
+
 export function flipCoin(game: Game, player: number): boolean {
   const forced = game.forcedCoins
   if (forced > 1) game.forcedCoins = forced >> 1

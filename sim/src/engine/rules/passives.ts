@@ -15,7 +15,7 @@ import {
   type LastingEffect,
 } from '../state/lasting-effect.ts'
 
-function getLastingPassive(game: Game, effect: LastingEffect): CompiledPassive {
+export function getLastingPassive(game: Game, effect: LastingEffect): CompiledPassive {
   return game.cards[getLastingCard(effect)]!.lastingPassives[getLastingPassiveIndex(effect)]!
 }
 
@@ -60,6 +60,7 @@ function applyPassives(game: Game, hook: number, subjects: number, counterpart: 
     const passive = getLastingPassive(game, effect)
     if (!matchesHook(passive, hook, detail) || game.turn < getFirstTurn(effect)) continue
     const holder = getLastingHolder(effect)
+    if (getLastingAnchor(effect) === Anchor.Spot && hasStat(game, holder, Stat.attackEffectsPrevented)) continue
     const self = getLastingAnchor(effect) === Anchor.Player ? game.getActive(getPokemonOwner(holder)) : holder
     total +=
       getCopyCount(effect) * passive.apply(game, createContext(getLastingCard(effect), self, counterpart), subjects)
@@ -109,6 +110,15 @@ function indexCard(game: Game, card: CardIndex, holder: PokemonIndex): void {
   if (passives.length > 0 && holder !== NONE) game.passiveHolderMask |= 1 << holder
 }
 
+function findPokemonWithoutAbility(game: Game): number {
+  let withoutAbility = 0
+  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    if (hasStat(game, pokemon, Stat.noAbilities) && game.getTopCard(pokemon).hasAbility) withoutAbility |= 1 << pokemon
+  }
+  return withoutAbility
+}
+
 /** Rebuilds the masks that let most look-ups return at once. Call it when a source of passives enters or leaves play. */
 export function refreshPassives(game: Game): void {
   game.clearPassiveIndex()
@@ -126,10 +136,7 @@ export function refreshPassives(game: Game): void {
   }
   if (game.stadium !== NONE) indexCard(game, game.stadium, NONE)
 
-  let withoutAbility = 0
-  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
-    const pokemon = getLowestBit(rest)
-    if (hasStat(game, pokemon, Stat.noAbilities) && game.getTopCard(pokemon).hasAbility) withoutAbility |= 1 << pokemon
-  }
-  game.withoutAbilityMask = withoutAbility
+  game.withoutAbilityMask = findPokemonWithoutAbility(game)
+  // An Ability that removes Abilities may have been removed itself.
+  if (game.withoutAbilityMask !== 0) game.withoutAbilityMask = findPokemonWithoutAbility(game)
 }

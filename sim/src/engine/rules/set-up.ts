@@ -1,12 +1,11 @@
-import { DECK_SIZE } from '@deck/domain/decks'
 import { NONE } from '../indices.ts'
+import { ALL_DECK_SLOTS } from '../state/card-table.ts'
 import { Phase } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { pickRandomBit, rollEnergy } from './luck.ts'
 import { peekDeck, shuffleDeck } from './zones.ts'
 
 const OPENING_HAND_SIZE = 5
-const ALL_DECK_SLOTS = (1 << DECK_SIZE) - 1
 
 export function dealOpeningHand(game: Game, player: number): void {
   const basics = game.table.basicMasks[player]!

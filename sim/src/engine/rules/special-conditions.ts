@@ -1,6 +1,6 @@
 import { SPECIAL_CONDITIONS } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
-import { Stat } from '../indices.ts'
+import { getPokemonOwner, Stat } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { DamageDetail } from '../state/board-state.ts'
 import { ALL_CONDITIONS, EXCLUSIVE_CONDITIONS, PokemonFlag } from '../state/flags.ts'
@@ -35,7 +35,10 @@ export function inflictConditions(
       game.setDamageDetail(pokemon, DamageDetail.PoisonSource, source)
       game.setDamageDetail(pokemon, DamageDetail.PoisonTens, poisonDamage / 10)
     } else if (condition === PokemonFlag.Burned) game.setDamageDetail(pokemon, DamageDetail.BurnSource, source)
-    else cureConditions(game, pokemon, EXCLUSIVE_CONDITIONS & ~condition)
+    else {
+      cureConditions(game, pokemon, EXCLUSIVE_CONDITIONS & ~condition)
+      game.clearFlags(pokemon, PokemonFlag.InDeepSleep)
+    }
     game.addFlags(pokemon, condition)
     game.observer?.onConditionChange?.(pokemon, SPECIAL_CONDITIONS[index]!, true)
   }
@@ -53,6 +56,12 @@ export function getPoisonDamage(game: Game, pokemon: PokemonIndex): number {
   return game.getDamageDetail(pokemon, DamageDetail.PoisonTens) * 10 + sumStat(game, pokemon, Stat.poisonDamage)
 }
 
+function flipToWakeUp(game: Game, pokemon: PokemonIndex): boolean {
+  const owner = getPokemonOwner(pokemon)
+  const isHeads = flipCoin(game, owner)
+  return game.hasAnyFlag(pokemon, PokemonFlag.InDeepSleep) ? flipCoin(game, owner) && isHeads : isHeads
+}
+
 /** The part of Pokémon Checkup that handles the Special Conditions of `player`. */
 export function checkConditions(game: Game, player: number): void {
   const active = game.getActive(player)
@@ -65,7 +74,7 @@ export function checkConditions(game: Game, player: number): void {
     addDamage(game, active, BURN_DAMAGE, game.getDamageDetail(active, DamageDetail.BurnSource), 'burn')
     if (flipCoin(game, player)) cureConditions(game, active, PokemonFlag.Burned)
   }
-  if (game.hasAnyFlag(active, PokemonFlag.Asleep) && flipCoin(game, player)) {
+  if (game.hasAnyFlag(active, PokemonFlag.Asleep) && flipToWakeUp(game, active)) {
     cureConditions(game, active, PokemonFlag.Asleep)
   }
   if (player === game.turnPlayer) cureConditions(game, active, PokemonFlag.Paralyzed)

@@ -30,6 +30,8 @@ function raisePlayerEvent(game: Game, event: number, player: number): void {
 
 function resetTurnHistory(game: Game, player: number): void {
   game.turnFlags = 0
+  game.repeatedUseCount = 0
+  game.setTurnPoints(player, 0)
   game.setKnockedOutTypes(player ^ 1, 0)
   for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)

@@ -4,7 +4,7 @@ import { getCardBit, getCardOwner, getCardSlot, toCardIndex } from '../indices.t
 import type { CardIndex } from '../observer.ts'
 import { RandomStream } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
-import { findFirstInOrder } from './luck.ts'
+import { clearPins, findTopSlot } from './deck-order.ts'
 
 const MAX_HAND_SIZE = 10
 
@@ -19,6 +19,12 @@ export function isHandFull(game: Game, player: number): boolean {
 
 export function shuffleDeck(game: Game, player: number): void {
   game.setDeckOrder(player, game.nextRandom(player, RandomStream.Shuffle))
+  if (game.hasPinnedCards(player)) clearPins(game, player)
+}
+
+/** Cards taken at random leave an unpinned deck in a uniformly random order, so only a pinned one needs the shuffle. */
+export function shuffleSearchedDeck(game: Game, player: number): void {
+  if (game.hasPinnedCards(player)) shuffleDeck(game, player)
 }
 
 /** Returns the slots of the top `count` cards of the deck. */
@@ -26,16 +32,21 @@ export function peekDeck(game: Game, player: number, count: number): number {
   const deck = game.getDeck(player)
   let top = 0
   for (let index = 0; index < count && top !== deck; index++) {
-    top |= 1 << findFirstInOrder(deck & ~top, game.getDeckOrder(player))
+    top |= 1 << findTopSlot(game, player, deck & ~top)
   }
   return top
 }
 
+export function revealInHand(game: Game, player: number, slots: number): void {
+  game.setRevealedHand(player, game.getRevealedHand(player) | slots)
+}
+
 export function drawCards(game: Game, player: number, count: number, source: CardIndex): void {
   for (let index = 0; index < count && game.getDeck(player) !== 0 && !isHandFull(game, player); index++) {
-    const slot = findFirstInOrder(game.getDeck(player), game.getDeckOrder(player))
+    const slot = findTopSlot(game, player, game.getDeck(player))
     game.setDeck(player, game.getDeck(player) & ~(1 << slot))
     game.setHand(player, game.getHand(player) | (1 << slot))
+    if (hasBit(game.getSeenInDeck(player, player ^ 1), slot)) revealInHand(game, player, 1 << slot)
     game.observer?.onDraw?.(toCardIndex(player, slot), source)
   }
 }
@@ -64,14 +75,13 @@ export function putCards(game: Game, player: number, slots: number, zone: CardZo
     else if (destination === 'deck') game.setDeck(player, game.getDeck(player) | bit)
     else {
       game.setHand(player, game.getHand(player) | bit)
-      game.setRevealedHand(player, game.getRevealedHand(player) | bit)
+      revealInHand(game, player, bit)
     }
     game.observer?.onCardMoved?.(toCardIndex(player, getLowestBit(bit)), destination, source)
   }
   if (zone === 'deck' && slots !== 0) shuffleDeck(game, player)
 }
 
-/** A card taken at random from a deck leaves the rest in a uniformly random order, so no shuffle is needed. */
 export function takeCard(game: Game, card: CardIndex, zone: CardZone): void {
   const player = getCardOwner(card)
   if (zone === 'hand') takeFromHand(game, card)

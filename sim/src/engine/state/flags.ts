@@ -14,6 +14,8 @@ export const PokemonFlag = {
   AttackedThisTurn: 1 << 11,
   AttackedBefore: 1 << 12,
   UsedFirstDamagePrevention: 1 << 13,
+  InDeepSleep: 1 << 14,
+  KnockedOutByEffect: 1 << 15,
 } as const
 
 export const IMMOBILE_CONDITIONS = PokemonFlag.Asleep | PokemonFlag.Paralyzed
@@ -31,6 +33,8 @@ export const TurnFlag = {
   ReflippedTrainerCoins: 1 << 6,
   AttackIgnoresWeakness: 1 << 7,
   AttackIgnoresDefenderEffects: 1 << 8,
+  /** The latest copy of a Supporter was made by a Trainer, not by an Ability. */
+  TrainerCopiedSupporter: 1 << 9,
 } as const
 
 /** What the game does next once no effect is queued and no Pokémon is waiting to be Knocked Out. */
@@ -52,4 +56,6 @@ export const Register = {
   RepeatCount: 5,
   RemainingCount: 6,
   Candidates: 7,
+  RoundCount: 8,
+  Receivers: 9,
 } as const

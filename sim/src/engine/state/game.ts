@@ -1,5 +1,6 @@
 import type { Frame } from '../context.ts'
-import type { GameObserver, Outcome } from '../observer.ts'
+import type { Outcome } from '../observer.ts'
+import { type GameObserver } from '../observer.ts'
 import type { CardTable } from './card-table.ts'
 import { Register } from './flags.ts'
 import { PLAYER_STATE_END, PlayerState } from './player-state.ts'
@@ -18,7 +19,9 @@ const FORCED_COINS = PHASE + 7
 const QUESTION = PHASE + 8
 const QUESTION_OPTIONS = PHASE + 9
 const ANSWER = PHASE + 10
-const REGISTERS = PHASE + 11
+const DEFERRED_FRAME = PHASE + 11
+const REPEATED_USE_COUNT = PHASE + 12
+const REGISTERS = PHASE + 13
 const QUEUE_LENGTH = REGISTERS + Object.keys(Register).length
 const QUEUE = QUEUE_LENGTH + 1
 const LASTING_COUNT = QUEUE + QUEUE_CAPACITY
@@ -78,6 +81,14 @@ export class Game extends PlayerState {
   }
   hasTurnFlag(flag: number): boolean {
     return (this.words[TURN_FLAGS]! & flag) !== 0
+  }
+
+  /** How often Abilities without a limit were used in this turn. */
+  get repeatedUseCount(): number {
+    return this.words[REPEATED_USE_COUNT]!
+  }
+  set repeatedUseCount(count: number) {
+    this.words[REPEATED_USE_COUNT] = count
   }
 
   /** The Energy that the turn's player may still attach, or `NONE`. */
@@ -156,6 +167,14 @@ export class Game extends PlayerState {
   dequeueFrame(): void {
     const length = --this.words[QUEUE_LENGTH]!
     for (let index = 0; index < length; index++) this.words[QUEUE + index] = this.words[QUEUE + index + 1]!
+  }
+
+  /** The effect that runs after the attack's knock-outs and promotions, or 0. */
+  get deferredFrame(): Frame {
+    return this.words[DEFERRED_FRAME]!
+  }
+  set deferredFrame(frame: Frame) {
+    this.words[DEFERRED_FRAME] = frame
   }
 
   get lastingCount(): number {

@@ -1,5 +1,8 @@
+import { getCardOwner, getCardSlot, NONE, toCardIndex } from '../indices.ts'
+import type { CardIndex } from '../observer.ts'
 import { hashSeed } from '../random.ts'
 import { BOARD_STATE_END, BoardState } from './board-state.ts'
+import type { SlotSequence } from './slot-sequence.ts'
 
 const HAND = BOARD_STATE_END
 const DECK = HAND + 1
@@ -9,12 +12,19 @@ const DECK_ORDER = HAND + 4
 const POINTS = HAND + 5
 const NEXT_ENERGY = HAND + 6
 const KNOCKED_OUT_TYPES = HAND + 7
-const RANDOM_STREAMS = HAND + 8
+const KNOCK_OUTS_SUFFERED = HAND + 8
+const TURN_POINTS = HAND + 9
+const PINNED_TOP = HAND + 10
+const PINNED_BOTTOM = HAND + 11
+const SEEN_IN_DECK = HAND + 12
+/** One byte for each of the player's 15 turns. */
+const ATTACK_LOG = HAND + 14
+const RANDOM_STREAMS = HAND + 18
 const STREAM_COUNT = 4
-const PLAYER_SIZE = 8 + STREAM_COUNT
+const PLAYER_SIZE = 18 + STREAM_COUNT
 export const PLAYER_STATE_END = HAND + 2 * PLAYER_SIZE
 
-/** Adds accessors for each player's zones, points and luck. A zone is a mask of slots. */
+/** Adds accessors for each player's zones, points, history and luck. A zone is a mask of slots. */
 export class PlayerState extends BoardState {
   getHand(player: number): number {
     return this.words[player * PLAYER_SIZE + HAND]!
@@ -53,11 +63,61 @@ export class PlayerState extends BoardState {
     this.words[player * PLAYER_SIZE + DECK_ORDER] = seed
   }
 
+  // Pinned cards have a fixed position at one end of the deck, whatever their rank. Both run from top to bottom.
+  hasPinnedCards(player: number): boolean {
+    return (this.words[player * PLAYER_SIZE + PINNED_TOP]! | this.words[player * PLAYER_SIZE + PINNED_BOTTOM]!) !== 0
+  }
+  getPinnedTop(player: number): SlotSequence {
+    return this.words[player * PLAYER_SIZE + PINNED_TOP]!
+  }
+  getPinnedBottom(player: number): SlotSequence {
+    return this.words[player * PLAYER_SIZE + PINNED_BOTTOM]!
+  }
+  setPinnedCards(player: number, top: SlotSequence, bottom: SlotSequence): void {
+    this.words[player * PLAYER_SIZE + PINNED_TOP] = top
+    this.words[player * PLAYER_SIZE + PINNED_BOTTOM] = bottom
+  }
+
+  /** The cards pinned to the top of the deck of `player` whose position `viewer` knows. */
+  getSeenInDeck(player: number, viewer: number): number {
+    return this.words[player * PLAYER_SIZE + SEEN_IN_DECK + viewer]!
+  }
+  setSeenInDeck(player: number, viewer: number, slots: number): void {
+    this.words[player * PLAYER_SIZE + SEEN_IN_DECK + viewer] = slots
+  }
+
   getPoints(player: number): number {
     return this.words[player * PLAYER_SIZE + POINTS]!
   }
   addPoints(player: number, points: number): void {
     this.words[player * PLAYER_SIZE + POINTS]! += points
+  }
+
+  /** The points that `player` scored in their own latest turn. */
+  getTurnPoints(player: number): number {
+    return this.words[player * PLAYER_SIZE + TURN_POINTS]!
+  }
+  setTurnPoints(player: number, points: number): void {
+    this.words[player * PLAYER_SIZE + TURN_POINTS] = points
+  }
+
+  getKnockOutsSuffered(player: number): number {
+    return this.words[player * PLAYER_SIZE + KNOCK_OUTS_SUFFERED]!
+  }
+  addKnockOutSuffered(player: number): void {
+    this.words[player * PLAYER_SIZE + KNOCK_OUTS_SUFFERED]!++
+  }
+
+  logAttack(turn: number, card: CardIndex, attackIndex: number): void {
+    const round = (turn - 1) >> 1
+    const entry = ((getCardSlot(card) + 1) << 2) | attackIndex
+    this.words[getCardOwner(card) * PLAYER_SIZE + ATTACK_LOG + (round >> 2)]! |= entry << ((round & 3) * 8)
+  }
+  /** The name of the attack that `player` used in their own `turn`, or `NONE`. */
+  getLoggedAttackNameId(player: number, turn: number): number {
+    const round = (turn - 1) >> 1
+    const entry = (this.words[player * PLAYER_SIZE + ATTACK_LOG + (round >> 2)]! >> ((round & 3) * 8)) & 0xff
+    return entry === 0 ? NONE : this.cards[toCardIndex(player, (entry >> 2) - 1)]!.attacks[entry & 3]!.nameId
   }
 
   getNextEnergy(player: number): number {

@@ -1,0 +1,36 @@
+import type { CompiledAttack } from '../compiled-card.ts'
+import { createContext, createFrame, getSelf, type Context } from '../context.ts'
+import { getPokemonOwner } from '../indices.ts'
+import type { CardIndex, PokemonIndex } from '../observer.ts'
+import { Register } from '../state/flags.ts'
+import type { Game } from '../state/game.ts'
+import { countMissingEnergy } from './energy.ts'
+
+/** The attacker is the `self` of `context`. */
+export function canPayForAttack(game: Game, { cost, alternativeCost }: CompiledAttack, context: Context): boolean {
+  const attacker = getSelf(context)
+  if (countMissingEnergy(game, attacker, cost) === 0) return true
+  return (
+    alternativeCost !== null &&
+    alternativeCost.applies(game, context) &&
+    countMissingEnergy(game, attacker, alternativeCost.cost) === 0
+  )
+}
+
+/** `card` has the attack. For a copied attack it can belong to the opponent. */
+export function queueAttack(game: Game, attacker: PokemonIndex, card: CardIndex, attackIndex: number): void {
+  const { damage, entry } = game.cards[card]!.attacks[attackIndex]!
+  const defender = game.getActive(getPokemonOwner(attacker) ^ 1)
+  game.setRegister(Register.AttackDamage, damage)
+  game.enqueueFrame(createFrame(createContext(card, attacker, defender), entry))
+}
+
+/** Counts the uses of an attack by the turn's player in their previous `turnCount` turns. */
+export function countAttackUses(game: Game, attackNameId: number, turnCount: number): number {
+  const earliestTurn = Math.max(1, game.turn - 2 * turnCount)
+  let useCount = 0
+  for (let turn = game.turn - 2; turn >= earliestTurn; turn -= 2) {
+    if (game.getLoggedAttackNameId(game.turnPlayer, turn) === attackNameId) useCount++
+  }
+  return useCount
+}
