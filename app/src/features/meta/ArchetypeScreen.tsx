@@ -1,5 +1,5 @@
 import { countCards } from '@deck/domain/decks'
-import type { Archetype } from '@deck/domain/meta'
+import { getArchetypeDeck, type Archetype } from '@deck/domain/meta'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { useState } from 'react'
@@ -9,6 +9,7 @@ import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { useContentStatus } from '../content/use-content-status.ts'
 import { DeckCardGrid } from '../decks/DeckCardGrid.tsx'
+import { ShareDeckButton } from '../exchange/share/ShareDeckButton.tsx'
 import { ArchetypeRecord } from './ArchetypeRecord.tsx'
 import { CopyArchetypeButton } from './CopyArchetypeButton.tsx'
 import { KeyCards } from './KeyCards.tsx'
@@ -47,7 +48,9 @@ function ArchetypeDetail({ archetype }: { archetype: Archetype }) {
         <BackHeader
           title={name}
           subtitle={t('detail.rank', { tier: archetype.tier, rank, total: tierArchetypes.length })}
-        />
+        >
+          <ShareDeckButton deck={{ name, ...getArchetypeDeck(archetype) }} />
+        </BackHeader>
       }
       footer={<CopyArchetypeButton archetype={archetype} />}
     >
