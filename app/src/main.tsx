@@ -6,6 +6,8 @@ import { openSettings } from 'expo-linking'
 import { camera } from './adapters/camera.tsx'
 import { clipboard } from './adapters/clipboard.ts'
 import { createStoreServices } from './adapters/create-store-services.ts'
+import { documents } from './adapters/documents.ts'
+import { createExpoPush } from './adapters/expo-push.ts'
 import { fileStorage } from './adapters/file-storage.ts'
 import { pictures } from './adapters/pictures.ts'
 import { secureStorage } from './adapters/secure-storage.ts'
@@ -25,6 +27,8 @@ const services: Services = {
   camera,
   pictures,
   clipboard,
+  documents,
+  push: createExpoPush(),
   openSystemSettings: openSettings,
   ...createStoreServices(),
 }

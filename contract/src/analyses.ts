@@ -1,6 +1,8 @@
 import { PLANS } from '@deck/domain/analyses'
+import { MAX_COPIES_PER_NAME } from '@deck/domain/decks'
 import { z } from 'zod'
 import { analysisReportSchema, findingSchema, recommendationSchema } from './analysis-report.ts'
+import { COLLECTION_BODY_LIMIT_BYTES } from './collection.ts'
 import { cardIdSchema, deckListSchema, idParamsSchema, timestampSchema } from './common.ts'
 import { deckContentSchema } from './decks.ts'
 import { defineEndpoint, type RefusalDefinitions } from './endpoint.ts'
@@ -58,6 +60,7 @@ const analysisBaseSchema = z.object({
   deckId: z.uuid(),
   deckName: z.string(),
   deck: deckListSchema.describe('The deck as analysed'),
+  isOwnedOnly: z.boolean().describe('Whether the request had allowedCopies'),
   tierAtRun: z.enum(PLANS),
   status: z.enum(ANALYSIS_STATUSES),
   createdAt: timestampSchema,
@@ -86,6 +89,10 @@ const analysisRequestSchema = z.object({
   deckId: z.uuid(),
   deckName: deckContentSchema.shape.name,
   deck: deckListSchema,
+  allowedCopies: z
+    .record(cardIdSchema, z.int().min(1).max(MAX_COPIES_PER_NAME))
+    .optional()
+    .describe('Limits recommendations to these copies, by playable card id'),
 })
 export type AnalysisRequestBody = z.infer<typeof analysisRequestSchema>
 
@@ -95,6 +102,7 @@ export const createAnalysis = defineEndpoint({
   summary: 'Starts an analysis of a deck',
   access: 'player',
   body: analysisRequestSchema,
+  bodyLimitBytes: COLLECTION_BODY_LIMIT_BYTES,
   reply: analysisSchema,
   successStatus: 202,
 })

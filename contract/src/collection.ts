@@ -3,6 +3,8 @@ import { z } from 'zod'
 import { cardIdSchema } from './common.ts'
 import { defineEndpoint, type RefusalDefinitions } from './endpoint.ts'
 
+export const COLLECTION_BODY_LIMIT_BYTES = 512 * 1024
+
 export const collectionSchema = z.record(cardIdSchema, z.int().min(0).max(MAX_OWNED_COPIES))
 
 export const getCollection = defineEndpoint({
@@ -23,7 +25,7 @@ export const patchCollection = defineEndpoint({
   summary: 'Sets the owned copies of the given printings and keeps all others',
   access: 'player',
   body: z.object({ copies: collectionSchema }),
-  bodyLimitBytes: 512 * 1024,
+  bodyLimitBytes: COLLECTION_BODY_LIMIT_BYTES,
   reply: z.object({ revision: z.int() }),
 })
 

@@ -19,7 +19,13 @@ const apiPort = await getPort({ port: Number(process.env.PORT ?? 3000) })
 const appUrl = `http://localhost:${appPort}`
 
 const [backend, bundler] = await Promise.all([
-  startBackend({ databaseUrl, appUrl, apiPort, onMail: ({ to, text }) => console.log(`\nMail to ${to}:\n${text}`) }),
+  startBackend({
+    databaseUrl,
+    appUrl,
+    apiPort,
+    onMail: ({ to, text }) => console.log(`\nMail to ${to}:\n${text}`),
+    onPush: ({ title, body }) => console.log(`\nPush: ${title}. ${body}`),
+  }),
   startBundler(),
 ])
 const demoTraders = await startDemoTraders(backend)

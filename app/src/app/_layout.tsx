@@ -6,6 +6,7 @@ import { CollectionProvider } from '../features/collection/CollectionProvider.ts
 import { ContentProvider } from '../features/content/ContentProvider.tsx'
 import { DeckStoreProvider } from '../features/decks/DeckStoreProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
+import { PushListener } from '../features/notifications/PushListener.tsx'
 import { AppShell } from '../ui/index.ts'
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -25,6 +26,7 @@ export default function RootLayout() {
             <CollectionProvider>
               <DeviceDataEraser />
               <GuardedStack />
+              <PushListener />
             </CollectionProvider>
           </DeckStoreProvider>
         </SessionProvider>

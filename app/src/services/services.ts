@@ -4,7 +4,9 @@ import type { AuthProvider } from './auth-provider.ts'
 import type { Billing } from './billing.ts'
 import type { Camera } from './camera.ts'
 import type { Clipboard } from './clipboard.ts'
+import type { Documents } from './documents.ts'
 import type { Pictures } from './pictures.ts'
+import type { Push } from './push.ts'
 import type { ShareSheet } from './share-sheet.ts'
 import type { KeyValueStorage } from './storage.ts'
 
@@ -20,6 +22,7 @@ export interface Services {
   camera: Camera
   pictures: Pictures
   clipboard: Clipboard
+  documents: Documents
   /** Opens the app's page in the system settings, where the player grants permissions. */
   openSystemSettings(): Promise<void>
   authProviders?: AuthProvider[]
@@ -27,6 +30,8 @@ export interface Services {
   billing?: Billing
   /** Without it, analyses run without an ad. */
   ads?: Ads
+  /** Without it, push notifications are not offered. */
+  push?: Push
 }
 
 export const ServicesContext = createContext<Services | null>(null)

@@ -7,8 +7,6 @@ export interface SyncState {
   syncError: unknown
   /** Whether a sync has succeeded since the store was created. */
   hasSynced: boolean
-  /** Whether a sync has succeeded since the store was created. */
-  hasSynced: boolean
 }
 
 interface SyncedStoreOptions<Data> {

@@ -21,6 +21,7 @@ export function createTestServices(overrides = {}) {
     },
     pictures: { pickPicture: async () => null, scanQrCodes: async () => [], capturePng: async () => new Uint8Array() },
     clipboard: { readText: async () => '', writeText: async () => {} },
+    documents: { pickDocument: async () => null },
     openSystemSettings: async () => {},
     ...overrides,
   }

@@ -64,10 +64,14 @@ export function getPlayableCopies(collection: Collection, catalogue: Catalogue):
   )
 }
 
-/** Returns as many copies as a deck can use of every printing of `setCode` with one of `rarities`. */
-export function getExpansionPlayset(setCode: string, rarities: readonly Rarity[], catalogue: Catalogue): Collection {
+/** Returns as many copies as a deck can use of every printing of `setCodes` with one of `rarities`. */
+export function getExpansionPlaysets(
+  setCodes: readonly string[],
+  rarities: readonly Rarity[],
+  catalogue: Catalogue,
+): Collection {
   const printings = catalogue.printings.filter(
-    (printing) => printing.setCode === setCode && rarities.includes(printing.rarity),
+    (printing) => setCodes.includes(printing.setCode) && rarities.includes(printing.rarity),
   )
   return Object.fromEntries(printings.map(({ id }) => [id, MAX_COPIES_PER_NAME]))
 }

@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router'
 import { NewAnalysisScreen } from '../../features/analyses/run/NewAnalysisScreen.tsx'
 
 export default function NewAnalysisRoute() {
-  const { deckId } = useLocalSearchParams<{ deckId: string }>()
-  return <NewAnalysisScreen deckId={deckId} />
+  const { deckId, ownedOnly } = useLocalSearchParams<{ deckId: string; ownedOnly?: string }>()
+  return <NewAnalysisScreen deckId={deckId} isOwnedOnly={ownedOnly === 'true'} />
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useProfile, useSession } from '../../services/session.ts'
 import { radii, RetryBanner, Screen, Skeleton, TitleHeader } from '../../ui/index.ts'
 import { PlanSection } from '../billing/PlanSection.tsx'
+import { TradeSettings } from '../trades/TradeSettings.tsx'
 import { AccountActions } from './AccountActions.tsx'
 import { HelpSection } from './HelpSection.tsx'
 import { useProfileQuery } from './profile-queries.ts'
@@ -27,6 +28,7 @@ export function ProfileScreen() {
           <PlanSection profile={profile} />
         </>
       )}
+      <TradeSettings />
       <HelpSection />
       {isSignedIn && <AccountActions />}
     </Screen>

@@ -8,6 +8,10 @@ export function startAnalysis(deckId: string): void {
   router.navigate({ pathname: '/analyses/new', params: { deckId } })
 }
 
+export function startOwnedOnlyAnalysis(deckId: string): void {
+  router.navigate({ pathname: '/analyses/new', params: { deckId, ownedOnly: 'true' } })
+}
+
 export function openAnalysisHistory(deckId: string): void {
   router.navigate({ pathname: '/analyses', params: { deckId } })
 }

@@ -11,10 +11,12 @@ import {
   Notice,
   Panel,
   RarityMark,
+  Row,
   Section,
   Text,
 } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { OwnedStepper } from '../collection/OwnedStepper.tsx'
 import { CardFacts } from './CardFacts.tsx'
 
 function hasUndescribedEffect(card: Card): boolean {
@@ -27,14 +29,19 @@ function PrintingRow({ printing }: { printing: Printing }) {
   return (
     <ListRow
       title={title}
-      subtitle={[printing.id, ...printing.packs.filter((pack) => pack !== title)].join(' · ')}
-      trailing={<RarityMark rarity={printing.rarity} />}
+      subtitle={
+        <Row wrap gap={6}>
+          <RarityMark rarity={printing.rarity} />
+          <Text color="text2">{[printing.id, ...printing.packs.filter((pack) => pack !== title)].join(' · ')}</Text>
+        </Row>
+      }
+      trailing={<OwnedStepper printingId={printing.id} />}
     />
   )
 }
 
 function CardDetail({ card, printingId }: { card: Card; printingId: string }) {
-  const { t } = useTranslation('cards')
+  const { t } = useTranslation(['cards', 'collection'])
   const catalogue = useCatalogue()
   return (
     <>
@@ -45,7 +52,7 @@ function CardDetail({ card, printingId }: { card: Card; printingId: string }) {
       <Panel>
         <CardFacts card={card} />
       </Panel>
-      <Section title={t('detail.printings')}>
+      <Section title={t('detail.printings')} caption={t('collection:copiesYouOwn')}>
         <ListPanel>
           {catalogue.listPrintings(card.id).map((printing) => (
             <PrintingRow key={printing.id} printing={printing} />

@@ -42,13 +42,17 @@ function FilterChip<Value extends string>({ label, options, value, onChange }: F
   )
 }
 
+export interface BrowserFilters extends CardFilters {
+  isOwnedOnly: boolean
+}
+
 interface CardFilterChipsProps {
-  filters: CardFilters
-  onChange(filters: CardFilters): void
+  filters: BrowserFilters
+  onChange(filters: BrowserFilters): void
 }
 
 export const CardFilterChips = memo(function CardFilterChips({ filters, onChange }: CardFilterChipsProps) {
-  const { t } = useTranslation('cards')
+  const { t } = useTranslation(['cards', 'collection'])
   const { expansions } = useCatalogue()
   const typeOptions = [...POKEMON_TYPES, ...TRAINER_KINDS].map((type) => ({
     value: type,
@@ -87,6 +91,11 @@ export const CardFilterChips = memo(function CardFilterChips({ filters, onChange
         options={rarityOptions}
         value={filters.rarity}
         onChange={(rarity) => onChange({ ...filters, rarity })}
+      />
+      <Chip
+        label={t('collection:owned')}
+        selected={filters.isOwnedOnly}
+        onPress={() => onChange({ ...filters, isOwnedOnly: !filters.isOwnedOnly })}
       />
     </ChipRow>
   )

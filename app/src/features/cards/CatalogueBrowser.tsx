@@ -4,7 +4,9 @@ import {
   searchCards,
   type CardSearch,
   type CardSearchResult,
+  type Printing,
 } from '@deck/domain/cards'
+import { countOwnedCopies } from '@deck/domain/collection'
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -20,11 +22,14 @@ import {
   useCardWidth,
 } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
-import { CardFilterChips } from './CardFilterChips.tsx'
+import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
+import { useCollectionState } from '../collection/use-collection.ts'
+import { CardFilterChips, type BrowserFilters } from './CardFilterChips.tsx'
 
 const COLUMN_COUNT = 3
 /** Long enough for the screen transition to finish. */
 const INDEX_BUILD_DELAY_MS = 500
+const EMPTY_FILTERS: BrowserFilters = { ...EMPTY_CARD_FILTERS, isOwnedOnly: false }
 
 export interface CatalogueCellProps extends CardSearchResult {
   width: number
@@ -34,6 +39,8 @@ interface CatalogueBrowserProps {
   /** Renders one card. Cells are recycled, and read changing state themselves so that the grid need not render. */
   Cell: ComponentType<CatalogueCellProps>
   groupBy?: CardSearch['groupBy']
+  /** Restricts the grid to some printings. It must be memoised. */
+  includesPrinting?(printing: Printing): boolean
 }
 
 type GridRow = CardSearchResult[]
@@ -48,21 +55,29 @@ const getRowKey = (_row: GridRow, index: number) => String(index)
 const dismissKeyboard = () => Keyboard.dismiss()
 
 /** The whole catalogue as a grid with search and filters. It fills its parent's height. */
-export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
+export function CatalogueBrowser({ Cell, groupBy, includesPrinting }: CatalogueBrowserProps) {
   const { t } = useTranslation(['cards', 'common'])
   const catalogue = useCatalogue()
   const [query, setQuery] = useState('')
-  const [filters, setFilters] = useState(EMPTY_CARD_FILTERS)
+  const [filters, setFilters] = useState(EMPTY_FILTERS)
+  // Null without the Owned filter, so that marking a card does not render the grid.
+  const collection = useCollectionState((state) => (filters.isOwnedOnly ? state.copies : null))
   const deferredQuery = useDeferredValue(query)
   const columnCount = useCardColumnCount(COLUMN_COUNT)
   const cardWidth = useCardWidth(columnCount)
   const rowHeight = getCardHeight(cardWidth) + spacing.sm
   const listRef = useRef<LegendListRef>(null)
 
-  const rows = useMemo(
-    () => splitIntoRows(searchCards({ ...filters, query: deferredQuery, groupBy }, catalogue), columnCount),
-    [filters, deferredQuery, groupBy, catalogue, columnCount],
-  )
+  const rows = useMemo(() => {
+    function passesOwnedFilter({ id }: Printing): boolean {
+      if (!collection) return true
+      return groupBy === 'printing' ? id in collection : countOwnedCopies(collection, id, catalogue) > 0
+    }
+    const results = searchCards({ ...filters, query: deferredQuery, groupBy }, catalogue).filter(
+      ({ printing }) => passesOwnedFilter(printing) && (includesPrinting?.(printing) ?? true),
+    )
+    return splitIntoRows(results, columnCount)
+  }, [filters, deferredQuery, groupBy, catalogue, columnCount, collection, includesPrinting])
   useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters, deferredQuery])
   useEffect(() => {
     const timer = setTimeout(() => getSearchIndex(catalogue), INDEX_BUILD_DELAY_MS)
@@ -83,7 +98,7 @@ export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
 
   function clearSearch() {
     setQuery('')
-    setFilters(EMPTY_CARD_FILTERS)
+    setFilters(EMPTY_FILTERS)
   }
 
   return (
@@ -103,6 +118,7 @@ export function CatalogueBrowser({ Cell, groupBy }: CatalogueBrowserProps) {
           recycleItems
           ListEmptyComponent={
             <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
+              {collection && Object.keys(collection).length === 0 && <CollectionPrompt />}
               <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={clearSearch} />
             </EmptyState>
           }

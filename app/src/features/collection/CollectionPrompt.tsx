@@ -15,7 +15,7 @@ export function CollectionPrompt() {
         title={t(hasDownloadFailed ? 'title' : 'prompt.title')}
         subtitle={t(hasDownloadFailed ? 'sync.downloadFailed' : 'prompt.message')}
         chevron
-        onPress={() => router.push('/collection')}
+        onPress={() => router.navigate('/collection')}
       />
     </ListPanel>
   )

@@ -36,14 +36,16 @@ export function createAnalysisQueue(db: Database): AnalysisQueue {
   const updateRunning = () => db.updateTable('analyses').where('status', '=', 'running')
 
   return {
-    claimAttempt: (rowId, now) =>
-      db
+    async claimAttempt(rowId, now) {
+      const row = await db
         .updateTable('analyses')
         .set({ status: 'running', heartbeatAt: now, attemptCount: sql`attempt_count + 1` })
         .where('rowId', '=', rowId)
         .where('status', '=', 'queued')
-        .returning(['rowId', 'attemptCount', 'deck'])
-        .executeTakeFirst(),
+        .returning(['rowId', 'attemptCount', 'deck', 'allowedCopies'])
+        .executeTakeFirst()
+      return row && { ...row, allowedCopies: row.allowedCopies ?? undefined }
+    },
 
     async saveHeartbeat({ rowId, attemptCount }, progress, now) {
       await updateRunning()

@@ -1,9 +1,20 @@
 import { PENDING_STATUSES } from '@deck/contract/analyses'
 import type { AdmissionOptions, AdmissionOutcome, AnalysisStore, NewAnalysis } from '../../features/analyses/stores.ts'
+import { lockUsers } from '../accounts/lock-users.ts'
 import type { Database } from '../database/schema.ts'
 import { completeAndCharge, enqueueAnalysis } from './analysis-queue.ts'
 
-const SUMMARY_COLUMNS = ['id', 'deckId', 'deckName', 'deck', 'tierAtRun', 'status', 'headline', 'createdAt'] as const
+const SUMMARY_COLUMNS = [
+  'id',
+  'deckId',
+  'deckName',
+  'deck',
+  'isOwnedOnly',
+  'tierAtRun',
+  'status',
+  'headline',
+  'createdAt',
+] as const
 
 function selectAnalyses(db: Database, userId: string) {
   return db.selectFrom('analyses').where('userId', '=', userId)
@@ -45,13 +56,8 @@ async function admitAnalysis(
 ): Promise<AdmissionOutcome> {
   const { userId, id, usageDate, createdAt } = analysis
   // The row lock serialises one user's requests across servers.
-  const user = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst()
-  if (!user) return 'unknown_user'
+  const [lockedId] = await lockUsers(transaction, [userId])
+  if (!lockedId) return 'unknown_user'
 
   const existing = await selectAnalyses(transaction, userId).select('id').where('id', '=', id).executeTakeFirst()
   if (existing) return 'admitted'

@@ -2,7 +2,7 @@ import type { AnalysisProgress } from '@deck/analysis'
 import type { AnalysisHeadline, AnalysisStatus } from '@deck/contract/analyses'
 import type { AnalysisReport, Plan } from '@deck/domain/analyses'
 import type { DeckList } from '@deck/domain/decks'
-import type { Generated } from 'kysely'
+import type { Generated, GeneratedAlways } from 'kysely'
 
 export interface AnalysisTables {
   usageDays: { userId: string; date: string; count: number }
@@ -13,6 +13,8 @@ export interface AnalysisTables {
     deckId: string
     deckName: string
     deck: DeckList
+    allowedCopies: Record<string, number> | null
+    isOwnedOnly: GeneratedAlways<boolean>
     tierAtRun: Plan
     usageDate: string
     status: Generated<AnalysisStatus>

@@ -1,5 +1,6 @@
 import type { DeckStore, DeckTransaction } from '../../features/decks/deck-store.ts'
 import { Refusal } from '../../http/refusal.ts'
+import { lockUsers } from '../accounts/lock-users.ts'
 import type { Database } from '../database/schema.ts'
 
 const VERSION_COLUMNS = ['id', 'content', 'revision', 'updatedAt'] as const
@@ -50,14 +51,9 @@ export function createDeckStore(db: Database): DeckStore {
     runTransaction: (ownerId, operation) =>
       db.transaction().execute(async (transaction) => {
         // The row lock makes revisions commit in order, so a reader's cursor never skips one.
-        const owner = await transaction
-          .selectFrom('users')
-          .select('id')
-          .where('id', '=', ownerId)
-          .forNoKeyUpdate()
-          .executeTakeFirst()
+        const [lockedId] = await lockUsers(transaction, [ownerId])
         // An access token can outlive its deleted account.
-        if (!owner) throw new Refusal('unauthorized')
+        if (!lockedId) throw new Refusal('unauthorized')
         return operation(createDeckTransaction(transaction, ownerId))
       }),
   }

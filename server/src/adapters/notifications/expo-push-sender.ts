@@ -17,7 +17,7 @@ export function createExpoPushSender(options: Partial<ExpoClientOptions>, logger
   return {
     async sendMessage({ token, title, body, target }) {
       const [ticket] = await expo.sendPushNotificationsAsync([
-        { to: token, title, body, data: target, sound: 'default' },
+        { to: token, title, body, data: target, sound: 'default', channelId: 'default' },
       ])
       if (ticket?.status !== 'error') return { receiptId: ticket?.id ?? null, isUnregistered: false }
       logFailure(ticket)

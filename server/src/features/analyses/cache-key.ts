@@ -1,6 +1,12 @@
+import { createHash } from 'node:crypto'
 import { ENGINE_VERSION, getDataVersion, type AnalysisData } from '@deck/analysis'
-import { getDeckKey, type DeckList } from '@deck/domain/decks'
+import { getDeckKey } from '@deck/domain/decks'
+import { stringify } from 'safe-stable-stringify'
+import type { AnalysisInput } from './stores.ts'
 
-export function getCacheKey(deck: DeckList, data: AnalysisData): string {
-  return [ENGINE_VERSION, getDataVersion(data), getDeckKey(deck, data.catalogue)].join('|')
+export function getCacheKey({ deck, allowedCopies }: AnalysisInput, data: AnalysisData): string {
+  const allowedCopiesKey = allowedCopies
+    ? createHash('sha256').update(stringify(allowedCopies)).digest('base64url')
+    : 'any'
+  return [ENGINE_VERSION, getDataVersion(data), getDeckKey(deck, data.catalogue), allowedCopiesKey].join('|')
 }

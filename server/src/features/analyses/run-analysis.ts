@@ -2,13 +2,12 @@ import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { AnalysisEngine, AnalysisProgress, AnalysisRequest } from '@deck/analysis'
 import type { AnalysisReport } from '@deck/domain/analyses'
-import type { DeckList } from '@deck/domain/decks'
 import type { Logger } from 'pino'
 import type { Clock } from '../../clock.ts'
 import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
 import { getCacheKey } from './cache-key.ts'
 import type { AnalysisLimits } from './limits.ts'
-import type { AnalysisQueue, Attempt, ReportCache } from './stores.ts'
+import type { AnalysisInput, AnalysisQueue, Attempt, ReportCache } from './stores.ts'
 import { validateReport } from './validate-report.ts'
 
 const HEARTBEAT_INTERVAL_MS = 400
@@ -56,16 +55,16 @@ function analyseWithTimeout({ analysisEngine, analysisLimits }: RunAnalysisDepen
 
 async function produceReport(
   deps: RunAnalysisDependencies,
-  deck: DeckList,
+  { deck, allowedCopies }: AnalysisInput,
   onProgress: AnalysisRequest['onProgress'],
 ): Promise<AnalysisReport> {
   const data = await loadAnalysisData(deps)
-  const cacheKey = getCacheKey(deck, data)
+  const cacheKey = getCacheKey({ deck, allowedCopies }, data)
   // The same deck may have been ahead of this one in the queue.
   const cachedReport = await deps.reportCache.findReport(cacheKey)
   if (cachedReport) return cachedReport
 
-  const output = await analyseWithTimeout(deps, { ...data, deck, onProgress })
+  const output = await analyseWithTimeout(deps, { ...data, deck, allowedCopies, onProgress })
   const report = validateReport(output, deck, data.catalogue)
   await deps.reportCache.saveReport(cacheKey, report, deps.clock.now())
   return report
@@ -74,10 +73,11 @@ async function produceReport(
 async function runAttempt(deps: RunAnalysisDependencies, attempt: Attempt): Promise<void> {
   const heartbeat = startHeartbeat(deps, attempt)
   try {
-    const report = await produceReport(deps, attempt.deck, heartbeat.setProgress)
+    const report = await produceReport(deps, attempt, heartbeat.setProgress)
     await deps.analysisQueue.completeAttempt(attempt, report)
   } catch (error) {
-    deps.logger.error({ err: error, ...attempt }, 'Analysis attempt failed')
+    const { allowedCopies, ...loggedFields } = attempt
+    deps.logger.error({ err: error, ...loggedFields }, 'Analysis attempt failed')
     await deps.analysisQueue.failAttempt(attempt)
   } finally {
     heartbeat.stop()

@@ -42,7 +42,7 @@ export async function startAnalysis(
     {
       dailyLimit: DAILY_ANALYSIS_LIMIT[plan],
       maxQueuedCount: deps.analysisLimits.maxQueuedCount,
-      cachedReport: await deps.reportCache.findReport(getCacheKey(deck, data)),
+      cachedReport: await deps.reportCache.findReport(getCacheKey({ ...request, deck }, data)),
     },
   )
 

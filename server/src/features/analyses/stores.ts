@@ -1,9 +1,12 @@
 import type { AnalysisProgress } from '@deck/analysis'
 import type { AnalysisHeadline, AnalysisRequestBody, AnalysisStatus } from '@deck/contract/analyses'
 import type { AnalysisReport, Plan } from '@deck/domain/analyses'
-import type { DeckList } from '@deck/domain/decks'
 
-export interface AnalysisSummaryRecord extends AnalysisRequestBody {
+/** The parts of a request that determine its report. */
+export type AnalysisInput = Pick<AnalysisRequestBody, 'deck' | 'allowedCopies'>
+
+export interface AnalysisSummaryRecord extends Omit<AnalysisRequestBody, 'allowedCopies'> {
+  isOwnedOnly: boolean
   tierAtRun: Plan
   status: AnalysisStatus
   headline: AnalysisHeadline | null
@@ -52,11 +55,10 @@ export interface AnalysisStore {
   listPending(userId: string): Promise<AnalysisSummaryRecord[]>
 }
 
-export interface Attempt {
+export interface Attempt extends AnalysisInput {
   rowId: string
   /** 1 for the first attempt. */
   attemptCount: number
-  deck: DeckList
 }
 
 export const RUN_ANALYSIS_JOB = 'run_analysis'

@@ -1,4 +1,4 @@
-import type { AnalysisResult } from '@deck/contract/analyses'
+import type { Analysis, AnalysisResult } from '@deck/contract/analyses'
 import { applyDeckEdit, formatReasons, isKnownFinding, type DeckEdit } from '@deck/domain/analyses'
 import type { Catalogue } from '@deck/domain/cards'
 import { findDeckProblems, type DeckList } from '@deck/domain/decks'
@@ -11,9 +11,11 @@ import { openBuilderWithSwap } from '../../decks/builder-route.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
 import { isSameDeck, type IdentifiedDeck } from '../use-last-analysis.ts'
 import { FindingRow } from './FindingList.tsx'
+import { OwnedOnlyOption } from './OwnedOnlyOption.tsx'
 import { SwapDetails } from './SwapDetails.tsx'
 
 interface RecommendationListProps {
+  analysis: Analysis
   recommendations: AnalysisResult['recommendations']
   /** The deck as it is now. Undefined when it has been deleted. */
   deck: IdentifiedDeck | undefined
@@ -25,7 +27,7 @@ function canApplyEdit(deck: DeckList, edit: DeckEdit, catalogue: Catalogue): boo
   return findDeckProblems(editedDeck, catalogue).length === 0 && !isSameDeck(deck, editedDeck, catalogue)
 }
 
-export function RecommendationList({ recommendations, deck }: RecommendationListProps) {
+export function RecommendationList({ analysis, recommendations, deck }: RecommendationListProps) {
   const { t } = useTranslation('analyses')
   const catalogue = useCatalogue()
   const locale = useFindingLocale()
@@ -54,6 +56,7 @@ export function RecommendationList({ recommendations, deck }: RecommendationList
             ) : (
               <SwapDetails
                 swap={recommendation}
+                analysedCards={analysis.deck.cards}
                 reason={
                   recommendation.reasons.every(isKnownFinding)
                     ? formatReasons(recommendation, locale)
@@ -67,6 +70,7 @@ export function RecommendationList({ recommendations, deck }: RecommendationList
           </Panel>
         ))}
       </Column>
+      <OwnedOnlyOption deckId={deck?.id} isOwnedOnly={analysis.isOwnedOnly} />
       <CardDetailSheet cardId={detailCardId} onClose={() => setDetailCardId(null)} />
     </Section>
   )

@@ -50,7 +50,7 @@ const ResultContent = memo(function ResultContent({ analysis, result }: ResultPr
           message={t('result.notSimulated', { count: unsimulatedNames.length, cards: formatList(unsimulatedNames) })}
         />
       )}
-      <RecommendationList recommendations={result.recommendations} deck={deck} />
+      <RecommendationList analysis={analysis} recommendations={result.recommendations} deck={deck} />
       <MatchupSection matchups={result.matchups} />
       {result.setup && <SetupSection setup={result.setup} />}
       <FindingList

@@ -1,14 +1,18 @@
 import type { Recommendation } from '@deck/domain/analyses'
+import { countCopies, type DeckEntry } from '@deck/domain/decks'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import { Trans, useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { Button, CardFace, Column, EnergyPip, Icon, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import { Button, Column, EnergyPip, Icon, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { CardAvailability } from '../../trades/radar/CardAvailability.tsx'
 import { useFindingLocale } from '../use-finding-locale.ts'
 
 interface SwapDetailsProps {
   swap: Recommendation
+  analysedCards: DeckEntry[]
   reason: string
   isPrimary: boolean
   /** Undefined when the swap cannot be applied to the deck as it is now. */
@@ -27,17 +31,7 @@ function groupChanges({ changes }: Recommendation) {
 }
 
 function SwapCardFace({ cardId, count, onPress }: { cardId: string; count: number; onPress(cardId: string): void }) {
-  const catalogue = useCatalogue()
-  return (
-    <CardFace
-      size="small"
-      cardId={cardId}
-      card={catalogue.findCard(cardId)}
-      printing={catalogue.findPrinting(cardId)}
-      copies={count > 1 ? count : undefined}
-      onPress={onPress}
-    />
-  )
+  return <PrintingFace size="small" cardId={cardId} copies={count > 1 ? count : undefined} onPress={onPress} />
 }
 
 function CardName({ name }: { name: string }) {
@@ -69,11 +63,14 @@ function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation })
   )
 }
 
-export function SwapDetails({ swap, reason, isPrimary, onApply, onCardPress }: SwapDetailsProps) {
+export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, onCardPress }: SwapDetailsProps) {
   const { t } = useTranslation(['analyses', 'cards'])
   const { formatList } = useFormat()
   const { getCardName } = useFindingLocale()
+  const catalogue = useCatalogue()
   const changeGroups = groupChanges(swap)
+  const countAfterSwap = (cardId: string) =>
+    countCopies(analysedCards, cardId, catalogue) + swap.changes.filter(({ add }) => add === cardId).length
 
   return (
     <Column gap={spacing.md}>
@@ -102,17 +99,20 @@ export function SwapDetails({ swap, reason, isPrimary, onApply, onCardPress }: S
       <Row>
         <Column grow gap={2}>
           {changeGroups.map(({ key, remove, add, count }) => (
-            <Text key={key} color="text3">
-              <Trans
-                t={t}
-                i18nKey="swaps.change"
-                count={count}
-                components={{
-                  removed: <CardName name={getCardName(remove)} />,
-                  added: <CardName name={getCardName(add)} />,
-                }}
-              />
-            </Text>
+            <Column key={key} gap={2}>
+              <Text color="text3">
+                <Trans
+                  t={t}
+                  i18nKey="swaps.change"
+                  count={count}
+                  components={{
+                    removed: <CardName name={getCardName(remove)} />,
+                    added: <CardName name={getCardName(add)} />,
+                  }}
+                />
+              </Text>
+              <CardAvailability cardId={add} count={countAfterSwap(add)} />
+            </Column>
           ))}
           {swap.energyTypes && (
             <Text variant="bodyStrong">

@@ -13,11 +13,13 @@ import { useQuotaStatus } from '../use-quota.ts'
 import { findExistingAnalyses } from './find-existing-analyses.ts'
 import { RunOptions } from './RunOptions.tsx'
 import { RunProgress } from './RunProgress.tsx'
+import { useAllowedCopies } from './use-allowed-copies.ts'
 import { useAnalysisRun } from './use-analysis-run.ts'
 
 interface AnalysisLauncherProps {
   deck: IdentifiedDeck & { name: string }
   overview: AnalysisOverview
+  isOwnedOnly: boolean
 }
 
 function PolledProgress({ id }: { id: string }) {
@@ -25,13 +27,14 @@ function PolledProgress({ id }: { id: string }) {
 }
 
 /** Starts an analysis of `deck` on mount, unless the quota is used up or the same answer already exists. */
-export function AnalysisLauncher({ deck, overview }: AnalysisLauncherProps) {
+export function AnalysisLauncher({ deck, overview, isOwnedOnly }: AnalysisLauncherProps) {
   const { t } = useTranslation('analyses')
   const getErrorMessage = useErrorMessage()
   const quota = useQuotaStatus(overview.quota)
-  const { pending, stored } = findExistingAnalyses(overview, deck, useCatalogue())
+  const { pending, stored } = findExistingAnalyses(overview, { deck, isOwnedOnly }, useCatalogue())
   const { id: deckId, name: deckName, cards, energyTypes } = deck
-  const run = useAnalysisRun({ deckId, deckName, deck: { cards, energyTypes } })
+  const allowedCopies = useAllowedCopies(isOwnedOnly)
+  const run = useAnalysisRun({ deckId, deckName, deck: { cards, energyTypes }, allowedCopies })
 
   // Decided once, so that a later upgrade or quota reset never uses an analysis without a tap.
   const [startsOnMount] = useState(quota.remainingCount > 0 && !pending && !stored)

@@ -11,7 +11,7 @@ import { useAnalysisOverview } from '../use-analysis-overview.ts'
 import { AnalysisLauncher } from './AnalysisLauncher.tsx'
 
 /** Checks that an analysis has an account, a legal deck and a known quota. */
-export function NewAnalysisScreen({ deckId }: { deckId: string }) {
+export function NewAnalysisScreen({ deckId, isOwnedOnly }: { deckId: string; isOwnedOnly: boolean }) {
   const { t } = useTranslation('analyses')
   const { status } = useSession()
   const catalogue = useCatalogue()
@@ -46,5 +46,5 @@ export function NewAnalysisScreen({ deckId }: { deckId: string }) {
       </Screen>
     )
   }
-  return <AnalysisLauncher key={deck.id} deck={deck} overview={overview} />
+  return <AnalysisLauncher key={deck.id} deck={deck} overview={overview} isOwnedOnly={isOwnedOnly} />
 }

@@ -3,14 +3,19 @@ import type { Catalogue } from '@deck/domain/cards'
 import { isSameDeck, type IdentifiedDeck } from '../use-last-analysis.ts'
 
 /** Returns the analyses that give the answer that a new analysis of `deck` would give. */
-export function findExistingAnalyses(overview: AnalysisOverview, deck: IdentifiedDeck, catalogue: Catalogue) {
+export function findExistingAnalyses(
+  overview: AnalysisOverview,
+  { deck, isOwnedOnly }: { deck: IdentifiedDeck; isOwnedOnly: boolean },
+  catalogue: Catalogue,
+) {
   const hasSameList = (analysis: AnalysisSummary) =>
-    analysis.deckId === deck.id && isSameDeck(analysis.deck, deck, catalogue)
+    analysis.deckId === deck.id && analysis.isOwnedOnly === isOwnedOnly && isSameDeck(analysis.deck, deck, catalogue)
   const hasCurrentVersions = ({ headline }: AnalysisSummary) =>
     headline?.engineVersion === overview.engineVersion && headline.dataVersion === overview.dataVersion
 
   return {
     pending: overview.pending.find(hasSameList),
-    stored: overview.latest.filter(hasSameList).find(hasCurrentVersions),
+    // The collection may have changed since a stored owned-only analysis.
+    stored: isOwnedOnly ? undefined : overview.latest.filter(hasSameList).find(hasCurrentVersions),
   }
 }

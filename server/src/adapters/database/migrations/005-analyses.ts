@@ -15,6 +15,8 @@ CREATE TABLE analyses (
   deck_id uuid NOT NULL,
   deck_name text NOT NULL,
   deck jsonb NOT NULL,
+  allowed_copies jsonb,
+  is_owned_only boolean NOT NULL GENERATED ALWAYS AS (allowed_copies IS NOT NULL) STORED,
   tier_at_run text NOT NULL CHECK (tier_at_run IN ('free', 'pro')),
   usage_date date NOT NULL,
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'running', 'done', 'failed')),

@@ -1,0 +1,1 @@
+export { ImportCollectionScreen as default } from '../../features/collection/ImportCollectionScreen.tsx'

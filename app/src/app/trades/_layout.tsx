@@ -1,0 +1,1 @@
+export { TradeStack as default } from '../../features/trades/TradeStack.tsx'

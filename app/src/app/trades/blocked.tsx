@@ -1,0 +1,1 @@
+export { BlockedPlayersScreen as default } from '../../features/trades/players/BlockedPlayersScreen.tsx'

@@ -1,0 +1,1 @@
+export { ProposalListScreen as default } from '../../../features/trades/proposals/ProposalListScreen.tsx'

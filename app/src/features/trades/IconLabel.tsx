@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Icon, Row, Text, type ColorName, type IconComponent } from '../../ui/index.ts'
+
+interface IconLabelProps {
+  icon: IconComponent
+  label: string
+  color?: ColorName
+  children?: ReactNode
+}
+
+export function IconLabel({ icon, label, color = 'text2', children }: IconLabelProps) {
+  return (
+    <Row gap={6}>
+      <Row>
+        <Icon icon={icon} color={color} size={15} />
+      </Row>
+      <Text color={color} style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } })

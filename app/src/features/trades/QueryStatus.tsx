@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useErrorMessage } from '../../i18n/index.ts'
+import { isTransientError } from '../../services/api-error.ts'
+import { useIsOnline } from '../../services/connectivity.ts'
+import { Column, ErrorPanel, RetryBanner, Skeleton, spacing } from '../../ui/index.ts'
+
+const SKELETON_HEIGHT = 140
+
+export type QueryState = Pick<UseQueryResult, 'error' | 'isPending' | 'dataUpdatedAt'> & { refetch(): Promise<unknown> }
+
+/** Renders a query's loading, offline or error state, above whatever data it already has. */
+export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch } }: { query: QueryState }) {
+  const { t } = useTranslation('trades')
+  const getErrorMessage = useErrorMessage()
+  const isOnline = useIsOnline()
+
+  if (!isOnline || isTransientError(error)) {
+    return (
+      <View style={styles.banner}>
+        <RetryBanner
+          message={dataUpdatedAt ? undefined : t('needsConnection')}
+          lastUpdatedAt={dataUpdatedAt}
+          onRetry={refetch}
+        />
+      </View>
+    )
+  }
+  if (error) return <ErrorPanel message={getErrorMessage(error)} />
+  if (!isPending) return null
+  return (
+    <Column gap={spacing.sm}>
+      <Skeleton height={SKELETON_HEIGHT} />
+      <Skeleton height={SKELETON_HEIGHT} />
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm } })

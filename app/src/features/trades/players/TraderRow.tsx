@@ -1,0 +1,44 @@
+import type { Trader } from '@deck/contract/trades'
+import type { PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../../i18n/index.ts'
+import { Avatar, Column, Row, Text } from '../../../ui/index.ts'
+import { PlayerMenu } from './PlayerMenu.tsx'
+
+/** Twice the interval at which the server records activity. */
+const ACTIVE_NOW_MS = 10 * 60_000
+
+export function TraderActivity({ trader: { lastActiveAt } }: { trader: Trader }) {
+  const { t } = useTranslation('trades')
+  const { formatRelativeTime } = useFormat()
+  const isActiveNow = Date.now() - Date.parse(lastActiveAt) < ACTIVE_NOW_MS
+  return (
+    <Text variant="caption" color={isActiveNow ? 'good' : 'text3'}>
+      {isActiveNow ? t('player.activeNow') : t('player.activeAt', { time: formatRelativeTime(lastActiveAt) })}
+    </Text>
+  )
+}
+
+export function TraderRow({ trader, children }: PropsWithChildren<{ trader: Trader }>) {
+  const { t } = useTranslation('trades')
+  return (
+    <Row gap={10}>
+      <Avatar avatarId={trader.avatarId} size={40} />
+      <Column grow>
+        <Text variant="row" numberOfLines={1}>
+          {trader.displayName}
+        </Text>
+        <TraderActivity trader={trader} />
+        {trader.completedCount > 0 && (
+          <Text variant="caption" color="text3">
+            {t('player.completed', { count: trader.completedCount })}
+          </Text>
+        )}
+      </Column>
+      <Row gap={0}>
+        <PlayerMenu player={trader} />
+        {children}
+      </Row>
+    </Row>
+  )
+}

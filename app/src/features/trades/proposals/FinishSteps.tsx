@@ -1,0 +1,62 @@
+import type { Proposal } from '@deck/contract/trades'
+import { formatFriendId } from '@deck/domain/accounts'
+import Copy from 'lucide-react-native/icons/copy'
+import { useTranslation } from 'react-i18next'
+import { useServices } from '../../../services/services.ts'
+import { Button, Column, Panel, Row, Section, showToast, spacing, Tag, Text } from '../../../ui/index.ts'
+import { usePrintingName } from '../../cards/use-printing-name.ts'
+
+const STEPS = ['addFriend', 'trade', 'markDone'] as const
+
+export function PartnerFriendId({ friendId }: { friendId: string }) {
+  const { t } = useTranslation(['trades', 'common'])
+  const { clipboard } = useServices()
+
+  function copyFriendId() {
+    clipboard.writeText(friendId).then(
+      () => showToast(t('proposal.friendIdCopied'), 'good'),
+      () => showToast(t('common:errors.unexpected'), 'bad'),
+    )
+  }
+
+  return (
+    <Row justify="space-between" wrap>
+      <Column>
+        <Text variant="overline" color="text3">
+          {t('proposal.friendId')}
+        </Text>
+        <Text variant="figure18" selectable>
+          {formatFriendId(friendId)}
+        </Text>
+      </Column>
+      <Button variant="tonal" icon={Copy} label={t('common:actions.copy')} onPress={copyFriendId} />
+    </Row>
+  )
+}
+
+export function FinishSteps({ proposal: { give, get } }: { proposal: Proposal }) {
+  const { t } = useTranslation('trades')
+  const getPrintingName = usePrintingName()
+  const cards = {
+    give: getPrintingName(give.cardId),
+    giveId: give.cardId,
+    get: getPrintingName(get.cardId),
+    getId: get.cardId,
+  }
+  return (
+    <Section title={t('proposal.stepsTitle')}>
+      <Panel>
+        <Column gap={spacing.sm}>
+          {STEPS.map((step, index) => (
+            <Row key={step} gap={spacing.md}>
+              <Tag tone="accent" label={String(index + 1)} />
+              <Column grow>
+                <Text color="text2">{t(`proposal.steps.${step}`, cards)}</Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Panel>
+    </Section>
+  )
+}
