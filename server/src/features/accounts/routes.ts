@@ -16,7 +16,7 @@ import {
 import type { RateLimit } from '../../http/rate-limiter.ts'
 import type { Router } from '../../http/router.ts'
 import { getRequestLanguage } from '../../i18n/i18n.ts'
-import type { TradeDependencies } from '../trades/stores.ts'
+import type { TradeAdapters } from '../trades/stores.ts'
 import { addDeletionPage } from './deletion-page.ts'
 import { redeemCode, redeemLinkToken, sendChallengeMail, type EmailSignInDependencies } from './email-sign-in.ts'
 import { addLinkPage } from './link-page.ts'
@@ -38,7 +38,7 @@ const EXPORTS_PER_USER: RateLimit = { name: 'export-account', maxCount: 10, wind
 export type AccountDependencies = EmailSignInDependencies &
   ProviderSignInDependencies &
   ProfileDependencies &
-  Pick<TradeDependencies, 'exportTradeData'>
+  Pick<TradeAdapters, 'exportTradeData'>
 
 function addSignInRoutes(router: Router, deps: AccountDependencies): void {
   const addRateLimitedEndpoint: Router['addEndpoint'] = (endpoint, handler) =>
