@@ -14,6 +14,7 @@ import { createDeckStore } from './adapters/decks/deck-store.ts'
 import { createMetaSource } from './adapters/meta/meta-store.ts'
 import { createPushDeviceStore } from './adapters/notifications/push-device-store.ts'
 import { createTradeAdapters } from './adapters/trades/create-trade-adapters.ts'
+import { createTournamentAdapters } from './adapters/tournaments/create-tournament-adapters.ts'
 import type { ServerDependencies } from './build-server.ts'
 import type { Clock } from './clock.ts'
 import type { AppleSignIn, GoogleSignIn } from './features/accounts/provider-sign-in.ts'
@@ -23,6 +24,8 @@ import type { PurchaseVerifier } from './features/billing/purchase-verifier.ts'
 import type { JobDependencies } from './features/jobs.ts'
 import type { PushSender } from './features/notifications/push.ts'
 import type { SiteSettings } from './features/site/routes.ts'
+import type { FeedSettings } from './features/tournaments/feed-settings.ts'
+import type { FeedDependencies } from './features/tournaments/jobs.ts'
 
 /** What differs between the production, development and test entry points. */
 export interface ExternalServices {
@@ -37,10 +40,11 @@ export interface ExternalServices {
   googleSignIn?: GoogleSignIn
   pushSender?: PushSender
   purchaseVerifiers: PurchaseVerifier[]
+  feedSettings?: FeedSettings
   analysisLimits?: Partial<AnalysisLimits>
 }
 
-export type Dependencies = ServerDependencies & JobDependencies
+export type Dependencies = ServerDependencies & JobDependencies & FeedDependencies
 
 export function createDependencies({ db, signingKey, ...services }: ExternalServices): Dependencies {
   return {
@@ -49,6 +53,7 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
     ...createCatalogueSource(db),
     ...createTradeAdapters(db),
     ...createMetaSource(db),
+    ...createTournamentAdapters(db, services.clock, services.feedSettings),
     subscriptions: createSubscriptionStore(db),
     collections: createCollectionStore(db),
     pushDevices: createPushDeviceStore(db),

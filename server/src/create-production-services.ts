@@ -19,6 +19,7 @@ export function createProductionServices(settings: Settings): ExternalServices {
     pushSender: settings.EXPO_ACCESS_TOKEN
       ? createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }, logger)
       : undefined,
+    feedSettings: settings,
     analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT },
     ...createStoreServices(settings, logger),
   }

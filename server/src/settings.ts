@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { DEFAULT_ANALYSIS_LIMITS } from './features/analyses/limits.ts'
+import { feedSettingsSchema } from './features/tournaments/feed-settings.ts'
 import { checkSettingGroups, storeSettingsSchema } from './store-settings.ts'
 
 const MIN_SIGNING_KEY_LENGTH = 32
@@ -22,6 +23,7 @@ const settingsSchema = z.object({
   ANALYSIS_THREADS: z.coerce.number().int().min(1).optional(),
   ANALYSIS_QUEUE_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_ANALYSIS_LIMITS.maxQueuedCount),
   ...storeSettingsSchema.shape,
+  ...feedSettingsSchema.shape,
   /** Authorises requests to Expo's push service. Without it, no push notification is sent. */
   EXPO_ACCESS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -30,12 +32,16 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>
 
 /** Throws an error that names every missing or invalid variable, without its value. An empty variable counts as unset. */
-export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+export function parseEnvironment<Values>(schema: z.ZodType<Values>, environment: NodeJS.ProcessEnv): Values {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
-  const result = settingsSchema.superRefine(checkSettingGroups).safeParse(variables)
+  const result = schema.safeParse(variables)
   if (result.success) return result.data
   const problems = result.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`)
   throw new Error(['Invalid settings:', ...problems].join('\n'))
+}
+
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseEnvironment(settingsSchema.superRefine(checkSettingGroups), environment)
 }
 
 export function readSettingsOrExit(): Settings {

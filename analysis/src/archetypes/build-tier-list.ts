@@ -10,7 +10,7 @@ import {
   type Meta,
 } from '@deck/domain/meta'
 import { isCardSimulated } from '@deck/sim'
-import { round, uniq, uniqBy } from 'es-toolkit'
+import { round, uniq } from 'es-toolkit'
 import { getCard } from '../deck-cards.ts'
 import type { FormatResults } from '../evidence/index.ts'
 import { getFraction } from '../statistics.ts'
@@ -62,8 +62,7 @@ function selectEarlyArchetypes(
   const candidates = uniq([...selectListedArchetypes(summaries), ...carriedOver])
   const hasEarlierTwin = (candidate: ArchetypeSummary, index: number) =>
     !summaries.includes(candidate) && createArchetypeFinder(candidates.slice(0, index), catalogue)(candidate.decklist)
-  const distinctCandidates = candidates.filter((candidate, index) => !hasEarlierTwin(candidate, index))
-  return uniqBy(distinctCandidates, ({ name }) => name).slice(0, MAX_ARCHETYPE_COUNT)
+  return candidates.filter((candidate, index) => !hasEarlierTwin(candidate, index)).slice(0, MAX_ARCHETYPE_COUNT)
 }
 
 async function estimateEarlyPrior(archetype: Archetype, field: Archetype[], request: TierListRequest): Promise<number> {

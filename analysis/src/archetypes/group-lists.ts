@@ -98,5 +98,9 @@ export function createArchetypeFinder<Item extends { decklist: DeckEntry[] }>(
   catalogue: Catalogue,
 ): (entries: readonly DeckEntry[]) => Item | undefined {
   const candidates = archetypes.map((item) => ({ item, signature: createSignature(item.decklist, catalogue) }))
-  return (entries) => findClosest(createSignature(entries, catalogue), candidates)?.item
+  const candidatesByTitleKey = new Map(candidates.map((candidate) => [getTitleKey(candidate.signature), candidate]))
+  return (entries) => {
+    const signature = createSignature(entries, catalogue)
+    return (findClosest(signature, candidates) ?? candidatesByTitleKey.get(getTitleKey(signature)))?.item
+  }
 }

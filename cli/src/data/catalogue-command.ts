@@ -1,22 +1,15 @@
-import { readFile } from 'node:fs/promises'
 import path from 'node:path'
-import type { Attack, Card, CardEffect, Expansion, Printing } from '@deck/domain/cards'
+import {
+  convertExpansions,
+  isBasePrinting,
+  type EffectMatcher,
+} from '@deck/server/features/catalogue/convert-expansions'
+import type { SourcePrinting } from '@deck/server/features/catalogue/expansion-file'
 import { createEffectMatcher, createTemplateParser, getEffectKind, type PrintedEffect } from '@deck/sim/cards'
 import { Command } from 'commander'
+import { readExpansionList, readSetFiles } from '../read-expansion-files.ts'
 import { deriveFingerprints, writeFingerprints, type PrintedCard } from './script-fingerprints.ts'
 import { writeDataFile } from './write-data-file.ts'
-
-interface SourcePrinting extends Printing, Omit<Card, 'attacks' | 'ability' | 'effect'> {
-  attacks: (Omit<Attack, 'effect'> & { text: string | null })[]
-  ability: { name: string; text: string } | null
-  text: string | null
-}
-
-type EffectMatcher = (effect: PrintedEffect) => CardEffect
-
-async function readJsonFile<Content>(filePath: string): Promise<Content> {
-  return JSON.parse(await readFile(filePath, 'utf8')) as Content
-}
 
 function toPrintedCard(source: SourcePrinting): PrintedCard {
   const effects: PrintedEffect[] = source.attacks.flatMap(({ name, text }) =>
@@ -42,33 +35,14 @@ function printUnscriptedEffects(cards: readonly PrintedCard[], matchEffect: Effe
   }
 }
 
-function convertCard(source: SourcePrinting, allPrintings: SourcePrinting[], matchEffect: EffectMatcher): Card {
-  const { setCode, number, rarity, packs, baseId, text, attacks, ability, ...facts } = source
-  const reprints = allPrintings.filter((printing) => printing.baseId === source.id)
-  return {
-    ...facts,
-    names: Object.assign({}, ...reprints.map((printing) => printing.names), source.names),
-    attacks: attacks.map(({ text, ...attack }) => ({
-      ...attack,
-      effect: text ? matchEffect({ kind: 'attack', text, attackName: attack.name }) : null,
-    })),
-    ability: ability && { name: ability.name, effect: matchEffect({ kind: 'ability', text: ability.text }) },
-    effect: text ? matchEffect({ kind: getEffectKind(source), text }) : null,
-  }
-}
-
 export const catalogueCommand = new Command('catalogue')
   .description('Write data/catalogue.json and the fingerprints of the card scripts')
   .argument('<directory>', 'directory that contains expansions.json and sets/')
   .option('--list-unscripted', 'print the texts that have no script')
   .action(async (directory: string, options: { listUnscripted?: boolean }) => {
-    const expansions = await readJsonFile<Expansion[]>(path.join(directory, 'expansions.json'))
-    const sets = await Promise.all(
-      expansions.map(({ code }) => readJsonFile<SourcePrinting[]>(path.join(directory, 'sets', `${code}.json`))),
-    )
-    const sources = sets.flat()
-    const baseSources = sources.filter(({ id, baseId }) => id === baseId)
-    const printedCards = baseSources.map(toPrintedCard)
+    const expansions = await readExpansionList(path.join(directory, 'expansions.json'))
+    const printings = await readSetFiles(expansions.map(({ code }) => path.join(directory, 'sets', `${code}.json`)))
+    const printedCards = printings.filter(isBasePrinting).map(toPrintedCard)
     const fingerprints = deriveFingerprints(printedCards)
     const matchEffect = createEffectMatcher(
       printedCards.map(({ name }) => name),
@@ -76,22 +50,5 @@ export const catalogueCommand = new Command('catalogue')
     )
     if (options.listUnscripted) printUnscriptedEffects(printedCards, matchEffect)
     await writeFingerprints(fingerprints)
-    await writeDataFile('catalogue.json', {
-      expansions: expansions.map(({ code, name, releasedAt, isPromo, packs }) => ({
-        code,
-        name,
-        releasedAt,
-        isPromo,
-        packs,
-      })),
-      cards: baseSources.map((source) => convertCard(source, sources, matchEffect)),
-      printings: sources.map(({ id, baseId, setCode, number, rarity, packs }) => ({
-        id,
-        baseId,
-        setCode,
-        number,
-        rarity,
-        packs,
-      })),
-    })
+    await writeDataFile('catalogue.json', convertExpansions({ expansions, printings }, matchEffect))
   })

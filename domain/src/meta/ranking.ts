@@ -8,7 +8,7 @@ export const PRIOR_MATCH_COUNT = 300
 /** Below 50%, because rarely played archetypes lose more often than they win. */
 export const DEFAULT_PRIOR_WIN_RATE = 48
 /** The fraction of the ranking at which each tier ends. */
-const TIER_END_FRACTIONS: Record<Tier, number> = { S: 1 / 6, A: 1 / 2, B: 1 }
+const TIER_END_FRACTIONS: Record<Tier, number> = { S: 1 / 8, A: 2 / 3, B: 1 }
 
 const Z_95 = 1.96
 

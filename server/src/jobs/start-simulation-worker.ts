@@ -1,12 +1,13 @@
 import { createSimulationEngine, type AnalysisEngine } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { loadAnalysisData } from '../features/analyses/analysis-data.ts'
+import { createFeedJobs, type FeedDependencies } from '../features/tournaments/jobs.ts'
 import { startWorker, type Worker, type WorkerDependencies } from './start-worker.ts'
 
 /** Starts a worker whose analyses run on the simulation engine. `threadCount` defaults to one per core. */
 export async function startSimulationWorker(
   databaseUrl: string,
-  deps: Omit<WorkerDependencies, 'analysisEngine'>,
+  deps: Omit<WorkerDependencies, 'analysisEngine'> & FeedDependencies,
   threadCount?: number,
 ): Promise<Worker> {
   const pool = createGamePool({ threadCount })
@@ -23,7 +24,7 @@ export async function startSimulationWorker(
     },
   }
 
-  const worker = await startWorker(databaseUrl, { ...deps, analysisEngine })
+  const worker = await startWorker(databaseUrl, { ...deps, analysisEngine }, createFeedJobs(deps, pool))
   return {
     async stop() {
       isStopped = true

@@ -23,7 +23,11 @@ function createQueueLogger(logger: Logger): QueueLogger {
   })
 }
 
-export async function startWorker(databaseUrl: string, deps: WorkerDependencies): Promise<Worker> {
+export async function startWorker(
+  databaseUrl: string,
+  deps: WorkerDependencies,
+  additionalJobs: Job[] = [],
+): Promise<Worker> {
   const startRunner = (jobs: Job[], concurrency: number): Promise<Runner> =>
     run({
       connectionString: databaseUrl,
@@ -42,7 +46,7 @@ export async function startWorker(databaseUrl: string, deps: WorkerDependencies)
     })
 
   const runners = [
-    await startRunner(createBackgroundJobs(deps), BACKGROUND_CONCURRENCY),
+    await startRunner([...createBackgroundJobs(deps), ...additionalJobs], BACKGROUND_CONCURRENCY),
     await startRunner([createAnalysisJob(deps)], ANALYSIS_CONCURRENCY),
   ]
   return {

@@ -6,6 +6,7 @@ import type { CollectionTables } from '../collection/tables.ts'
 import type { ContentTables } from '../content/tables.ts'
 import type { DeckTables } from '../decks/tables.ts'
 import type { NotificationTables } from '../notifications/tables.ts'
+import type { TournamentTables } from '../tournaments/tables.ts'
 import type { TradeTables } from '../trades/tables.ts'
 
 export type Tables = AccountTables &
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   CollectionTables &
   DeckTables &
   NotificationTables &
+  TournamentTables &
   TradeTables
 
 /** Identifiers are camelCase here and snake_case in PostgreSQL. */

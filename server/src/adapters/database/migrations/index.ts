@@ -5,6 +5,7 @@ import { decksMigration } from './004-decks.ts'
 import { analysesMigration } from './005-analyses.ts'
 import { collectionMigration } from './006-collection.ts'
 import { tradesMigration } from './007-trades.ts'
+import { tournamentsMigration } from './008-tournaments.ts'
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '005-analyses': analysesMigration,
   '006-collection': collectionMigration,
   '007-trades': tradesMigration,
+  '008-tournaments': tournamentsMigration,
 }
