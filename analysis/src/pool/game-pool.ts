@@ -1,14 +1,17 @@
 import { setMaxListeners } from 'node:events'
 import { availableParallelism } from 'node:os'
 import type { Catalogue } from '@deck/domain/cards'
-import { groupBy, range, sumBy, zip } from 'es-toolkit'
+import { clamp, groupBy, range, sumBy, zip } from 'es-toolkit'
 import { Piscina } from 'piscina'
+import { bundleWorker } from './bundle-worker.ts'
 import type { PoolTask } from './play-task.ts'
 import { countOutcomes, type PlayedGames, type Series, type SeriesResult } from './series.ts'
 import { shareCatalogue } from './shared-catalogue.ts'
 
-/** Large enough to amortise a message between threads, small enough to balance the load. */
-const GAMES_PER_TASK = 128
+// A task is large enough to amortise a message between threads, and small enough to balance the load.
+const MIN_GAMES_PER_TASK = 64
+const MAX_GAMES_PER_TASK = 2048
+const TASKS_PER_THREAD = 16
 
 export interface SeriesRequest {
   catalogue: Catalogue
@@ -28,12 +31,12 @@ interface SeriesPart extends Series {
   seriesIndex: number
 }
 
-function splitSeries(series: Series, seriesIndex: number): SeriesPart[] {
-  return range(0, series.gameCount, GAMES_PER_TASK).map((offset) => ({
+function splitSeries(series: Series, seriesIndex: number, taskSize: number): SeriesPart[] {
+  return range(0, series.gameCount, taskSize).map((offset) => ({
     ...series,
     seriesIndex,
     firstGameIndex: (series.firstGameIndex ?? 0) + offset,
-    gameCount: Math.min(GAMES_PER_TASK, series.gameCount - offset),
+    gameCount: Math.min(taskSize, series.gameCount - offset),
   }))
 }
 
@@ -41,11 +44,11 @@ function countGames(parts: readonly Series[]): number {
   return sumBy(parts, (part) => part.gameCount)
 }
 
-function groupIntoBatches(parts: SeriesPart[]): SeriesPart[][] {
+function groupIntoBatches(parts: SeriesPart[], taskSize: number): SeriesPart[][] {
   const batches: SeriesPart[][] = []
   for (const part of parts) {
     const lastBatch = batches.at(-1)
-    if (lastBatch && countGames(lastBatch) + part.gameCount <= GAMES_PER_TASK) lastBatch.push(part)
+    if (lastBatch && countGames(lastBatch) + part.gameCount <= taskSize) lastBatch.push(part)
     else batches.push([part])
   }
   return batches
@@ -64,7 +67,8 @@ function mergeGames(parts: PlayedGames[]): SeriesResult {
 export function createGamePool({ threadCount = availableParallelism() }: { threadCount?: number } = {}): GamePool {
   const piscina = new Piscina<PoolTask, PlayedGames[]>({
     filename: new URL('./worker.mjs', import.meta.url).href,
-    // The worker registers its own loader. An inherited `--import tsx` would register a second one.
+    workerData: { moduleUrl: bundleWorker() },
+    // An inherited `--import tsx` would start a loader that the bundle does not need.
     execArgv: [],
     minThreads: threadCount,
     maxThreads: threadCount,
@@ -75,9 +79,11 @@ export function createGamePool({ threadCount = availableParallelism() }: { threa
     // piscina adds one abort listener for each queued task.
     if (signal) setMaxListeners(0, signal)
 
-    const parts = series.flatMap(splitSeries)
+    const evenShare = Math.ceil(countGames(series) / (threadCount * TASKS_PER_THREAD))
+    const taskSize = clamp(evenShare, MIN_GAMES_PER_TASK, MAX_GAMES_PER_TASK)
+    const parts = series.flatMap((each, seriesIndex) => splitSeries(each, seriesIndex, taskSize))
     const batchResults = await Promise.all(
-      groupIntoBatches(parts).map(async (batch) => {
+      groupIntoBatches(parts, taskSize).map(async (batch) => {
         const games = await piscina.run({ catalogue: shareCatalogue(catalogue), series: batch }, { signal })
         onGamesPlayed?.(countGames(batch))
         return games

@@ -1,7 +1,5 @@
-import { register } from 'tsx/esm/api'
+import { workerData } from 'node:worker_threads'
 
-// Node 20 does not apply the parent's TypeScript loader to worker threads.
-register()
-const { default: playTask } = await import('./play-task.ts')
+const { default: playTask } = await import(workerData.moduleUrl)
 
 export default playTask
