@@ -71,6 +71,13 @@ describe('suggested energy', () => {
   test.each([
     ['a Dragon gets the types of its attack cost', { 'A1-183': 2, 'A1-185': 2 }, ['water', 'lightning']],
     ['a Pokémon played for its Ability adds no type', { 'A1-129': 2, 'A1-087': 2, 'A1-089': 2 }, ['psychic']],
+    ['a Pokémon that charges itself adds no type', { 'A2b-035': 2, 'A2-110': 2 }, ['darkness']],
+    [
+      'an Evolution keeps the Energy that its earlier stage charged',
+      { 'A2-051': 2, 'A1-098': 2, 'A2-053': 2, 'A2-111': 2 },
+      ['metal'],
+    ],
+    ['a deck that only charges itself still gets its own type', { 'A2b-035': 2 }, ['psychic']],
     ['Colorless costs still get one type', { 'A1-211': 2 }, ['grass']],
   ])('%s', (_title, countsByCardId, expectedTypes) => {
     expect(suggestEnergyTypes(createEntries(countsByCardId), catalogue)).toEqual(expectedTypes)
