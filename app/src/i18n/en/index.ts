@@ -7,6 +7,7 @@ import collection from './collection.json'
 import common from './common.json'
 import decks from './decks.json'
 import exchange from './exchange.json'
+import hints from './hints.json'
 import home from './home.json'
 import meta from './meta.json'
 import trades from './trades.json'
@@ -21,6 +22,7 @@ export const en = {
   decks,
   exchange,
   findings: FINDING_TEMPLATES,
+  hints,
   home,
   meta,
   trades,

@@ -50,8 +50,8 @@ export function FindingRow({ finding, fallbackText }: { finding: Finding; fallba
 interface FindingListProps {
   title: string
   findings: Finding[]
-  fallbackTexts: string[]
-  emptyMessage: string
+  fallbackTexts?: string[]
+  emptyMessage?: string
 }
 
 export function FindingList({ title, findings, fallbackTexts, emptyMessage }: FindingListProps) {
@@ -63,7 +63,7 @@ export function FindingList({ title, findings, fallbackTexts, emptyMessage }: Fi
         <ListPanel>
           {findings.map((finding, index) => (
             <View key={index} style={styles.row}>
-              <FindingRow finding={finding} fallbackText={fallbackTexts[index]} />
+              <FindingRow finding={finding} fallbackText={fallbackTexts?.[index]} />
             </View>
           ))}
         </ListPanel>

@@ -24,6 +24,7 @@ import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { DeckCardGrid } from '../DeckCardGrid.tsx'
 import { EnergyPicker } from '../EnergyPicker.tsx'
 import { useBuilder, useBuilderState } from './builder-store.ts'
+import { DeckHints } from './DeckHints.tsx'
 import { PastAnalysesButton } from './PastAnalysesButton.tsx'
 import { RuleStatus } from './RuleStatus.tsx'
 import { SwapNotice } from './SwapNotice.tsx'
@@ -109,6 +110,7 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
       <View style={isKeyboardVisible ? styles.hidden : styles.details}>
         <SwapNotice />
         <TrayCards entries={deferredEntries} />
+        <DeckHints />
         <TrayControls isValid={!problem} onSave={onSave} />
       </View>
       {isExpanded && (
