@@ -55,6 +55,7 @@ export default defineConfig(
   },
   Object.keys(ALLOWED_IMPORTS).map((workspace) => restrictImports(workspace)),
   restrictImports('sim', { directory: 'language', forbiddenLayers: ['cards', 'engine', 'players'] }),
+  restrictImports('sim', { directory: 'wording', forbiddenLayers: ['cards', 'engine', 'players'] }),
   restrictImports('sim', { directory: 'cards', forbiddenLayers: ['engine', 'players'] }),
   restrictImports('sim', { directory: 'engine', forbiddenLayers: ['cards', 'players'] }),
   restrictImports('server', { directory: 'features', forbiddenLayers: ['adapters'] }),

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import type { CardEffect } from '@deck/domain/cards'
+import { describeEffect } from '../wording/index.ts'
 import bundledFingerprints from './fingerprints.json' with { type: 'json' }
 import { isValidParameter, SCRIPTS } from './registry.ts'
 import { createTemplateParser, type PrintedEffect, type TextTemplate } from './text-template.ts'
@@ -23,8 +24,8 @@ export function bindParameters(scriptName: string, values: TextTemplate['values'
 }
 
 /**
- * Returns a function that finds the script for a printed text. `script` is null when no known text matches it apart
- * from numbers, types and card names. `cardNames` are the names of all cards, those being imported included.
+ * Returns a function that finds and words the script for a printed text. `script` is null when no known text matches it
+ * apart from numbers, types and card names. `cardNames` are the names of all cards, those being imported included.
  */
 export function createEffectMatcher(
   cardNames: Iterable<string>,
@@ -35,8 +36,7 @@ export function createEffectMatcher(
     const { fingerprint, values } = parseTemplate(effect)
     const script = fingerprints[fingerprint]
     const parameters = script ? bindParameters(script, values) : null
-    return script && parameters
-      ? { script, parameters, description: null }
-      : { script: null, parameters: {}, description: null }
+    if (!script || !parameters) return { script: null, parameters: {}, description: null }
+    return { script, parameters, description: describeEffect(SCRIPTS.get(script)!.createEffect(parameters)) }
   }
 }

@@ -7,7 +7,15 @@ import { findFreeBenchSpot, putIntoPlay, removeTools, replaceStadium } from '../
 import { pickRandomBit, pickRandomIndex } from '../rules/luck.ts'
 import { findRentalSlot, findSlotForStolenCard } from '../rules/outside-cards.ts'
 import { askForCard } from '../rules/questions.ts'
-import { drawCards, isHandFull, moveCards, putCards, shuffleSearchedDeck, takeCard } from '../rules/zones.ts'
+import {
+  concealHand,
+  drawCards,
+  isHandFull,
+  moveCards,
+  putCards,
+  shuffleSearchedDeck,
+  takeCard,
+} from '../rules/zones.ts'
 import { Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { compileAmount, compileCount, compileMayBePositive, compileZoneQuery } from './amounts.ts'
@@ -28,6 +36,7 @@ function compileCardMove({ side, from, top, to, cards, count, by }: CardMove, sc
   const getMatches = compileZoneQuery(side, from, cards, top)
   const getCount = compileCount(count, scope.attack?.cost)
   const isSearch = from === 'deck' && !top
+  const isUnseen = side === 'own' && from === 'hand' && to === 'deck'
 
   function hasRoom(game: Game, owner: number): boolean {
     if (to === 'bench') return findFreeBenchSpot(game, owner) !== NONE
@@ -57,6 +66,7 @@ function compileCardMove({ side, from, top, to, cards, count, by }: CardMove, sc
       const candidates = game.getRegister(Register.Candidates)
       const remainingCount = game.getRegister(Register.RemainingCount)
       if (candidates === 0 || remainingCount === 0 || !hasRoom(game, owner)) return NEXT
+      if (isUnseen) concealHand(game, owner)
       if ((to === 'deck' || to === 'discard') && countBits(candidates) <= remainingCount) {
         moveCards(game, owner, candidates, from, to, getSourceCard(context))
         game.addToRegister(Register.Result, countBits(candidates))
@@ -131,6 +141,7 @@ export const CARD_VERBS: VerbCompilers<CardStep> = {
       shuffleSearchedDeck(game, player)
       const takenSlot = pickRandomBit(game, player, getDeckMatches(game, context))
       if (takenSlot === NONE) return NEXT
+      concealHand(game, player)
       moveCards(game, player, 1 << givenSlot, 'hand', 'deck', getSourceCard(context))
       moveCards(game, player, 1 << takenSlot, 'deck', 'hand', getSourceCard(context))
       return NEXT

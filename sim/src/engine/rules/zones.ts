@@ -106,6 +106,9 @@ export function moveCards(
     game.observer?.onDraw?.(card, source)
   }
   if (!isSearch) putCards(game, player, slots, to, source)
-  // The opponent does not see which cards left, so none of the others is known to be in the hand.
-  if (from === 'hand' && to === 'deck') game.setRevealedHand(player, 0)
+}
+
+/** When cards leave a hand unseen, the opponent no longer knows any of the others to be in it. */
+export function concealHand(game: Game, player: number): void {
+  game.setRevealedHand(player, 0)
 }

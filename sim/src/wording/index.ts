@@ -1,0 +1,1 @@
+export { describeEffect } from './describe-effect.ts'
