@@ -106,7 +106,7 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: appId,
       usesAppleSignIn: true,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-      infoPlist: { ...iosTexts },
+      infoPlist: { NSPhotoLibraryAddUsageDescription: iosTexts.NSPhotoLibraryAddUsageDescription },
       config: { usesNonExemptEncryption: false },
     },
     android: {

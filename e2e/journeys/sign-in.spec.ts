@@ -92,3 +92,11 @@ test('an unreachable server leaves the player signed in', async ({ page }) => {
   await expect(getButton(page, 'Retry')).toBeVisible()
   await expect(page.getByText(player.email)).toBeVisible()
 })
+
+test('a new user must confirm their age and accept the terms', async ({ page }) => {
+  await page.goto('/')
+  await signInByCode(page, createEmailAddress())
+  await page.getByLabel('Display name').fill('Mika')
+  await getButton(page, 'Continue').click()
+  await expect(page.getByText('you must be 13 or older and accept the terms')).toBeVisible()
+})

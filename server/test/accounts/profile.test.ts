@@ -66,3 +66,16 @@ test('a Pro avatar falls back to the default when Pro lapses', async () => {
   server.clock.advanceBy(DAY_MS)
   expect((await player.sendRequest('GET', '/me')).body).toMatchObject({ isPro: false, avatarId: 'novice' })
 })
+
+test('the first display name requires acceptance of the terms', async () => {
+  expect((await updateProfile({ displayName: 'Robin' }, { displayName: null })).body.code).toBe('terms_not_accepted')
+})
+
+test('acceptance of the terms is stored with its time', async () => {
+  const { body } = await updateProfile({ displayName: 'Robin', acceptsTerms: true }, { displayName: null })
+  expect((await server.deps.users.findUser(body.id)).termsAcceptedAt).toEqual(server.clock.now())
+})
+
+test('a filtered display name is refused', async () => {
+  expect((await updateProfile({ displayName: 'Admin' })).body.code).toBe('display_name_not_allowed')
+})

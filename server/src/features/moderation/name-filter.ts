@@ -25,12 +25,13 @@ export function isDisplayNameAllowed(displayName: string): boolean {
   const foldedName = foldName(displayName)
   const words = foldedName.split(/\P{L}+/u)
   const letters = words.join('')
+  const remainingLetters = terms.allowedFragments.reduce((text, fragment) => text.replaceAll(fragment, ' '), letters)
   const isSpelledOut = words.every((word) => word.length <= 1)
   return !(
     WEB_ADDRESS.test(foldedName) ||
     englishMatcher.hasMatch(foldedName) ||
     (isSpelledOut && englishMatcher.hasMatch(letters)) ||
     terms.blockedWords.some((word) => words.includes(word)) ||
-    terms.blockedFragments.some((fragment) => letters.includes(fragment))
+    terms.blockedFragments.some((fragment) => remainingLetters.includes(fragment))
   )
 }

@@ -1,13 +1,11 @@
 import { createDevPurchase } from '@deck/dev/dev-purchase'
 import { createDevPurchaseVerifier } from '@deck/dev/dev-purchase-verifier'
 import { expect, test } from '@jest/globals'
-import { createTestClock, useTestServer } from './support/test-server.ts'
+import { createTestClock, useTestServer } from '../support/test-server.ts'
+import { hasPro, verifyPurchase } from './billing-requests.ts'
 
 const clock = createTestClock()
 const server = useTestServer(() => ({ clock, purchaseVerifiers: [createDevPurchaseVerifier(clock)] }))
-
-const verifyPurchase = (player, purchase) => player.sendRequest('POST', '/subscriptions/verify', purchase)
-const hasPro = async (player) => (await player.sendRequest('GET', '/me')).body.isPro
 
 async function createSubscriber() {
   const player = await server.createPlayer()
