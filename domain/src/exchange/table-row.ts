@@ -25,9 +25,11 @@ export function parseTableRow(cells: string[], catalogue: Catalogue): { text: st
   const idIndexes = hasSetAndNumber ? [setIndex, numberIndex] : findIndexes((cell) => isBareId(cell, catalogue))
   if (nameIndexes.length > 1 || nameIndexes.length + idIndexes.length === 0) return null
 
-  // With several possible counts the text matches no card, so the row is reported instead of guessed.
-  const countIndexes = integerIndexes.filter((index) => !idIndexes.includes(index))
-  const usedIndexes = [...countIndexes, ...nameIndexes, ...idIndexes]
+  // With several counts, or one such as `about 2`, the text matches no card and the row is reported.
+  const cardIndexes = [...nameIndexes, ...idIndexes]
+  const numericIndexes = findIndexes((cell) => /\d/.test(cell)).filter((index) => !cardIndexes.includes(index))
+  const countIndexes = numericIndexes.filter((index) => integerIndexes.includes(index))
+  const usedIndexes = [...(countIndexes.length > 0 ? countIndexes : numericIndexes), ...cardIndexes]
   return {
     text: usedIndexes.map((index) => cells[index]?.replace(/\.0+$/, '')).join(' '),
     otherCells: cells.filter((_cell, index) => !usedIndexes.includes(index)),

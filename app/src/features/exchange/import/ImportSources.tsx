@@ -4,8 +4,9 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import ImageIcon from 'lucide-react-native/icons/image'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useServices } from '../../../services/services.ts'
-import { Button, Column, Notice, playHaptic, Row, useIsKeyboardVisible } from '../../../ui/index.ts'
+import { Button, Notice, playHaptic, Row, useIsKeyboardVisible } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { CameraScanner } from './CameraScanner.tsx'
 
@@ -57,20 +58,25 @@ export function ImportSources({ onRead }: { onRead(text: string): void }) {
       {/* The preview would push the text field behind the keyboard. */}
       {!isKeyboardVisible && <CameraScanner onScan={submitScannedText} />}
       {error && <Notice tone="warn" message={t(`sourceErrors.${error}`)} />}
-      <Row>
-        <Column grow>
-          <Button
-            variant="neutral"
-            icon={ImageIcon}
-            label={t('import.choosePicture')}
-            loading={pictureScan.isPending}
-            onPress={() => pictureScan.mutate()}
-          />
-        </Column>
-        <Column grow>
-          <Button variant="neutral" icon={ClipboardPaste} label={t('import.paste')} onPress={pasteFromClipboard} />
-        </Column>
+      <Row wrap>
+        <Button
+          variant="neutral"
+          style={styles.button}
+          icon={ImageIcon}
+          label={t('import.choosePicture')}
+          loading={pictureScan.isPending}
+          onPress={() => pictureScan.mutate()}
+        />
+        <Button
+          variant="neutral"
+          style={styles.button}
+          icon={ClipboardPaste}
+          label={t('import.paste')}
+          onPress={pasteFromClipboard}
+        />
       </Row>
     </>
   )
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } })

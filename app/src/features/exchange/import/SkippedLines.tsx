@@ -6,7 +6,7 @@ import { Button, Column, Notice, spacing, Text } from '../../../ui/index.ts'
 import { useContentStatus } from '../../content/use-content-status.ts'
 import { useUnresolvedMessage } from './use-unresolved-message.ts'
 
-/** A pasted web page has thousands of lines, and the text field above the preview shows all of them. */
+/** A pasted web page has thousands of lines, all of which remain in the text field. */
 const MAX_VISIBLE_LINES = 20
 
 function LineList({ lines }: { lines: string[] }) {

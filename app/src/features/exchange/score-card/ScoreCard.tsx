@@ -111,7 +111,7 @@ function Signature({ analysis, layout: { styles, scaleLength } }: PartProps) {
       <View style={styles.player}>
         {profile && <Avatar avatarId={profile.avatarId} size={scaleLength(AVATAR_SIZE)} />}
         <View style={styles.playerText}>
-          <FaceText numberOfLines={1} adjustsFontSizeToFit style={styles.playerName}>
+          <FaceText numberOfLines={2} style={styles.playerName}>
             {profile?.displayName}
           </FaceText>
           {gameCode && <FaceText style={styles.scanHint}>{t('scoreCard.scanHint')}</FaceText>}

@@ -70,7 +70,7 @@ export function createScoreCardLayout(width: number) {
     rightFace: { transform: [{ translateY: scaleLength(28) }, { rotate: '3deg' }] },
 
     player: {
-      ...createBoxStyle(MARGIN, 1060, 590, 150),
+      ...createBoxStyle(MARGIN, 1020, 590, 230),
       flexDirection: 'row',
       alignItems: 'center',
       gap: scaleLength(28),
