@@ -1,168 +1,170 @@
 import {
   ActionKind,
+  ActionList,
   createAction,
   getActionCard,
   getActionKind,
+  getActionTarget,
   type Action,
-  type ActionList,
 } from '../engine/actions.ts'
 import { applyAction } from '../engine/apply-action.ts'
-import { countBits, getLowestBit } from '../engine/bits.ts'
-import { CardKind } from '../engine/compiled-card.ts'
+import { getLowestBit } from '../engine/bits.ts'
 import { NONE } from '../engine/indices.ts'
-import { RandomSource } from '../engine/random.ts'
+import { listActions } from '../engine/list-actions.ts'
+import { hashSeed } from '../engine/random.ts'
 import { redealHiddenCards } from '../engine/redeal.ts'
-import { getRetreatCost } from '../engine/rules/pokemon-stats.ts'
-import { canRetreat } from '../engine/rules/retreat.ts'
 import type { CardTable } from '../engine/state/card-table.ts'
-import { Phase } from '../engine/state/flags.ts'
-import { Game } from '../engine/state/game.ts'
-import { createCardProfiles, type CardProfile } from './card-profiles.ts'
-import { evaluateGame } from './evaluate.ts'
-import { choosePlacement } from './placement.ts'
+import { Phase, QuestionKind } from '../engine/state/flags.ts'
+import type { Game } from '../engine/state/game.ts'
+import { Evaluator, WIN } from './evaluation/evaluator.ts'
+import type { CompiledWeights } from './evaluation/network.ts'
 import type { Player } from './player.ts'
-import { WEIGHTS } from './weights.ts'
+import { ActionRole, Stage } from './search/action-stages.ts'
+import { TurnPlanner } from './search/turn-planner.ts'
 
-/** Questions that follow an action are searched to this depth, and get their first option beyond it. */
-const MAX_DEPTH = 4
+const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
 
-/** Two runs of alternating coins. Every flip is heads in exactly one of them. */
-const HEADS_FIRST_COINS = 0b1_0101_0101_0101
-const TAILS_FIRST_COINS = 0b1_1010_1010_1010
-
-/** Puts a useful draw ahead of other useful actions, so that those are chosen with the new cards known. */
-const DRAW_PRIORITY = 10 * WEIGHTS.point
-
-const BELOW_ANY_VALUE = -2 * WEIGHTS.win
-
-/** Takes actions that improve the evaluation, one at a time, and then ends the turn in the best way. */
+/** Plans its own turn, and leaves everything after it to a fitted evaluation. */
 export class StandardPlayer implements Player {
-  private readonly random = new RandomSource()
-  private readonly profiles: readonly CardProfile[]
-  /** Indexed by search depth. The first is the redealt copy of the real game. */
-  private readonly games: readonly Game[]
-  private player = 0
+  private readonly evaluator: Evaluator
+  private readonly planner: TurnPlanner
+  private readonly placements = new ActionList()
+  private seed = 0
+  /** The turn that the planner is in the middle of, or `NONE`. */
+  private plannedTurn = NONE
+  /** The turn in which another Supporter was preferred to one that draws. */
+  private deferredDrawTurn = NONE
 
-  constructor(table: CardTable) {
-    this.profiles = createCardProfiles(table)
-    this.games = Array.from({ length: MAX_DEPTH + 1 }, () => new Game(table))
+  constructor(table: CardTable, weights: CompiledWeights) {
+    this.evaluator = new Evaluator(table, weights)
+    this.planner = new TurnPlanner(table, this.evaluator)
   }
 
   startGame(seed: number): void {
-    this.random.reset(seed)
+    this.seed = seed >> 1
+    this.plannedTurn = this.deferredDrawTurn = NONE
   }
 
   chooseAction(game: Game, actions: ActionList): Action {
-    if (game.phase === Phase.SetUp) return choosePlacement(actions, game.cards, this.profiles)
-    const root = this.games[0]!
-    this.player = game.decidingPlayer
-    root.copyFrom(game)
-    redealHiddenCards(root, this.player, this.random.nextSeed())
-    return root.questionOptions === 0 ? this.chooseTurnAction(actions) : this.chooseAnswer(actions)
+    if (game.phase === Phase.SetUp) return this.choosePlacement(game, actions)
+    if (game.decidingPlayer !== game.turnPlayer) return this.chooseBest(game, actions)
+    if (game.questionOptions === 0) {
+      const draw = this.findDraw(game, actions)
+      if (draw !== NONE) return draw
+    }
+    this.loadRoot(game)
+    if (this.plannedTurn !== game.turn) this.planner.reset()
+    this.plannedTurn = game.turn
+    return this.useAbilityBeforeEvolving(this.planner.chooseAction(actions), actions)
   }
 
-  private chooseAnswer(actions: ActionList): Action {
-    let bestAction = NONE
-    let bestValue = BELOW_ANY_VALUE
+  /** Gives the planner the game as the deciding player knows it. The sample is the same throughout a turn. */
+  private loadRoot(game: Game): Game {
+    const { root } = this.planner
+    const player = game.decidingPlayer
+    root.copyFrom(game)
+    redealHiddenCards(root, player, hashSeed(this.seed, game.turn))
+    root.setRevealedHand(player, root.getHand(player))
+    return root
+  }
+
+  /** Draws come first, so that the other actions are chosen with the new cards known. */
+  private findDraw(game: Game, actions: ActionList): Action {
+    const { planner } = this
+    let drawSupporter = NONE
+    let supporterCount = 0
     for (let index = 0; index < actions.count; index++) {
-      const value = this.evaluateOverCoins(actions.get(index))
-      if (value > bestValue) {
-        bestAction = actions.get(index)
-        bestValue = value
-      }
+      const action = actions.get(index)
+      if (planner.classifier.getStage(action) === Stage.FreeDraw) return action
+      if (!planner.isSupporter(action)) continue
+      supporterCount++
+      if (this.isFreeDraw(action)) drawSupporter = action
     }
+    if (drawSupporter === NONE || this.deferredDrawTurn === game.turn) return NONE
+    if (supporterCount === 1) return drawSupporter
+
+    this.loadRoot(game)
+    planner.reset()
+    this.plannedTurn = NONE
+    const supporter = planner.simulateUntilSupporter(Stage.Supporter)
+    if (supporter === NONE) return drawSupporter
+    if (this.isFreeDraw(supporter)) return this.findPlay(actions, getActionCard(supporter))
+    this.deferredDrawTurn = game.turn
+    return NONE
+  }
+
+  private isFreeDraw(action: Action): boolean {
+    return this.evaluator.profiles[getActionCard(action)]!.card.isFreeDraw
+  }
+
+  private findPlay(actions: ActionList, card: number): Action {
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (getActionKind(action) === ActionKind.PlayCard && getActionCard(action) === card) return action
+    }
+    return NONE
+  }
+
+  /** Returns the use of an Ability that `action` would replace by evolving its Pokémon, or else `action`. */
+  private useAbilityBeforeEvolving(action: Action, actions: ActionList): Action {
+    const { classifier } = this.planner
+    if (classifier.getStage(action) !== Stage.Evolve) return action
+    for (let index = 0; index < actions.count; index++) {
+      const other = actions.get(index)
+      if (getActionKind(other) !== ActionKind.UseAbility || getActionTarget(other) !== getActionTarget(action)) continue
+      const { role, endsTurn, selfDamage } = this.evaluator.profiles[getActionCard(other)]!.card
+      if ((role !== ActionRole.Charge && role !== ActionRole.Damage) || endsTurn || selfDamage > 0) continue
+      this.plannedTurn = NONE
+      return other
+    }
+    return action
+  }
+
+  /** The Bench is filled in the first turn, when the opponent's Pokémon are known, unless they can attack before. */
+  private choosePlacement(game: Game, actions: ActionList): Action {
+    const player = game.turnPlayer
+    if (game.getPokemonMask(player) === 0) return this.chooseBest(game, actions)
+    if (player === game.firstPlayer || game.getBenchMask(player) !== 0) return END_TURN
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (action !== END_TURN && !this.evaluator.profiles[getActionCard(action)]!.card.triggersWhenBenched)
+        return action
+    }
+    return END_TURN
+  }
+
+  /** For a choice outside the player's own turn: compares the turns that follow each action. */
+  private chooseBest(game: Game, actions: ActionList): Action {
+    const player = game.decidingPlayer
+    let bestAction = NONE
+    let bestValue = -1
+    for (let index = 0; index < actions.count; index++) {
+      const root = this.loadRoot(game)
+      applyAction(root, actions.get(index))
+      if (game.phase === Phase.SetUp) this.skipToFirstTurn(root, player)
+      if (game.questionKind === QuestionKind.Promotion) this.skipQuestions(root)
+      const isOwnTurn = root.turnPlayer === player
+      const turnValue = this.planner.estimateTurnValue()
+      const value = isOwnTurn ? turnValue : WIN - turnValue
+      if (value <= bestValue) continue
+      bestAction = actions.get(index)
+      bestValue = value
+    }
+    this.plannedTurn = NONE
     return bestAction
   }
 
-  private chooseTurnAction(actions: ActionList): Action {
-    const root = this.games[0]!
-    const child = this.games[1]!
-    const currentValue = evaluateGame(root, this.profiles, this.player)
-    let bestEnding = NONE
-    let bestEndingValue = BELOW_ANY_VALUE
-    let bestPlay = NONE
-    let bestPlayPriority = 0
-    let bestSupporter = NONE
-    let bestSupporterGain = 0
-    let bestSupporterPriority = 0
-
-    for (let index = 0; index < actions.count; index++) {
-      const action = actions.get(index)
-      const value = this.evaluateOverCoins(action)
-      if (value === WEIGHTS.win) return action
-      const gain = value - currentValue
-      const priority = gain + (this.isPureDraw(root, child) ? DRAW_PRIORITY : 0)
-      if (child.turn !== root.turn || (child.phase !== Phase.Main && child.phase !== Phase.Retreat)) {
-        if (value <= bestEndingValue) continue
-        bestEnding = action
-        bestEndingValue = value
-      } else if (
-        getActionKind(action) === ActionKind.PlayCard &&
-        root.cards[getActionCard(action)]!.kind === CardKind.Supporter
-      ) {
-        // Supporters exclude one another, so they compete on gain alone.
-        if (gain <= bestSupporterGain) continue
-        bestSupporter = action
-        bestSupporterGain = gain
-        bestSupporterPriority = priority
-      } else if (gain > 0 && priority > bestPlayPriority) {
-        bestPlay = action
-        bestPlayPriority = priority
-      }
+  private skipQuestions(root: Game): void {
+    while (root.questionOptions !== 0) {
+      applyAction(root, createAction(ActionKind.Answer, 0, getLowestBit(root.questionOptions)))
     }
-    if (bestSupporterPriority > bestPlayPriority) return bestSupporter
-    return bestPlay === NONE ? bestEnding : bestPlay
   }
 
-  /** Whether cards left the deck while at most the card that was played left the hand. */
-  private isPureDraw(before: Game, after: Game): boolean {
-    const { player } = this
-    return (
-      after.getDeck(player) !== before.getDeck(player) &&
-      countBits(before.getHand(player) & ~after.getHand(player)) <= 1
-    )
-  }
-
-  private evaluateOverCoins(action: Action): number {
-    const root = this.games[0]!
-    root.forcedCoins = HEADS_FIRST_COINS
-    const value = this.evaluateAction(0, action)
-    if (this.games[1]!.forcedCoins === HEADS_FIRST_COINS) return value
-    root.forcedCoins = TAILS_FIRST_COINS
-    return (value + this.evaluateAction(0, action)) >> 1
-  }
-
-  /** Applies `action` to a copy of the game at `parentDepth`, and scores the result. */
-  private evaluateAction(parentDepth: number, action: Action): number {
-    const depth = parentDepth + 1
-    const parent = this.games[parentDepth]!
-    const game = this.games[depth]!
-    game.copyFrom(parent)
-    applyAction(game, action)
-    while (game.questionOptions !== 0) {
-      if (depth < MAX_DEPTH) return this.evaluateBestTarget(depth, ActionKind.Answer, game.questionOptions)
-      applyAction(game, createAction(ActionKind.Answer, 0, getLowestBit(game.questionOptions)))
+  /** The opponent places one Pokémon and, if they go first, passes. */
+  private skipToFirstTurn(root: Game, player: number): void {
+    while (root.phase === Phase.SetUp || (root.turnPlayer !== player && root.phase !== Phase.Over)) {
+      listActions(root, this.placements)
+      applyAction(root, this.placements.get(0))
     }
-    const value = evaluateGame(game, this.profiles, this.player)
-    if (depth > 1 || !this.hasEasedRetreat(parent, game)) return value
-    return Math.max(value, this.evaluateBestTarget(depth, ActionKind.Retreat, game.getBenchMask(this.player)))
-  }
-
-  /** The value after the deciding player, who may be the opponent, takes the action of `kind` that suits them best. */
-  private evaluateBestTarget(depth: number, kind: number, targets: number): number {
-    const sign = this.games[depth]!.decidingPlayer === this.player ? 1 : -1
-    let bestValue = BELOW_ANY_VALUE
-    for (let rest = targets; rest !== 0; rest &= rest - 1) {
-      bestValue = Math.max(bestValue, sign * this.evaluateAction(depth, createAction(kind, 0, getLowestBit(rest))))
-    }
-    return sign * bestValue
-  }
-
-  /** An action that makes a retreat possible or cheaper shows its worth only after that retreat. */
-  private hasEasedRetreat(before: Game, after: Game): boolean {
-    const active = before.getActive(this.player)
-    if (before.questionOptions !== 0 || after.turn !== before.turn || after.phase !== Phase.Main) return false
-    if (after.getActive(this.player) !== active || !canRetreat(after, active)) return false
-    return !canRetreat(before, active) || getRetreatCost(after, active) < getRetreatCost(before, active)
   }
 }

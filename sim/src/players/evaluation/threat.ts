@@ -1,0 +1,167 @@
+import { getLowestBit } from '../../engine/bits.ts'
+import { Stat } from '../../engine/indices.ts'
+import type { PokemonIndex } from '../../engine/observer.ts'
+import { applyWeakness } from '../../engine/rules/damage.ts'
+import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
+import { hasStat, sumStat } from '../../engine/rules/passives.ts'
+import { IMMOBILE_CONDITIONS, PokemonFlag } from '../../engine/state/flags.ts'
+import type { Game } from '../../engine/state/game.ts'
+import { Role, type AttackProfile } from '../profiles/card-profile.ts'
+import { CERTAIN, scaleByChance } from './hand-odds.ts'
+import type { PokemonOutlook } from './pokemon-outlook.ts'
+import type { SideOutlook } from './side-outlook.ts'
+
+/** What a Trainer that raises damage typically adds. */
+const TYPICAL_BOOST = 20
+
+function getAttackChance(game: Game, side: SideOutlook): number {
+  const { pokemon } = side.active
+  const isOnTurn = side.player === game.turnPlayer
+  if (game.hasAnyFlag(pokemon, IMMOBILE_CONDITIONS)) return isOnTurn ? 0 : CERTAIN >> 1
+  const needsHeads = isOnTurn && hasStat(game, pokemon, Stat.attackNeedsHeads)
+  return needsHeads || game.hasAnyFlag(pokemon, PokemonFlag.Confused) ? CERTAIN >> 1 : CERTAIN
+}
+
+/** The chance that an attack gets past the coins and the one-time protection of `defender`. */
+function getHitChance(game: Game, defender: PokemonIndex, attacker: PokemonIndex): number {
+  const isShielded = hasStat(game, defender, Stat.firstDamagePrevented)
+  if (isShielded && !game.hasAnyFlag(defender, PokemonFlag.UsedFirstDamagePrevention)) return 0
+  const flipsCoin =
+    hasStat(game, defender, Stat.damagePreventedOnHeads, attacker) ||
+    hasStat(game, defender, Stat.survivesOnHeads) ||
+    sumStat(game, defender, Stat.damageTakenOnHeads, attacker) < 0
+  return flipsCoin ? CERTAIN >> 1 : CERTAIN
+}
+
+function modifyDamage(game: Game, attacker: PokemonIndex, defender: PokemonIndex, nameId: number, damage: number) {
+  if (damage === 0 || hasStat(game, defender, Stat.damagePrevented, attacker)) return 0
+  const boostedDamage = damage + sumStat(game, attacker, Stat.damageDealt, defender, nameId)
+  const change = sumStat(game, defender, Stat.damageTaken, attacker)
+  return Math.max(0, applyWeakness(game, attacker, defender, boostedDamage) + change)
+}
+
+/** `margin` is the expected damage less the HP that it must remove. */
+function getKnockOutChance(margin: number, deviation: number): number {
+  if (margin >= deviation) return CERTAIN
+  if (margin >= 0) return 40
+  if (margin >= -deviation) return 28
+  return margin >= -2 * deviation ? 6 : 0
+}
+
+/** What one player can do to the other in their next turn. Reused between evaluations. */
+export class Threat {
+  /** The chance that the Active Pokémon can attack, and that it can leave the Active Spot. */
+  attackChance = 0
+  switchChance = 0
+  /** The expected damage to the defender: by the Active Pokémon, and by the best attacker after a switch. */
+  activeDamage = 0
+  bestDamage = 0
+  activeKnockOutChance = 0
+  knockOutChance = 0
+  /** The chance that a Benched Pokémon would Knock Out the defender if it were promoted. */
+  benchKnockOutChance = 0
+  /** The points of the best Benched target that an attack can Knock Out, times the chance of reaching it. */
+  benchTargetPoints = 0
+  /** The points of the Benched Pokémon that would not survive the best attack. */
+  exposedPoints = 0
+  winChance = 0
+  private hitDamage = 0
+  private hitKnockOutChance = 0
+
+  update(game: Game, attackers: SideOutlook, defenders: SideOutlook): void {
+    const { active, odds } = attackers
+    const defender = defenders.active.pokemon
+    const checkupCount = attackers.player === game.turnPlayer ? 1 : 2
+    const remainingHp = defenders.active.hp - attackers.supportDamage - checkupCount * defenders.conditionDamage
+    const boostChance = odds.getRoleChance(Role.Boost)
+    this.attackChance = getAttackChance(game, attackers)
+    this.switchChance = this.getSwitchChance(game, attackers)
+
+    this.estimateHit(game, active, defender, remainingHp, this.attackChance, boostChance)
+    this.bestDamage = this.activeDamage = this.hitDamage
+    this.knockOutChance = this.activeKnockOutChance = this.hitKnockOutChance
+    this.benchKnockOutChance = 0
+    for (let rest = game.getBenchMask(attackers.player); rest !== 0; rest &= rest - 1) {
+      this.estimateHit(game, attackers.getOutlook(getLowestBit(rest)), defender, remainingHp, CERTAIN, boostChance)
+      this.bestDamage = Math.max(this.bestDamage, scaleByChance(this.hitDamage, this.switchChance))
+      this.benchKnockOutChance = Math.max(this.benchKnockOutChance, this.hitKnockOutChance)
+    }
+    this.knockOutChance = Math.max(this.knockOutChance, scaleByChance(this.benchKnockOutChance, this.switchChance))
+    if (remainingHp <= 0) this.knockOutChance = this.activeKnockOutChance = CERTAIN
+
+    const neededPoints = POINTS_TO_WIN - game.getPoints(attackers.player)
+    const isDecisive = defenders.active.points >= neededPoints || defenders.reserve === null
+    this.winChance = isDecisive ? this.knockOutChance : 0
+    this.addBenchTargets(game, attackers, defenders, neededPoints)
+  }
+
+  private getSwitchChance(game: Game, side: SideOutlook): number {
+    const { pokemon, energy } = side.active
+    if (side.supportSwitches > 0) return CERTAIN
+    const effectChance = side.odds.getRoleChance(Role.Switch)
+    const isHeld = game.hasAnyFlag(pokemon, IMMOBILE_CONDITIONS) || hasStat(game, pokemon, Stat.cannotRetreat)
+    if (isHeld && side.player === game.turnPlayer) return effectChance
+    const shortfall = side.retreatCost - energy
+    if (shortfall <= 0) return CERTAIN
+    const aidChance = shortfall > 2 ? 0 : side.odds.getRoleChance(Role.RetreatAid)
+    // With a shortfall of one, the turn's Energy pays for the retreat but then not for the attack.
+    return Math.max(effectChance, shortfall === 1 ? (CERTAIN + aidChance) >> 1 : (3 * aidChance) >> 2)
+  }
+
+  /** Sets `hitDamage` and `hitKnockOutChance` for the best next attack of `attacker`, evolved or not. */
+  private estimateHit(
+    game: Game,
+    attacker: PokemonOutlook,
+    defender: PokemonIndex,
+    remainingHp: number,
+    attackChance: number,
+    boostChance: number,
+  ): void {
+    const { pokemon, nextAttack, evolvedAttack } = attacker
+    this.hitDamage = this.hitKnockOutChance = 0
+    if (nextAttack !== null && !hasStat(game, pokemon, Stat.cannotAttack, pokemon, nextAttack.nameId)) {
+      const damage = modifyDamage(game, pokemon, defender, nextAttack.nameId, attacker.nextDamage)
+      this.raiseHit(nextAttack, damage, remainingHp, attackChance, boostChance)
+    }
+    if (evolvedAttack !== null) {
+      const damage = modifyDamage(game, pokemon, defender, evolvedAttack.nameId, attacker.evolvedDamage)
+      this.raiseHit(evolvedAttack, damage, remainingHp, attacker.evolvedChance, boostChance)
+    }
+    if (this.hitDamage === 0) return
+    const hitChance = getHitChance(game, defender, pokemon)
+    this.hitDamage = scaleByChance(this.hitDamage, hitChance)
+    this.hitKnockOutChance = scaleByChance(this.hitKnockOutChance, hitChance)
+  }
+
+  private raiseHit(attack: AttackProfile, damage: number, remainingHp: number, chance: number, boostChance: number) {
+    const totalDamage = damage + attack.effectDamage
+    let knockOutChance = getKnockOutChance(totalDamage - remainingHp, damage === 0 ? 0 : attack.deviation)
+    if (damage > 0 && totalDamage + TYPICAL_BOOST >= remainingHp)
+      knockOutChance = Math.max(knockOutChance, (3 * boostChance) >> 2)
+    this.hitDamage += scaleByChance(Math.max(0, totalDamage - this.hitDamage), chance)
+    this.hitKnockOutChance += scaleByChance(Math.max(0, knockOutChance - this.hitKnockOutChance), chance)
+  }
+
+  private addBenchTargets(game: Game, attackers: SideOutlook, defenders: SideOutlook, neededPoints: number): void {
+    const bench = game.getBenchMask(defenders.player)
+    const snipeDamage = attackers.supportBenchDamage + (attackers.active.nextAttack?.benchDamage ?? 0)
+    const gustDamage = this.bestDamage + attackers.supportDamage
+    let lowestPoints = bench === 0 ? 0 : POINTS_TO_WIN
+    this.benchTargetPoints = this.exposedPoints = 0
+    for (let rest = bench; rest !== 0; rest &= rest - 1) {
+      const { hp, maxHp, points } = defenders.getOutlook(getLowestBit(rest))
+      lowestPoints = Math.min(lowestPoints, hp <= gustDamage ? points : 0)
+      if (hp <= gustDamage) this.exposedPoints += points
+      if (hp <= snipeDamage) this.addBenchTarget(points, CERTAIN, neededPoints)
+      else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0))
+        this.addBenchTarget(points, attackers.odds.getRoleChance(Role.Gust), neededPoints)
+    }
+    // After a forced switch, the defender promotes the Pokémon that costs them least.
+    if (lowestPoints > 0) this.addBenchTarget(lowestPoints, attackers.odds.getRoleChance(Role.Repel), neededPoints)
+  }
+
+  private addBenchTarget(points: number, chance: number, neededPoints: number): void {
+    this.benchTargetPoints = Math.max(this.benchTargetPoints, points * chance)
+    if (points >= neededPoints) this.winChance = Math.max(this.winChance, chance)
+  }
+}

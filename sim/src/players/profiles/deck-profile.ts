@@ -1,0 +1,185 @@
+import { matchesCard } from '../../engine/compile/card-filters.ts'
+import { CardKind, type CompiledCard, type CompiledDeck } from '../../engine/compiled-card.ts'
+import { getCardOwner } from '../../engine/indices.ts'
+import { findSlots, type CardTable } from '../../engine/state/card-table.ts'
+import type { CardFilter } from '../../language/index.ts'
+import { getCardProfile, Role, type AttackProfile, type CardProfile } from './card-profile.ts'
+
+/** The groups in which the evaluation counts the cards of a hand. Items and Supporters are grouped by `Role`. */
+export const HAND_GROUPS = [...Object.keys(Role), 'Basic', 'Stage', 'Tool', 'Stadium']
+
+/** One Energy a turn, in the unit of `AttackGoal.zoneRate`. */
+export const FULL_RATE = 12
+
+const MAX_ATTACHMENT_LIMIT = 8
+
+/** An attack as its deck can pay for it. */
+export interface AttackGoal {
+  attack: AttackProfile
+  /** How much of the Energy Zone's output helps to pay for it. */
+  zoneRate: number
+}
+
+/** A card of the same deck that a Pokémon can become. */
+export interface EvolutionPath {
+  card: CompiledCard
+  goals: readonly AttackGoal[]
+  supportWorth: number
+  /** The copies of `card`, and the Trainers that fetch it. */
+  slots: number
+  /** For a Basic Pokémon and a Stage 2 card: the Trainers that skip Stage 1, and the Stage 1 cards. */
+  skipSlots: number
+  middleSlots: number
+}
+
+/** What a player derives from a card and the rest of its deck. */
+export interface DeckCardProfile {
+  card: CardProfile
+  goals: readonly AttackGoal[]
+  evolutions: readonly EvolutionPath[]
+  /** The slots of all of `evolutions`. */
+  evolutionSlots: number
+  /** The same, with the cards that lead to them. */
+  lineSlots: number
+  /** Whether the damage of one of its own or its Evolutions' attacks depends on the state of the game. */
+  hasVariableDamage: boolean
+  /** The most Energy that it or its Evolutions can use. */
+  energyNeed: number
+  /** The Energy beyond which an attachment on the Bench is of no use. */
+  attachmentLimit: number
+  /** The most Energy that one Trainer or Ability of the deck can give it. */
+  chargeLimit: number
+  /** The Pokémon that its Ability or Trainer text can attach Energy to. */
+  chargedSlots: number
+  /** Whether its own attack or Ability evolves it. */
+  evolvesItself: boolean
+}
+
+export interface DeckProfile {
+  /** The slots of each of `HAND_GROUPS`. */
+  groupSlots: Int32Array
+  /** Whether a Trainer or an Ability takes Energy from the discard pile. */
+  recyclesEnergy: boolean
+  getProfile(card: CompiledCard): DeckCardProfile
+}
+
+function getHandGroup(card: CompiledCard): number {
+  if (card.kind === CardKind.Item || card.kind === CardKind.Supporter) return getCardProfile(card).role
+  if (card.kind === CardKind.Evolution) return HAND_GROUPS.indexOf('Stage')
+  if (card.kind === CardKind.Tool) return HAND_GROUPS.indexOf('Tool')
+  return HAND_GROUPS.indexOf(card.kind === CardKind.Stadium ? 'Stadium' : 'Basic')
+}
+
+function canCharge(source: CompiledCard, receiver: CompiledCard): boolean {
+  const target = getCardProfile(source).traits.chargeTarget
+  if (!target || receiver.kind > CardKind.Evolution) return false
+  if (target.group === 'self') return source === receiver
+  const { types, stage, names, tag } = target
+  const entries = Object.entries({ types, stage, names, tag }).filter(([, value]) => value !== undefined)
+  return matchesCard(receiver.definition, Object.fromEntries(entries) as CardFilter)
+}
+
+function countGivenEnergy(source: CompiledCard, receiver: CompiledCard): number {
+  const { traits, endsTurn } = getCardProfile(source)
+  if (endsTurn) return 0
+  return Math.ceil(canCharge(source, receiver) ? traits.charge : traits.energyMove)
+}
+
+function evolvesFrom(evolution: CompiledCard, card: CompiledCard): boolean {
+  return (
+    evolution.evolvesFromId === card.nameId ||
+    card.clauses.some((clause) => clause.kind === 'modifier' && clause.pokemonName === evolution.definition.evolvesFrom)
+  )
+}
+
+function estimateZoneRate({ cost, energyCount }: AttackProfile, deck: CompiledDeck): number {
+  if (!cost.types.every((type) => deck.energyTypes.includes(type))) return 0
+  if (deck.energyTypes.length === 1 || cost.types.length === 0) return FULL_RATE
+  const turnCount = Math.max(energyCount + 0.5, deck.energyTypes.length * Math.max(...cost.counts))
+  return Math.min(FULL_RATE - 1, Math.round((FULL_RATE * energyCount) / turnCount))
+}
+
+function listGoals(card: CompiledCard, deck: CompiledDeck): AttackGoal[] {
+  return getCardProfile(card).attacks.map((attack) => ({ attack, zoneRate: estimateZoneRate(attack, deck) }))
+}
+
+function listEvolutions(card: CompiledCard, deck: CompiledDeck): EvolutionPath[] {
+  const findTrainers = (verb: string) =>
+    findSlots(
+      deck,
+      ({ kind, clauses }) =>
+        kind >= CardKind.Item &&
+        clauses.some((clause) => clause.kind === 'activation' && clause.steps.some((step) => step.verb === verb)),
+    )
+  const evolutions = [...new Set(deck.cards)]
+    .filter((other) => evolvesFrom(other, card) || other.basicNameId === card.nameId)
+    .sort((left, right) => left.stage - right.stage || left.definition.id.localeCompare(right.definition.id))
+  return evolutions.flatMap((evolution) => {
+    const isNextStage = evolvesFrom(evolution, card)
+    const skipSlots = isNextStage ? 0 : findTrainers('evolveSkippingStage')
+    const middleSlots = isNextStage ? 0 : findSlots(deck, (other) => evolvesFrom(evolution, other))
+    if (!isNextStage && (skipSlots | middleSlots) === 0) return []
+    return {
+      card: evolution,
+      goals: listGoals(evolution, deck),
+      supportWorth: getCardProfile(evolution).support?.worth ?? 0,
+      slots: findSlots(deck, (other) => other === evolution) | (isNextStage ? findTrainers('evolveFromDeck') : 0),
+      skipSlots,
+      middleSlots,
+    }
+  })
+}
+
+function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCardProfile {
+  const profile = getCardProfile(card)
+  const goals = listGoals(card, deck)
+  const evolutions = card.kind <= CardKind.Fossil ? listEvolutions(card, deck) : []
+  const allGoals = [...goals, ...evolutions.flatMap((evolution) => evolution.goals)]
+  const hasVariableDamage = allGoals.some(({ attack }) => attack.getDamage !== null)
+  const canBeCharged = deck.cards.some((source) => canCharge(source, card))
+  const payableGoals = allGoals.filter(({ zoneRate }) => zoneRate > 0 || canBeCharged)
+  const energyNeed = Math.max(0, ...payableGoals.map(({ attack }) => attack.energyCount + attack.energyLoss))
+  const usesAnyEnergy =
+    payableGoals.some(({ attack, zoneRate }) => attack.getDamage !== null || zoneRate < FULL_RATE) ||
+    card.clauses.some((clause) => clause.kind === 'trigger' && clause.event === 'energyAttachedFromZone')
+  return {
+    card: profile,
+    goals,
+    evolutions,
+    evolutionSlots: evolutions.reduce((slots, evolution) => slots | evolution.slots, 0),
+    lineSlots: evolutions.reduce((slots, path) => slots | path.slots | path.skipSlots | path.middleSlots, 0),
+    hasVariableDamage,
+    energyNeed,
+    attachmentLimit: usesAnyEnergy ? MAX_ATTACHMENT_LIMIT : energyNeed,
+    chargeLimit: Math.max(...deck.cards.map((source) => countGivenEnergy(source, card))),
+    chargedSlots: findSlots(deck, (other) => canCharge(card, other)),
+    evolvesItself: profile.traits.evolution > 0 || profile.attacks.some((attack) => attack.evolves),
+  }
+}
+
+function createDeckProfile(deck: CompiledDeck): DeckProfile {
+  const groupSlots = new Int32Array(HAND_GROUPS.length)
+  deck.cards.forEach((card, slot) => (groupSlots[getHandGroup(card)]! |= 1 << slot))
+  const profiles = new Map<CompiledCard, DeckCardProfile>()
+  return {
+    groupSlots,
+    recyclesEnergy: deck.cards.some((card) => getCardProfile(card).recyclesEnergy),
+    getProfile(card) {
+      if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
+      return profiles.get(card)!
+    },
+  }
+}
+
+const profilesByDeck = new WeakMap<CompiledDeck, DeckProfile>()
+
+export function getDeckProfile(deck: CompiledDeck): DeckProfile {
+  if (!profilesByDeck.has(deck)) profilesByDeck.set(deck, createDeckProfile(deck))
+  return profilesByDeck.get(deck)!
+}
+
+/** The result is indexed by `CardIndex`. */
+export function listTableProfiles(table: CardTable): DeckCardProfile[] {
+  const deckProfiles = table.decks.map(getDeckProfile)
+  return table.cards.map((card, index) => deckProfiles[getCardOwner(index)]!.getProfile(card))
+}

@@ -1,0 +1,95 @@
+import { ActionKind, getActionCard, getActionKind, type Action } from '../../engine/actions.ts'
+import { CardKind, type CompiledCard } from '../../engine/compiled-card.ts'
+import type { CardTable } from '../../engine/state/card-table.ts'
+import { getCardProfile, Role } from '../profiles/card-profile.ts'
+
+/** The order in which a turn's actions are considered. The actions of one stage compete with one another. */
+export const Stage = {
+  FreeDraw: 0,
+  Evolve: 1,
+  Exchange: 2,
+  Bench: 3,
+  /** Effects that a switch or the turn's attachment would make unusable. */
+  Preparation: 4,
+  /** Energy and the choice of the Active Pokémon. */
+  Position: 5,
+  Ability: 6,
+  Item: 7,
+  Supporter: 8,
+  Ending: 9,
+} as const
+
+/** Extends `Role` to the actions that no card text describes. */
+export const ActionRole = { ...Role, Attach: 16, Retreat: 17 } as const
+
+const POSITION_ROLES: readonly number[] = [Role.Charge, Role.EnergyMove, Role.RetreatAid, Role.Switch]
+
+/** The stage of using the text of `card`: its Ability, or its effect as a Trainer. */
+function getEffectStage(card: CompiledCard): number {
+  const { role, isFreeDraw, endsTurn, needsActiveSpot, traits } = getCardProfile(card)
+  if (endsTurn) return Stage.Ending
+  if ((needsActiveSpot && card.hasAbility) || traits.zoneChange > 0) return Stage.Preparation
+  if (POSITION_ROLES.includes(role)) return Stage.Position
+  if (card.kind === CardKind.Supporter) return Stage.Supporter
+  if (isFreeDraw) return Stage.FreeDraw
+  if (role === Role.Evolution) return Stage.Evolve
+  if (role === Role.Search) return Stage.Exchange
+  return card.hasAbility ? Stage.Ability : Stage.Item
+}
+
+function getPlayStage(card: CompiledCard): number {
+  switch (card.kind) {
+    case CardKind.Basic:
+    case CardKind.Fossil:
+      return Stage.Bench
+    case CardKind.Evolution:
+      return Stage.Evolve
+    case CardKind.Tool:
+    case CardKind.Stadium:
+      if (card.activation) return Math.min(Stage.Item, Math.max(Stage.Exchange, getEffectStage(card)))
+      return getCardProfile(card).role === Role.RetreatAid ? Stage.Position : Stage.Item
+    default:
+      return getEffectStage(card)
+  }
+}
+
+function getPlayRole(card: CompiledCard): number {
+  if (card.kind === CardKind.Evolution) return Role.Evolution
+  return card.kind <= CardKind.Fossil ? Role.Other : getCardProfile(card).role
+}
+
+const toKey = (kind: number, card: number) => (card << 3) | kind
+const getKey = (action: Action) => toKey(getActionKind(action), getActionCard(action))
+
+/** The stage and the role of every action between two decks. */
+export class ActionClassifier {
+  private readonly stages: Uint8Array
+  private readonly roles: Uint8Array
+
+  constructor({ cards }: CardTable) {
+    this.stages = new Uint8Array(toKey(0, cards.length)).fill(Stage.Ending)
+    this.roles = new Uint8Array(this.stages.length).fill(Role.Other)
+    cards.forEach((card, index) => {
+      const effectStage = getEffectStage(card)
+      const { role } = getCardProfile(card)
+      this.classify(toKey(ActionKind.PlayCard, index), getPlayStage(card), getPlayRole(card))
+      this.classify(toKey(ActionKind.UseAbility, index), effectStage, role)
+      this.classify(toKey(ActionKind.UseStadium, index), effectStage, role)
+    })
+    this.classify(toKey(ActionKind.AttachEnergy, 0), Stage.Position, ActionRole.Attach)
+    this.classify(toKey(ActionKind.Retreat, 0), Stage.Position, ActionRole.Retreat)
+  }
+
+  getStage(action: Action): number {
+    return this.stages[getKey(action)]!
+  }
+
+  getRole(action: Action): number {
+    return this.roles[getKey(action)]!
+  }
+
+  private classify(key: number, stage: number, role: number): void {
+    this.stages[key] = stage
+    this.roles[key] = role
+  }
+}

@@ -1,0 +1,326 @@
+import {
+  ActionKind,
+  ActionList,
+  createAction,
+  getActionKind,
+  getActionTarget,
+  type Action,
+} from '../../engine/actions.ts'
+import { applyAction } from '../../engine/apply-action.ts'
+import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
+import { NONE } from '../../engine/indices.ts'
+import { listActions } from '../../engine/list-actions.ts'
+import { hashSeed } from '../../engine/random.ts'
+import { getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
+import { canRetreat } from '../../engine/rules/retreat.ts'
+import type { CardTable } from '../../engine/state/card-table.ts'
+import { Phase, QuestionKind } from '../../engine/state/flags.ts'
+import { Game } from '../../engine/state/game.ts'
+import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
+import { CERTAIN } from '../evaluation/hand-odds.ts'
+import { WEIGHT_SCALE } from '../evaluation/network.ts'
+import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
+import { findDefaultAction } from './default-actions.ts'
+import { isPlausibleAction } from './pruning.ts'
+
+const MAX_DEPTH = 8
+const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
+
+/** Runs of coins, from the lowest bit up. Weighted 1:2:1 they are exact for two coins, and unbiased for more. */
+const LUCKY_COINS = 0b1_1010_1010_1011
+const EVEN_COINS = 0b1_0101_0101_0101
+const UNLUCKY_COINS = 0b1_1010_1010_1000
+
+/** The log-odds that a card drawn before the attack adds, because it may still be played. */
+const DRAWN_CARD_BONUS = Math.round(0.06 * WEIGHT_SCALE)
+/** The log-odds that a card in the hand adds, so that noise in the evaluation does not spend cards. */
+const KEPT_CARD_BONUS = Math.round(0.02 * WEIGHT_SCALE)
+
+/** The chance of a knock-out from which any retreat is worth scoring. */
+const NOTABLE_RISK = CERTAIN / 4
+
+const ANSWER_CACHE_SIZE = 16
+
+const RETREAT = 1 << ActionRole.Retreat
+const RETREAT_ENABLERS = (1 << ActionRole.Attach) | (1 << ActionRole.RetreatAid)
+const ENERGY_EFFECTS = (1 << ActionRole.Charge) | (1 << ActionRole.EnergyMove)
+const FINISHERS = (1 << ActionRole.Gust) | (1 << ActionRole.Boost)
+
+/**
+ * Scores an action by playing the rest of the turn after it: its questions and coins, the follow-up actions that give
+ * it its purpose, the default actions and the best attack. Values are those of the player on turn.
+ */
+export class Lookahead {
+  /** The position whose actions are scored. */
+  readonly root: Game
+  readonly classifier: ActionClassifier
+  /** Gets the turn's Energy if a new Active Pokémon has no use for it. */
+  spareEnergyTarget = NONE
+  /** Whether the latest score will be the value of the position after its action, whatever happens. */
+  isScoreExact = false
+  /** The best answer to the question that the latest scored action asks first, or `NONE`. */
+  firstAnswer = NONE
+  private readonly evaluator: Evaluator
+  /** Indexed by depth. Deep entries are rarely needed, and are created on first use. */
+  private readonly games: Game[]
+  private readonly actionLists = [new ActionList()]
+  /** Questions that recur between lines, such as the opponent's promotion, are searched once. */
+  private readonly cachedQuestions = new Int32Array(ANSWER_CACHE_SIZE)
+  private readonly cachedAnswers = new Int32Array(ANSWER_CACHE_SIZE)
+  /** Indexed by depth: the roles of the follow-up actions to try once the open questions are answered. */
+  private readonly followUpRoles = [0]
+  private player = 0
+  private turn = 0
+  private revealsHand = false
+  private logitBonus = 0
+  /** The Pokémon that a scored line has left at risk in the Active Spot. */
+  private riskMask = 0
+  /** The value of the root without the scored action, or `NONE`. */
+  private baseline = NONE
+  private isDefaultAction = false
+
+  constructor(table: CardTable, evaluator: Evaluator) {
+    this.evaluator = evaluator
+    this.classifier = new ActionClassifier(table)
+    this.root = new Game(table)
+    this.games = [this.root]
+  }
+
+  /** Call it when `root` is in another turn than before. */
+  startTurn(): void {
+    this.player = this.root.turnPlayer
+    this.turn = this.root.turn
+    this.spareEnergyTarget = NONE
+    this.logitBonus = this.riskMask = 0
+    this.cachedQuestions.fill(0)
+  }
+
+  /** The value of finishing the turn with the default actions and the best attack. */
+  scoreRoot(): number {
+    this.revealsHand = this.isDefaultAction = false
+    this.baseline = NONE
+    this.copyToChild(0)
+    return this.scorePosition(1, 0, 0)
+  }
+
+  isPlausible(game: Game, action: Action): boolean {
+    return isPlausibleAction(game, this.evaluator.profiles, action, hasBit(this.riskMask, game.getActive(this.player)))
+  }
+
+  /**
+   * `followUpCount` limits the follow-up actions that are tried in a row. `baseline` is the result of `scoreRoot`, or
+   * `NONE`; a score that does not exceed it is only an upper bound.
+   */
+  scoreRootAction(action: Action, followUpCount: number, baseline: number): number {
+    const { root } = this
+    this.baseline = baseline
+    this.isDefaultAction =
+      baseline !== NONE && action === createAction(ActionKind.AttachEnergy, 0, root.getActive(this.player))
+    // A draw counts by its expected cards. A search has no such summary, and counts by the cards of the sample.
+    this.revealsHand =
+      this.classifier.getRole(action) === ActionRole.Search ||
+      (root.questionOptions !== 0 && root.questionKind === QuestionKind.OwnCard)
+    this.isScoreExact = !this.revealsHand
+    this.firstAnswer = NONE
+    this.logitBonus = this.getHandBonus(root)
+    return this.scoreAction(0, action, followUpCount)
+  }
+
+  private copyToChild(depth: number): Game {
+    if (this.games.length === depth + 1) {
+      this.games.push(new Game(this.root.table))
+      this.actionLists.push(new ActionList())
+    }
+    const child = this.games[depth + 1]!
+    child.copyFrom(this.games[depth]!)
+    return child
+  }
+
+  private applyToChild(depth: number, action: Action, coins: number): number {
+    const child = this.copyToChild(depth)
+    child.forcedCoins = coins
+    applyAction(child, action)
+    return Math.clz32(child.forcedCoins) - Math.clz32(coins)
+  }
+
+  /** The mean over the coins that `action` flips. */
+  private scoreAction(depth: number, action: Action, followUpCount: number): number {
+    const coinCount = this.applyToChild(depth, action, LUCKY_COINS)
+    const luckyValue = this.scoreChild(depth, action, followUpCount)
+    if (coinCount === 0) return luckyValue
+    this.applyToChild(depth, action, UNLUCKY_COINS)
+    let value = (luckyValue + this.scoreChild(depth, action, followUpCount)) >> 1
+    if (coinCount > 1) {
+      this.applyToChild(depth, action, EVEN_COINS)
+      value = (value + this.scoreChild(depth, action, followUpCount)) >> 1
+    }
+    if (depth === 0) this.firstAnswer = NONE
+    if (this.classifier.getStage(action) !== Stage.Ending || getActionKind(action) === ActionKind.Answer)
+      this.isScoreExact = false
+    return value
+  }
+
+  private scoreChild(depth: number, action: Action, followUpCount: number): number {
+    if (getActionKind(action) !== ActionKind.Answer) {
+      this.followUpRoles[depth + 1] = followUpCount > 0 ? this.findFollowUpRoles(depth, action) : 0
+    } else this.followUpRoles[depth + 1] = depth === 0 ? 0 : this.followUpRoles[depth]!
+    const child = this.games[depth + 1]!
+    const isFirstQuestion = child.questionOptions !== 0 && this.classifier.getStage(action) !== Stage.Ending
+    if (isFirstQuestion) return this.searchAnswers(depth + 1, followUpCount)
+    return this.scorePosition(depth + 1, this.followUpRoles[depth + 1]!, followUpCount)
+  }
+
+  /** Returns the mask of the roles of the actions that `action` prepares. */
+  private findFollowUpRoles(depth: number, action: Action): number {
+    const before = this.games[depth]!
+    const after = this.games[depth + 1]!
+    const active = before.getActive(this.player)
+    const role = this.classifier.getRole(action)
+    if (after.stadium !== before.stadium && after.stadium !== NONE && after.cards[after.stadium]!.activation)
+      return 1 << role
+    switch (role) {
+      case ActionRole.RetreatAid:
+        if (getRetreatCost(after, active) >= getRetreatCost(before, active)) return 0
+        return canRetreat(after, active) ? RETREAT : RETREAT_ENABLERS
+      case ActionRole.Attach:
+        if (getActionTarget(action) !== active) return 1 << ActionRole.EnergyMove
+        return after.isInPlay(active) && canRetreat(after, active) && !canRetreat(before, active) ? RETREAT : 0
+      case ActionRole.Retreat:
+      case ActionRole.Switch:
+      case ActionRole.EnergyMove:
+        return ENERGY_EFFECTS
+      case ActionRole.Damage:
+        return FINISHERS
+      case ActionRole.Search:
+        return 1 << ActionRole.Evolution
+      default:
+        return 0
+    }
+  }
+
+  private scorePosition(depth: number, followUpRoles: number, followUpCount: number): number {
+    const game = this.games[depth]!
+    this.followUpRoles[depth] = followUpRoles
+    if (game.questionOptions !== 0) return this.scoreQuestion(depth, followUpCount)
+    if (this.hasTurnEnded(game)) return this.evaluateLeaf(game)
+    if (this.revealsHand) game.setRevealedHand(this.player, game.getHand(this.player))
+    const followUpValue = followUpRoles === 0 ? 0 : this.scoreFollowUps(depth, followUpRoles, followUpCount)
+    const value = depth === 1 && this.isDefaultAction ? this.baseline : this.scoreDefaults(depth)
+    if (followUpValue > value) this.isScoreExact = false
+    return Math.max(value, followUpValue)
+  }
+
+  private evaluateLeaf(game: Game): number {
+    const { player, evaluator } = this
+    const value = evaluator.evaluate(game, player, this.logitBonus)
+    const active = this.root.getActive(player)
+    if (
+      game.phase === Phase.Over
+        ? value === 0
+        : !game.isInPlay(active) ||
+          (game.getActive(player) === active && evaluator.getKnockOutRisk(player) >= NOTABLE_RISK)
+    )
+      this.riskMask |= 1 << active
+    return value
+  }
+
+  private hasTurnEnded(game: Game): boolean {
+    return game.turn !== this.turn || game.phase === Phase.Over
+  }
+
+  private scoreFollowUps(depth: number, roles: number, followUpCount: number): number {
+    const game = this.games[depth]!
+    const actions = this.actionLists[depth]!
+    listActions(game, actions)
+    let bestValue = 0
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      const role = this.classifier.getRole(action)
+      if (!hasBit(roles, role) || this.classifier.getStage(action) === Stage.Ending) continue
+      if (role === ActionRole.Attach && getActionTarget(action) !== game.getActive(this.player)) continue
+      if (!this.isPlausible(game, action)) continue
+      // Less one, so that the shorter of two lines to the same position wins.
+      bestValue = Math.max(bestValue, this.scoreAction(depth, action, followUpCount - 1) - 1)
+    }
+    return bestValue
+  }
+
+  /** Changes the game at `depth`. */
+  private scoreDefaults(depth: number): number {
+    const game = this.games[depth]!
+    const hasSwitched = game.getActive(this.player) !== this.root.getActive(this.player)
+    for (;;) {
+      const action = findDefaultAction(game, this.evaluator.profiles, hasSwitched ? this.spareEnergyTarget : NONE)
+      if (action === NONE) return this.scoreEndings(depth)
+      game.forcedCoins = EVEN_COINS
+      applyAction(game, action)
+      while (game.questionOptions !== 0 && game.questionKind !== QuestionKind.Promotion) {
+        const activeOptions = game.questionKind === QuestionKind.Pokemon ? game.questionOptions & game.activeMask : 0
+        applyAction(game, createAction(ActionKind.Answer, 0, getLowestBit(activeOptions || game.questionOptions)))
+      }
+      if (game.questionOptions !== 0 || this.hasTurnEnded(game)) return this.scorePosition(depth, 0, 0)
+    }
+  }
+
+  private getHandBonus(game: Game): number {
+    const hand = game.getHand(this.player)
+    return KEPT_CARD_BONUS * countBits(hand) + DRAWN_CARD_BONUS * countBits(hand & ~game.getRevealedHand(this.player))
+  }
+
+  /** Passing is scored only when no attack is possible or every attack loses. */
+  private scoreEndings(depth: number): number {
+    const game = this.games[depth]!
+    const actions = this.actionLists[depth]!
+    this.logitBonus = this.getHandBonus(game)
+    listActions(game, actions)
+    let bestValue = 0
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (action !== END_TURN && this.classifier.getStage(action) === Stage.Ending)
+        bestValue = Math.max(bestValue, this.scoreAction(depth, action, 0))
+    }
+    return bestValue > 0 ? bestValue : this.scoreAction(depth, END_TURN, 0)
+  }
+
+  private scoreQuestion(depth: number, followUpCount: number): number {
+    const game = this.games[depth]!
+    const options = game.questionOptions
+    const key = this.getQuestionKey(game)
+    const entry = key & (ANSWER_CACHE_SIZE - 1)
+    // The best branch, such as whether to flip again, depends on more than the key holds.
+    const isCached = this.cachedQuestions[entry] === key && game.questionKind !== QuestionKind.Branch
+    if (isCached && hasBit(options, this.cachedAnswers[entry]!))
+      return this.scoreAnswer(depth, this.cachedAnswers[entry]!, followUpCount)
+    if (depth >= MAX_DEPTH) return this.scoreAnswer(depth, getLowestBit(options), 0)
+    return this.searchAnswers(depth, followUpCount)
+  }
+
+  private getQuestionKey(game: Game): number {
+    const source = game.hasQueuedEffect ? game.runningFrame : NONE
+    return hashSeed(game.questionOptions ^ (game.activeMask << 22), source) >> 2
+  }
+
+  private scoreAnswer(depth: number, answer: number, followUpCount: number): number {
+    return this.scoreAction(depth, createAction(ActionKind.Answer, 0, answer), followUpCount)
+  }
+
+  /** The value after the deciding player, who may be the opponent, gives the answer that suits them best. */
+  private searchAnswers(depth: number, followUpCount: number): number {
+    const game = this.games[depth]!
+    const isOwnQuestion = game.decidingPlayer === this.player
+    let bestAnswer = NONE
+    let bestValue = isOwnQuestion ? -1 : WIN + 1
+    for (let rest = game.questionOptions; rest !== 0; rest &= rest - 1) {
+      const value = this.scoreAnswer(depth, getLowestBit(rest), followUpCount)
+      if (isOwnQuestion ? value <= bestValue : value >= bestValue) continue
+      bestAnswer = getLowestBit(rest)
+      bestValue = value
+      if (depth === 1 && !isOwnQuestion && value <= this.baseline && game.forcedCoins === LUCKY_COINS) return value
+    }
+    const key = this.getQuestionKey(game)
+    this.cachedQuestions[key & (ANSWER_CACHE_SIZE - 1)] = key
+    this.cachedAnswers[key & (ANSWER_CACHE_SIZE - 1)] = bestAnswer
+    if (depth === 1 && isOwnQuestion && !this.revealsHand) this.firstAnswer = bestAnswer
+    return bestValue
+  }
+}

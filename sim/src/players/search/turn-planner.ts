@@ -1,0 +1,258 @@
+import {
+  ActionKind,
+  ActionList,
+  createAction,
+  getActionCard,
+  getActionKind,
+  getActionTarget,
+  type Action,
+} from '../../engine/actions.ts'
+import { applyAction } from '../../engine/apply-action.ts'
+import { hasBit } from '../../engine/bits.ts'
+import { CardKind } from '../../engine/compiled-card.ts'
+import { GameEvent, NONE } from '../../engine/indices.ts'
+import { listActions } from '../../engine/list-actions.ts'
+import { hashSeed } from '../../engine/random.ts'
+import type { CardTable } from '../../engine/state/card-table.ts'
+import { Phase } from '../../engine/state/flags.ts'
+import type { Game } from '../../engine/state/game.ts'
+import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
+import { ActionRole, Stage, type ActionClassifier } from './action-stages.ts'
+import { findDefaultAction } from './default-actions.ts'
+import { Lookahead } from './lookahead.ts'
+
+const FOLLOW_UP_COUNT = 2
+/** How many outcomes of a search of the deck are sampled. */
+const SEARCH_SAMPLE_COUNT = 2
+
+/**
+ * Picks the actions of a turn one at a time. It goes through the stages in order, and takes the action of a stage that
+ * improves most on finishing the turn without it. An action that does not is left out until the position changes.
+ */
+export class TurnPlanner {
+  /** The position to decide in. The caller fills it with a game whose hidden cards are redealt. */
+  readonly root: Game
+  readonly classifier: ActionClassifier
+  private readonly evaluator: Evaluator
+  private readonly lookahead: Lookahead
+  private readonly simulatedActions = new ActionList()
+  /** Indexed by an action's kind and card: the mask of the targets with which it gained nothing. */
+  private readonly rejectedTargets = new Uint8Array(createAction(0, 0, 1))
+  /** The value of finishing the turn now, or `NONE` while it is not known. */
+  private baseline = NONE
+  private plannedAnswer = NONE
+  private activeMask = 0
+  private deck = 0
+
+  constructor(table: CardTable, evaluator: Evaluator) {
+    this.evaluator = evaluator
+    this.lookahead = new Lookahead(table, evaluator)
+    this.root = this.lookahead.root
+    this.classifier = this.lookahead.classifier
+  }
+
+  /** Call it whenever `root` does not follow from the action that was chosen last. */
+  reset(): void {
+    this.lookahead.startTurn()
+    this.rejectedTargets.fill(0)
+    this.baseline = this.plannedAnswer = NONE
+    this.activeMask = this.root.activeMask
+  }
+
+  isSupporter(action: Action): boolean {
+    const isPlay = getActionKind(action) === ActionKind.PlayCard
+    return isPlay && this.root.cards[getActionCard(action)]!.kind === CardKind.Supporter
+  }
+
+  /** `actions` are the legal actions in `root`. */
+  chooseAction(actions: ActionList): Action {
+    if (this.root.questionOptions !== 0) return this.chooseAnswer(actions)
+    const improvement = this.findImprovement(actions, Stage.Supporter)
+    if (improvement !== NONE) return improvement
+    const defaultAction = findDefaultAction(this.root, this.evaluator.profiles, NONE)
+    return defaultAction === NONE ? this.chooseEnding(actions) : defaultAction
+  }
+
+  /** Plays the turn in `root` through `lastStage`, stopping at a Supporter. Returns that Supporter, or `NONE`. */
+  simulateUntilSupporter(lastStage: number): Action {
+    const { root, simulatedActions } = this
+    for (const { turn } = root; root.turn === turn && root.phase !== Phase.Over;) {
+      listActions(root, simulatedActions)
+      const action =
+        root.questionOptions === 0
+          ? this.findImprovement(simulatedActions, lastStage)
+          : this.chooseAnswer(simulatedActions)
+      if (action === NONE || this.isSupporter(action)) return action
+      applyAction(root, action)
+    }
+    return NONE
+  }
+
+  /** Estimates the value of `root` for the player on turn, from the most important actions of that turn. */
+  estimateTurnValue(): number {
+    this.reset()
+    const supporter = this.simulateUntilSupporter(Stage.Position)
+    return supporter === NONE ? this.getBaseline() : this.scoreAction(supporter)
+  }
+
+  private getBaseline(): number {
+    if (this.baseline === NONE) this.baseline = this.lookahead.scoreRoot()
+    return this.baseline
+  }
+
+  private chooseAnswer(actions: ActionList): Action {
+    const { root, plannedAnswer } = this
+    this.plannedAnswer = NONE
+    if (plannedAnswer !== NONE && hasBit(root.questionOptions, plannedAnswer))
+      return createAction(ActionKind.Answer, 0, plannedAnswer)
+    this.baseline = NONE
+    const sign = root.decidingPlayer === root.turnPlayer ? 1 : -1
+    let bestAction = NONE
+    let bestValue = -WIN - 1
+    for (let index = 0; index < actions.count; index++) {
+      const value = sign * this.lookahead.scoreRootAction(actions.get(index), 0, NONE)
+      if (value <= bestValue) continue
+      bestAction = actions.get(index)
+      bestValue = value
+    }
+    return bestAction
+  }
+
+  private chooseEnding(actions: ActionList): Action {
+    let endingCount = 0
+    let bestAction = NONE
+    for (let index = 0; index < actions.count; index++) {
+      if (this.classifier.getStage(actions.get(index)) !== Stage.Ending) continue
+      endingCount++
+      bestAction = actions.get(index)
+    }
+    if (endingCount === 1 || (endingCount === 2 && this.isHarmlessAttack(bestAction))) return bestAction
+    let bestValue = -1
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (this.classifier.getStage(action) !== Stage.Ending) continue
+      const value = this.lookahead.scoreRootAction(action, 0, NONE)
+      if (value < bestValue) continue
+      bestAction = action
+      bestValue = value
+    }
+    return bestAction
+  }
+
+  private isHarmlessAttack(action: Action): boolean {
+    const { root } = this
+    if (getActionKind(action) !== ActionKind.Attack) return false
+    if (root.mayHaveTrigger(GameEvent.damagedByAttack) || root.mayHaveTrigger(GameEvent.knockedOutByAttack))
+      return false
+    return !this.evaluator.profiles[getActionCard(action)]!.card.hasCostlyAttack
+  }
+
+  /** Returns `NONE` when no action up to `lastStage` improves the turn. */
+  private findImprovement(actions: ActionList, lastStage: number): Action {
+    const { root } = this
+    this.plannedAnswer = NONE
+    if (root.activeMask !== this.activeMask) this.rejectedTargets.fill(0)
+    if (root.activeMask !== this.activeMask || root.getDeck(root.turnPlayer) !== this.deck) this.baseline = NONE
+    this.activeMask = root.activeMask
+    this.deck = root.getDeck(root.turnPlayer)
+
+    let stages = 0
+    for (let index = 0; index < actions.count; index++) {
+      if (this.isCandidate(actions.get(index))) stages |= 1 << this.classifier.getStage(actions.get(index))
+    }
+    for (let stage: number = Stage.Evolve; stage <= lastStage; stage++) {
+      if (!hasBit(stages, stage)) continue
+      const obviousAction = this.findObviousAction(actions, stage)
+      if (obviousAction !== NONE) {
+        this.baseline = NONE
+        return obviousAction
+      }
+      const action = this.findBestOfStage(actions, stage)
+      if (action !== NONE) return action
+    }
+    return NONE
+  }
+
+  /** A card that was drawn only in a simulated turn is not a candidate. */
+  private isCandidate(action: Action): boolean {
+    const kind = getActionKind(action)
+    const card = getActionCard(action)
+    if (hasBit(this.rejectedTargets[createAction(kind, card, 0)]!, getActionTarget(action))) return false
+    return kind !== ActionKind.PlayCard || hasBit(this.root.getRevealedHand(this.root.turnPlayer), card & 31)
+  }
+
+  private reject(action: Action): void {
+    this.rejectedTargets[createAction(getActionKind(action), getActionCard(action), 0)]! |= 1 << getActionTarget(action)
+  }
+
+  /** The only evolution when it is on the Bench, and a first Benched Pokémon, need no search. */
+  private findObviousAction(actions: ActionList, stage: number): Action {
+    const { root } = this
+    const isFirstOnBench = stage === Stage.Bench && root.getBenchMask(root.turnPlayer) === 0
+    if (stage !== Stage.Evolve && !isFirstOnBench) return NONE
+    let onlyAction = NONE
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (this.classifier.getStage(action) !== stage || !this.isCandidate(action)) continue
+      if (onlyAction !== NONE || getActionTarget(action) === root.getActive(root.turnPlayer)) return NONE
+      onlyAction = action
+    }
+    return onlyAction
+  }
+
+  private findBestOfStage(actions: ActionList, stage: number): Action {
+    const { lookahead } = this
+    const baseline = this.getBaseline()
+    if (baseline === WIN) return NONE
+    let bestAction = NONE
+    let bestValue = baseline
+    let bestAttachmentValue = -1
+    let isExact = false
+    for (let index = 0; index < actions.count && bestValue < WIN; index++) {
+      const action = actions.get(index)
+      if (this.classifier.getStage(action) !== stage || !this.isCandidate(action)) continue
+      const value = lookahead.isPlausible(this.root, action) ? this.scoreAction(action, baseline) : NONE
+      if (getActionKind(action) === ActionKind.AttachEnergy && value > bestAttachmentValue) {
+        lookahead.spareEnergyTarget = getActionTarget(action)
+        bestAttachmentValue = value
+      }
+      if (value <= baseline) this.reject(action)
+      if (value <= bestValue) continue
+      bestAction = action
+      bestValue = value
+      isExact = lookahead.isScoreExact
+      this.plannedAnswer = lookahead.firstAnswer
+    }
+    if (bestAction === NONE) return NONE
+    if (stage !== Stage.Supporter && this.isSupporter(bestAction) && this.hasBetterSupporter(actions, bestValue)) {
+      this.reject(bestAction)
+      this.plannedAnswer = NONE
+      return this.findBestOfStage(actions, stage)
+    }
+    this.baseline = isExact ? bestValue : NONE
+    // An action that was chosen for its follow-up, or that adds Energy, gives other actions a new purpose.
+    if (!isExact || this.classifier.getRole(bestAction) === ActionRole.Charge) this.rejectedTargets.fill(0)
+    return bestAction
+  }
+
+  private hasBetterSupporter(actions: ActionList, value: number): boolean {
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (this.classifier.getStage(action) !== Stage.Supporter || !this.isCandidate(action)) continue
+      if (this.scoreAction(action) > value) return true
+    }
+    return false
+  }
+
+  private scoreAction(action: Action, baseline = NONE): number {
+    const { root, lookahead } = this
+    if (this.classifier.getRole(action) !== ActionRole.Search)
+      return lookahead.scoreRootAction(action, FOLLOW_UP_COUNT, baseline)
+    let total = 0
+    for (let sample = 0; sample < SEARCH_SAMPLE_COUNT; sample++) {
+      root.seedLuck(hashSeed(root.getDeckOrder(0), sample))
+      total += lookahead.scoreRootAction(action, FOLLOW_UP_COUNT, NONE)
+    }
+    return (total / SEARCH_SAMPLE_COUNT) | 0
+  }
+}
