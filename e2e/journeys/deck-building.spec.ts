@@ -1,11 +1,16 @@
 import { expect, test } from '@playwright/test'
-import { getDeckRow, getGridCard, getTrayCard, openDeck, uploadDeck } from '../support/decks.ts'
+import {
+  getDeckRow,
+  getGridCard,
+  getTrayCard,
+  openDeck,
+  pollServerDecks,
+  pressButton,
+  uploadDeck,
+} from '../support/decks.ts'
 import { signInPlayer } from '../support/players.ts'
 
 const LONG_PRESS_MS = 800
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click()
-const pollServerDecks = (player) => expect.poll(async () => (await player.callApi('GET', '/decks')).decks)
 
 async function openDeckAndRemoveCard(page) {
   const player = await signInPlayer(page)
@@ -28,7 +33,7 @@ test('a deck built by search and filters reaches the server', async ({ page }) =
   await pressButton(page, 'Clear search')
   await getGridCard(page, 'A1-033').click()
   await page.getByRole('checkbox', { name: 'Fire' }).click()
-  await pressButton(page, 'Rename deck')
+  await page.getByRole('button', { name: 'My deck' }).click()
   await page.getByRole('textbox', { name: 'Deck name' }).fill('炎のデッキ')
   await pressButton(page, 'Done')
   await pressButton(page, 'Save')
@@ -95,6 +100,12 @@ test('a suggested swap opens applied, marked and unsaved', async ({ page }) => {
   await expect(page.getByText('Unsaved changes')).toBeVisible()
 })
 
+test('a swap that removes two copies names the card once', async ({ page }) => {
+  const deckId = await uploadDeck(await signInPlayer(page))
+  await page.goto(`/decks/${deckId}?remove=P-A-001,P-A-001&add=A2-150,A2-155`)
+  await expect(page.getByText('2× Potion out → Cyrus and Mars in')).toBeVisible()
+})
+
 test('a deck is deleted after confirmation', async ({ page }) => {
   const player = await signInPlayer(page)
   await uploadDeck(player)
@@ -103,17 +114,4 @@ test('a deck is deleted after confirmation', async ({ page }) => {
   await pressButton(page, 'Delete')
   await expect(page.getByRole('heading', { name: 'Build your first deck' })).toBeVisible()
   await pollServerDecks(player).toEqual([])
-})
-
-test('a pasted list is saved as a draft with the chosen card and suggested energy', async ({ page }) => {
-  const player = await signInPlayer(page)
-  await page.goto('/decks')
-  await pressButton(page, 'Import QR')
-  await page.getByRole('textbox', { name: 'Deck list' }).fill('2x Charmander\n2 Missingno')
-  await expect(page.getByText('“Missingno”: no card has this name.')).toBeVisible()
-  await page.getByRole('button', { name: 'Which Charmander?' }).click()
-  await page.getByRole('radio', { name: 'Genetic Apex' }).click()
-  await pressButton(page, 'Save as draft')
-
-  await pollServerDecks(player).toMatchObject([{ cards: [{ cardId: 'A1-033', count: 2 }], energyTypes: ['fire'] }])
 })

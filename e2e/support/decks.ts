@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { expect } from '@playwright/test'
 
 const PIKACHU_DECK_CARD_IDS = [
   'A1-094',
@@ -24,6 +25,14 @@ export async function uploadDeck(player, overrides = {}) {
   const deckId = randomUUID()
   await player.callApi('PUT', `/decks/${deckId}`, { ...LEGAL_DECK, ...overrides })
   return deckId
+}
+
+export function pollServerDecks(player) {
+  return expect.poll(async () => (await player.callApi('GET', '/decks')).decks)
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click()
 }
 
 export function getDeckRow(page, name = LEGAL_DECK.name) {
