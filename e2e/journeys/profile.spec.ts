@@ -15,6 +15,15 @@ test('the Profile tab shows a saved edit', async ({ page }) => {
   await expect(page.getByText('Noor')).toBeVisible()
 })
 
+test('a refused display name is explained and can be corrected', async ({ page }) => {
+  await editDisplayName(page, 'Admin')
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByText('Choose another display name')).toBeVisible()
+  await page.getByLabel('Display name').fill('Noor')
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page).toHaveURL('/profile')
+})
+
 test('leaving with an unsaved edit asks first', async ({ page }) => {
   await editDisplayName(page, 'Noor')
   await page.getByRole('button', { name: 'Back' }).click()

@@ -100,3 +100,11 @@ test('a new user must confirm their age and accept the terms', async ({ page }) 
   await getButton(page, 'Continue').click()
   await expect(page.getByText('you must be 13 or older and accept the terms')).toBeVisible()
 })
+
+test('a new user who does not accept the terms can delete the account', async ({ page }) => {
+  await page.goto('/')
+  await signInByCode(page, createEmailAddress())
+  await getButton(page, 'Delete account').click()
+  await getButton(page, 'Delete for good').click()
+  await expect(page.getByText('Your account and its data have been deleted.')).toBeVisible()
+})

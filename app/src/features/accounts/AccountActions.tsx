@@ -3,10 +3,9 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useErrorMessage } from '../../i18n/index.ts'
-import { useProfile } from '../../services/session.ts'
-import { ConfirmDialog, ErrorPanel, ListPanel, ListRow, Notice, Section } from '../../ui/index.ts'
-import { useDeleteAccount, useExportAccount } from './account-mutations.ts'
+import { ConfirmDialog, ListPanel, ListRow, Section } from '../../ui/index.ts'
+import { useExportAccount } from './account-mutations.ts'
+import { DeletionDialog } from './DeletionDialog.tsx'
 import { useSignOut } from './sign-in-mutations.ts'
 
 interface DialogProps {
@@ -26,36 +25,6 @@ function SignOutDialog(dialogProps: DialogProps) {
       loading={signOut.isPending}
       onConfirm={() => signOut.mutate()}
     />
-  )
-}
-
-function DeletionDialog({ visible, onCancel }: DialogProps) {
-  const { t } = useTranslation('accounts', { keyPrefix: 'deletion' })
-  const getErrorMessage = useErrorMessage()
-  const deletion = useDeleteAccount()
-  // A lapsed subscription may be in billing retry, and can still be charged.
-  const hasSubscribed = Boolean(useProfile()?.proExpiresAt)
-
-  function closeDialog() {
-    if (deletion.isPending) return
-    deletion.reset()
-    onCancel()
-  }
-
-  return (
-    <ConfirmDialog
-      destructive
-      visible={visible}
-      title={t('title')}
-      message={t('message')}
-      confirmLabel={t('confirm')}
-      loading={deletion.isPending}
-      onConfirm={() => deletion.mutate()}
-      onCancel={closeDialog}
-    >
-      {hasSubscribed && <Notice tone="warn" message={t('subscriptionWarning')} />}
-      {deletion.error && <ErrorPanel message={getErrorMessage(deletion.error)} />}
-    </ConfirmDialog>
   )
 }
 

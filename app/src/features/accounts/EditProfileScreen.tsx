@@ -3,23 +3,18 @@ import { useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useErrorMessage } from '../../i18n/index.ts'
 import { BackHeader, Button, ConfirmDialog, ErrorPanel, Screen, showToast, useGoBack } from '../../ui/index.ts'
-import { useUpdateProfile } from './profile-queries.ts'
 import { ProfileFields } from './ProfileFields.tsx'
-import { convertToProfileChanges, useProfileForm } from './use-profile-form.ts'
+import { useProfileForm } from './use-profile-form.ts'
 
 export function EditProfileScreen({ profile }: { profile: Profile }) {
   const { t } = useTranslation(['accounts', 'common'])
-  const getErrorMessage = useErrorMessage()
   const navigation = useNavigation()
   const goBack = useGoBack()
-  const { control, handleSubmit, formState } = useProfileForm(profile)
-  const update = useUpdateProfile()
-  const submitForm = handleSubmit((values) => update.mutate(convertToProfileChanges(values)))
+  const { control, submitForm, update, isDirty, errorMessage } = useProfileForm(profile)
 
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
-  usePreventRemove(formState.isDirty && !update.isSuccess, ({ data }) => setBlockedAction(data.action))
+  usePreventRemove(isDirty && !update.isSuccess, ({ data }) => setBlockedAction(data.action))
 
   // An effect, because navigation is blocked until the render that follows the save.
   const closeAfterSave = useEffectEvent(() => {
@@ -35,7 +30,7 @@ export function EditProfileScreen({ profile }: { profile: Profile }) {
       header={<BackHeader title={t('editProfile.title')} />}
       footer={
         <>
-          {update.error && <ErrorPanel message={getErrorMessage(update.error)} />}
+          {errorMessage && <ErrorPanel message={errorMessage} />}
           <Button label={t('common:actions.save')} loading={update.isPending} onPress={() => submitForm()} />
         </>
       }

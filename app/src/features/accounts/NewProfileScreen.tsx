@@ -1,28 +1,21 @@
 import type { Profile } from '@deck/contract/accounts'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
-import { useErrorMessage } from '../../i18n/index.ts'
 import { Button, ErrorPanel, Screen, spacing, TitleHeader, useIsKeyboardVisible } from '../../ui/index.ts'
 import { AvatarPicker } from './AvatarPicker.tsx'
-import { useUpdateProfile } from './profile-queries.ts'
+import { DeletionDialog } from './DeletionDialog.tsx'
 import { ProfileFields } from './ProfileFields.tsx'
 import { useSignOut } from './sign-in-mutations.ts'
 import { TermsField } from './TermsField.tsx'
-import { convertToProfileChanges, useProfileForm } from './use-profile-form.ts'
+import { useProfileForm } from './use-profile-form.ts'
 
 export function NewProfileScreen({ profile }: { profile: Profile }) {
   const { t } = useTranslation('accounts')
-  const getErrorMessage = useErrorMessage()
   const [avatarId, setAvatarId] = useState(profile.avatarId)
-  const { control, handleSubmit } = useProfileForm(profile)
+  const { control, submitForm, update, errorMessage } = useProfileForm(profile)
   const isKeyboardVisible = useIsKeyboardVisible()
-  const update = useUpdateProfile()
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
   const signOut = useSignOut()
-  const submitForm = handleSubmit(
-    (values) => update.mutate({ ...convertToProfileChanges(values), avatarId, acceptsTerms: true }),
-    Keyboard.dismiss,
-  )
 
   return (
     <Screen
@@ -31,14 +24,21 @@ export function NewProfileScreen({ profile }: { profile: Profile }) {
       footer={
         <>
           {!isKeyboardVisible && <TermsField control={control} />}
-          {update.error && <ErrorPanel message={getErrorMessage(update.error)} />}
-          <Button label={t('newProfile.submit')} loading={update.isPending} onPress={() => submitForm()} />
+          {errorMessage && <ErrorPanel message={errorMessage} />}
+          <Button
+            label={t('newProfile.submit')}
+            loading={update.isPending}
+            onPress={() => submitForm({ avatarId, acceptsTerms: true })}
+          />
         </>
       }
     >
       <ProfileFields control={control} />
       <AvatarPicker isPro={profile.isPro} selectedId={avatarId} onSelect={setAvatarId} />
       <Button variant="text" label={t('newProfile.switchAccount')} onPress={() => signOut.mutate()} />
+      {/* Someone who cannot accept the terms never reaches the Profile tab. */}
+      <Button variant="text" label={t('profile.deleteAccount')} onPress={() => setIsConfirmingDeletion(true)} />
+      <DeletionDialog visible={isConfirmingDeletion} onCancel={() => setIsConfirmingDeletion(false)} />
     </Screen>
   )
 }

@@ -14,7 +14,11 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import type { TFunction } from 'i18next'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { array, boolean, object, string, type InferType } from 'yup'
+import { useErrorMessage } from '../../i18n/index.ts'
+import { hasRefusalCode } from '../../services/api-error.ts'
+import { useUpdateProfile } from './profile-queries.ts'
 
 function createProfileFormSchema(t: TFunction<'accounts'>) {
   return object({
@@ -42,13 +46,17 @@ function createProfileFormSchema(t: TFunction<'accounts'>) {
 
 export type ProfileFormValues = InferType<ReturnType<typeof createProfileFormSchema>>
 
-export function convertToProfileChanges({ displayName, friendId, languages }: ProfileFormValues): ProfileChanges {
+function convertToProfileChanges({ displayName, friendId, languages }: ProfileFormValues): ProfileChanges {
   return { displayName, friendId: friendId || null, languages }
 }
 
+const isNameRefusal = (error: unknown): boolean => hasRefusalCode(error, 'display_name_not_allowed')
+
 export function useProfileForm({ displayName, friendId, languages }: Profile) {
   const { t } = useTranslation('accounts')
-  return useForm<ProfileFormValues>({
+  const getErrorMessage = useErrorMessage()
+  const update = useUpdateProfile()
+  const { control, handleSubmit, setError, formState } = useForm<ProfileFormValues>({
     defaultValues: {
       displayName: displayName ?? '',
       friendId: formatFriendId(friendId ?? ''),
@@ -58,4 +66,26 @@ export function useProfileForm({ displayName, friendId, languages }: Profile) {
     },
     resolver: yupResolver(createProfileFormSchema(t)),
   })
+
+  function showFieldError(error: Error) {
+    if (isNameRefusal(error)) setError('displayName', { message: getErrorMessage(error) }, { shouldFocus: true })
+  }
+
+  /** Validates the form, and saves its values together with `extraChanges`. */
+  function submitForm(extraChanges: ProfileChanges = {}) {
+    // The terms field is hidden while the keyboard is open.
+    Keyboard.dismiss()
+    return handleSubmit((values) =>
+      update.mutate({ ...convertToProfileChanges(values), ...extraChanges }, { onError: showFieldError }),
+    )()
+  }
+
+  return {
+    control,
+    submitForm,
+    update,
+    isDirty: formState.isDirty,
+    /** A failure that belongs to no field. */
+    errorMessage: update.error && !isNameRefusal(update.error) ? getErrorMessage(update.error) : null,
+  }
 }
