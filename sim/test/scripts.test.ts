@@ -88,3 +88,19 @@ test('a deck names its unsimulated cards and still plays', () => {
     playGames({ decks: [deck, deck], players: ['standard', 'random'], seed: 1, gameCount: 4 }).wins,
   ).toBeGreaterThan(0)
 })
+
+test('values that share a parameter name must be equal', () => {
+  const match = createMatcher('Lose 2 cards or fail without 2.', 'discardCardsOrFail')
+  expect([match('Lose 3 cards or fail without 3.').script, match('Lose 3 cards or fail without 2.').script]).toEqual([
+    'discardCardsOrFail',
+    null,
+  ])
+})
+
+test('a matched text is worded with its own values', () => {
+  expect(createMatcher('Mend 10.', 'healSelf')('Mend 70.').description).toBe('This Pokémon heals 70 HP.')
+})
+
+test('every card of the catalogue is simulated', () => {
+  expect(catalogue.cards.filter((card) => !isCardSimulated(card))).toEqual([])
+})

@@ -9,7 +9,7 @@ import { createRandomList } from './support/random-lists.ts'
 const { values: options } = parseArgs({
   options: {
     games: { type: 'string', default: '1000000' },
-    'games-per-pair': { type: 'string', default: '10' },
+    'games-per-pair': { type: 'string', default: '40' },
     player: { type: 'string', default: 'random' },
   },
 })

@@ -102,6 +102,15 @@ export const TRIGGER_EVENTS = [
 ] as const
 export type TriggerEvent = (typeof TRIGGER_EVENTS)[number]
 
+/** Moments in a turn, which happen to all of a player's Pokémon at once. */
+export const TIMED_EVENTS: readonly TriggerEvent[] = [
+  'ownTurnStart',
+  'ownTurnEnd',
+  'opponentTurnEnd',
+  'anyTurnEnd',
+  'checkup',
+]
+
 /** Runs `steps` when `event` happens to a Pokémon in `scope` while `when` holds. */
 export interface Trigger {
   kind: 'trigger'

@@ -3,7 +3,7 @@ import { describeUnit, splitAmount } from './amounts.ts'
 import type { VerbWordings, WordingContext } from './context.ts'
 import { describeCards } from './filters.ts'
 import { addArticle, formatCount, joinWords } from './grammar.ts'
-import { describeZone, PLAYER_NOUNS } from './targets.ts'
+import { describeZone, PLAYER_NOUNS, ZONE_NOUNS } from './targets.ts'
 
 /** `cards` names what moves, such as "2 random Items". */
 function describeTransfer({ side, from, top, to, by }: CardMove, cards: string): string {

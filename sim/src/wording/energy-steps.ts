@@ -41,7 +41,7 @@ export const ENERGY_WORDINGS: VerbWordings<EnergyStep> = {
   attachFromZone({ target, type, count }, context) {
     const { factor, scale } = splitAmount(count, context)
     return {
-      lead: `${describeTarget(target, context)} gets`,
+      lead: `${describeTarget(target, context)} ${target.pick && target.pick.count > 1 ? 'each get' : 'gets'}`,
       item: `${factor} ${capitalize(type)}`,
       tail: joinWords('Energy from the Zone', scale),
       mergeNote: target.pick && '(pick again for each Energy)',

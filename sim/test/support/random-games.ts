@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict'
-import { COST_TYPES } from '@deck/domain/cards'
 import { ActionList, MAX_ACTION_COUNT } from '../../src/engine/actions.ts'
 import { applyAction } from '../../src/engine/apply-action.ts'
-import { countBits, listBits } from '../../src/engine/bits.ts'
+import { countBits, getLowestBit, listBits } from '../../src/engine/bits.ts'
 import { getCardBit, getCardOwner, NONE, toCardIndex } from '../../src/engine/indices.ts'
 import { listActions } from '../../src/engine/list-actions.ts'
 import { hashSeed } from '../../src/engine/random.ts'
@@ -53,7 +52,9 @@ function checkCardsAreConserved(game) {
 }
 
 function checkEnergy(game, holder) {
-  const total = COST_TYPES.reduce((sum, _, type) => sum + game.getEnergy(holder, type), 0)
+  let total = 0
+  for (let types = game.getEnergyTypeMask(holder); types !== 0; types &= types - 1)
+    total += game.getEnergy(holder, getLowestBit(types))
   assert.equal(game.getEnergyTotal(holder), total, 'the Energy total differs from the counts')
 }
 

@@ -1,12 +1,13 @@
 import {
   SPECIAL_CONDITIONS,
+  TIMED_EVENTS,
   type Modifier,
   type ModifierOptions,
   type Passive,
   type Trigger,
 } from '../../language/index.ts'
 import { getLowestBit, hasBit } from '../bits.ts'
-import type { CompiledPassive, Predicate, Query } from '../compiled-card.ts'
+import { NEXT, STOP, type CompiledPassive, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
 import { createFrame, getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
 import { GameEvent, internName, Stat, toEnergyIndex } from '../indices.ts'
 import { compileAmount } from './amounts.ts'
@@ -34,19 +35,40 @@ const isFirstCopyOfAbility: Predicate = (game, context) => {
   return true
 }
 
-function compileModifierAmount({ amount, against }: Modifier): Query {
-  const getAmount = compileAmount(amount)
-  if (!against) return getAmount
-  const selectAgainst = compileSelector(against)
-  return (game, context) =>
-    hasBit(selectAgainst(game, context), getCounterpart(context)) ? getAmount(game, context) : 0
+function compileModifierCondition({ when, doesNotStack }: Modifier, scope: CompileScope): Predicate | undefined {
+  const holds = when && compileCondition(when)
+  return doesNotStack && scope.effectKind === 'ability' ? requireBoth(isFirstCopyOfAbility, holds ?? ALWAYS) : holds
 }
 
-function compileTriggerStart({ steps }: Trigger, scope: CompileScope): Query {
-  const entry = scope.addProgram(scope.compileSteps(steps).instructions)
+/** The query returns the amount, or 0 while the modifier does not apply. */
+function compileModifier(modifier: Modifier, scope: CompileScope): Query {
+  const holds = compileModifierCondition(modifier, scope)
+  const getAmount = compileAmount(modifier.amount)
+  const selectAgainst = modifier.against && compileSelector(modifier.against)
+  if (!holds && !selectAgainst) return getAmount
   return (game, context) => {
+    if (holds && !holds(game, context)) return 0
+    return !selectAgainst || hasBit(selectAgainst(game, context), getCounterpart(context))
+      ? getAmount(game, context)
+      : 0
+  }
+}
+
+/**
+ * The query queues the trigger's effect. A reaction tests its condition when its event happens. A timed trigger tests
+ * it when its effect runs, because the effects queued ahead of it can change the answer.
+ */
+function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Query {
+  const holds = when ? compileCondition(when) : ALWAYS
+  const isTimed = TIMED_EVENTS.includes(event)
+  const startEffect: Instruction = (game, context) => {
+    if (isTimed && !holds(game, context)) return STOP
     game.observer?.onAbility?.(getSourceCard(context), getSelf(context))
-    game.enqueueFrame(createFrame(context, entry))
+    return NEXT
+  }
+  const entry = scope.addProgram([startEffect, ...scope.compileSteps(steps).instructions])
+  return (game, context) => {
+    if ((isTimed && game.hasQueuedEffect) || holds(game, context)) game.enqueueFrame(createFrame(context, entry))
     return 0
   }
 }
@@ -54,21 +76,12 @@ function compileTriggerStart({ steps }: Trigger, scope: CompileScope): Query {
 export function compilePassive(passive: Passive, scope: CompileScope): CompiledPassive {
   const isModifier = passive.kind === 'modifier'
   const selectScope = compileSelector(passive.scope)
-  const doesNotStack = isModifier && passive.doesNotStack === true
-  const meetsCondition = passive.when && compileCondition(passive.when)
-  const holds =
-    doesNotStack && scope.effectKind === 'ability'
-      ? requireBoth(isFirstCopyOfAbility, meetsCondition ?? ALWAYS)
-      : meetsCondition
-  const takeEffect = isModifier ? compileModifierAmount(passive) : compileTriggerStart(passive, scope)
+  const takeEffect = isModifier ? compileModifier(passive, scope) : compileTrigger(passive, scope)
   return {
     hook: isModifier ? Stat[passive.stat] : GameEvent[passive.event],
     detail: compileDetail(passive),
-    doesNotStack,
+    doesNotStack: isModifier && passive.doesNotStack === true,
     affectsOnlySelf: passive.scope.group === 'self',
-    apply(game, context, subjects) {
-      if ((selectScope(game, context) & subjects) === 0 || (holds && !holds(game, context))) return 0
-      return takeEffect(game, context)
-    },
+    apply: (game, context, subjects) => ((selectScope(game, context) & subjects) === 0 ? 0 : takeEffect(game, context)),
   }
 }
