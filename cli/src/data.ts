@@ -1,5 +1,6 @@
 import { Command } from 'commander'
 import { catalogueCommand } from './data/catalogue-command.ts'
+import { checkCollectionSamplesCommand } from './data/check-collection-samples-command.ts'
 import { checkDeckSamplesCommand } from './data/check-deck-samples-command.ts'
 import { evidenceCommand } from './data/evidence-command.ts'
 import { metaCommand } from './data/meta-command.ts'
@@ -10,5 +11,6 @@ program.addCommand(catalogueCommand)
 program.addCommand(checkDeckSamplesCommand)
 program.addCommand(evidenceCommand)
 program.addCommand(metaCommand)
+program.addCommand(checkCollectionSamplesCommand)
 
 await runProgram(program)

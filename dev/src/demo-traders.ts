@@ -15,7 +15,7 @@ const DEMO_PROFILES = [
   { displayName: 'Demo trader 2', avatarId: 'tide', friendId: '0000000000000002' },
   { displayName: 'Demo trader 3', avatarId: 'clay', friendId: '0000000000000003' },
 ] as const
-const META_OFFERS_PER_TRADER = 25
+const META_OFFERS_PER_TRADER = 15
 const MIRRORED_LISTING_COUNT = 20
 const POLL_INTERVAL_MS = 3000
 
@@ -33,7 +33,7 @@ async function ensureListings(deps: Dependencies, userId: string, listings: Omit
 }
 
 /** Resolves to their ids. They share out the cards of the best tier decks, so that Trade Radar finds offers. */
-async function createDemoTraders(deps: Dependencies): Promise<string[]> {
+async function createDemoAccounts(deps: Dependencies): Promise<string[]> {
   const [data, { archetypes }] = await Promise.all([loadTradeData(deps), deps.getMeta()])
   const metaCardIds = new Set(archetypes.flatMap(({ decklist }) => decklist.map(({ cardId }) => cardId)))
   const tradableIds = [...metaCardIds].filter((cardId) => isTradable(cardId, data))
@@ -73,10 +73,14 @@ async function answerProposals(deps: Dependencies, userId: string): Promise<void
   }
 }
 
-/** Adds players who match every listing and accept proposals, so that one person can finish a trade. */
-export async function startDemoTraders({ db, deps }: { db: Database; deps: Dependencies }) {
-  const demoIds = await createDemoTraders(deps)
-  let isStopped = false
+interface Backend {
+  db: Database
+  deps: Dependencies
+}
+
+/** Resolves to the function that lets the demo traders match recent listings and accept proposals. */
+export async function createDemoTraders({ db, deps }: Backend): Promise<() => Promise<void>> {
+  const demoIds = await createDemoAccounts(deps)
 
   async function updateTrader(userId: string, isTwoWay: boolean): Promise<void> {
     const listings = await listMirroredListings(db, demoIds)
@@ -85,13 +89,19 @@ export async function startDemoTraders({ db, deps }: { db: Database; deps: Depen
     await ensureListings(deps, userId, isTwoWay ? listings : listings.filter(({ kind }) => kind === 'offer'))
   }
 
+  return async () => {
+    for (const [index, userId] of demoIds.entries()) await updateTrader(userId, index === 0).catch(ignoreRefusal)
+  }
+}
+
+/** Runs demo traders in the background, so that one person can finish a trade. */
+export async function startDemoTraders(backend: Backend) {
+  const updateDemoTraders = await createDemoTraders(backend)
+  let isStopped = false
+
   async function pollUntilStopped(): Promise<void> {
     while (!isStopped) {
-      for (const [index, userId] of demoIds.entries()) {
-        await updateTrader(userId, index === 0)
-          .catch(ignoreRefusal)
-          .catch((error) => deps.logger.warn({ err: error }, 'A demo trader failed'))
-      }
+      await updateDemoTraders().catch((error) => backend.deps.logger.warn({ err: error }, 'A demo trader failed'))
       await sleep(POLL_INTERVAL_MS)
     }
   }

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
 import type { Documents } from '../services/documents.ts'
@@ -12,7 +13,7 @@ export const documents: Documents = {
     return {
       name: asset.name,
       sizeBytes: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: async () => legacyHookDecode(await file.bytes()),
     }
   },
 }

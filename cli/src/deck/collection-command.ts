@@ -19,6 +19,7 @@ const FILE_PROBLEM_MESSAGES: Record<CollectionFileProblem, string> = {
   not_text: 'the file is not UTF-8 text. Save it as CSV UTF-8',
   no_id_column: 'no header row has an Id or card_id column',
   no_count_column: 'the header row has no NumberOwned column',
+  unclosed_quote: 'a cell starts with a quotation mark that is never closed',
 }
 
 function describeRejectedRow({ problem, value }: RejectedRow): string {
@@ -36,7 +37,7 @@ function describeRejectedRow({ problem, value }: RejectedRow): string {
   }
 }
 
-async function readCollectionAt(path: string): Promise<CollectionReading> {
+export async function readCollectionAt(path: string): Promise<CollectionReading> {
   const stats = statSync(path, { throwIfNoEntry: false })
   if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
   const readText = async () => legacyHookDecode(await readFile(path))

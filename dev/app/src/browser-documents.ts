@@ -1,4 +1,5 @@
 import type { Documents } from '@deck/app/services/documents.ts'
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { getDocumentAsync } from 'expo-document-picker'
 
 /** expo-file-system has no browser build. */
@@ -6,6 +7,7 @@ export const browserDocuments: Documents = {
   async pickDocument() {
     const { assets } = await getDocumentAsync({ base64: false })
     const file = assets?.[0]?.file
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null
+    if (!file) return null
+    return { name: file.name, sizeBytes: file.size, readText: async () => legacyHookDecode(await file.arrayBuffer()) }
   },
 }

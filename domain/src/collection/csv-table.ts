@@ -24,6 +24,8 @@ export interface CsvRow {
 
 export interface CsvTable {
   hasColumn(name: ColumnName): boolean
+  /** A cell has absorbed the rows below it. */
+  hasUnclosedQuote: boolean
   rows: CsvRow[]
 }
 
@@ -39,11 +41,14 @@ const isBlank = (cells: string[]) => cells.every((cell) => cell.trim() === '')
 export function parseCsvTable(fileText: string): CsvTable | null {
   const text = fileText.replace(/\r\n?/g, '\n')
   const parseRecords = (delimiter: string, preview = 0) =>
-    Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' }).data
-  const delimiter = DELIMITERS.find((candidate) => parseRecords(candidate, MAX_HEADER_ROW_COUNT).some(isHeader))
+    Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' })
+  const delimiter = DELIMITERS.find((candidate) => parseRecords(candidate, MAX_HEADER_ROW_COUNT).data.some(isHeader))
   if (!delimiter) return null
 
-  const records = parseRecords(delimiter)
+  const { data: records, errors } = parseRecords(delimiter)
+  const hasUnclosedQuote = errors.some(
+    ({ type, row = 0 }) => type === 'Quotes' && records[row]?.join('').includes('\n'),
+  )
   const headerIndex = records.findIndex(isHeader)
   const header = records[headerIndex] ?? []
   const idIndex = findColumnIndex(header, 'id')
@@ -70,5 +75,5 @@ export function parseCsvTable(fileText: string): CsvTable | null {
     // A quoted cell can span several lines.
     line += cells.join('').split('\n').length
   }
-  return { rows, hasColumn: (name) => findColumnIndex(header, name) >= 0 }
+  return { rows, hasUnclosedQuote, hasColumn: (name) => findColumnIndex(header, name) >= 0 }
 }

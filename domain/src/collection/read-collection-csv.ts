@@ -15,9 +15,11 @@ const MAX_COLLECTION_FILE_BYTES = MAX_COLLECTION_FILE_MEGABYTES * 1024 * 1024
 /** The first bytes of a ZIP file (xlsx, ods, numbers) and of an OLE file (xls), decoded as UTF-8. */
 const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\uFFFD\uFFFD\u0011']
 /** Three zero decimals are refused, because `1.000` may mean one thousand. */
-const WHOLE_NUMBER = /^\+?(\d+)(?:[.,]00?)?$/
+const DECIMAL_COUNT = /^\+?\d+([.,]00?)?$/
+const SCIENTIFIC_COUNT = /^\d([.,]\d+)?e\+?0?[0-2]$/i
 
-export type CollectionFileProblem = 'too_large' | 'workbook' | 'not_text' | 'no_id_column' | 'no_count_column'
+export type CollectionFileProblem =
+  'too_large' | 'workbook' | 'not_text' | 'no_id_column' | 'no_count_column' | 'unclosed_quote'
 
 export class CollectionFileError extends Error {
   readonly problem: CollectionFileProblem
@@ -57,6 +59,12 @@ interface CountedRow {
   internalId: string
 }
 
+function parseCount(text: string): number | null {
+  if (!DECIMAL_COUNT.test(text) && !SCIENTIFIC_COUNT.test(text)) return null
+  const count = Number(text.replace(',', '.'))
+  return Number.isInteger(count) && count <= MAX_OWNED_COPIES ? count : null
+}
+
 function validateRow(
   { line, id, count, internalId, hasExtraCells }: CsvRow,
   catalogue: Catalogue,
@@ -65,9 +73,8 @@ function validateRow(
   if (!printing) return { line, problem: 'unknown_card', value: id }
   if (hasExtraCells) return { line, problem: 'extra_cells', value: id }
   if (count === '') return { line, problem: 'empty_count', value: id }
-  const digits = WHOLE_NUMBER.exec(count)?.[1]
-  if (!digits || Number(digits) > MAX_OWNED_COPIES) return { line, problem: 'invalid_count', value: count }
-  return { line, printing, copies: Number(digits), internalId }
+  const copies = parseCount(count)
+  return copies === null ? { line, problem: 'invalid_count', value: count } : { line, printing, copies, internalId }
 }
 
 /** Rows with the same key repeat one count. Keeps the earliest printing of each key, or rejects rows that disagree. */
@@ -104,6 +111,7 @@ export function readCollectionCsv(text: string, catalogue: Catalogue): Collectio
   if (text.includes('\0')) throw new CollectionFileError('not_text')
   const table = parseCsvTable(text)
   if (!table) throw new CollectionFileError('no_id_column')
+  if (table.hasUnclosedQuote) throw new CollectionFileError('unclosed_quote')
   const areCountsMinimums = !table.hasColumn('count')
   // Only PocketDex lists owned cards alone. Any other file without counts may be a checklist of every card.
   if (areCountsMinimums && !table.hasColumn('ownedAt')) throw new CollectionFileError('no_count_column')

@@ -8,7 +8,7 @@ function consumeStep(device) {
   if (device.remainingStepCount-- <= 0) throw new Error('The app was terminated')
 }
 
-function createDeviceApi(player, device) {
+export function createDeviceApi(player, device) {
   const unreachableError = new ApiError(0, { code: 'unreachable', message: 'No reply' })
   return {
     async call({ method, path }, { params, query, body }) {

@@ -23,6 +23,7 @@ import { CatalogueBrowser, type CatalogueCellProps } from '../cards/CatalogueBro
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionSyncBanner } from './CollectionSyncBanner.tsx'
 import { MarkExpansionSheet } from './MarkExpansionSheet.tsx'
+import { OwnedStepper } from './OwnedStepper.tsx'
 import { useCollection, useCollectionActions, useOwnedCopies, useSaveFailureToast } from './use-collection.ts'
 
 const OpenDetailContext = createContext<((printingId: string) => void) | undefined>(undefined)
@@ -111,7 +112,18 @@ export function CollectionScreen() {
       <OpenDetailContext value={setDetailCardId}>
         <CatalogueBrowser Cell={CollectionCell} groupBy="printing" />
       </OpenDetailContext>
-      <CardDetailSheet cardId={detailCardId} onClose={() => setDetailCardId(null)} />
+      <CardDetailSheet
+        cardId={detailCardId}
+        onClose={() => setDetailCardId(null)}
+        footer={
+          detailCardId && (
+            <Row justify="space-between">
+              <Text variant="row">{t('copiesYouOwn')}</Text>
+              <OwnedStepper printingId={detailCardId} />
+            </Row>
+          )
+        }
+      />
       {isMarkingExpansion && <MarkExpansionSheet onClose={() => setIsMarkingExpansion(false)} />}
     </Screen>
   )

@@ -4,7 +4,7 @@ import { Tag, type Tone } from '../../../ui/index.ts'
 
 const STATE_TONES: Record<ProposalState, Tone> = {
   pending: 'warn',
-  accepted: 'accent',
+  accepted: 'good',
   completed: 'good',
   declined: 'bad',
   cancelled: 'neutral',

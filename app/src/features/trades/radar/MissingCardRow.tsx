@@ -99,10 +99,9 @@ export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProp
     <Row gap={spacing.md} style={styles.row} testID="missing-card">
       <PrintingFace cardId={cheapestPrintingId ?? cardId} size="small" onPress={onCardPress} />
       <Column grow gap={2}>
-        <Row gap={0} align="baseline" wrap style={styles.title}>
-          <Text variant="row">{getPrintingName(cardId)}</Text>
-          <Text color="text3">{t('radar.need', { copies: count })}</Text>
-        </Row>
+        <Text variant="row">
+          {getPrintingName(cardId)} <Text color="text3">{t('radar.need', { copies: count })}</Text>
+        </Text>
         {isUntradable ? <PackHint cardId={cardId} /> : offers && <OfferingTraders {...offers} />}
         {cheapestPrintingId && <ShinedustCost printingId={cheapestPrintingId} />}
       </Column>
@@ -113,7 +112,6 @@ export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProp
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-  title: { columnGap: spacing.xs },
   traders: { minHeight: MIN_TARGET_SIZE },
   traderName: { flex: 1, marginLeft: spacing.xs },
 })

@@ -1,0 +1,32 @@
+import pg from 'pg'
+
+/** ◊3 printings. */
+export const VENUSAUR = 'A1-003'
+export const CHARIZARD = 'A1-035'
+/** ◊2 */
+export const IVYSAUR = 'A1-002'
+
+export function uploadListing(player, kind, cardId) {
+  return player.callApi('POST', '/listings', { kind, cardId, language: 'en', quantity: 1 })
+}
+
+/** Tests share one server, so a player who appears in matches needs a name of their own. */
+export function createUniqueName(prefix) {
+  return `${prefix} ${crypto.randomUUID().slice(0, 4)}`
+}
+
+export function getMatch(page, player) {
+  return page.getByTestId('match').filter({ hasText: player.profile.displayName, visible: true })
+}
+
+export async function backdateProposal(id, interval) {
+  const client = new pg.Client({ connectionString: process.env.E2E_DATABASE_URL })
+  await client.connect()
+  await client.query(
+    `UPDATE trade_proposals
+     SET created_at = created_at - $2::interval, updated_at = updated_at - $2::interval, expires_at = expires_at - $2::interval
+     WHERE id = $1`,
+    [id, interval],
+  )
+  await client.end()
+}
