@@ -40,6 +40,7 @@ test('ordinary names that contain a blocked fragment are allowed', () => {
     'Essex',
     'Titan',
     'Nigel',
+    'Mari Conti',
     'Harshit',
     'Mr. Mime',
     'José',

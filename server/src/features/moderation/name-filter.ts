@@ -20,18 +20,20 @@ function foldName(displayName: string): string {
     .toLowerCase()
 }
 
+function containsBlockedTerm(text: string): boolean {
+  const remainingText = terms.allowedFragments.reduce((result, fragment) => result.replaceAll(fragment, ' '), text)
+  return englishMatcher.hasMatch(text) || terms.blockedFragments.some((fragment) => remainingText.includes(fragment))
+}
+
 /** Returns false for a name that is offensive, claims to be the operator's or contains a web address. */
 export function isDisplayNameAllowed(displayName: string): boolean {
   const foldedName = foldName(displayName)
   const words = foldedName.split(/\P{L}+/u)
-  const letters = words.join('')
-  const remainingLetters = terms.allowedFragments.reduce((text, fragment) => text.replaceAll(fragment, ' '), letters)
   const isSpelledOut = words.every((word) => word.length <= 1)
   return !(
     WEB_ADDRESS.test(foldedName) ||
-    englishMatcher.hasMatch(foldedName) ||
-    (isSpelledOut && englishMatcher.hasMatch(letters)) ||
-    terms.blockedWords.some((word) => words.includes(word)) ||
-    terms.blockedFragments.some((fragment) => remainingLetters.includes(fragment))
+    containsBlockedTerm(foldedName) ||
+    (isSpelledOut && containsBlockedTerm(words.join(''))) ||
+    terms.blockedWords.some((word) => words.includes(word))
   )
 }
