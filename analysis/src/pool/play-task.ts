@@ -1,5 +1,6 @@
-import type { Catalogue } from '@deck/domain/cards'
-import { compileDeck, createMatch, type Outcome } from '@deck/sim'
+import { memoizeByCatalogue, type Catalogue } from '@deck/domain/cards'
+import type { DeckList } from '@deck/domain/decks'
+import { compileDeck, createMatch, type CompiledDeck, type Outcome } from '@deck/sim'
 import { GameRecorder } from '../records/game-recorder.ts'
 import type { PlayedGames, Series } from './series.ts'
 import { readSharedCatalogue, type SharedCatalogue } from './shared-catalogue.ts'
@@ -9,9 +10,24 @@ export interface PoolTask {
   series: Series[]
 }
 
+/** More than one analysis uses. */
+const MAX_CACHED_DECK_COUNT = 256
+
+const getDeckCache = memoizeByCatalogue(() => new Map<string, CompiledDeck>())
+
+/** Players derive tables from a `CompiledDeck` once, so reusing it makes a short series cheaper. */
+function getCompiledDeck(deck: DeckList, catalogue: Catalogue): CompiledDeck {
+  const cache = getDeckCache(catalogue)
+  if (cache.size > MAX_CACHED_DECK_COUNT) cache.clear()
+  const key = JSON.stringify(deck)
+  const compiled = cache.get(key) ?? compileDeck(deck, catalogue)
+  cache.set(key, compiled)
+  return compiled
+}
+
 function playOneSeries(series: Series, catalogue: Catalogue): PlayedGames {
   const { decks, players = ['standard', 'standard'], seed, firstGameIndex = 0, gameCount, isRecorded } = series
-  const match = createMatch([compileDeck(decks[0], catalogue), compileDeck(decks[1], catalogue)], players)
+  const match = createMatch([getCompiledDeck(decks[0], catalogue), getCompiledDeck(decks[1], catalogue)], players)
   const recorder = isRecorded ? new GameRecorder() : undefined
   const outcomes: Outcome[] = []
   for (let offset = 0; offset < gameCount; offset++) {

@@ -47,9 +47,8 @@ export function describeMissingEnergy(card: Card, energyTypes: EnergyType[]): Fi
     missingTypes: { types: listMissingEnergyTypes(card.attacks, energyTypes) },
     deckTypes: { types: energyTypes },
   }
-  return payableAttacks.length > 0
-    ? createFinding('unpayable_attack', { ...parameters, attack: attack.name })
-    : createFinding('missing_energy', parameters)
+  if (payableAttacks.length > 0) return createFinding('unpayable_attack', { ...parameters, attack: attack.name })
+  return createFinding(card.ability ? 'ability_only' : 'missing_energy', parameters)
 }
 
 function describeOpeningHand(copies: Card[], catalogue: Catalogue): Finding | null {
