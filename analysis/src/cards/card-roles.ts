@@ -26,6 +26,8 @@ export type CardRole =
 const ROLE_BY_STAT: Partial<Record<Modifier['stat'], CardRole>> = {
   hp: 'durability',
   damageTaken: 'durability',
+  survives: 'durability',
+  extraPoints: 'damageBonus',
   damageDealt: 'damageBonus',
   retreatCost: 'retreat',
   noRetreatCost: 'retreat',
@@ -50,6 +52,7 @@ function getStepRole(step: Step): CardRole | undefined {
     case 'evolveSkippingStage':
       return 'evolution'
     case 'attachFromZone':
+    case 'attachRandomEnergy':
       return 'energy'
     case 'moveEnergy':
       return step.to !== 'discard' && step.to.group !== 'opponent' ? 'energy' : undefined
@@ -59,14 +62,18 @@ function getStepRole(step: Step): CardRole | undefined {
       if (step.target.group !== 'opponent') return undefined
       return step.target.spot === 'active' ? 'chipDamage' : 'benchDamage'
     case 'inflict':
+    case 'inflictRandom':
       return step.target.group === 'self' ? undefined : 'condition'
     case 'switchIn':
     case 'switchOut':
       return step.target.group === 'opponent' ? 'gust' : 'retreat'
     case 'heal':
+    case 'moveDamage':
       return 'healing'
     case 'cure':
       return 'cure'
+    case 'removeFromPlay':
+      return step.target.group === 'own' ? 'healing' : undefined
     case 'removeTools':
       return 'toolRemoval'
     default:

@@ -29,8 +29,8 @@ function listNodeFilters(node: object, card: Card): TargetFilter[] {
     return isOwn ? [node as Selector] : []
   }
   if ('verb' in node && node.verb === 'evolveSkippingStage') return [{ stage: 'stage2' }]
-  const isOpposing = 'side' in node && node.side === 'opponent'
-  return 'cards' in node && node.cards && !isOpposing ? [node.cards] : []
+  const isOwn = ('side' in node && node.side === 'own') || ('verb' in node && node.verb === 'evolveFromDeck')
+  return isOwn && 'cards' in node && node.cards ? [node.cards] : []
 }
 
 const listTargetFilters = memoizeByCard((card) =>

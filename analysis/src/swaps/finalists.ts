@@ -1,9 +1,11 @@
-import { maxBy } from 'es-toolkit'
+import { sortDescending } from '../statistics.ts'
 import type { Candidate, EditPlanner } from './edit-planner.ts'
 import type { RaceResult } from './race.ts'
 
 /** An edit that is expected to gain less than this would not be confirmed. */
 const MIN_EXPECTED_GAIN = 0.003
+/** Exceeds any difference of gains. */
+const REPAIR_PRIORITY = 2
 /** Enough for the raced edit to be among them, if it is still possible. */
 const PLANS_PER_RESULT = 2
 
@@ -18,19 +20,31 @@ function adaptResult(
   return plan && { edit: plan, expectedGain: expectedGain + Math.min(0, plan.priorGain - edit.priorGain) }
 }
 
+function getPriority({ edit, expectedGain }: RaceResult<Candidate>): number {
+  return expectedGain + (edit.isRepair ? REPAIR_PRIORITY : 0)
+}
+
+function findNextFinalist(planner: EditPlanner, ranked: RaceResult<Candidate>[], finalists: Candidate[]) {
+  const addedIds = finalists.flatMap(({ changes }) => changes.map(({ add }) => add))
+  let best: { edit?: Candidate; priority: number } = { priority: MIN_EXPECTED_GAIN }
+  for (const result of ranked) {
+    // Adapting a result does not raise its expected gain.
+    if (getPriority(result) <= best.priority) break
+    if (result.edit.addition.cards.some(({ id }) => addedIds.includes(id))) continue
+    const adapted = adaptResult(planner, result, finalists)
+    if (adapted && getPriority(adapted) > best.priority) best = { edit: adapted.edit, priority: getPriority(adapted) }
+  }
+  return best.edit
+}
+
 /** Takes the most promising edits that can all be applied together, beginning with repairs. */
 export function selectFinalists(planner: EditPlanner, results: RaceResult<Candidate>[], maxCount: number): Candidate[] {
+  const ranked = sortDescending(results, getPriority)
   const finalists: Candidate[] = []
-  const isAdded = (cardId: string) => finalists.some(({ changes }) => changes.some(({ add }) => add === cardId))
-
   while (finalists.length < maxCount) {
-    const options = results
-      .filter(({ edit }) => !edit.addition.cards.some(({ id }) => isAdded(id)))
-      .flatMap((result) => adaptResult(planner, result, finalists) ?? [])
-    const repairs = options.filter(({ edit }) => edit.isRepair)
-    const best = maxBy(repairs.length > 0 ? repairs : options, ({ expectedGain }) => expectedGain)
-    if (!best || (!best.edit.isRepair && best.expectedGain < MIN_EXPECTED_GAIN)) break
-    finalists.push(best.edit)
+    const finalist = findNextFinalist(planner, ranked, finalists)
+    if (!finalist) break
+    finalists.push(finalist)
   }
   return finalists
 }

@@ -7,11 +7,14 @@ import { selectFinalists } from './finalists.ts'
 import { raceEdits } from './race.ts'
 import { createShortlist } from './shortlist.ts'
 
+/** More than the race takes. The others keep their prior gain, and fill in for a deck with many weak cards. */
+const SHORTLIST_SIZE = 48
+
 /** Returns card swaps with a confirmed gain: those that repair a dead card first, then by gain. */
 export async function findImprovements(study: DeckStudy, maxCount: number): Promise<Recommendation[]> {
   const { raceRounds, totalGameCount, minConfirmationGameCount } = study.budget
   const planner = createEditPlanner(study)
-  const results = await raceEdits(study, createShortlist(planner, raceRounds[0].candidateCount), raceRounds)
+  const results = await raceEdits(study, createShortlist(planner, SHORTLIST_SIZE), raceRounds)
 
   study.setStage('confirming')
   const finalists = selectFinalists(planner, results, maxCount)

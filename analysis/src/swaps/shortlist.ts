@@ -1,5 +1,5 @@
 import type { DeckEdit } from '@deck/domain/analyses'
-import { intersection, maxBy, uniqBy } from 'es-toolkit'
+import { maxBy, pull, uniqBy } from 'es-toolkit'
 import { sortDescending } from '../statistics.ts'
 import type { Candidate, EditPlanner } from './edit-planner.ts'
 
@@ -8,20 +8,16 @@ const EDITS_PER_ADDITION = 2
 const MIN_PRIOR_GAIN = -0.02
 // These spread the shortlist over different cards. Each applies once for every listed edit that shares such a card.
 const REPEATED_ADDITION_FACTOR = 0.6
-const REPEATED_REMOVAL_FACTOR = 0.9
+const REPEATED_REMOVAL_FACTOR = 0.85
 
 function getEditKey({ changes, energyTypes }: DeckEdit): string {
   return [changes.map(({ remove }) => remove).sort(), changes.map(({ add }) => add).sort(), energyTypes].join('/')
 }
 
-function getPriority(candidate: Candidate, shortlist: Candidate[]): number {
-  const countRepeats = (side: 'addition' | 'removal') =>
-    shortlist.filter((listed) => intersection(listed[side].cards, candidate[side].cards).length > 0).length
-  return (
-    (candidate.priorGain - MIN_PRIOR_GAIN) *
-    REPEATED_ADDITION_FACTOR ** countRepeats('addition') *
-    REPEATED_REMOVAL_FACTOR ** countRepeats('removal')
-  )
+function getRepeatFactor(candidate: Candidate, listed: Candidate): number {
+  const sharesCard = (side: 'addition' | 'removal') =>
+    listed[side].cards.some((card) => candidate[side].cards.includes(card))
+  return (sharesCard('addition') ? REPEATED_ADDITION_FACTOR : 1) * (sharesCard('removal') ? REPEATED_REMOVAL_FACTOR : 1)
 }
 
 /** Chooses up to `maxCount` valid edits without playing a game. */
@@ -30,14 +26,15 @@ export function createShortlist(planner: EditPlanner, maxCount: number): Candida
     .flatMap((addition) => planner.planEdits(addition, [], EDITS_PER_ADDITION))
     .filter(({ priorGain }) => priorGain > MIN_PRIOR_GAIN)
   const ranked = sortDescending(candidates, ({ priorGain }) => priorGain)
-  const remaining = new Set(uniqBy(ranked, getEditKey))
+  const remaining = uniqBy(ranked, getEditKey).map((edit) => ({ edit, priority: edit.priorGain - MIN_PRIOR_GAIN }))
 
   const shortlist: Candidate[] = []
   while (shortlist.length < maxCount) {
-    const best = maxBy([...remaining], (candidate) => getPriority(candidate, shortlist))
+    const best = maxBy(remaining, ({ priority }) => priority)
     if (!best) break
-    remaining.delete(best)
-    shortlist.push(best)
+    pull(remaining, [best])
+    shortlist.push(best.edit)
+    for (const entry of remaining) entry.priority *= getRepeatFactor(entry.edit, best.edit)
   }
   return shortlist
 }

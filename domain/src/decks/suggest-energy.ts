@@ -44,7 +44,7 @@ function listEffectTypes(effect: CardEffect | null | undefined, scriptPattern: R
 }
 
 /** Returns how well the effects of `copies` supply `card` with Energy of `type`, from 0 to 1. */
-function getSupply(card: Card, type: CostType, copies: readonly Card[], catalogue: Catalogue): number {
+export function getEnergySupply(card: Card, type: CostType, copies: readonly Card[], catalogue: Catalogue): number {
   const earlierStageNames = listEarlierStageNames(card, catalogue)
   const supplies = copies.map((source) => {
     const isOwnLine = source === card || earlierStageNames.includes(source.name)
@@ -59,7 +59,7 @@ function getSupply(card: Card, type: CostType, copies: readonly Card[], catalogu
 
 /** Returns a function that values `card` under a selection of energy types. */
 function createCardValuer(card: Card, copies: readonly Card[], catalogue: Catalogue) {
-  const supplies = new Map(ENERGY_TYPES.map((type) => [type, getSupply(card, type, copies, catalogue)]))
+  const supplies = new Map(ENERGY_TYPES.map((type) => [type, getEnergySupply(card, type, copies, catalogue)]))
   const triggerTypes = listEffectTypes(card.ability?.effect, ATTACHMENT_TRIGGER_SCRIPT)
   const weight =
     (card.isEx ? WEIGHTS.ex : 1) *

@@ -1,6 +1,6 @@
 import { createFinding, referToCards, type Finding } from '../analyses/index.ts'
 import { isBasicPokemon, type Card, type Catalogue, type EnergyType } from '../cards/index.ts'
-import type { DeckList } from '../decks/index.ts'
+import { getEnergySupply, type DeckList } from '../decks/index.ts'
 import type { Archetype } from '../meta/index.ts'
 import { countCopiesOf, listCopies } from './deck-copies.ts'
 import {
@@ -51,6 +51,28 @@ export function describeMissingEnergy(card: Card, energyTypes: EnergyType[]): Fi
   return createFinding(card.ability ? 'ability_only' : 'missing_energy', parameters)
 }
 
+function findEnergyHints(cards: Card[], energyTypes: EnergyType[], catalogue: Catalogue): DeckHints {
+  const finalStages = listFinalStages(cards, catalogue)
+  const hasAttacker = finalStages.some((card) => listPayableAttacks(card, energyTypes).length > 0)
+  const hints: DeckHints = { warnings: [], notes: [] }
+  for (const card of finalStages) {
+    const hint = describeMissingEnergy(card, energyTypes)
+    if (!hint) continue
+    const missingTypes = listMissingEnergyTypes(card.attacks, energyTypes)
+    const sources = missingTypes.flatMap(
+      (type) => cards.find((source) => getEnergySupply(card, type, [source], catalogue) > 0) ?? [],
+    )
+    if (hasAttacker && sources.length === missingTypes.length) {
+      const source = referToCopies([...new Set(sources)])
+      hints.notes.push(createFinding('energy_from_effects', { ...hint.parameters, source }))
+    } else {
+      // Many decks play a Pokémon for its Ability alone.
+      hints[hasAttacker && card.ability ? 'notes' : 'warnings'].push(hint)
+    }
+  }
+  return hints
+}
+
 function describeOpeningHand(copies: Card[], catalogue: Catalogue): Finding | null {
   const basics = copies.filter(isBasicPokemon)
   const getFinalHp = (basic: Card) =>
@@ -76,22 +98,21 @@ function describeDifference({ archetype, sharedCardCount, missingCopies, extraCo
 export function findDeckHints(deck: DeckList, archetypes: readonly Archetype[], catalogue: Catalogue): DeckHints {
   const copies = listCopies(deck, catalogue)
   const cards = [...new Set(copies)]
-  const finalStages = listFinalStages(cards, catalogue)
-  const unusedFossils = finalStages.filter((card) => card.trainerKind === 'fossil')
+  const energyHints = findEnergyHints(cards, deck.energyTypes, catalogue)
+  const unusedFossils = listFinalStages(cards, catalogue).filter((card) => card.trainerKind === 'fossil')
   const unusedCandies = cards.some((card) => card.stage === 'stage2') ? [] : cards.filter(isRareCandy)
   const nearestList = findNearestList(deck, archetypes, catalogue)
 
   const warnings = [
     ...cards.map((card) => describeMissingStages(card, cards, catalogue)),
-    ...finalStages.filter((card) => !card.ability).map((card) => describeMissingEnergy(card, deck.energyTypes)),
+    ...energyHints.warnings,
     ...unusedFossils.map((card) => createFinding('missing_evolution', { card: referToCards(card.id) })),
     ...unusedCandies.map((card) => createFinding('missing_stage_2', { card: referToCards(card.id) })),
   ]
   const notes = [
     nearestList && describeDifference(nearestList),
     describeOpeningHand(copies, catalogue),
-    // Many decks play a Pokémon for its Ability alone.
-    ...finalStages.filter((card) => card.ability).map((card) => describeMissingEnergy(card, deck.energyTypes)),
+    ...energyHints.notes,
   ]
   return { warnings: warnings.flatMap((hint) => hint ?? []), notes: notes.flatMap((hint) => hint ?? []) }
 }

@@ -12,6 +12,9 @@ const EEVEE_EX = 'A3b-056'
 const FROAKIE = 'A1-087'
 const GRENINJA = 'A1-089'
 const HELIX_FOSSIL = 'A1-216'
+const MAGNEMITE = 'A1-097'
+const MAGNETON = 'A1-098'
+const MAGNEZONE = 'A2-053'
 const POKE_BALL = 'P-A-005'
 const POTION = 'P-A-001'
 const RARE_CANDY = 'A3-144'
@@ -47,8 +50,13 @@ describe('warnings', () => {
   })
 
   test('an unpayable Pokémon with an Ability gets a note instead', () => {
-    const { warnings, notes } = findHints({ [FROAKIE]: 2, [GRENINJA]: 2, [RARE_CANDY]: 2 })
+    const { warnings, notes } = findHints({ [FROAKIE]: 2, [GRENINJA]: 2, [RARE_CANDY]: 2, [CHARMANDER]: 1 })
     expect([warnings, listCodes(notes).at(-1)]).toEqual([[], 'ability_only'])
+  })
+
+  test('a Pokémon that an effect powers gets a note instead', () => {
+    const { warnings, notes } = findHints({ [MAGNEMITE]: 2, [MAGNETON]: 2, [MAGNEZONE]: 2, [CHARMANDER]: 1 })
+    expect([warnings, listCodes(notes).at(-1)]).toEqual([[], 'energy_from_effects'])
   })
 
   test('no tier list gets one', () => {
