@@ -6,6 +6,8 @@ import { catalogue } from './support/catalogue.ts'
 import { createCheckedMatch } from './support/random-games.ts'
 import { createRandomList } from './support/random-lists.ts'
 
+const PROGRESS_INTERVAL = 20_000
+
 const { values: options } = parseArgs({
   options: {
     games: { type: 'string', default: '1000000' },
@@ -38,6 +40,7 @@ for (let pairIndex = 0; pairIndex * gamesPerPair < gameCount; pairIndex++) {
   const decks = lists.map((list) => compileDeck(list, catalogue))
   const playGame = createCheckedMatch(decks, options.player, { observer: createUsageObserver(decks) })
   for (let seed = pairIndex * gamesPerPair; seed < Math.min(gameCount, (pairIndex + 1) * gamesPerPair); seed++) {
+    if (seed > 0 && seed % PROGRESS_INTERVAL === 0) console.error(`${seed} games so far`)
     try {
       playGame(seed)
     } catch (error) {

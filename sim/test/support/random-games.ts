@@ -15,17 +15,20 @@ import { createPlayer } from '../../src/players/index.ts'
 
 const MAX_STEP_COUNT = 5000
 
+function addZone(usedSlots, zone) {
+  assert.ok((usedSlots & zone) === 0, 'a card is in two zones')
+  return usedSlots | zone
+}
+
 /** Returns the slots of `player` that are in some zone. */
 function checkZones(game, player) {
-  const zones = [game.getHand(player), game.getDeck(player), game.getDiscard(player)]
-  for (const pokemon of listBits(game.getPokemonMask(player)))
-    zones.push(game.getEvolutionStack(pokemon), game.getTools(pokemon))
-  if (game.stadium !== NONE && getCardOwner(game.stadium) === player) zones.push(getCardBit(game.stadium))
-  let usedSlots = 0
-  for (const zone of zones) {
-    assert.ok((usedSlots & zone) === 0, 'a card is in two zones')
-    usedSlots |= zone
+  let usedSlots = addZone(addZone(game.getHand(player), game.getDeck(player)), game.getDiscard(player))
+  for (let rest = game.getPokemonMask(player); rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    usedSlots = addZone(addZone(usedSlots, game.getEvolutionStack(pokemon)), game.getTools(pokemon))
   }
+  if (game.stadium !== NONE && getCardOwner(game.stadium) === player)
+    usedSlots = addZone(usedSlots, getCardBit(game.stadium))
   assert.ok(countBits(game.getHand(player)) <= 10, 'the hand exceeds 10 cards')
   assert.ok((game.getRevealedHand(player) & ~game.getHand(player)) === 0, 'a revealed card is not in the hand')
   return usedSlots
