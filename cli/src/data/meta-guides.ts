@@ -28,7 +28,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'hoopa-ex-b4-mega-absol-ex-b1': {
     keyCards: ['Hoopa ex', 'Mega Absol ex', 'Darkrai ex', 'Cyrus', 'Deceptive Needle'],
     strategy:
-      'Nothing needs to evolve, so attack from your first Energy. Shadow Bullet hits for 30 and marks a Benched Pokémon with 20, which lets Cyrus pull it in for Dynamite Punch. Deceptive Needle and Darkrai ex add 10 and 20 without attacking. Use Mega Absol ex to strip Supporters from an opponent who is still setting up. All four Pokémon are ex and weak to Grass.',
+      'Open with Hoopa ex and attack from your first Energy. Shadow Bullet hits for 30 and marks a Benched Pokémon with 20, which lets Cyrus pull it in for Dynamite Punch. Deceptive Needle and Darkrai ex add 10 and 20 without attacking. Use Mega Absol ex to strip Supporters from an opponent who is still setting up. All four Pokémon are ex and weak to Grass.',
   },
   'suicune-ex-a4a-baxcalibur-b2a': {
     keyCards: ['Suicune ex', 'Baxcalibur', 'Chien-Pao ex', 'Rare Candy', 'Eviolite'],
@@ -38,7 +38,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'mega-altaria-ex-b1-greninja-a1': {
     keyCards: ['Mega Altaria ex', 'Greninja', 'Chingling', 'Rare Candy', 'Lucky Egg'],
     strategy:
-      'Start with Chingling. Its free attack locks the opponent out of Items while your Energy goes to Swablu, and Lucky Egg refills your hand when an attack knocks it out. Use Rare Candy to reach Greninja, which stays on the Bench and places 20 damage a turn. With a full Bench, Mega Harmony hits for 130 on two Energy. Cyrus pulls in whatever Greninja has softened.',
+      'Chingling buys time: its free attack locks the opponent out of Items while your Energy goes to Swablu, and Lucky Egg refills your hand when an attack knocks it out. Use Rare Candy to reach Greninja, which stays on the Bench and places 20 damage a turn. With a full Bench, Mega Harmony hits for 130 on two Energy. Cyrus pulls in whatever Greninja has softened.',
   },
   'umbreon-c1-hydreigon-b1': {
     keyCards: ['Umbreon', 'Hydreigon', 'Eevee', 'Mega Sableye ex', 'Deceptive Needle'],
@@ -58,17 +58,17 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'mega-greninja-ex-c1-greninja-ex-b1': {
     keyCards: ['Mega Greninja ex', 'Greninja ex', 'Greninja', 'Frogadier', 'Suicune ex'],
     strategy:
-      'Draw with Suicune ex and leave a Bench space open: evolving into Frogadier fetches the second one from your deck. Make one a Greninja for 20 damage a turn anywhere, and the other your attacker. Mega Greninja ex deals 100 for two Energy and stops its target from retreating, which pairs well with Cyrus. Greninja ex swaps out a damaged Active Pokémon for free. Every Pokémon here is weak to Lightning.',
+      'Open with Suicune ex, which draws cards and takes about half of your points. Leave a Bench space open: evolving into Frogadier fetches the second one from your deck. Make one a Greninja for 20 damage a turn anywhere, and the other your attacker. Mega Greninja ex deals 100 for two Energy and stops its target from retreating, which pairs well with Cyrus. Greninja ex swaps out a damaged Active Pokémon for free. Every Pokémon here is weak to Lightning.',
   },
   'giratina-ex-c1-dragonair-b4': {
     keyCards: ['Giratina ex', 'Dragonair', 'Rainbow Cave', 'Drampa', 'Dratini'],
     strategy:
-      'Use the discard pile as an Energy store. Rainbow Cave discards the Energy in your Energy Zone and gives you the next one, and each Benched Dragonair returns one a turn to your Active Dragon. That finds both Grass and Psychic for Dragon Impact, and replaces the two Energy it discards so that Giratina ex can deal 140 again. Drampa attacks early with any two Energy. Protect Dragonair, which has only 80 HP.',
+      'Use the discard pile as an Energy store. Rainbow Cave discards the Energy in your Energy Zone and gives you the next one, and each Benched Dragonair returns one a turn to your Active Dragon. That finds both Grass and Psychic for Dragon Impact, and replaces the two Energy it discards so that Giratina ex can deal 140 again. Until then, attack with Slash or with Drampa. Keep Dratini out of the Active Spot: Dragonair has only 80 HP.',
   },
   'greninja-ex-b1-mega-greninja-ex-c1': {
     keyCards: ['Greninja ex', 'Mega Greninja ex', 'Frogadier', 'Suicune ex', 'Soothing Shore'],
     strategy:
-      'Suicune ex draws while one Frogadier fetches the other, so keep a Bench space free. Then rotate attackers: Greninja ex and Mega Greninja ex both deal 100 for two Energy, and Shifting Stream moves the damaged one to the Bench without discarding Energy. Soothing Shore heals it 20 a turn there. The list has one copy of each Stage 2, so use May to look for the one you need. Every Pokémon here is weak to Lightning.',
+      'Suicune ex draws and takes the early points while one Frogadier fetches the other, so keep a Bench space free. Then rotate attackers: Greninja ex and Mega Greninja ex both deal 100 for two Energy, and Shifting Stream moves the damaged one to the Bench without discarding Energy. Soothing Shore heals it 20 a turn there. The list has one copy of each Stage 2, so use May to look for the one you need. Every Pokémon here is weak to Lightning.',
   },
   'mega-lucario-ex-b3-lucario-a2': {
     keyCards: ['Mega Lucario ex', 'Lucario', 'Riolu', 'Korrina', 'Arena of Antiquity'],
@@ -83,7 +83,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'mega-manectric-ex-b2b-heliolisk-b4': {
     keyCards: ['Mega Manectric ex', 'Heliolisk', 'Clemont', "Clemont's Backpack", 'Training Area'],
     strategy:
-      "Take the first point with Heliolisk, which deals 40 for one Energy and 10 to every Benched Pokémon. Clemont finds it along with Clemont's Backpack, which adds 20 to each of those hits. Mega Manectric ex then grows with your score: 80 damage at no points, 110 at one and 140 at two. It retreats for free, and the spread damage lets Cyrus choose its target.",
+      "Open with Helioptile and take the first point with Heliolisk, which deals 40 for one Energy and 10 to every Benched Pokémon. Clemont finds it along with Clemont's Backpack, which adds 20 to each of those hits. Mega Manectric ex then grows with your score: 80 damage at no points, 110 at one and 140 at two. It retreats for free, and the spread damage lets Cyrus choose its target.",
   },
   'mega-mewtwo-x-ex-mew-ex-c1': {
     keyCards: ['Mega Mewtwo X ex', 'Mew ex', 'Peculiar Plaza', 'Eviolite', 'Korrina'],
@@ -98,7 +98,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'mega-sceptile-ex-b3-greninja-a1': {
     keyCards: ['Mega Sceptile ex', 'Greninja', 'Pheromosa', 'Rare Candy', 'Furfrou'],
     strategy:
-      'Lead with Furfrou or Pheromosa while Treecko collects two Energy, and spend your first Rare Candy on Mega Sceptile ex. Terminating Tail deals 130 and Poisons, and your Energy for the turn replaces the one it discards. With Poison and 20 from Greninja, that is 160 before the opponent moves. Bench damage from Pheromosa, Grovyle and Greninja sets up Cyrus. Fire attackers are the main threat.',
+      'Lead with Pheromosa, or else Furfrou, while Treecko collects two Energy, and spend your first Rare Candy on Mega Sceptile ex. Terminating Tail deals 130 and Poisons, and your Energy for the turn replaces the one it discards. With Poison and 20 from Greninja, that is 160 before the opponent moves. Bench damage from Pheromosa, Grovyle and Greninja sets up Cyrus. Fire attackers are the main threat.',
   },
   'mega-mewtwo-x-ex-c1-mega-diancie-ex-b3b': {
     keyCards: ['Mega Mewtwo X ex', 'Mega Diancie ex', 'Carbink', 'Peculiar Plaza', 'Eviolite'],
@@ -113,7 +113,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'lopunny-raboot-c1': {
     keyCards: ['Lopunny', 'Raboot', 'Azumarill', 'Sightseer', 'Lisia'],
     strategy:
-      'Each Raboot in play gives Rabbit Jumping three more coins. For one Energy, Lopunny averages 100 damage with one Raboot and 160 with two; Azumarill needs two Energy and averages 150 or 240. Lisia finds Buneary and Scorbunny, and Sightseer finds their evolutions. Every Pokémon gives up only 1 point, so you can afford to trade attackers, but keep Raboot on the Bench.',
+      'Each Raboot in play gives Rabbit Jumping three more coins. For one Energy, Lopunny averages 100 damage with one Raboot and 160 with two; Azumarill needs two Energy and averages 150 or 240. Lisia finds Buneary and Scorbunny, and Sightseer finds their evolutions. Every Pokémon gives up only 1 point, so you can afford to trade attackers, but open with Buneary or Marill and keep Scorbunny and Raboot on the Bench.',
   },
   'umbreon-c1-mega-absol-ex-b1': {
     keyCards: ['Umbreon', 'Mega Absol ex', 'Eevee', 'Deceptive Needle', 'Sabrina'],
@@ -143,7 +143,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'hoopa-ex-b4-mega-sableye-ex-b3b': {
     keyCards: ['Hoopa ex', 'Mega Sableye ex', 'Darkrai ex', 'Cyrus', 'Deceptive Needle'],
     strategy:
-      'Hoopa ex attacks for one Energy and damages the Bench, which gives both copies of Cyrus a target. Deceptive Needle and Darkrai ex add damage outside your attack. When their main attacker arrives, answer with Mega Sableye ex: it deals 80, and hitting it back costs them 40. Play Mars when they are a point from winning to leave them one card. All four Pokémon are weak to Grass.',
+      'Open with Hoopa ex. It attacks for one Energy and damages the Bench, which gives both copies of Cyrus a target. Deceptive Needle and Darkrai ex add damage outside your attack. When their main attacker arrives, answer with Mega Sableye ex: it deals 80, and hitting it back costs them 40. Play Mars when they are a point from winning to leave them one card. All four Pokémon are weak to Grass.',
   },
   'mega-skarmory-ex-c1-mantyke-a4a': {
     keyCards: ['Mega Skarmory ex', 'Mantyke', 'Will', 'Metal Core Barrier', 'Soothing Shore'],
@@ -158,7 +158,7 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
   'miraidon-ex-b3a-magnezone-b1a': {
     keyCards: ['Miraidon ex', 'Magnezone', 'Magneton', 'Zeraora', 'Professor Turo'],
     strategy:
-      'Build up Energy anywhere: Zeraora gains one after your first turn, and each Magneton gains one every turn. Keep Miraidon ex in hand and a Bench space free until it can take a knockout. It enters the Active Spot with all your Energy and deals 160 with seven. The second copy can take that Energy over, and Professor Turo then removes the damaged one. Every Pokémon here is weak to Fighting.',
+      'Open with Zeraora, never Miraidon ex if you can help it. Zeraora gains an Energy after your first turn, and each Magneton gains one every turn. Keep Miraidon ex in hand and a Bench space free until it can take a knockout. It enters the Active Spot with all your Energy and deals 160 with seven. The second copy can take that Energy over, and Professor Turo then removes the damaged one. Every Pokémon here is weak to Fighting.',
   },
   'dragonair-mega-rayquaza-ex-b4': {
     keyCards: ['Dragonair', 'Mega Rayquaza ex', 'Rainbow Cave', 'Drampa', 'Dratini'],

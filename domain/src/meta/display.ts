@@ -1,5 +1,5 @@
 import type { Card, Catalogue } from '../cards/index.ts'
-import type { Archetype, MetaResults } from './meta.ts'
+import type { Archetype, Meta, MetaResults } from './meta.ts'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -13,6 +13,15 @@ export function countDaysBetween(start: string, end: string): number {
 
 export function getResultAgeDays({ lastResultDate }: Pick<MetaResults, 'lastResultDate'>, now: Date): number {
   return Math.max(0, countDaysBetween(lastResultDate, now.toISOString()))
+}
+
+/** Returns the position of an archetype within its tier, starting at 1. */
+export function getRankInTier({ id, tier }: Archetype, { archetypes }: Meta): number {
+  return archetypes.filter((archetype) => archetype.tier === tier).findIndex((archetype) => archetype.id === id) + 1
+}
+
+export function hasUnknownCards({ decklist }: Archetype, catalogue: Catalogue): boolean {
+  return decklist.some(({ cardId }) => !catalogue.findCard(cardId))
 }
 
 export function joinTitleNames(cardNames: readonly string[]): string {

@@ -1,11 +1,12 @@
 import { getCatalogue } from '@deck/contract/catalogue'
 import { getMeta } from '@deck/contract/meta'
-import { createCatalogue, type CatalogueData } from '@deck/domain/cards'
-import type { Meta } from '@deck/domain/meta'
+import { createCatalogue, getArtworkUrl, type CatalogueData } from '@deck/domain/cards'
+import { hasUnknownCards, type Meta } from '@deck/domain/meta'
 import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useEffect, useMemo, useState, type PropsWithChildren } from 'react'
 import { createQueryClient } from '../../services/query-client.ts'
 import { useServices, type Services } from '../../services/services.ts'
+import { ArtworkUrlContext } from '../../ui/index.ts'
 import { bundledCatalogue, CatalogueContext } from '../catalogue/use-catalogue.ts'
 import { bundledMeta, MetaContext } from '../meta/use-meta.ts'
 import { loadContentStore, type ContentStore } from './content-store.ts'
@@ -52,11 +53,18 @@ function ContentScope({ stores, children }: PropsWithChildren<{ stores: ContentS
     () => ({ checkedAt, hasCheckFailed, refreshContent }),
     [checkedAt, hasCheckFailed, refreshContent],
   )
+  const findArtworkUrl = useCallback((printingId: string) => getArtworkUrl(printingId, catalogue), [catalogue])
+
+  useEffect(() => {
+    if (meta.archetypes.some((archetype) => hasUnknownCards(archetype, catalogue))) void refreshContent()
+  }, [meta, catalogue, refreshContent])
 
   return (
     <CatalogueContext value={catalogue}>
       <MetaContext value={meta}>
-        <ContentStatusContext value={status}>{children}</ContentStatusContext>
+        <ContentStatusContext value={status}>
+          <ArtworkUrlContext value={findArtworkUrl}>{children}</ArtworkUrlContext>
+        </ContentStatusContext>
       </MetaContext>
     </CatalogueContext>
   )

@@ -6,12 +6,14 @@ const COLUMN_COUNT = 5
 
 interface DeckCardGridProps {
   entries: DeckEntry[]
+  /** The copies that the player lacks, by playable card. */
+  missingEntries?: DeckEntry[]
   onPressCard?(cardId: string): void
   accessibilityHint?: string
 }
 
 /** A whole deck as small card faces. */
-export function DeckCardGrid({ entries, onPressCard, accessibilityHint }: DeckCardGridProps) {
+export function DeckCardGrid({ entries, missingEntries, onPressCard, accessibilityHint }: DeckCardGridProps) {
   const catalogue = useCatalogue()
   const width = useCardWidth(COLUMN_COUNT)
   return (
@@ -25,6 +27,7 @@ export function DeckCardGrid({ entries, onPressCard, accessibilityHint }: DeckCa
           card={catalogue.findCard(cardId)}
           printing={catalogue.findPrinting(cardId)}
           copies={count}
+          missingCount={missingEntries?.find((entry) => entry.cardId === catalogue.findCard(cardId)?.id)?.count}
           onPress={onPressCard}
           accessibilityHint={accessibilityHint}
         />

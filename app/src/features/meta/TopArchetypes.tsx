@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/index.ts'
 import { CardToken, EnergyPip, ListPanel, ListRow, Row, Section, spacing, Text, TierBadge } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { openArchetype, openTierList } from './archetype-route.ts'
+import { ResultsWarning } from './ResultsSource.tsx'
 import { useArchetypeTitle } from './use-archetype-title.ts'
 import { useMeta } from './use-meta.ts'
 import { useResultDates } from './use-result-dates.ts'
@@ -56,6 +57,7 @@ export function TopArchetypes() {
       <Text variant="caption" color="text3" align="center">
         {t('source.summary', { source: sourceName, dates })}
       </Text>
+      <ResultsWarning />
     </Section>
   )
 }

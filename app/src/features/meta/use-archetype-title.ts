@@ -1,3 +1,4 @@
+import { cleanDeckName, MAX_DECK_NAME_LENGTH } from '@deck/domain/decks'
 import { findTitleCards, joinTitleNames, type Archetype } from '@deck/domain/meta'
 import { useTranslation } from 'react-i18next'
 import { useCardName, useFormat } from '../../i18n/index.ts'
@@ -15,6 +16,7 @@ export function useArchetypeTitle(archetype: Archetype) {
   const labelKey = archetype.matchCount > 0 ? 'archetypeLabel' : 'archetypeLabelNoResults'
   return {
     name,
+    deckName: cleanDeckName(name.length > MAX_DECK_NAME_LENGTH ? title : name),
     title,
     subtitle: partnerName && t('partner', { name: partnerName }),
     accessibilityLabel: t(labelKey, { name, tier: archetype.tier, winRate: formatPercent(archetype.winRate) }),
