@@ -65,9 +65,9 @@ test("Radar lists a deck's missing cards and wants them in one tap", async ({ pa
 
   await page.goto('/trade?tab=radar')
   await expect(page.getByTestId('missing-card')).toHaveText([
-    /Zapdos ex.*need 1.*1 player offers it.*5,000 Shinedust/,
-    /Pikachu ex.*need 2.*No offers yet/,
-    /Poké Ball.*need 1/,
+    /Zapdos ex.*need\s1.*1 player offers it.*5,000 Shinedust/,
+    /Pikachu ex.*need\s2.*No offers yet/,
+    /Poké Ball.*need\s1/,
   ])
   await clickButton(page, /^Want all/)
   await expect(page.getByText('Added to your wants')).toBeVisible()

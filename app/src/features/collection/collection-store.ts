@@ -77,8 +77,9 @@ export function createCollectionStore({ userId, api, deviceStorage }: Collection
   }
 
   async function runSync(): Promise<void> {
-    const knownRevision = store.state.getState().revision ?? undefined
-    const { copies, revision } = await api.call(getCollection, { query: { knownRevision } })
+    const knownRevision = store.state.getState().revision
+    const query = knownRevision === null ? {} : { knownRevision }
+    const { copies, revision } = await api.call(getCollection, { query })
     if (copies) await updateData((data) => applyDownload(data, copies, revision))
 
     const { outbox } = store.state.getState()
