@@ -1,8 +1,10 @@
-import { createSimulationEngine, type AnalysisEngine } from '@deck/analysis'
+import { createSimulationEngine, getDataVersion, type AnalysisData, type AnalysisEngine } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { loadAnalysisData } from '../features/analyses/analysis-data.ts'
 import { createFeedJobs, type FeedDependencies } from '../features/tournaments/jobs.ts'
 import { startWorker, type Worker, type WorkerDependencies } from './start-worker.ts'
+
+const DATA_CHECK_INTERVAL_MS = 30_000
 
 /** Starts a worker whose analyses run on the simulation engine. `threadCount` defaults to one per core. */
 export async function startSimulationWorker(
@@ -13,13 +15,29 @@ export async function startSimulationWorker(
   const pool = createGamePool({ threadCount })
   const engine = createSimulationEngine(pool)
   let isStopped = false
-  // Calibrates in the background. After a failure the first analysis calibrates instead.
-  const calibration = engine.prepare(await loadAnalysisData(deps)).catch((error) => {
-    if (!isStopped) deps.logger.warn({ err: error }, 'Engine calibration failed')
-  })
+  let preparation: { dataVersion: string; done: Promise<void> } | undefined
+
+  /** Runs once for each data version and outlives an analysis timeout. After a failure, the analysis prepares instead. */
+  function prepareEngine({ catalogue, meta, evidence }: AnalysisData): Promise<void> {
+    const data = { catalogue, meta, evidence }
+    const dataVersion = getDataVersion(data)
+    if (preparation?.dataVersion !== dataVersion)
+      preparation = { dataVersion, done: engine.prepare(data).catch(logFailure) }
+    return preparation.done
+  }
+
+  function logFailure(error: unknown): void {
+    if (!isStopped) deps.logger.warn({ err: error }, 'Engine preparation failed')
+  }
+
+  void prepareEngine(await loadAnalysisData(deps))
+  const dataCheckTimer = setInterval(
+    () => loadAnalysisData(deps).then(prepareEngine, logFailure),
+    DATA_CHECK_INTERVAL_MS,
+  )
   const analysisEngine: AnalysisEngine = {
     async analyse(request) {
-      await calibration
+      await prepareEngine(request)
       return engine.analyse(request)
     },
   }
@@ -28,6 +46,7 @@ export async function startSimulationWorker(
   return {
     async stop() {
       isStopped = true
+      clearInterval(dataCheckTimer)
       await worker.stop()
       await pool.close()
     },
