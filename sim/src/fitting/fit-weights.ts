@@ -1,12 +1,15 @@
 import type { CompiledDeck } from '../engine/compiled-card.ts'
 import { RandomSource } from '../engine/random.ts'
-import { compileWeights, type NetworkWeights } from '../players/evaluation/network.ts'
+import { compileWeights, UNIT_BLOCK_SIZE, type NetworkWeights } from '../players/evaluation/network.ts'
 import { PositionBuffer } from './position-buffer.ts'
 import { playTrainingGames } from './self-play.ts'
 import { Trainer } from './trainer.ts'
 
-const GAMES_PER_PAIR = 8
-const BUFFER_ROUND_COUNT = 30
+const UNIT_COUNT = 3 * UNIT_BLOCK_SIZE
+/** Of the first round. It falls linearly over the rounds. */
+const LEARNING_RATE = 0.001
+const GAMES_PER_PAIR = 2
+const BUFFER_ROUND_COUNT = 100
 const TYPICAL_POSITIONS_PER_GAME = 10
 /** How often each position is learned from, on average. */
 const REPLAY_RATIO = 4
@@ -17,8 +20,6 @@ export interface FitOptions {
   initialWeights: NetworkWeights
   roundCount: number
   gamesPerRound: number
-  /** Of the first round. It falls linearly over the rounds. */
-  learningRate: number
   seed: number
 }
 
@@ -27,13 +28,13 @@ export interface FitRound {
   meanSquaredError: number
 }
 
-export function createEmptyWeights(unitCount: number): NetworkWeights {
-  return { biases: Array<number>(unitCount).fill(0), outputs: Array<number>(unitCount).fill(0), inputs: {} }
+export function createEmptyWeights(): NetworkWeights {
+  return { biases: Array<number>(UNIT_COUNT).fill(0), outputs: Array<number>(UNIT_COUNT).fill(0), inputs: {} }
 }
 
 /** Fits the evaluation by temporal-difference learning. Each round plays games with the weights of the round before. */
 export function* fitWeights(options: FitOptions): Generator<FitRound> {
-  const { deckGroups, initialWeights, roundCount, gamesPerRound, learningRate, seed } = options
+  const { deckGroups, initialWeights, roundCount, gamesPerRound, seed } = options
   const random = new RandomSource()
   random.reset(seed)
   const pickRandom = <Element>(elements: readonly Element[]) => elements[random.nextBelow(elements.length)]!
@@ -49,7 +50,7 @@ export function* fitWeights(options: FitOptions): Generator<FitRound> {
     }
     if (round === 0) trainer.prepare(buffer)
     const positionCount = REPLAY_RATIO * (buffer.addedCount - previousCount)
-    const meanSquaredError = trainer.train(buffer, positionCount, learningRate * (1 - round / roundCount))
+    const meanSquaredError = trainer.train(buffer, positionCount, LEARNING_RATE * (1 - round / roundCount))
     yield { weights: trainer.exportWeights(), meanSquaredError }
   }
 }

@@ -1,2 +1,2 @@
-export { UNIT_BLOCK_SIZE, type NetworkWeights } from '../players/evaluation/network.ts'
+export type { NetworkWeights } from '../players/evaluation/network.ts'
 export { createEmptyWeights, fitWeights } from './fit-weights.ts'

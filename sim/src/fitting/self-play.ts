@@ -13,11 +13,11 @@ import { StandardPlayer } from '../players/standard-player.ts'
 import type { PositionBuffer } from './position-buffer.ts'
 
 /** The λ of TD(λ): the share of a target that comes from later targets and not from the next evaluation. */
-const TRACE_DECAY = 0.6
+const TRACE_DECAY = 0.5
 /** Shrinks an edge by each turn that it takes, so that the player who is ahead makes progress. */
 const DISCOUNT = 0.99
 /** One decision in this many is random, so that the network also sees the positions that it avoids. */
-const EXPLORATION_INTERVAL = 25
+const EXPLORATION_INTERVAL = 40
 
 interface Position {
   features: Int32Array

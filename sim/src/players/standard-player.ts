@@ -1,12 +1,4 @@
-import {
-  ActionKind,
-  ActionList,
-  createAction,
-  getActionCard,
-  getActionKind,
-  getActionTarget,
-  type Action,
-} from '../engine/actions.ts'
+import { ActionKind, ActionList, createAction, getActionCard, getActionKind, type Action } from '../engine/actions.ts'
 import { applyAction } from '../engine/apply-action.ts'
 import { getLowestBit } from '../engine/bits.ts'
 import { NONE } from '../engine/indices.ts'
@@ -19,10 +11,9 @@ import type { Game } from '../engine/state/game.ts'
 import { Evaluator, WIN } from './evaluation/evaluator.ts'
 import type { CompiledWeights } from './evaluation/network.ts'
 import type { Player } from './player.ts'
-import { ActionRole, Stage } from './search/action-stages.ts'
+import { Stage } from './search/action-stages.ts'
+import { END_TURN } from './search/lookahead.ts'
 import { TurnPlanner } from './search/turn-planner.ts'
-
-const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
 
 /** Plans its own turn, and leaves everything after it to a fitted evaluation. */
 export class StandardPlayer implements Player {
@@ -55,7 +46,7 @@ export class StandardPlayer implements Player {
     this.loadRoot(game)
     if (this.plannedTurn !== game.turn) this.planner.reset()
     this.plannedTurn = game.turn
-    return this.useAbilityBeforeEvolving(this.planner.chooseAction(actions), actions)
+    return this.planner.chooseAction(actions)
   }
 
   /** Gives the planner the game as the deciding player knows it. The sample is the same throughout a turn. */
@@ -103,21 +94,6 @@ export class StandardPlayer implements Player {
       if (getActionKind(action) === ActionKind.PlayCard && getActionCard(action) === card) return action
     }
     return NONE
-  }
-
-  /** Returns the use of an Ability that `action` would replace by evolving its Pokémon, or else `action`. */
-  private useAbilityBeforeEvolving(action: Action, actions: ActionList): Action {
-    const { classifier } = this.planner
-    if (classifier.getStage(action) !== Stage.Evolve) return action
-    for (let index = 0; index < actions.count; index++) {
-      const other = actions.get(index)
-      if (getActionKind(other) !== ActionKind.UseAbility || getActionTarget(other) !== getActionTarget(action)) continue
-      const { role, endsTurn, selfDamage } = this.evaluator.profiles[getActionCard(other)]!.card
-      if ((role !== ActionRole.Charge && role !== ActionRole.Damage) || endsTurn || selfDamage > 0) continue
-      this.plannedTurn = NONE
-      return other
-    }
-    return action
   }
 
   /** The Bench is filled in the first turn, when the opponent's Pokémon are known, unless they can attack before. */

@@ -1,7 +1,6 @@
 import { countBits, getLowestBit } from '../../engine/bits.ts'
-import { getCardOwner, NONE, Stat } from '../../engine/indices.ts'
+import { getCardOwner, NONE } from '../../engine/indices.ts'
 import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
-import { hasStat } from '../../engine/rules/passives.ts'
 import { getDiscardHolder } from '../../engine/state/board-state.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Feature as ImportedFeature, HAND_FEATURE_OFFSET } from './feature-names.ts'
@@ -38,21 +37,18 @@ function measureHpToLose(side: SideOutlook, bench: number, neededPoints: number)
 
 export function writePlayerFeatures(features: FeatureInputs, game: Game, side: SideOutlook): void {
   const { player } = side
-  const active = side.active.pokemon
   const benchCount = countBits(game.getBenchMask(player))
-  const isLocked = hasStat(game, active, Stat.cannotPlayTrainers)
   features.set(Feature.hasOnePoint, game.getPoints(player) === 1 ? 1 : 0)
   features.set(Feature.hasTwoPoints, game.getPoints(player) === 2 ? 1 : 0)
   features.set(Feature.hasEmptyBench, benchCount === 0 ? 1 : 0)
-  features.set(Feature.hasFullBench, benchCount === 3 ? 1 : 0)
   features.set(Feature.benchCount, benchCount)
   features.set(
     Feature.discardedEnergy,
     side.recyclesEnergy ? Math.min(3, game.getEnergyTotal(getDiscardHolder(player))) : 0,
   )
   features.set(Feature.ownsStadium, game.stadium !== NONE && getCardOwner(game.stadium) === player ? 1 : 0)
-  features.set(Feature.itemLock, isLocked || hasStat(game, active, Stat.cannotPlayItems) ? 1 : 0)
-  features.set(Feature.supporterLock, isLocked || hasStat(game, active, Stat.cannotPlaySupporters) ? 1 : 0)
+  features.set(Feature.itemLock, side.odds.canPlayItems ? 0 : 1)
+  features.set(Feature.supporterLock, side.odds.canPlaySupporters ? 0 : 1)
 }
 
 export function writeHandFeatures(features: FeatureInputs, odds: HandOdds): void {
@@ -69,7 +65,6 @@ export function writeActiveFeatures(features: FeatureInputs, game: Game, side: S
   const isDecisive = active.points + game.getPoints(side.player ^ 1) >= POINTS_TO_WIN
   const missingEnergy = Math.max(active.missingEnergy, reserve?.missingEnergy ?? 0)
   features.set(Feature.activeHp, active.hp)
-  features.set(Feature.activeLowHp, Math.max(0, 70 - active.hp))
   features.set(Feature.activeDamageTaken, active.maxHp - active.hp)
   features.set(Feature.activeIsEx, active.points > 1 ? 1 : 0)
   features.set(Feature.activeIsMega, active.points > 2 ? 1 : 0)
@@ -78,10 +73,10 @@ export function writeActiveFeatures(features: FeatureInputs, game: Game, side: S
   features.set(Feature.activeEnergy, active.usefulEnergy)
   features.set(Feature.activeMissingEnergy, active.missingEnergy)
   features.set(Feature.activePotential, active.potential)
-  features.set(Feature.activeDamageNow, active.damageByTurns[0]!)
   features.set(Feature.activeDamageInTwo, active.damageByTurns[2]!)
-  features.set(Feature.activeDamageInFour, active.damageByTurns[4]!)
   features.set(Feature.activeEffectWorth, active.nextAttack?.effectWorth ?? 0)
+  features.set(Feature.activeEnergyLoss, active.nextAttack?.energyLoss ?? 0)
+  features.set(Feature.activeAttackDenial, active.nextAttack?.denial ?? 0)
   features.set(Feature.activeCharge, Math.min(active.nextAttack?.charge ?? 0, 10 * missingEnergy))
   features.set(Feature.activeEvolutionChance, active.evolutionChance)
   features.set(Feature.activeHpGain, active.expectedHpGain)
@@ -89,21 +84,14 @@ export function writeActiveFeatures(features: FeatureInputs, game: Game, side: S
   features.set(Feature.activeSupport, side.activeSupport)
   features.set(Feature.activeCounterDamage, side.counterDamage)
   features.set(Feature.activeConditionDamage, side.conditionDamage)
-  features.set(Feature.retreatCost, side.retreatCost)
   features.set(Feature.retreatShortfall, Math.max(0, side.retreatCost - active.energy))
 }
 
 export function writeReserveFeatures(features: FeatureInputs, { reserve, servedMask }: SideOutlook): void {
   features.set(Feature.reserveHp, reserve?.hp ?? 0)
-  features.set(Feature.reservePoints, reserve?.points ?? 0)
-  features.set(Feature.reserveEnergy, reserve?.usefulEnergy ?? 0)
-  features.set(Feature.reserveMissingEnergy, reserve?.missingEnergy ?? 0)
   features.set(Feature.reservePotential, reserve?.potential ?? 0)
-  features.set(Feature.reserveDamageNow, reserve?.damageByTurns[0] ?? 0)
   features.set(Feature.reserveDamageInOne, reserve?.damageByTurns[1] ?? 0)
   features.set(Feature.reserveDamageInTwo, reserve?.damageByTurns[2] ?? 0)
-  features.set(Feature.reserveDamageInFour, reserve?.damageByTurns[4] ?? 0)
-  features.set(Feature.reserveEvolutionChance, reserve?.evolutionChance ?? 0)
   features.set(Feature.reserveHasTool, reserve === null ? 0 : (servedMask >> reserve.pokemon) & 1)
 }
 
@@ -112,7 +100,6 @@ export function writeBenchFeatures(features: FeatureInputs, game: Game, side: Si
   let hp = 0
   let extraPoints = 0
   let energy = 0
-  let potential = 0
   let hpGain = 0
   let retreatShortfall = 0
   let progress = 0
@@ -122,7 +109,6 @@ export function writeBenchFeatures(features: FeatureInputs, game: Game, side: Si
     hp += outlook.hp
     extraPoints += outlook.points - 1
     energy += outlook.usefulEnergy
-    potential += outlook.potential
     hpGain += outlook.expectedHpGain
     retreatShortfall += Math.max(0, outlook.card.retreatCost - outlook.energy)
     if (outlook.hp === outlook.maxHp) continue
@@ -132,7 +118,6 @@ export function writeBenchFeatures(features: FeatureInputs, game: Game, side: Si
   features.set(Feature.benchHp, hp)
   features.set(Feature.benchExtraPoints, extraPoints)
   features.set(Feature.benchEnergy, energy)
-  features.set(Feature.benchPotential, potential)
   features.set(Feature.benchHpGain, hpGain)
   features.set(Feature.benchRetreatShortfall, retreatShortfall)
   features.set(Feature.benchProgress, progress)
@@ -162,7 +147,6 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
   }
   features.set(Feature.spareEnergy, spareEnergy)
   features.set(Feature.stageCount, stageCount)
-  features.set(Feature.bestPotential, Math.max(side.active.potential, side.reserve?.potential ?? 0))
   features.set(Feature.bestDamageInTwo, bestDamageInTwo)
   features.set(Feature.durablePower, durablePower)
   features.set(Feature.expectedSupport, expectedSupport)
@@ -185,18 +169,14 @@ export function writeThreatFeatures(
 ): void {
   const survivalChance = CERTAIN - counterThreat.knockOutChance
   features.set(Feature.attackDenial, CERTAIN - threat.attackChance)
-  features.set(Feature.switchChance, threat.switchChance)
   features.set(Feature.activeDamage, threat.activeDamage)
   features.set(Feature.bestDamage, Math.min(threat.bestDamage, defender.hp))
   features.set(Feature.damageShare, Math.min(16, ((16 * threat.bestDamage) / defender.hp) | 0) * defender.points)
-  features.set(Feature.needsAtMostTwoHits, 2 * threat.bestDamage >= defender.hp ? 1 : 0)
   features.set(Feature.activeKnockOutChance, threat.activeKnockOutChance)
   features.set(Feature.knockOutChance, threat.knockOutChance)
   features.set(Feature.knockOutPoints, threat.knockOutChance * defender.points)
   features.set(Feature.knockOutPotential, scaleByChance(defender.potential, threat.knockOutChance))
-  features.set(Feature.benchKnockOutChance, threat.benchKnockOutChance)
   features.set(Feature.benchTargetPoints, threat.benchTargetPoints)
-  features.set(Feature.exposedPoints, threat.exposedPoints)
   features.set(Feature.winChance, threat.winChance)
   features.set(Feature.survivingKnockOutPoints, scaleByChance(threat.knockOutChance * defender.points, survivalChance))
   const winChance = scaleByChance(threat.winChance, Math.max(survivalChance, threat.benchKnockOutChance))

@@ -1,5 +1,6 @@
 import { countBits } from '../../engine/bits.ts'
-import { SLOTS_PER_PLAYER } from '../../engine/indices.ts'
+import { SLOTS_PER_PLAYER, Stat } from '../../engine/indices.ts'
+import { hasStat } from '../../engine/rules/passives.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role } from '../profiles/card-profile.ts'
 
@@ -34,6 +35,8 @@ export class HandOdds {
   drawCount = 0
   /** Whether the latest update changed the expected hand. */
   hasChanged = true
+  canPlayItems = true
+  canPlaySupporters = true
 
   constructor(groupSlots: Int32Array) {
     this.groupSlots = groupSlots
@@ -50,6 +53,10 @@ export class HandOdds {
     this.poolSlots = poolSlots
     this.unknownCount = unknownCount
     if (this.hasChanged) this.poolSize = countBits(poolSlots)
+    const active = game.getActive(player)
+    const canPlayTrainers = !hasStat(game, active, Stat.cannotPlayTrainers)
+    this.canPlayItems = canPlayTrainers && !hasStat(game, active, Stat.cannotPlayItems)
+    this.canPlaySupporters = canPlayTrainers && !hasStat(game, active, Stat.cannotPlaySupporters)
     // The cards that a player has kept are less often the ones that they need.
     const drawCount = player === game.turnPlayer ? (3 * this.unknownCount + 5) >> 2 : this.unknownCount + 1
     this.drawCount = drawCount + ((this.knownSlots & this.groupSlots[Role.Draw]!) === 0 ? 0 : 2)
@@ -63,8 +70,9 @@ export class HandOdds {
     return DRAW_CHANCES[toTableIndex(this.poolSize, countBits(slots & this.poolSlots), drawCount)]!
   }
 
+  /** The chance of a playable Trainer with `role`. Most Trainers that change an attack are Supporters. */
   getRoleChance(role: number): number {
-    return this.getChance(this.groupSlots[role]!, 0)
+    return this.canPlaySupporters ? this.getChance(this.groupSlots[role]!, 0) : 0
   }
 
   /** The expected number of `slots` in the hand, in eighths. */

@@ -84,7 +84,8 @@ export class PokemonOutlook {
     this.hp = this.maxHp - game.getDamage(pokemon)
     this.energy = game.getEnergyTotal(pokemon)
     const supplyKey = supply.zoneType | (supply.perTurn << 4) | (supply.nextTurn << 9)
-    const pokemonKey = game.getTopCardIndex(pokemon) | (isFirstTurn(game) ? 1 << 6 : 0) | (supplyKey << 7)
+    const ruleKey = (isFirstTurn(game) ? 1 : 0) | (odds.canPlayItems ? 2 : 0)
+    const pokemonKey = game.getTopCardIndex(pokemon) | (ruleKey << 6) | (supplyKey << 8)
     const energyKey = profile.hasVariableDamage ? NONE : getEnergyKey(game, pokemon)
     const handKey = profile.lineSlots && (odds.knownSlots & profile.lineSlots) | (odds.drawCount << DECK_SIZE)
     const poolKey = profile.lineSlots && (odds.poolSlots & profile.lineSlots) | (odds.poolSize << DECK_SIZE)
@@ -134,7 +135,7 @@ export class PokemonOutlook {
     let nextChance = isFirstTurn(game) ? 0 : odds.getChance(path.slots, 0)
     let laterChance = odds.getChance(path.slots, evolvesItself ? 3 : 1)
     if ((path.skipSlots | path.middleSlots) !== 0) {
-      nextChance = scaleByChance(nextChance, odds.getChance(path.skipSlots, 0))
+      nextChance = odds.canPlayItems ? scaleByChance(nextChance, odds.getChance(path.skipSlots, 0)) : 0
       laterChance = scaleByChance(laterChance, odds.getChance(path.skipSlots | path.middleSlots, 1))
     }
     if (laterChance === 0) return

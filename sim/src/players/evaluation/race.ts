@@ -91,7 +91,7 @@ export class Race {
           return
         }
         defenders.promoteReserve()
-      }
+      } else this.hp[defenders.active]! += Math.min(damage, defenders.outlook.supportHealing)
       if (isFirstTurn) this.hp[firstDefender]! += delayedHp
       const nextAttackers = defenders
       defenders = attackers

@@ -62,8 +62,6 @@ export class Threat {
   benchKnockOutChance = 0
   /** The points of the best Benched target that an attack can Knock Out, times the chance of reaching it. */
   benchTargetPoints = 0
-  /** The points of the Benched Pokémon that would not survive the best attack. */
-  exposedPoints = 0
   winChance = 0
   private hitDamage = 0
   private hitKnockOutChance = 0
@@ -147,11 +145,10 @@ export class Threat {
     const snipeDamage = attackers.supportBenchDamage + (attackers.active.nextAttack?.benchDamage ?? 0)
     const gustDamage = this.bestDamage + attackers.supportDamage
     let lowestPoints = bench === 0 ? 0 : POINTS_TO_WIN
-    this.benchTargetPoints = this.exposedPoints = 0
+    this.benchTargetPoints = 0
     for (let rest = bench; rest !== 0; rest &= rest - 1) {
       const { hp, maxHp, points } = defenders.getOutlook(getLowestBit(rest))
       lowestPoints = Math.min(lowestPoints, hp <= gustDamage ? points : 0)
-      if (hp <= gustDamage) this.exposedPoints += points
       if (hp <= snipeDamage) this.addBenchTarget(points, CERTAIN, neededPoints)
       else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0))
         this.addBenchTarget(points, attackers.odds.getRoleChance(Role.Gust), neededPoints)

@@ -9,7 +9,7 @@ import {
   type Query,
 } from '../../engine/compiled-card.ts'
 import { toEnergyIndex } from '../../engine/indices.ts'
-import { allOf, type Clause, type Condition } from '../../language/index.ts'
+import { allOf, type Clause, type Condition, type TriggerEvent } from '../../language/index.ts'
 import { estimateAttackDamage, type DamageEstimate } from './attack-estimate.ts'
 import {
   addPassiveTraits,
@@ -77,12 +77,16 @@ export interface AttackProfile extends DamageEstimate {
   effectWorth: number
   /** The Energy that it attaches, in tenths. */
   charge: number
+  /** The chance that it stops the defender's next attack, in tenths. */
+  denial: number
   /** Damage that reaches the Bench. */
   benchDamage: number
   /** The damage that the defender takes from its effects before its owner's next turn. */
   effectDamage: number
   /** Whether it evolves the attacker. */
   evolves: boolean
+  /** Whether its damage can grow with the attacker's Energy. */
+  countsEnergy: boolean
 }
 
 /** What an Ability or a Tool contributes in every round, as integers. */
@@ -104,6 +108,9 @@ export interface CardProfile {
   attacks: readonly AttackProfile[]
   /** Whether passing can be better than one of its attacks. */
   hasCostlyAttack: boolean
+  /** Whether one of its attacks depends on Tools, and on a number of Pokémon. */
+  countsTools: boolean
+  countsPokemon: boolean
   /** Of the Ability or Trainer text. */
   traits: EffectTraits
   role: number
@@ -115,6 +122,7 @@ export interface CardProfile {
   selfDamage: number
   needsActiveSpot: boolean
   triggersWhenBenched: boolean
+  triggersOnAttachment: boolean
   support: SupportProfile | null
   /** For a Tool: selects its holder if the Tool does anything for it. */
   selectServedHolder: Query | null
@@ -129,6 +137,11 @@ function addExtraEnergy(cost: CompiledCost, condition: Condition): CompiledCost 
   const types = [...new Set([...cost.types, extraType])]
   const counts = types.map((type, index) => (cost.counts[index] ?? 0) + (type === extraType ? extraCount : 0))
   return { ...cost, types, counts }
+}
+
+function mentionsAny({ steps }: CompiledAttack, terms: readonly string[]): boolean {
+  const script = JSON.stringify(steps)
+  return terms.some((term) => script.includes(`"${term}"`))
 }
 
 function createAttackProfile(attack: CompiledAttack, cost: CompiledCost, assumedCondition?: Condition): AttackProfile {
@@ -146,9 +159,11 @@ function createAttackProfile(attack: CompiledAttack, cost: CompiledCost, assumed
     energyLoss: Math.round(traits.energyLoss),
     effectWorth: sumWorth({ ...traits, benchDamage: traits.benchDamage && uncountedBenchDamage }) | 0,
     charge: Math.round(10 * traits.charge),
+    denial: Math.round(10 * traits.attackDenial),
     benchDamage: Math.round(traits.benchDamage),
     effectDamage: Math.round(traits.conditionDamage + traits.activeDamage),
     evolves: traits.evolution > 0,
+    countsEnergy: getDamage !== null && mentionsAny(attack, ['energyCount', 'energyTypeCount', 'previousResult']),
   }
 }
 
@@ -160,9 +175,15 @@ function createAttackProfiles(attack: CompiledAttack): AttackProfile[] {
   return [createAttackProfile(attack, attack.cost), ...strongerForms]
 }
 
-function isCostly({ steps }: CompiledAttack): boolean {
-  const { selfDamage, energyLoss, energyMove, cardLoss, selfSwitch, redraw, repel, other } = summarizeSteps(steps)
-  return selfDamage + energyLoss + energyMove + cardLoss + selfSwitch + redraw + repel + other > 0
+const MAJOR_DAMAGE = 60
+
+function isCostly({ steps, damage }: CompiledAttack): boolean {
+  const { selfDamage, energyLoss, energyMove, cardLoss, selfSwitch, redraw, repel } = summarizeSteps(steps)
+  return (
+    energyLoss > 1 ||
+    selfDamage + energyMove + cardLoss + selfSwitch + redraw + repel > 0 ||
+    (energyLoss > 0 && damage < MAJOR_DAMAGE)
+  )
 }
 
 function listConditions(clause: Clause): Condition[] {
@@ -204,10 +225,14 @@ function createSupportProfile(clauses: readonly Clause[]): SupportProfile | null
 function createCardProfile(card: CompiledCard): CardProfile {
   const traits = summarizeClauses(card.clauses)
   const presentTraits = TRAITS.filter((trait) => traits[trait] > 0)
+  const hasTrigger = (event: TriggerEvent) =>
+    card.clauses.some((clause) => clause.kind === 'trigger' && clause.event === event)
   const toolPassive = card.kind === CardKind.Tool && card.clauses.find((clause) => clause.kind !== 'activation')
   return {
     attacks: card.attacks.flatMap(createAttackProfiles),
     hasCostlyAttack: card.attacks.some(isCostly),
+    countsTools: card.attacks.some((attack) => mentionsAny(attack, ['tool', 'tools'])),
+    countsPokemon: card.attacks.some((attack) => mentionsAny(attack, ['pokemonCount'])),
     traits,
     role: ROLES_BY_TRAIT.find(([trait]) => traits[trait] > 0)?.[1] ?? Role.Other,
     isFreeDraw: presentTraits.length > 0 && presentTraits.every((trait) => trait === 'draw' || trait === 'search'),
@@ -218,7 +243,8 @@ function createCardProfile(card: CompiledCard): CardProfile {
     needsActiveSpot: card.clauses
       .flatMap(listConditions)
       .some((test) => test.kind === 'exists' && test.pokemon.group === 'self' && test.pokemon.spot === 'active'),
-    triggersWhenBenched: card.clauses.some((clause) => clause.kind === 'trigger' && clause.event === 'benchedFromHand'),
+    triggersWhenBenched: hasTrigger('benchedFromHand'),
+    triggersOnAttachment: hasTrigger('energyAttachedFromZone'),
     support: card.kind === CardKind.Fossil ? null : createSupportProfile(card.clauses.filter(isRecurring)),
     selectServedHolder: toolPassive ? compileSelector(toolPassive.scope) : null,
   }

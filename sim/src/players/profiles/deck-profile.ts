@@ -47,8 +47,11 @@ export interface DeckCardProfile {
   energyNeed: number
   /** The Energy beyond which an attachment on the Bench is of no use. */
   attachmentLimit: number
+  /** The damage and effects of the best attack that it or its Evolutions can pay for. */
+  topPower: number
   /** The most Energy that one Trainer or Ability of the deck can give it. */
   chargeLimit: number
+  chargerSlots: number
   /** The Pokémon that its Ability or Trainer text can attach Energy to. */
   chargedSlots: number
   /** Whether its own attack or Ability evolves it. */
@@ -60,6 +63,7 @@ export interface DeckProfile {
   groupSlots: Int32Array
   /** Whether a Trainer or an Ability takes Energy from the discard pile. */
   recyclesEnergy: boolean
+  countsTools: boolean
   getProfile(card: CompiledCard): DeckCardProfile
 }
 
@@ -140,8 +144,8 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
   const payableGoals = allGoals.filter(({ zoneRate }) => zoneRate > 0 || canBeCharged)
   const energyNeed = Math.max(0, ...payableGoals.map(({ attack }) => attack.energyCount + attack.energyLoss))
   const usesAnyEnergy =
-    payableGoals.some(({ attack, zoneRate }) => attack.getDamage !== null || zoneRate < FULL_RATE) ||
-    card.clauses.some((clause) => clause.kind === 'trigger' && clause.event === 'energyAttachedFromZone')
+    payableGoals.some(({ attack, zoneRate }) => attack.countsEnergy || (zoneRate > 0 && zoneRate < FULL_RATE)) ||
+    profile.triggersOnAttachment
   return {
     card: profile,
     goals,
@@ -151,7 +155,12 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
     hasVariableDamage,
     energyNeed,
     attachmentLimit: usesAnyEnergy ? MAX_ATTACHMENT_LIMIT : energyNeed,
+    topPower: Math.max(
+      1,
+      ...payableGoals.map(({ attack }) => attack.damage * (attack.getDamage ? 2 : 1) + attack.effectWorth),
+    ),
     chargeLimit: Math.max(...deck.cards.map((source) => countGivenEnergy(source, card))),
+    chargerSlots: findSlots(deck, (source) => countGivenEnergy(source, card) > 0),
     chargedSlots: findSlots(deck, (other) => canCharge(card, other)),
     evolvesItself: profile.traits.evolution > 0 || profile.attacks.some((attack) => attack.evolves),
   }
@@ -164,6 +173,7 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
   return {
     groupSlots,
     recyclesEnergy: deck.cards.some((card) => getCardProfile(card).recyclesEnergy),
+    countsTools: deck.cards.some((card) => getCardProfile(card).countsTools),
     getProfile(card) {
       if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
       return profiles.get(card)!

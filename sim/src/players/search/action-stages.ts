@@ -6,28 +6,40 @@ import { getCardProfile, Role } from '../profiles/card-profile.ts'
 /** The order in which a turn's actions are considered. The actions of one stage compete with one another. */
 export const Stage = {
   FreeDraw: 0,
-  Evolve: 1,
-  Exchange: 2,
-  Bench: 3,
+  /** Abilities that give their own Pokémon Energy at no cost. */
+  FreeCharge: 1,
+  Evolve: 2,
+  Exchange: 3,
+  Bench: 4,
   /** Effects that a switch or the turn's attachment would make unusable. */
-  Preparation: 4,
-  /** Energy and the choice of the Active Pokémon. */
-  Position: 5,
-  Ability: 6,
-  Item: 7,
-  Supporter: 8,
-  Ending: 9,
+  Preparation: 5,
+  /** Whatever decides the attack: Energy, both Active Pokémon, and boosts. */
+  Position: 6,
+  Ability: 7,
+  Item: 8,
+  Supporter: 9,
+  Ending: 10,
 } as const
 
 /** Extends `Role` to the actions that no card text describes. */
 export const ActionRole = { ...Role, Attach: 16, Retreat: 17 } as const
 
-const POSITION_ROLES: readonly number[] = [Role.Charge, Role.EnergyMove, Role.RetreatAid, Role.Switch]
+const POSITION_ROLES: readonly number[] = [
+  Role.Charge,
+  Role.EnergyMove,
+  Role.RetreatAid,
+  Role.Switch,
+  Role.Gust,
+  Role.Repel,
+  Role.Boost,
+  Role.Healing,
+]
 
 /** The stage of using the text of `card`: its Ability, or its effect as a Trainer. */
 function getEffectStage(card: CompiledCard): number {
-  const { role, isFreeDraw, endsTurn, needsActiveSpot, traits } = getCardProfile(card)
+  const { role, isFreeDraw, endsTurn, needsActiveSpot, chargesOnlySelf, selfDamage, traits } = getCardProfile(card)
   if (endsTurn) return Stage.Ending
+  if (card.hasAbility && chargesOnlySelf && selfDamage === 0 && traits.cardLoss === 0) return Stage.FreeCharge
   if ((needsActiveSpot && card.hasAbility) || traits.zoneChange > 0) return Stage.Preparation
   if (POSITION_ROLES.includes(role)) return Stage.Position
   if (card.kind === CardKind.Supporter) return Stage.Supporter
@@ -47,7 +59,7 @@ function getPlayStage(card: CompiledCard): number {
     case CardKind.Tool:
     case CardKind.Stadium:
       if (card.activation) return Math.min(Stage.Item, Math.max(Stage.Exchange, getEffectStage(card)))
-      return getCardProfile(card).role === Role.RetreatAid ? Stage.Position : Stage.Item
+      return POSITION_ROLES.includes(getCardProfile(card).role) ? Stage.Position : Stage.Item
     default:
       return getEffectStage(card)
   }

@@ -14,9 +14,9 @@ import type { DeckCardProfile } from '../profiles/deck-profile.ts'
 export function gainsFromEnergy(game: Game, profile: DeckCardProfile, pokemon: PokemonIndex, count: number): boolean {
   const { attacks } = profile.card
   for (let index = 0; index < attacks.length; index++) {
-    const { cost, getDamage } = attacks[index]!
+    const { cost, countsEnergy } = attacks[index]!
     const missingCount = countMissingEnergy(game, pokemon, cost)
-    if (missingCount <= count && (missingCount > 0 || getDamage !== null)) return true
+    if (missingCount <= count && (missingCount > 0 || countsEnergy)) return true
   }
   return false
 }

@@ -2,12 +2,14 @@ import {
   ActionKind,
   ActionList,
   createAction,
+  getActionCard,
   getActionKind,
   getActionTarget,
   type Action,
 } from '../../engine/actions.ts'
 import { applyAction } from '../../engine/apply-action.ts'
 import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
+import { CardKind } from '../../engine/compiled-card.ts'
 import { NONE } from '../../engine/indices.ts'
 import { listActions } from '../../engine/list-actions.ts'
 import { hashSeed } from '../../engine/random.ts'
@@ -21,10 +23,10 @@ import { CERTAIN } from '../evaluation/hand-odds.ts'
 import { WEIGHT_SCALE } from '../evaluation/network.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
 import { findDefaultAction } from './default-actions.ts'
-import { isPlausibleAction } from './pruning.ts'
+import { ActionPruner } from './pruning.ts'
 
 const MAX_DEPTH = 8
-const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
+export const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
 
 /** Runs of coins, from the lowest bit up. Weighted 1:2:1 they are exact for two coins, and unbiased for more. */
 const LUCKY_COINS = 0b1_1010_1010_1011
@@ -44,7 +46,7 @@ const ANSWER_CACHE_SIZE = 16
 const RETREAT = 1 << ActionRole.Retreat
 const RETREAT_ENABLERS = (1 << ActionRole.Attach) | (1 << ActionRole.RetreatAid)
 const ENERGY_EFFECTS = (1 << ActionRole.Charge) | (1 << ActionRole.EnergyMove)
-const FINISHERS = (1 << ActionRole.Gust) | (1 << ActionRole.Boost)
+const FINISHERS = (1 << ActionRole.Gust) | (1 << ActionRole.Repel) | (1 << ActionRole.Boost)
 
 /**
  * Scores an action by playing the rest of the turn after it: its questions and coins, the follow-up actions that give
@@ -54,7 +56,8 @@ export class Lookahead {
   /** The position whose actions are scored. */
   readonly root: Game
   readonly classifier: ActionClassifier
-  /** Gets the turn's Energy if a new Active Pokémon has no use for it. */
+  readonly pruner: ActionPruner
+  /** Gets the turn's Energy if a new Active Pokémon has no use for it. `NONE` stands for the old one. */
   spareEnergyTarget = NONE
   /** Whether the latest score will be the value of the position after its action, whatever happens. */
   isScoreExact = false
@@ -69,19 +72,19 @@ export class Lookahead {
   private readonly cachedAnswers = new Int32Array(ANSWER_CACHE_SIZE)
   /** Indexed by depth: the roles of the follow-up actions to try once the open questions are answered. */
   private readonly followUpRoles = [0]
+  /** Indexed by depth: whether the line is of no use unless a follow-up action comes. */
+  private readonly needsFollowUp = [false, false]
   private player = 0
   private turn = 0
   private revealsHand = false
   private logitBonus = 0
-  /** The Pokémon that a scored line has left at risk in the Active Spot. */
-  private riskMask = 0
   /** The value of the root without the scored action, or `NONE`. */
   private baseline = NONE
-  private isDefaultAction = false
 
   constructor(table: CardTable, evaluator: Evaluator) {
     this.evaluator = evaluator
     this.classifier = new ActionClassifier(table)
+    this.pruner = new ActionPruner(evaluator.profiles)
     this.root = new Game(table)
     this.games = [this.root]
   }
@@ -91,20 +94,16 @@ export class Lookahead {
     this.player = this.root.turnPlayer
     this.turn = this.root.turn
     this.spareEnergyTarget = NONE
-    this.logitBonus = this.riskMask = 0
+    this.logitBonus = this.pruner.riskMask = 0
     this.cachedQuestions.fill(0)
   }
 
   /** The value of finishing the turn with the default actions and the best attack. */
   scoreRoot(): number {
-    this.revealsHand = this.isDefaultAction = false
+    this.revealsHand = this.needsFollowUp[1] = false
     this.baseline = NONE
     this.copyToChild(0)
     return this.scorePosition(1, 0, 0)
-  }
-
-  isPlausible(game: Game, action: Action): boolean {
-    return isPlausibleAction(game, this.evaluator.profiles, action, hasBit(this.riskMask, game.getActive(this.player)))
   }
 
   /**
@@ -114,13 +113,11 @@ export class Lookahead {
   scoreRootAction(action: Action, followUpCount: number, baseline: number): number {
     const { root } = this
     this.baseline = baseline
-    this.isDefaultAction =
-      baseline !== NONE && action === createAction(ActionKind.AttachEnergy, 0, root.getActive(this.player))
     // A draw counts by its expected cards. A search has no such summary, and counts by the cards of the sample.
     this.revealsHand =
       this.classifier.getRole(action) === ActionRole.Search ||
       (root.questionOptions !== 0 && root.questionKind === QuestionKind.OwnCard)
-    this.isScoreExact = !this.revealsHand
+    this.isScoreExact = !this.revealsHand && this.classifier.getRole(action) !== ActionRole.Disruption
     this.firstAnswer = NONE
     this.logitBonus = this.getHandBonus(root)
     return this.scoreAction(0, action, followUpCount)
@@ -165,9 +162,18 @@ export class Lookahead {
       this.followUpRoles[depth + 1] = followUpCount > 0 ? this.findFollowUpRoles(depth, action) : 0
     } else this.followUpRoles[depth + 1] = depth === 0 ? 0 : this.followUpRoles[depth]!
     const child = this.games[depth + 1]!
+    this.needsFollowUp[depth + 1] = this.isOnlyPreparation(this.games[depth]!, action)
     const isFirstQuestion = child.questionOptions !== 0 && this.classifier.getStage(action) !== Stage.Ending
     if (isFirstQuestion) return this.searchAnswers(depth + 1, followUpCount)
     return this.scorePosition(depth + 1, this.followUpRoles[depth + 1]!, followUpCount)
+  }
+
+  /** An attachment to the Active Pokémon is a default action, so the line without it has the same value. */
+  private isOnlyPreparation(game: Game, action: Action): boolean {
+    const role = this.classifier.getRole(action)
+    if (role === ActionRole.Attach) return getActionTarget(action) === game.getActive(this.player)
+    const { kind } = game.cards[getActionCard(action)]!
+    return role === ActionRole.RetreatAid && (kind === CardKind.Item || kind === CardKind.Supporter)
   }
 
   /** Returns the mask of the roles of the actions that `action` prepares. */
@@ -187,6 +193,10 @@ export class Lookahead {
         return after.isInPlay(active) && canRetreat(after, active) && !canRetreat(before, active) ? RETREAT : 0
       case ActionRole.Retreat:
       case ActionRole.Switch:
+        return ENERGY_EFFECTS | FINISHERS
+      case ActionRole.Boost:
+      case ActionRole.Gust:
+        return 1 << ActionRole.Boost
       case ActionRole.EnergyMove:
         return ENERGY_EFFECTS
       case ActionRole.Damage:
@@ -205,7 +215,7 @@ export class Lookahead {
     if (this.hasTurnEnded(game)) return this.evaluateLeaf(game)
     if (this.revealsHand) game.setRevealedHand(this.player, game.getHand(this.player))
     const followUpValue = followUpRoles === 0 ? 0 : this.scoreFollowUps(depth, followUpRoles, followUpCount)
-    const value = depth === 1 && this.isDefaultAction ? this.baseline : this.scoreDefaults(depth)
+    const value = this.needsFollowUp[depth] ? 0 : this.scoreDefaults(depth)
     if (followUpValue > value) this.isScoreExact = false
     return Math.max(value, followUpValue)
   }
@@ -220,7 +230,7 @@ export class Lookahead {
         : !game.isInPlay(active) ||
           (game.getActive(player) === active && evaluator.getKnockOutRisk(player) >= NOTABLE_RISK)
     )
-      this.riskMask |= 1 << active
+      this.pruner.riskMask |= 1 << active
     return value
   }
 
@@ -238,7 +248,8 @@ export class Lookahead {
       const role = this.classifier.getRole(action)
       if (!hasBit(roles, role) || this.classifier.getStage(action) === Stage.Ending) continue
       if (role === ActionRole.Attach && getActionTarget(action) !== game.getActive(this.player)) continue
-      if (!this.isPlausible(game, action)) continue
+      if (!this.pruner.isPlausible(game, action)) continue
+      if (hasBit(FINISHERS, role) && !this.pruner.mayEnableKnockOut(game, role)) continue
       // Less one, so that the shorter of two lines to the same position wins.
       bestValue = Math.max(bestValue, this.scoreAction(depth, action, followUpCount - 1) - 1)
     }
@@ -248,9 +259,11 @@ export class Lookahead {
   /** Changes the game at `depth`. */
   private scoreDefaults(depth: number): number {
     const game = this.games[depth]!
-    const hasSwitched = game.getActive(this.player) !== this.root.getActive(this.player)
+    const oldActive = this.root.getActive(this.player)
+    const hasSwitched = game.getActive(this.player) !== oldActive
+    const spareEnergyTarget = this.spareEnergyTarget === NONE ? oldActive : this.spareEnergyTarget
     for (;;) {
-      const action = findDefaultAction(game, this.evaluator.profiles, hasSwitched ? this.spareEnergyTarget : NONE)
+      const action = findDefaultAction(game, this.evaluator.profiles, hasSwitched ? spareEnergyTarget : NONE)
       if (action === NONE) return this.scoreEndings(depth)
       game.forcedCoins = EVEN_COINS
       applyAction(game, action)

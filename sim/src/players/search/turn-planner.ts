@@ -13,13 +13,14 @@ import { CardKind } from '../../engine/compiled-card.ts'
 import { GameEvent, NONE } from '../../engine/indices.ts'
 import { listActions } from '../../engine/list-actions.ts'
 import { hashSeed } from '../../engine/random.ts'
+import { getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
-import { Phase } from '../../engine/state/flags.ts'
+import { Phase, TurnFlag } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { ActionRole, Stage, type ActionClassifier } from './action-stages.ts'
 import { findDefaultAction } from './default-actions.ts'
-import { Lookahead } from './lookahead.ts'
+import { END_TURN, Lookahead } from './lookahead.ts'
 
 const FOLLOW_UP_COUNT = 2
 /** How many outcomes of a search of the deck are sampled. */
@@ -90,6 +91,9 @@ export class TurnPlanner {
 
   /** Estimates the value of `root` for the player on turn, from the most important actions of that turn. */
   estimateTurnValue(): number {
+    const { root } = this
+    // Paying to retreat is never the reason for a promotion.
+    if (getRetreatCost(root, root.getActive(root.turnPlayer)) > 0) root.turnFlags |= TurnFlag.Retreated
     this.reset()
     const supporter = this.simulateUntilSupporter(Stage.Position)
     return supporter === NONE ? this.getBaseline() : this.scoreAction(supporter)
@@ -126,11 +130,14 @@ export class TurnPlanner {
       endingCount++
       bestAction = actions.get(index)
     }
-    if (endingCount === 1 || (endingCount === 2 && this.isHarmlessAttack(bestAction))) return bestAction
+    const mayPass = !this.isHarmlessAttack(bestAction)
+    if (endingCount === 1 || (endingCount === 2 && !mayPass)) return bestAction
+    // With one attack, the baseline is its value.
+    if (endingCount === 2 && this.baseline > this.lookahead.scoreRootAction(END_TURN, 0, NONE)) return bestAction
     let bestValue = -1
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
-      if (this.classifier.getStage(action) !== Stage.Ending) continue
+      if (this.classifier.getStage(action) !== Stage.Ending || (action === END_TURN && !mayPass)) continue
       const value = this.lookahead.scoreRootAction(action, 0, NONE)
       if (value < bestValue) continue
       bestAction = action
@@ -160,8 +167,12 @@ export class TurnPlanner {
     for (let index = 0; index < actions.count; index++) {
       if (this.isCandidate(actions.get(index))) stages |= 1 << this.classifier.getStage(actions.get(index))
     }
-    for (let stage: number = Stage.Evolve; stage <= lastStage; stage++) {
+    for (let stage: number = Stage.FreeCharge; stage <= lastStage; stage++) {
       if (!hasBit(stages, stage)) continue
+      if (stage === Stage.Position && lastStage === Stage.Supporter && this.holdsOnlyCardSupporters(actions)) {
+        const supporter = this.findBestOfStage(actions, Stage.Supporter)
+        if (supporter !== NONE) return supporter
+      }
       const obviousAction = this.findObviousAction(actions, stage)
       if (obviousAction !== NONE) {
         this.baseline = NONE
@@ -171,6 +182,21 @@ export class TurnPlanner {
       if (action !== NONE) return action
     }
     return NONE
+  }
+
+  /** Whether every playable card is a Supporter that gets new cards. Such a card can come before the attachment. */
+  private holdsOnlyCardSupporters(actions: ActionList): boolean {
+    for (let index = 0; index < actions.count; index++) {
+      const action = actions.get(index)
+      if (getActionKind(action) !== ActionKind.PlayCard || this.classifier.getStage(action) < Stage.Position) continue
+      const role = this.classifier.getRole(action)
+      if (
+        !this.isSupporter(action) ||
+        (role !== ActionRole.Redraw && role !== ActionRole.Search && role !== ActionRole.Draw)
+      )
+        return false
+    }
+    return true
   }
 
   /** A card that was drawn only in a simulated turn is not a candidate. */
@@ -185,43 +211,50 @@ export class TurnPlanner {
     this.rejectedTargets[createAction(getActionKind(action), getActionCard(action), 0)]! |= 1 << getActionTarget(action)
   }
 
-  /** The only evolution when it is on the Bench, and a first Benched Pokémon, need no search. */
   private findObviousAction(actions: ActionList, stage: number): Action {
     const { root } = this
-    const isFirstOnBench = stage === Stage.Bench && root.getBenchMask(root.turnPlayer) === 0
-    if (stage !== Stage.Evolve && !isFirstOnBench) return NONE
+    if (stage > Stage.Evolve && stage !== Stage.Bench) return NONE
     let onlyAction = NONE
+    let candidateCount = 0
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
       if (this.classifier.getStage(action) !== stage || !this.isCandidate(action)) continue
-      if (onlyAction !== NONE || getActionTarget(action) === root.getActive(root.turnPlayer)) return NONE
+      if (stage === Stage.FreeCharge) return action
+      if (stage === Stage.Bench && this.lookahead.pruner.isObviousBenching(root, getActionCard(action))) return action
       onlyAction = action
+      candidateCount++
     }
-    return onlyAction
+    // Evolving a damaged Pokémon can hand the opponent more points.
+    const isSafe =
+      stage === Stage.Evolve &&
+      (root.getDamage(getActionTarget(onlyAction)) === 0 || root.cards[getActionCard(onlyAction)]!.points === 1)
+    return candidateCount === 1 && isSafe ? onlyAction : NONE
   }
 
   private findBestOfStage(actions: ActionList, stage: number): Action {
-    const { lookahead } = this
-    const baseline = this.getBaseline()
-    if (baseline === WIN) return NONE
+    const { root, lookahead } = this
+    // The baseline tells the pruner whether the Active Pokémon is at risk.
+    if (stage === Stage.Position && this.mayRetreat(actions)) this.getBaseline()
     let bestAction = NONE
-    let bestValue = baseline
-    let bestAttachmentValue = -1
+    let bestValue = 0
+    let bestAttachmentValue = 0
     let isExact = false
-    for (let index = 0; index < actions.count && bestValue < WIN; index++) {
+    for (let index = 0; index < actions.count && bestValue < WIN && this.baseline < WIN; index++) {
       const action = actions.get(index)
       if (this.classifier.getStage(action) !== stage || !this.isCandidate(action)) continue
-      const value = lookahead.isPlausible(this.root, action) ? this.scoreAction(action, baseline) : NONE
+      const value = lookahead.pruner.isPlausible(root, action) ? this.scoreAction(action, this.baseline) : 0
+      const { isScoreExact, firstAnswer } = lookahead
       if (getActionKind(action) === ActionKind.AttachEnergy && value > bestAttachmentValue) {
-        lookahead.spareEnergyTarget = getActionTarget(action)
+        lookahead.spareEnergyTarget = value > this.getBaseline() ? getActionTarget(action) : NONE
         bestAttachmentValue = value
       }
-      if (value <= baseline) this.reject(action)
-      if (value <= bestValue) continue
-      bestAction = action
-      bestValue = value
-      isExact = lookahead.isScoreExact
-      this.plannedAnswer = lookahead.firstAnswer
+      if (value === 0 || value <= this.getBaseline()) this.reject(action)
+      else if (value > bestValue) {
+        bestAction = action
+        bestValue = value
+        isExact = isScoreExact
+        this.plannedAnswer = firstAnswer
+      }
     }
     if (bestAction === NONE) return NONE
     if (stage !== Stage.Supporter && this.isSupporter(bestAction) && this.hasBetterSupporter(actions, bestValue)) {
@@ -235,11 +268,22 @@ export class TurnPlanner {
     return bestAction
   }
 
+  private mayRetreat(actions: ActionList): boolean {
+    const { root } = this
+    const active = root.getActive(root.turnPlayer)
+    if (root.getBenchMask(root.turnPlayer) === 0 || root.hasTurnFlag(TurnFlag.Retreated)) return false
+    if (root.getEnergyTotal(active) + 1 >= getRetreatCost(root, active)) return true
+    for (let index = 0; index < actions.count; index++) {
+      if (this.classifier.getRole(actions.get(index)) === ActionRole.RetreatAid) return true
+    }
+    return false
+  }
+
   private hasBetterSupporter(actions: ActionList, value: number): boolean {
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
       if (this.classifier.getStage(action) !== Stage.Supporter || !this.isCandidate(action)) continue
-      if (this.scoreAction(action) > value) return true
+      if (value < WIN && this.scoreAction(action) > value) return true
     }
     return false
   }
