@@ -142,7 +142,7 @@ describe('the tier list', () => {
     async () => {
       const [{ strategy }] = await addStrategies([{ ...lucarioArchetype, strategy: '' }], { catalogue, gamePool })
       const { name, attacks } = catalogue.findCard(lucarioArchetype.keyCardIds[0])
-      expect(strategy).toContain(`Build towards ${name}`)
+      expect(strategy).toContain(`${name} is the main attacker`)
       expect(strategy).toContain(attacks[0].name)
     },
     TIMEOUT_MS,

@@ -15,10 +15,9 @@ import { getCard } from '../deck-cards.ts'
 import type { FormatResults } from '../evidence/index.ts'
 import { getFraction } from '../statistics.ts'
 import { createArchetypeFinder } from './group-lists.ts'
-import { matchKnownArchetypes, type KnownArchetype } from './match-known.ts'
+import { keepCurrentGuide, matchKnownArchetypes, type KnownArchetype } from './match-known.ts'
 import { isLegalList } from './played-lists.ts'
 import { simulateArchetype, type SimulationContext } from './simulate-archetype.ts'
-import { isStrategyCurrent } from './strategy.ts'
 import { summarizeFormat, type ArchetypeSummary } from './summarize-format.ts'
 
 const MIN_ARCHETYPE_COUNT = 6
@@ -101,7 +100,8 @@ export async function buildTierList(request: TierListRequest): Promise<TierList>
         id: known?.id ?? randomUUID(),
         tier: 'B',
         priorWinRate: DEFAULT_PRIOR_WIN_RATE,
-        strategy: known && isStrategyCurrent(known, summary.decklist, catalogue) ? known.strategy : '',
+        strategy: '',
+        ...(known && keepCurrentGuide(known, summary.decklist, catalogue)),
         updatedAt: new Date(totals.lastResultDate).toISOString(),
       }
     })

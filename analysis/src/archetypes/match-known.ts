@@ -1,14 +1,17 @@
 import type { Catalogue } from '@deck/domain/cards'
+import type { DeckEntry } from '@deck/domain/decks'
 import type { Archetype } from '@deck/domain/meta'
-import { orderBy } from 'es-toolkit'
+import { difference, orderBy } from 'es-toolkit'
 import { createSignature, getOverlap, getTitleKey, MIN_OVERLAP } from './group-lists.ts'
 import type { ArchetypeSummary } from './summarize-format.ts'
 
 /** When twins merge, the archetype whose state comes first keeps its id. */
 const STATE_PRIORITY = ['edited', 'unedited', 'deleted'] as const
 
+type Guide = Pick<Archetype, 'name' | 'keyCardIds' | 'strategy'>
+
 /** An archetype of an earlier tier list, and what an operator did with it. */
-export interface KnownArchetype extends Pick<Archetype, 'id' | 'decklist' | 'strategy'> {
+export interface KnownArchetype extends Guide, Pick<Archetype, 'id' | 'decklist'> {
   state: (typeof STATE_PRIORITY)[number]
 }
 
@@ -33,4 +36,14 @@ export function matchKnownArchetypes(
     if (!matches.has(summary) && ![...matches.values()].includes(known)) matches.set(summary, known)
   }
   return matches
+}
+
+/** Returns the parts of a known archetype's guide that mention no card that has left its list. */
+export function keepCurrentGuide(known: KnownArchetype, decklist: DeckEntry[], catalogue: Catalogue): Partial<Guide> {
+  const { name, keyCardIds, strategy } = known
+  const listCards = (entries: DeckEntry[]) => entries.flatMap(({ cardId }) => catalogue.findCard(cardId) ?? [])
+  const removedCards = difference(listCards(known.decklist), listCards(decklist))
+  const hasKeyCards = keyCardIds.every((id) => decklist.some(({ cardId }) => cardId === id))
+  const hasStrategyCards = removedCards.every((card) => !strategy.includes(card.name))
+  return { ...(hasKeyCards && { name, keyCardIds }), ...(hasStrategyCards && { strategy }) }
 }

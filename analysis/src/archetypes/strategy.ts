@@ -1,8 +1,6 @@
-import type { Catalogue } from '@deck/domain/cards'
-import type { DeckEntry } from '@deck/domain/decks'
 import type { Archetype } from '@deck/domain/meta'
 import { isCardSimulated } from '@deck/sim'
-import { capitalize, difference, groupBy, maxBy, uniqBy } from 'es-toolkit'
+import { capitalize, groupBy, maxBy, uniqBy } from 'es-toolkit'
 import { getCard } from '../deck-cards.ts'
 import { createDeckProfile, type DeckProfile } from '../records/deck-profile.ts'
 import type { Assist, AssistKind } from '../records/game-record.ts'
@@ -13,7 +11,9 @@ const MIN_STARTER_FREQUENCY = 0.1
 /** Roughly two standard errors of the difference between two starters' win rates. */
 const MIN_STARTER_ADVANTAGE = 0.12
 const MIN_OPENING_ATTACK_FREQUENCY = 0.25
-const MIN_ASSIST_FREQUENCY = 0.15
+const MIN_ASSIST_FREQUENCY = 0.2
+/** A Tool goes on some Pokémon in almost every game, so only a clear preference is informative. */
+const MIN_TOOL_FREQUENCY = 0.5
 const MAX_ASSIST_COUNT = 2
 
 /** Draw assists are omitted, because every deck has them. */
@@ -36,7 +36,7 @@ function describeMainAttack({ mainAttack, cards }: DeckProfile): string[] {
   const { card, attack, medianReadyTurn } = mainAttack
   const pointShare = toPercentage(cards.find((profile) => profile.card === card)?.pointShare ?? 0)
   return [
-    `Build towards ${card.name}, which takes ${pointShare}% of your points.`,
+    `${card.name} is the main attacker and takes ${pointShare}% of your points.`,
     `${attack.name} is usually ready on your turn ${medianReadyTurn}.`,
   ]
 }
@@ -48,7 +48,8 @@ function describeOpeningAttack({ games, mainAttack, catalogue }: DeckProfile): s
   if (!uses || uses.length < MIN_OPENING_ATTACK_FREQUENCY * games.length) return []
   const card = getCard(uses[0].cardId, catalogue)
   const attack = card.attacks[uses[0].attackIndex]
-  return attack ? [`Until then, ${card.name} can hold the Active Spot with ${attack.name}.`] : []
+  const frequency = toPercentage(uses.length / games.length)
+  return attack ? [`In ${frequency}% of games, ${card.name} attacks first, with ${attack.name}.`] : []
 }
 
 function describeStarter({ games, catalogue }: DeckProfile): string[] {
@@ -70,7 +71,7 @@ function describeAssists({ games, catalogue }: DeckProfile): string[] {
     .flatMap((game) => uniqBy(game.assists, getKey))
     .filter(({ kind, sourceId, targetId }) => kind in ASSIST_CLAUSES && sourceId !== targetId)
   const frequentAssists = groupByFrequency(assists, getKey).filter(
-    (group) => group.length >= MIN_ASSIST_FREQUENCY * games.length,
+    (group) => group.length / games.length >= (group[0].kind === 'tool' ? MIN_TOOL_FREQUENCY : MIN_ASSIST_FREQUENCY),
   )
   return uniqBy(frequentAssists, ([{ kind }]) => kind)
     .slice(0, MAX_ASSIST_COUNT)
@@ -106,17 +107,6 @@ const STRATEGY_PARTS = [
   describeLiability,
   describeBasis,
 ]
-
-/** Whether `decklist` still has every card of the known list that the known strategy names. */
-export function isStrategyCurrent(
-  known: Pick<Archetype, 'decklist' | 'strategy'>,
-  decklist: readonly DeckEntry[],
-  catalogue: Catalogue,
-): boolean {
-  const listCards = (entries: readonly DeckEntry[]) => entries.flatMap(({ cardId }) => catalogue.findCard(cardId) ?? [])
-  const removedCards = difference(listCards(known.decklist), listCards(decklist))
-  return removedCards.every(({ name }) => !known.strategy.includes(name))
-}
 
 /** Gives each archetype with an empty `strategy` one that is generated from its simulated games. */
 export async function addStrategies(

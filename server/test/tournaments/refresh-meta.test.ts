@@ -113,5 +113,5 @@ test('importing the expansion starts an early format from the stored events', as
   const meta = await getMeta()
   expect(meta).toMatchObject({ formatName: 'Test expansion', isEarly: true })
   const newArchetype = meta.archetypes.find(({ keyCardIds }) => keyCardIds.includes('Z1-001'))
-  expect(newArchetype.strategy).toMatch(/^Build towards Testmon/)
+  expect(newArchetype.strategy).toMatch(/^Testmon \d is the main attacker/)
 })

@@ -1,6 +1,6 @@
 import type { KnownArchetype } from '@deck/analysis/archetypes'
 import { rankArchetypes, summarizeRecord, type Archetype, type Meta } from '@deck/domain/meta'
-import type { Selectable } from 'kysely'
+import { sql, type Selectable } from 'kysely'
 import { computeContentVersion } from '../../features/content/content-version.ts'
 import type { SkippedRow } from '../../features/content/skipped-row.ts'
 import type { MetaSource } from '../../features/meta/meta-source.ts'
@@ -32,19 +32,15 @@ export async function readMeta(db: Database): Promise<Meta> {
 
 /** Returns every stored archetype, listed or not, and those that an operator deleted. */
 export async function listKnownArchetypes(db: Database): Promise<KnownArchetype[]> {
-  const rows = await db.selectFrom('archetypes').select(['id', 'decklist', 'strategy', 'editedColumns']).execute()
-  const tombstones = await db
-    .selectFrom('contentTombstones')
-    .select('deletedRow')
-    .where('tableName', '=', 'archetypes')
-    .execute()
-  return [
-    ...rows.map(({ editedColumns, ...row }): KnownArchetype => ({
-      ...row,
-      state: editedColumns.length > 0 ? 'edited' : 'unedited',
-    })),
-    ...tombstones.map(({ deletedRow }): KnownArchetype => ({ ...(deletedRow as KnownArchetype), state: 'deleted' })),
-  ]
+  const { rows } = await sql<KnownArchetype>`
+    SELECT id, name, decklist, key_card_ids, strategy,
+      CASE WHEN edited_columns = '{}' THEN 'unedited' ELSE 'edited' END AS state
+    FROM archetypes
+    UNION ALL
+    SELECT id, name, decklist, key_card_ids, strategy, 'deleted'
+    FROM (SELECT (jsonb_populate_record(NULL::archetypes, deleted_row)).* FROM content_tombstones WHERE table_name = 'archetypes') AS deleted
+  `.execute(db)
+  return rows
 }
 
 /** Replaces the tier list, except for what an operator edited. Call inside `runImport`. */
