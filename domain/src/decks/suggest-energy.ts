@@ -29,7 +29,7 @@ const WEIGHTS = {
   earlierStage: 0.5,
   /** For each Energy in the cost. An expensive attack is used less often. */
   costDiscount: 0.9,
-  /** For each typed Energy in the cost and each additional type in the Energy Zone. */
+  /** For each typed Energy in the cost and each type in the Energy Zone that the cost lacks. */
   mixedZoneDiscount: 0.75,
   extraTypeDiscount: 0.9,
   // How well a charging effect replaces the Energy Zone.
@@ -67,7 +67,9 @@ function createCardValuer(card: Card, copies: readonly Card[], catalogue: Catalo
     (listFinalStages(copies, catalogue).includes(card) ? 1 : WEIGHTS.earlierStage)
 
   function getAttackValue({ cost, damage }: Attack, selection: EnergyType[]): number {
-    const zoneReliability = WEIGHTS.mixedZoneDiscount ** (selection.length - 1)
+    // A type that the attack needs does not dilute the Energy Zone for it.
+    const unneededTypeCount = selection.filter((type) => !cost.includes(type)).length
+    const zoneReliability = WEIGHTS.mixedZoneDiscount ** unneededTypeCount
     let value = (damage + WEIGHTS.baseAttackValue) * WEIGHTS.costDiscount ** cost.length
     for (const type of cost) {
       if (type === 'colorless') continue
