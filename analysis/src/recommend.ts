@@ -4,14 +4,15 @@ import {
   RECOMMENDATION_LIMIT,
   type Recommendation,
 } from '@deck/domain/analyses'
-import { partition } from 'es-toolkit'
+import { clamp, partition, sumBy } from 'es-toolkit'
 import { findPlayTips } from './findings/play-tips.ts'
 import { studyDeck, type DeckStudy } from './study-deck.ts'
 import { findEnergyChange } from './swaps/energy-change.ts'
 import { findImprovements } from './swaps/improvements.ts'
 import { findTradeOffs } from './swaps/trade-offs.ts'
 
-const MAX_PLAY_TIP_COUNT = 3
+/** In percentage points. */
+const REBUILD_GAIN = 10
 
 async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Promise<Recommendation[]> {
   const [minCount, maxCount] = [MIN_RECOMMENDATION_COUNT - earlierCount, RECOMMENDATION_LIMIT.pro - earlierCount]
@@ -20,9 +21,10 @@ async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Pr
   const swaps = [...improvements, ...partition(techSwaps, ({ kind }) => kind === 'improvement').flat()]
 
   // Advice on playing a list that needs rebuilding is given only to reach the minimum count.
-  const needsRebuilding = earlierCount > 0 || improvements.length >= minCount
-  const tipCount = Math.min(MAX_PLAY_TIP_COUNT, (needsRebuilding ? minCount : maxCount) - swaps.length)
-  return [...swaps, ...findPlayTips(study, improvements).slice(0, Math.max(0, tipCount))]
+  const needsRebuilding = earlierCount > 0 || sumBy(improvements, ({ gain }) => gain ?? 0) >= REBUILD_GAIN
+  const { tips, spareTips } = findPlayTips(study, improvements)
+  const recommendations = [...swaps, ...tips, ...spareTips]
+  return recommendations.slice(0, clamp(swaps.length + (needsRebuilding ? 0 : tips.length), minCount, maxCount))
 }
 
 /** Returns 3 to 6 recommendations, the worst flaw first. */

@@ -41,3 +41,8 @@ test('a trade-off is labelled as one', () => {
     'Trade-off. Swap Repel for X Speed: +0.2 points overall (likely -1.0 to +1.4).',
   )
 })
+
+test('a swap between cards of one name gives their ids', () => {
+  const swap = { ...improvement, ...createEdit(['A1-033', 'B2b-007']) }
+  expect(describeRecommendation(swap, locale)).toContain('Swap Charmander (A1-033) for Charmander (B2b-007)')
+})

@@ -1,7 +1,7 @@
 import type { Card, EnergyType } from '@deck/domain/cards'
 import { resolveCardEffects } from '@deck/sim'
 import type { CardFilter, PokemonFilter, Selector } from '@deck/sim/language'
-import { listNodes, listVerbs, memoizeByCard } from './effect-nodes.ts'
+import { listCardSteps, listNodes, memoizeByCard } from './effect-nodes.ts'
 
 /** The part of a script's filter that can be checked against a list. */
 export type TargetFilter = CardFilter & Pick<PokemonFilter, 'energy'>
@@ -56,10 +56,11 @@ function matchesFilter(card: Card, filter: TargetFilter): boolean {
 }
 
 function isFilterMet(filter: TargetFilter, deckCards: readonly Card[], energyTypes: readonly EnergyType[]): boolean {
-  const energyType = filter.energy?.type
-  // A Pokémon's effect may attach Energy of its own type.
-  const availableTypes = () => [...energyTypes, ...deckCards.map((card) => card.energyType)]
-  return (!energyType || availableTypes().includes(energyType)) && deckCards.some((card) => matchesFilter(card, filter))
+  const type = filter.energy?.type
+  const attachesType = (card: Card) =>
+    listCardSteps(card).some((step) => step.verb === 'attachFromZone' && step.type === type)
+  const hasEnergy = !type || energyTypes.some((deckType) => deckType === type) || deckCards.some(attachesType)
+  return hasEnergy && deckCards.some((card) => matchesFilter(card, filter))
 }
 
 /** Returns a condition of the Trainer text or Ability of `card` that no card of the deck meets. */
@@ -68,8 +69,8 @@ export function findUnmetFilter(
   deckCards: readonly Card[],
   energyTypes: readonly EnergyType[],
 ): TargetFilter | undefined {
-  const flipsCoins = (other: Card) => listVerbs(other).some((verb) => verb === 'flip' || verb === 'flipCoins')
-  if (listVerbs(card).includes('forceNextHeads') && !deckCards.some(flipsCoins)) return {}
+  const flipsCoins = (other: Card) => listCardSteps(other).some(({ verb }) => verb === 'flip' || verb === 'flipCoins')
+  if (listCardSteps(card).some(({ verb }) => verb === 'forceNextHeads') && !deckCards.some(flipsCoins)) return {}
   // A card that searches for several kinds, such as Items and Tools, works with any of them.
   const filters = listTargetFilters(card)
   const unmetFilters = filters.filter((filter) => !isFilterMet(filter, deckCards, energyTypes))

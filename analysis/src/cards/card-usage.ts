@@ -75,7 +75,9 @@ export function createCardUsage(data: AnalysisData): CardUsage {
   const lists = listTournamentLists(data)
   const playedCards = new Set(lists.flatMap(({ copies }) => copies))
   const getAdoptions = memoize((card: Card) => {
-    const eligible = lists.filter(({ copies, energyTypes }) => !findUnmetFilter(card, copies, energyTypes))
+    const eligible = lists.filter(
+      ({ copies, energyTypes }) => card.type === 'pokemon' || !findUnmetFilter(card, copies, energyTypes),
+    )
     const totalWeight = sumBy(eligible, ({ weight }) => weight) + ADOPTION_PRIOR_WEIGHT
     return [1, 2].map((copyNumber) => sumWeightsWithCopy(eligible, card, copyNumber) / totalWeight)
   })

@@ -28,4 +28,4 @@ export function memoizeByCard<Value>(compute: (card: Card) => Value): (card: Car
   }
 }
 
-export const listVerbs = memoizeByCard((card) => listSteps(resolveCardEffects(card)).map(({ verb }) => verb))
+export const listCardSteps = memoizeByCard((card) => listSteps(resolveCardEffects(card)))

@@ -10,6 +10,8 @@ const BONUS_FREQUENCY = 0.5
 /** The assumed mean factor of an attack that is printed as, for example, 50x. */
 const MEAN_MULTIPLIER = 1.5
 const ABILITY_RATING = 8
+/** For each point beyond the first that its knock-out gives. */
+const EXTRA_POINT_PENALTY = 10
 
 function getExtraDamage(step: Step): number {
   if (!('amount' in step) || typeof step.amount !== 'number') return 0
@@ -35,12 +37,13 @@ const estimateDamages = memoizeByCard((card) => {
   })
 })
 
-/** Rates HP and damage for its cost: about 30 for a weak Basic, 130 for the best. 0 when `energyTypes` pays no attack. */
+/** Rates HP and damage for its cost: about 30 for a weak Basic, 120 for the best. 0 when `energyTypes` pays no attack. */
 export function ratePokemon(card: Card, energyTypes: readonly EnergyType[]): number {
   const attacks = listPayableAttacks(card, energyTypes)
   if (attacks.length === 0) return 0
   const efficiencies = attacks.map(
     (attack) => (estimateDamages(card)[card.attacks.indexOf(attack)] ?? 0) / (attack.cost.length + 1),
   )
-  return (card.hp ?? 0) / 4 + 2 * Math.max(...efficiencies) + (card.ability ? ABILITY_RATING : 0)
+  const penalty = EXTRA_POINT_PENALTY * (Number(card.isEx) + Number(card.isMega))
+  return (card.hp ?? 0) / 4 - penalty + 2 * Math.max(...efficiencies) + (card.ability ? ABILITY_RATING : 0)
 }

@@ -7,7 +7,7 @@ import {
   type Recommendation,
 } from '@deck/domain/analyses'
 import { isBasicPokemon } from '@deck/domain/cards'
-import { groupBy, maxBy, medianBy, uniqBy } from 'es-toolkit'
+import { compact, groupBy, maxBy, medianBy, union, uniqBy } from 'es-toolkit'
 import { getMedianTurn } from '../records/deck-profile.ts'
 import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
@@ -65,13 +65,14 @@ function suggestProtection({ cards, games }: RatedProfile): Finding | undefined 
   })
 }
 
-/** Returns one tip for each opposing attacker, ordered by the number of matches that its deck costs. */
+/** Returns one tip for each matchup, worst first. Tips that repeat an attacker come last. */
 function listThreatTips(matchups: RatedMatchup[]): Finding[] {
   const threats = rankWorstMatchups(matchups).flatMap((matchup) => {
     const threat = findThreat(matchup.records)
     return threat ? [{ ...matchup, threat }] : []
   })
-  return uniqBy(threats, ({ threat }) => threat.cardId).flatMap(({ archetype, estimate, records, threat }) => {
+  const distinctThreats = uniqBy(threats, ({ threat }) => threat.cardId)
+  return union(distinctThreats, threats).flatMap(({ archetype, estimate, records, threat }) => {
     const attackTurns = records.map((game) => getFirstAttackTurn(game, threat.cardId))
     const attacks = records.flatMap((game) => game.opponentAttacks).filter(({ cardId }) => cardId === threat.cardId)
     if (attacks.length === 0) return []
@@ -86,18 +87,21 @@ function listThreatTips(matchups: RatedMatchup[]): Finding[] {
   })
 }
 
-/** Returns advice on playing the deck unchanged, most useful first. Omits advice on cards that `swaps` remove. */
-export function findPlayTips({ profile, matchups }: DeckStudy, swaps: readonly DeckEdit[]): Recommendation[] {
+function toPlayTip(finding: Finding): Recommendation {
+  return { kind: 'play_tip', changes: [], energyTypes: null, gain: null, gainRange: null, reasons: [finding] }
+}
+
+/** Returns one tip of each kind, except on cards that `swaps` remove. `spareTips` name further opposing attackers. */
+export function findPlayTips({ profile, matchups }: DeckStudy, swaps: readonly DeckEdit[]) {
   const removedIds = swaps.flatMap(({ changes }) => changes.map(({ remove }) => remove))
-  const [worstThreat, ...otherThreats] = listThreatTips(matchups)
-  return [
+  const deckTips = compact([
     suggestStarter(profile),
-    worstThreat,
-    suggestProtection(profile),
     suggestEnergyPriority(profile),
-    ...otherThreats,
-  ]
-    .filter((tip) => tip !== undefined)
-    .filter((tip) => tip.code === 'tip_threat' || !listFindingCardIds(tip).some((id) => removedIds.includes(id)))
-    .map((tip) => ({ kind: 'play_tip', changes: [], energyTypes: null, gain: null, gainRange: null, reasons: [tip] }))
+    suggestProtection(profile),
+  ]).filter((tip) => !listFindingCardIds(tip).some((cardId) => removedIds.includes(cardId)))
+  const threatTips = listThreatTips(matchups)
+  return {
+    tips: deckTips.toSpliced(1, 0, ...threatTips.slice(0, 1)).map(toPlayTip),
+    spareTips: threatTips.slice(1).map(toPlayTip),
+  }
 }

@@ -16,6 +16,8 @@ const MAX_DEAD_CARD_PLAY_RATE = 0.5
 const DEAD_CARD_COST = 0.03
 /** In percentage points. */
 const MIN_READY_RATE_GAP = 5
+/** A group of matchups is a weakness when it is this much worse than the whole field, as a fraction. */
+const MIN_MATCHUP_GAP = 0.03
 const MIN_EMPTY_BOARD_SHARE = 0.2
 /** The assumed fraction of empty-board losses that one more Pokémon would turn into wins. */
 const EMPTY_BOARD_RECOVERY_RATE = 0.25
@@ -30,8 +32,9 @@ function getMostImportant(findings: RankedFinding[]): RankedFinding | undefined 
 function rateMatchupGroup(group: RatedMatchup[], matchups: RatedMatchup[]) {
   const fieldShare = sumBy(group, ({ archetype }) => archetype.share) / 100
   const winRate = getWeightedMean(group, ({ estimate }) => estimate.value)
+  const gap = getWeightedMean(matchups, ({ estimate }) => estimate.value) - winRate
   return {
-    importance: fieldShare * (getWeightedMean(matchups, ({ estimate }) => estimate.value) - winRate),
+    importance: gap < MIN_MATCHUP_GAP ? 0 : fieldShare * gap,
     parameters: { fieldShare: toPercentage(fieldShare), winRate: toPercentage(winRate) },
   }
 }
@@ -141,7 +144,7 @@ export function findWeaknesses(profile: RatedProfile, matchups: RatedMatchup[]):
   }
   const defectCandidates = profile.cards.flatMap((entry) => {
     const finding = describeDefect(profile, entry)
-    return finding ? [{ finding, importance: entry.defect === 'never_played' ? DEAD_CARD_COST : 1 }] : []
+    return finding ? [{ finding, importance: entry.defect === 'never_played' ? 0 : 1 + (entry.card.hp ?? 0) }] : []
   })
   const defects = selectFindings(defectCandidates, MAX_DEFECT_COUNT)
   const exposures = runFinders(FIELD_FINDERS, defects.length > 0 ? 1 : FIELD_FINDERS.length)

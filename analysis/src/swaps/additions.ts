@@ -18,6 +18,8 @@ export interface Addition {
   value: number
   /** The copies whose role these take over. When omitted, any removal may make room. */
   replacedCards?: Card[]
+  /** The card of the deck for whose sake these are added. */
+  partnerCard?: Card
 }
 
 export interface NewCopy {
@@ -45,10 +47,11 @@ function getNewCopyValue(study: DeckStudy, card: Card, copyNumber: number): numb
 
 /** Lists the copies that work without other new cards: Trainers, second copies and the Pokémon of similar lists. */
 export function listNewCopies(study: DeckStudy): NewCopy[] {
-  const { deck, copies, catalogue } = study.profile
+  const { deck, cards, copies, catalogue } = study.profile
+  const liveDeck = { copies: cards.flatMap(({ card, defect }) => (defect ? [] : card)), energyTypes: deck.energyTypes }
   const newCopies = catalogue.cards
     .filter((card) => card.type === 'trainer' || copies.includes(card) || study.usage.isPlayed(card))
-    .filter((card) => findRuleDefect(card, { copies, energyTypes: deck.energyTypes }, catalogue) === null)
+    .filter((card) => findRuleDefect(card, liveDeck, catalogue) === null)
     .flatMap((card) =>
       range(1, getCopyLimit(study, card) + 1)
         .slice(countCopiesOf(card, copies))

@@ -1,4 +1,4 @@
-import type { DeckEdit, Recommendation } from '@deck/domain/analyses'
+import type { DeckEdit, Finding, Interval, Recommendation, RecommendationKind } from '@deck/domain/analyses'
 import { countRaceGames } from '../budget.ts'
 import { deriveSeed, playField, takeGames } from '../field.ts'
 import { explainEdit } from '../findings/swap-reasons.ts'
@@ -10,9 +10,17 @@ import { alignDeck, editInPlace, invertEdit, isValidEdit } from './edit-deck.ts'
 /** Independent of the analysis seed, so that an edit is not undone by an analysis with another seed. */
 const DIRECTION_SEED = deriveSeed(0, 'direction')
 
-export interface MeasuredEdit extends Omit<Recommendation, 'kind'> {
+export interface MeasuredEdit extends DeckEdit {
+  /** In percentage points. */
   gain: number
-  gainRange: NonNullable<Recommendation['gainRange']>
+  gainRange: Interval
+  reasons: Finding[]
+  /** The games of the edited deck. */
+  games: FieldGames
+}
+
+export function toRecommendation({ games, ...measured }: MeasuredEdit, kind: RecommendationKind): Recommendation {
+  return { kind, ...measured }
 }
 
 /**
@@ -35,17 +43,20 @@ export async function passesDirectionCheck(study: DeckStudy, edit: DeckEdit): Pr
 
 /**
  * Measures `edit` on baseline shuffles that no race has used, so that its gain is free of selection bias.
+ * With `previous`, which must have the same `maxGameCount`, the edit is applied to its deck and compared with it.
  * Returns undefined when a card that it adds turns out to be unusable.
  */
 export async function measureEdit(
   study: DeckStudy,
   edit: DeckEdit,
   maxGameCount: number,
+  previous?: MeasuredEdit,
 ): Promise<MeasuredEdit | undefined> {
   const { play, estimator, baseline, budget, field, seed, catalogue, usage } = study
   const skippedGameCount = countRaceGames(budget)
   const gameCount = Math.min(skippedGameCount + maxGameCount, budget.fieldGameCount)
-  const deck = editInPlace(baseline.deck, edit, catalogue)
+  const before = previous?.games ?? takeGames(baseline, gameCount, skippedGameCount)
+  const deck = editInPlace(before.deck, edit, catalogue)
   const after = await playField(play, deck, { field, seed, gameCount, skippedGameCount, isRecorded: true })
 
   const games = after.opponents.flatMap(({ records }) => records)
@@ -53,12 +64,13 @@ export async function measureEdit(
   const addedCards = editedProfile.cards.filter(({ card }) => edit.changes.some(({ add }) => add === card.id))
   if (addedCards.some(({ defect }) => defect)) return undefined
 
-  const estimate = estimator.estimateGain(takeGames(baseline, gameCount, skippedGameCount), after)
+  const estimate = estimator.estimateGain(before, after)
   return {
     changes: edit.changes,
     energyTypes: edit.energyTypes,
     gain: toPercentage(estimate.value, 1),
     gainRange: toPercentageRange(estimate.range),
     reasons: explainEdit(edit, study, editedProfile),
+    games: after,
   }
 }

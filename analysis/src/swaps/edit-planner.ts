@@ -33,7 +33,7 @@ export interface EditPlanner {
 }
 
 function canMakeRoom({ cards, kind }: Removal, addition: Addition): boolean {
-  if (cards.some((card) => addition.cards.includes(card))) return false
+  if (cards.some((card) => addition.cards.includes(card) || card === addition.partnerCard)) return false
   if (kind === 'copies') return cards.length === addition.cards.length
   // The empty addition covers a line that is replaced by Trainers alone.
   const isTrainerForLine = kind === 'line_group' && addition.cards[0]?.type === 'trainer'
@@ -117,8 +117,9 @@ export function createEditPlanner(study: DeckStudy): EditPlanner {
     const candidates: Candidate[] = []
     for (const { removal, value, addedCards } of sortDescending(plans, (plan) => plan.value)) {
       if (candidates.length === maxCount) break
+      if (addedCards.length < removal.cards.length) continue
       const edit = createEdit(removal, addedCards)
-      if (addedCards.length < removal.cards.length || !isAllowed(edit) || revertsTechSwap(study, edit)) continue
+      if (!isAllowed(edit) || revertsTechSwap(study, edit)) continue
       if (earlierEdits.length > 0 && !isAllowed(combineEdits([...earlierEdits, edit]))) continue
       const candidate = createCandidate(addition, removal, edit, value)
       if (!earlierEdits.some((earlier) => areInConflict(earlier, candidate))) candidates.push(candidate)

@@ -3,7 +3,7 @@ import { suggestEnergyTypes } from '@deck/domain/decks'
 import { findNearestList } from '@deck/domain/hints'
 import { uniqBy } from 'es-toolkit'
 import type { DeckStudy } from '../study-deck.ts'
-import { measureEdit, passesDirectionCheck, type MeasuredEdit } from './confirm.ts'
+import { measureEdit, passesDirectionCheck, toRecommendation } from './confirm.ts'
 import { isValidEdit } from './edit-deck.ts'
 import { raceEdits } from './race.ts'
 
@@ -11,7 +11,7 @@ import { raceEdits } from './race.ts'
 const MIN_GAIN = 2
 
 /** Tries the types that pay for most attacks, those of the nearest tier list, and the deck's own with one dropped. */
-export async function findEnergyChange(study: DeckStudy): Promise<(Recommendation & MeasuredEdit) | undefined> {
+export async function findEnergyChange(study: DeckStudy): Promise<Recommendation | undefined> {
   const { budget, field, catalogue } = study
   const { deck } = study.profile
   const archetypes = field.map(({ archetype }) => archetype)
@@ -29,6 +29,6 @@ export async function findEnergyChange(study: DeckStudy): Promise<(Recommendatio
   if (!best || best.expectedGain <= 0 || !(await passesDirectionCheck(study, best.edit))) return undefined
   const measured = await measureEdit(study, best.edit, budget.minConfirmationGameCount)
   return measured && measured.gainRange[0] > 0 && measured.gain >= MIN_GAIN
-    ? { ...measured, kind: 'improvement' }
+    ? toRecommendation(measured, 'improvement')
     : undefined
 }

@@ -2,8 +2,8 @@ import { sortDescending } from '../statistics.ts'
 import type { Candidate, EditPlanner } from './edit-planner.ts'
 import type { RaceResult } from './race.ts'
 
-/** An edit that is expected to gain less than this would not be confirmed. */
-const MIN_EXPECTED_GAIN = 0.003
+/** Prefers the smaller of two similar edits, and rules out a gain too small to confirm. */
+const COST_PER_CHANGE = 0.003
 /** Exceeds any difference of gains. */
 const REPAIR_PRIORITY = 2
 /** Enough for the raced edit to be among them, if it is still possible. */
@@ -21,12 +21,12 @@ function adaptResult(
 }
 
 function getPriority({ edit, expectedGain }: RaceResult<Candidate>): number {
-  return expectedGain + (edit.isRepair ? REPAIR_PRIORITY : 0)
+  return expectedGain - COST_PER_CHANGE * edit.changes.length + (edit.isRepair ? REPAIR_PRIORITY : 0)
 }
 
 function findNextFinalist(planner: EditPlanner, ranked: RaceResult<Candidate>[], finalists: Candidate[]) {
   const addedIds = finalists.flatMap(({ changes }) => changes.map(({ add }) => add))
-  let best: { edit?: Candidate; priority: number } = { priority: MIN_EXPECTED_GAIN }
+  let best: { edit?: Candidate; priority: number } = { priority: 0 }
   for (const result of ranked) {
     // Adapting a result does not raise its expected gain.
     if (getPriority(result) <= best.priority) break

@@ -20,11 +20,13 @@ const MISSING_STAGE_VALUE = 0.05
 /** Scales the fraction of games that are lost with an empty board. */
 const EMPTY_BOARD_VALUE = 0.05
 /** For each point of rating by which a Pokémon exceeds the one that it is compared with. */
-const RATING_POINT_VALUE = 0.0006
-const MAX_RATING_VALUE = 0.06
-const SECOND_COPY_FACTOR = 0.5
+const RATING_POINT_VALUE = 0.001
+const MAX_RATING_VALUE = 0.1
+const SECOND_COPY_FACTOR = 0.8
 
-const TOURNAMENT_RATING_BONUS = 30
+const TOURNAMENT_RATING_BONUS = 10
+/** Scales the square root of the fraction of tournament lists that play the card. */
+const ADOPTION_RATING_BONUS = 100
 const SIMILAR_LIST_RATING_BONUS = 50
 /** For each earlier stage that a new attacker needs. */
 const STAGE_RATING_PENALTY = 20
@@ -32,6 +34,7 @@ const NEW_LINE_COUNT_PER_STAGE = 4
 
 interface PokemonSearch extends DeckStudy {
   getRating(card: Card): number
+  mainRating: number
   /** The Pokémon for whose attacks the deck's energy pays in full, best first. */
   attackers: Card[]
   rareCandy: Card | undefined
@@ -51,14 +54,19 @@ function getRatingValue(ratingDifference: number): number {
 }
 
 /** Returns an addition of one copy of each of `cards` and one of two copies, or none if a card is unavailable. */
-function addOnceOrTwice(search: PokemonSearch, cards: (Card | undefined)[], baseValue: number): Addition[] {
+function addOnceOrTwice(
+  search: PokemonSearch,
+  cards: (Card | undefined)[],
+  baseValue: number,
+  partnerCard?: Card,
+): Addition[] {
   if (!cards.every((card) => card !== undefined)) return []
   const getListValue = (copyNumber: number) => sumBy(cards, (card) => getSimilarListValue(search, card, copyNumber))
   const firstValue = baseValue + getListValue(1)
   const secondValue = SECOND_COPY_FACTOR * (1 - search.similarLists.closeness) * baseValue + getListValue(2)
   return [
-    { cards, value: firstValue },
-    { cards: [...cards, ...cards], value: firstValue + secondValue },
+    { cards, value: firstValue, partnerCard },
+    { cards: [...cards, ...cards], value: firstValue + secondValue, partnerCard },
   ]
 }
 
@@ -68,7 +76,8 @@ function listMissingStages(search: PokemonSearch): Addition[] {
   return strandedCards.flatMap((card) => {
     const stages = findBestCardsNamed(search, listMissingStageNames(card, copies, catalogue))
     const withRareCandy = stages.map((stage) => (stage?.stage === 'stage1' ? search.rareCandy : stage))
-    return [stages, withRareCandy].flatMap((option) => addOnceOrTwice(search, option, MISSING_STAGE_VALUE))
+    const value = MISSING_STAGE_VALUE + Math.max(0, getRatingValue(search.getRating(card) - search.mainRating))
+    return [stages, withRareCandy].flatMap((option) => addOnceOrTwice(search, option, value, card))
   })
 }
 
@@ -83,7 +92,7 @@ function listNextStages(search: PokemonSearch): Addition[] {
     return uniqBy(evolutions, ({ stage }) => stage).flatMap((evolution) => {
       const newCards = evolution.stage === 'stage2' && !card.evolvesFrom ? [evolution, search.rareCandy] : [evolution]
       const ratingValue = getRatingValue(search.getRating(evolution) - search.getRating(card))
-      return addOnceOrTwice(search, newCards, POKEMON_VALUE + ratingValue / 2)
+      return addOnceOrTwice(search, newCards, POKEMON_VALUE + ratingValue / 2, card)
     })
   })
 }
@@ -107,7 +116,6 @@ function listUpgrades(search: PokemonSearch): Addition[] {
 /** Lists the best attackers of each stage that are unrelated to the deck's Pokémon, with their earlier stages. */
 function listNewLines(search: PokemonSearch): Addition[] {
   const { copies, games, mainAttack, catalogue } = search.profile
-  const mainRating = mainAttack ? search.getRating(mainAttack.card) : 0
   const emptyBoardValue = EMPTY_BOARD_VALUE * getFraction(games, isLostWithEmptyBoard)
   const isUnrelated = (card: Card) =>
     [card.name, ...listEarlierStageNames(card, catalogue)].every((name) => !copies.some((copy) => copy.name === name))
@@ -121,21 +129,23 @@ function listNewLines(search: PokemonSearch): Addition[] {
       const stages = findBestCardsNamed(search, listEarlierStageNames(attacker, catalogue))
       const line = [attacker, ...stages.map((card) => (card?.stage === 'stage1' ? (search.rareCandy ?? card) : card))]
       const penalty = STAGE_RATING_PENALTY * (earlierStageCount - mainStageCount)
-      const ratingValue = getRatingValue(search.getRating(attacker) - penalty - mainRating)
+      const ratingValue = getRatingValue(search.getRating(attacker) - penalty - search.mainRating)
       return addOnceOrTwice(search, line, POKEMON_VALUE + emptyBoardValue + ratingValue)
     })
   })
 }
 
+function getTournamentBonus({ usage, similarLists }: DeckStudy, card: Card): number {
+  if (!usage.isPlayed(card)) return 0
+  const similarListBonus = SIMILAR_LIST_RATING_BONUS * similarLists.closeness * similarLists.getShare(card, 1)
+  return TOURNAMENT_RATING_BONUS + ADOPTION_RATING_BONUS * Math.sqrt(usage.getAdoption(card, 1)) + similarListBonus
+}
+
 /** Lists the Pokémon worth trying, each with the cards that it needs. */
 export function listPokemonAdditions(study: DeckStudy): Addition[] {
-  const { catalogue, usage, similarLists, profile } = study
+  const { catalogue, profile } = study
   const getRating = memoize(
-    (card: Card) =>
-      ratePokemon(card, profile.deck.energyTypes) +
-      (usage.isPlayed(card)
-        ? TOURNAMENT_RATING_BONUS + SIMILAR_LIST_RATING_BONUS * similarLists.closeness * similarLists.getShare(card, 1)
-        : 0),
+    (card: Card) => ratePokemon(card, profile.deck.energyTypes) + getTournamentBonus(study, card),
   )
   const payableCards = catalogue.cards.filter(
     (card) =>
@@ -144,6 +154,7 @@ export function listPokemonAdditions(study: DeckStudy): Addition[] {
   const search = {
     ...study,
     getRating,
+    mainRating: profile.mainAttack ? getRating(profile.mainAttack.card) : 0,
     attackers: sortDescending(payableCards, getRating),
     rareCandy: catalogue.cards.find((card) => isRareCandy(card) && getCopyLimit(study, card) > 0),
   }

@@ -1,4 +1,5 @@
 import type { DeckEdit } from '@deck/domain/analyses'
+import { medianBy } from 'es-toolkit'
 import type { RaceRound } from '../budget.ts'
 import type { Estimate } from '../estimator/index.ts'
 import { concatenateGames, playField, takeGames } from '../field.ts'
@@ -9,6 +10,7 @@ import { editInPlace } from './edit-deck.ts'
 /** The standard deviation of a true gain around `priorGain`, for each changed copy. */
 const PRIOR_ERROR_PER_CHANGE = 0.012
 const ENERGY_CHANGE_PRIOR_ERROR = 0.1
+const UNRACED_PRIOR_FACTOR = 0.5
 
 interface Entrant extends DeckEdit {
   priorGain: number
@@ -36,7 +38,8 @@ export async function raceEdits<Edit extends Entrant>(
   rounds: readonly RaceRound[],
 ): Promise<RaceResult<Edit>[]> {
   const { play, estimator, baseline, field, seed, catalogue } = study
-  let standings = edits.map((edit) => {
+  const racedCount = rounds[0]?.candidateCount
+  let standings = edits.slice(0, racedCount).map((edit) => {
     const games = { ...takeGames(baseline, 0), deck: editInPlace(baseline.deck, edit, catalogue) }
     return { edit, games, expectedGain: edit.priorGain }
   })
@@ -54,5 +57,11 @@ export async function raceEdits<Edit extends Entrant>(
     standings = [...sortDescending(measured, ({ expectedGain }) => expectedGain), ...standings.slice(candidateCount)]
     skippedGameCount = totalGameCount
   }
-  return sortDescending(standings, ({ expectedGain }) => expectedGain)
+
+  // Prior gains are optimistic, so an edit without games does not rank above a typical raced one.
+  const medianGain = medianBy(standings, ({ expectedGain }) => expectedGain)
+  const unraced = edits
+    .slice(racedCount)
+    .map((edit) => ({ edit, expectedGain: Math.min(UNRACED_PRIOR_FACTOR * edit.priorGain, medianGain) }))
+  return sortDescending([...standings, ...unraced], ({ expectedGain }) => expectedGain)
 }

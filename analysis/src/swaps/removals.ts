@@ -7,8 +7,8 @@ import type { DeckStudy } from '../study-deck.ts'
 import { getDeckCopyValue } from './card-values.ts'
 
 const MAX_CHANGE_COUNT = 8
-/** Single copies and pairs are taken from this many of the least valuable copies. */
-const WEAK_COPY_COUNT = 8
+/** Copies that leave without their line are taken from this many of the least valuable copies. */
+const WEAK_COPY_COUNT = 10
 const MIN_KEY_POINT_SHARE = 0.25
 /** A Trainer that this share of tournament lists plays is a staple. */
 const MIN_STAPLE_ADOPTION = 0.7
@@ -97,13 +97,16 @@ export function listRemovals(study: DeckStudy): Removal[] {
   const deckCopies = listDeckCopies(study)
   const weakCopies = deckCopies.filter((copy) => isRemovable(study, copy)).slice(0, WEAK_COPY_COUNT)
   const pairs = weakCopies.flatMap((first, index) => weakCopies.slice(index + 1).map((second) => [first, second]))
+  const weakTrainers = weakCopies.filter(({ card }) => card.type === 'trainer')
+  // Four slots make room for two copies of a new two-card line.
+  const quadruples = [weakCopies.slice(0, 4), weakTrainers.slice(0, 4)]
   const deadCopies = deckCopies.filter(({ defect }) => defect)
   const deadGroups = range(0, deadCopies.length, 2).flatMap((start) =>
     [2, 4, 6].map((size) => deadCopies.slice(start, start + size)),
   )
   return [
-    ...[...weakCopies.map((copy) => [copy]), ...pairs].map((copies) => createRemoval(copies, 'copies')),
+    ...[...weakCopies.map((copy) => [copy]), ...pairs, ...quadruples].map((copies) => createRemoval(copies, 'copies')),
     ...deadGroups.map((copies) => createRemoval(copies, 'dead_group')),
     ...listLineRemovals(study, deckCopies),
-  ]
+  ].filter(({ cards }) => cards.length > 0)
 }

@@ -9,7 +9,7 @@ import { sortDescending, toPercentage } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { listNewCopies } from './additions.ts'
 import { getDeckCopyValue } from './card-values.ts'
-import { measureEdit, passesDirectionCheck } from './confirm.ts'
+import { measureEdit, passesDirectionCheck, toRecommendation } from './confirm.ts'
 import { combineEdits, editInPlace, isValidEdit } from './edit-deck.ts'
 import { countAnsweredCopies, isTechCard, isTierList, revertsTechSwap } from './tech-cards.ts'
 
@@ -88,7 +88,7 @@ async function findTradeOff(
     winRate: toPercentage(matchup.estimate.value),
   })
   const kind = overall.gainRange[0] > 0 ? 'improvement' : 'trade_off'
-  return { ...overall, kind, reasons: [reason, ...overall.reasons.slice(-1)] }
+  return { ...toRecommendation(overall, kind), reasons: [reason, ...overall.reasons.slice(-1)] }
 }
 
 /** Tries tech cards against one bad matchup after another, for as long as the budget lasts. */

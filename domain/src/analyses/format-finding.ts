@@ -65,14 +65,31 @@ function getActionKey({ changes, energyTypes }: Recommendation): string {
   return changes.length > 0 ? 'swapCardsAndEnergy' : 'changeEnergy'
 }
 
+/** Returns a locale that appends the card id to a name that several of `cardIds` share. */
+function distinguishNamesakes(cardIds: string[], locale: FindingLocale): FindingLocale {
+  function getCardName(cardId: string): string {
+    const name = locale.getCardName(cardId)
+    const isShared = cardIds.some((otherId) => otherId !== cardId && locale.getCardName(otherId) === name)
+    return isShared ? `${name} (${cardId})` : name
+  }
+  return { ...locale, getCardName }
+}
+
 /** Returns the edit, the gain and the reasons of `recommendation` as one string. */
 export function describeRecommendation(recommendation: Recommendation, locale: FindingLocale): string {
   const { kind, changes, energyTypes, gain, gainRange, reasons } = recommendation
-  if (gain === null || gainRange === null) return reasons.map((reason) => describeFinding(reason, locale)).join(' ')
+  if (gain === null || gainRange === null) {
+    const title = reasons[0] ? formatFinding(reasons[0], locale).title : ''
+    return locale.translate('finding', { title, detail: formatReasons(recommendation, locale) })
+  }
 
+  const swapLocale = distinguishNamesakes(
+    changes.flatMap(({ remove, add }) => [remove, add]),
+    locale,
+  )
   const action = locale.translate(`recommendation.${getActionKey(recommendation)}`, {
-    removed: formatParameter({ cardIds: changes.map((change) => change.remove) }, locale),
-    added: formatParameter({ cardIds: changes.map((change) => change.add) }, locale),
+    removed: formatParameter({ cardIds: changes.map((change) => change.remove) }, swapLocale),
+    added: formatParameter({ cardIds: changes.map((change) => change.add) }, swapLocale),
     types: formatParameter({ types: energyTypes ?? [] }, locale),
   })
   return locale.translate(`recommendation.${kind}`, {
