@@ -10,11 +10,17 @@ export function bundleWorker(): string {
     entryPoints: [fileURLToPath(new URL('./play-task.ts', import.meta.url))],
     bundle: true,
     platform: 'node',
-    format: 'esm',
+    // esbuild emits top-level constants as `var`, which V8 folds in a function's scope but not in a module's.
+    format: 'iife',
+    globalName: 'bundle',
     // Inlines constants.
     minifySyntax: true,
-    // Replaces the data URL in stack traces.
-    footer: { js: '//# sourceURL=play-task.bundle.js' },
+    // This format loads Node's own modules with `require`.
+    banner: {
+      js: `import { createRequire } from 'node:module'\nconst require = createRequire(${JSON.stringify(import.meta.url)});`,
+    },
+    // `sourceURL` replaces the data URL in stack traces.
+    footer: { js: 'export default bundle.default\n//# sourceURL=play-task.bundle.js' },
     write: false,
   })
   const source = outputFiles.map(({ text }) => text).join('')
