@@ -107,7 +107,9 @@ function listActivations(game: Game, actions: ActionList, active: PokemonIndex):
   }
 }
 
-function listAttacks(game: Game, actions: ActionList, active: PokemonIndex): void {
+/** Appends the legal attacks of the turn's player to `actions`. */
+export function listAttacks(game: Game, actions: ActionList): void {
+  const active = game.getActive(game.turnPlayer)
   if (game.hasAnyFlag(active, IMMOBILE_CONDITIONS)) return
   const slots = hasStat(game, active, Stat.earlierAttacks)
     ? game.getEvolutionStack(active)
@@ -135,7 +137,7 @@ export function listActions(game: Game, actions: ActionList): void {
   const player = game.turnPlayer
   const active = game.getActive(player)
   actions.add(ActionKind.EndTurn, 0, 0)
-  listAttacks(game, actions, active)
+  listAttacks(game, actions)
   for (let rest = game.getHand(player); rest !== 0;) {
     const card = toCardIndex(player, getLowestBit(rest))
     listCardPlays(game, actions, card, active)
