@@ -1,11 +1,14 @@
+import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
-import { buildSync } from 'esbuild'
+import type * as esbuild from 'esbuild'
 
 /**
  * Returns play-task.ts and its imports as the URL of one JavaScript module. A thread loads that in milliseconds,
  * whereas a TypeScript loader takes about a second of CPU time in every thread.
  */
-export function bundleWorker(): string {
+function bundleWorker(): string {
+  // Loaded on demand, because a production build does not include esbuild.
+  const { buildSync } = createRequire(import.meta.url)('esbuild') as typeof esbuild
   const { outputFiles } = buildSync({
     entryPoints: [fileURLToPath(new URL('./play-task.ts', import.meta.url))],
     bundle: true,
@@ -25,4 +28,12 @@ export function bundleWorker(): string {
   })
   const source = outputFiles.map(({ text }) => text).join('')
   return `data:text/javascript;base64,${Buffer.from(source).toString('base64')}`
+}
+
+/** Returns the piscina options that load play-task.ts, which `npm run build` compiles ahead of time. */
+export function getThreadEntry() {
+  const isRunningFromSource = fileURLToPath(import.meta.url).endsWith('.ts')
+  return isRunningFromSource
+    ? { filename: new URL('./worker.mjs', import.meta.url).href, workerData: { moduleUrl: bundleWorker() } }
+    : { filename: new URL('./threads/play-task.js', import.meta.url).href }
 }

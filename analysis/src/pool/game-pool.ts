@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os'
 import type { Catalogue } from '@deck/domain/cards'
 import { clamp, groupBy, range, sumBy, zip } from 'es-toolkit'
 import { Piscina } from 'piscina'
-import { bundleWorker } from './bundle-worker.ts'
+import { getThreadEntry } from './bundle-worker.ts'
 import type { PoolTask } from './play-task.ts'
 import { countOutcomes, type PlayedGames, type Series, type SeriesResult } from './series.ts'
 import { shareCatalogue } from './shared-catalogue.ts'
@@ -66,8 +66,7 @@ function mergeGames(parts: PlayedGames[]): SeriesResult {
 
 export function createGamePool({ threadCount = availableParallelism() }: { threadCount?: number } = {}): GamePool {
   const piscina = new Piscina<PoolTask, PlayedGames[]>({
-    filename: new URL('./worker.mjs', import.meta.url).href,
-    workerData: { moduleUrl: bundleWorker() },
+    ...getThreadEntry(),
     // An inherited `--import tsx` would start a loader that the bundle does not need.
     execArgv: [],
     minThreads: threadCount,
