@@ -1,6 +1,7 @@
 import { createFinding, referToCards, type DeckEdit, type Finding } from '@deck/domain/analyses'
 import { countCopiesOf } from '@deck/domain/hints'
 import { compact, groupBy, maxBy, meanBy, minBy, round, sumBy } from 'es-toolkit'
+import { listRoles, type CardRole } from '../cards/card-roles.ts'
 import { isLostWithEmptyBoard, isReadyByTurn, type CardProfile, type DeckProfile } from '../records/deck-profile.ts'
 import type { GameRecord } from '../records/game-record.ts'
 import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
@@ -12,6 +13,7 @@ const MAX_DEAD_CARD_PLAY_RATE = 0.7
 const MIN_RATE_CHANGE = 4
 const MIN_ATTACKER_POINT_SHARE = 0.12
 const MAX_DEFECT_COUNT = 2
+const SETUP_ROLES: CardRole[] = ['draw', 'search', 'evolution', 'energy']
 
 interface EditedProfiles {
   before: DeckProfile
@@ -101,15 +103,18 @@ function describeCardUse({ games }: DeckProfile, { card, playRate }: CardProfile
   })
 }
 
-function explainAddition(profiles: EditedProfiles, added: CardProfile): Finding {
-  return (
-    (profiles.before.copies.includes(added.card) ? undefined : explainNewAttacker(added)) ??
-    explainFasterSetup(profiles) ??
-    explainEnabledEvolution(profiles) ??
-    explainFewerEmptyBoards(profiles) ??
-    explainNewAttacker(added) ??
-    describeCardUse(profiles.after, added)
+function explainAddition(profiles: EditedProfiles, added: CardProfile, addedCards: CardProfile[]): Finding {
+  // Other cards change the speed of the set-up only by chance.
+  const affectsSetup = addedCards.some(
+    ({ card }) => card.hp !== null || listRoles(card).some((role) => SETUP_ROLES.includes(role)),
   )
+  const setupReason = affectsSetup
+    ? (explainFasterSetup(profiles) ?? explainEnabledEvolution(profiles) ?? explainFewerEmptyBoards(profiles))
+    : undefined
+  const attackerReason = explainNewAttacker(added)
+  const isSecondCopy = profiles.before.copies.includes(added.card)
+  const reason = isSecondCopy ? (setupReason ?? attackerReason) : (attackerReason ?? setupReason)
+  return reason ?? describeCardUse(profiles.after, added)
 }
 
 function explainEnergyChange(profiles: EditedProfiles): Finding {
@@ -128,5 +133,5 @@ export function explainEdit({ changes }: DeckEdit, study: DeckStudy, after: Deck
   const removed = study.profile.cards.filter(({ card }) => changes.some(({ remove }) => remove === card.id))
   const defects = compact(removed.map((entry) => describeDefect(study.profile, entry))).slice(0, MAX_DEFECT_COUNT)
   const removalReasons = defects.length > 0 ? defects : compact([explainLiveRemoval(study, removed)])
-  return [...removalReasons, explainAddition(profiles, added)]
+  return [...removalReasons, explainAddition(profiles, added, addedCards)]
 }

@@ -1,12 +1,12 @@
 import { createFinding, referToCards, type Finding } from '@deck/domain/analyses'
 import { listEvolutions } from '@deck/domain/hints'
-import { groupBy, partition, round, sumBy, uniqBy } from 'es-toolkit'
+import { groupBy, partition, round, sum, sumBy, uniqBy } from 'es-toolkit'
 import { listRoles } from '../cards/card-roles.ts'
 import { getMedianTurn } from '../records/deck-profile.ts'
 import type { AssistKind, GameRecord } from '../records/game-record.ts'
-import { sortDescending } from '../statistics.ts'
+import { getRatio, sortDescending, toPercentage } from '../statistics.ts'
 import { compareGames, splitGames, type RatedProfile } from './compare-games.ts'
-import { selectFindings, type RankedFinding } from './ranked-finding.ts'
+import type { RankedFinding } from './ranked-finding.ts'
 
 const MAX_SYNERGY_COUNT = 4
 const MIN_FREQUENCY = 0.08
@@ -15,6 +15,11 @@ const MIN_SEARCH_SHARE = 0.25
 
 /** Nearly every deck searches for Pokémon and evolves them, so these say less about a deck than other synergies. */
 const COMMON_SYNERGY_WEIGHT = 0.3
+/** A search is named only when it is among this many most important synergies. */
+const MAX_SEARCH_RANK = 2
+/** Prefers a finding that says how the two cards work together. */
+const SUPPORT_WEIGHT = 0.5
+const MIN_CHIP_DAMAGE_SHARE = 0.12
 
 interface Synergy extends RankedFinding {
   sourceId: string
@@ -64,7 +69,7 @@ function findAssistSynergies(profile: RatedProfile): Synergy[] {
 }
 
 /** Covers Abilities and Stadiums whose effect is continuous, so that no event shows it. */
-function findSupportSynergies(profile: RatedProfile, assistSourceIds: string[]): Synergy[] {
+function findSupportSynergies(profile: RatedProfile): Synergy[] {
   const { cards, games, mainAttack } = profile
   if (!mainAttack) return []
   const turn = mainAttack.medianReadyTurn
@@ -75,13 +80,13 @@ function findSupportSynergies(profile: RatedProfile, assistSourceIds: string[]):
     const isContinuous = (card.ability !== null || card.trainerKind === 'stadium') && listRoles(card).length > 0
     const isAttackerLine =
       card === mainAttack.card || listEvolutions(card, [mainAttack.card], profile.catalogue).length > 0
-    if (!isContinuous || isAttackerLine || assistSourceIds.includes(card.id)) return []
+    if (!isContinuous || isAttackerLine) return []
     const [supportedGames, otherGames] = partition(attackerGames, (game) => isInPlay(game, card.id))
     const { frequency, effect, parameters } = compareGames(profile, supportedGames, otherGames)
     if (frequency < MIN_FREQUENCY) return []
     const pair = { source: referToCards(card.id), target: referToCards(mainAttack.card.id) }
     const finding = createFinding('synergy_support', { ...pair, turn, ...parameters })
-    return [{ finding, sourceId: card.id, importance: frequency * effect }]
+    return [{ finding, sourceId: card.id, importance: SUPPORT_WEIGHT * frequency * effect }]
   })
 }
 
@@ -101,19 +106,31 @@ function findEvolutionLines(profile: RatedProfile): Synergy[] {
   })
 }
 
-/** Returns the pairs of cards that acted together in games that were won more often than the rest. */
+/** Its worth is given in damage, because the games in which a card deals it are simply the longer ones. */
+function findChipDamageSynergies({ cards, games, mainAttack }: RatedProfile): Synergy[] {
+  const attacks = games.flatMap((game) => game.attacks)
+  const totalDamage = sumBy(games, (game) => sum(Object.values(game.damageDealt)))
+  return cards.flatMap(({ card, damageShare }) => {
+    const attackDamage = sumBy(attacks, ({ cardId, damage }) => (cardId === card.id ? damage : 0))
+    const chipShare = damageShare - getRatio(attackDamage, totalDamage)
+    if (!mainAttack || card === mainAttack.card || chipShare < MIN_CHIP_DAMAGE_SHARE) return []
+    const finding = createFinding('synergy_chip_damage', {
+      source: referToCards(card.id),
+      target: referToCards(mainAttack.card.id),
+      amount: Math.round((chipShare * totalDamage) / games.length),
+      damageShare: toPercentage(chipShare),
+    })
+    return [{ finding, sourceId: card.id, importance: chipShare / 2 }]
+  })
+}
+
+/** Returns the pairs of cards that work together, with what that is worth. */
 export function findSynergies(profile: RatedProfile): Finding[] {
-  const assistSynergies = findAssistSynergies(profile)
-  const supportSynergies = findSupportSynergies(
-    profile,
-    assistSynergies.map(({ sourceId }) => sourceId),
-  )
-  const synergies = [...assistSynergies, ...supportSynergies, ...findEvolutionLines(profile)].filter(
-    ({ importance }) => importance > 0,
-  )
+  const finders = [findAssistSynergies, findSupportSynergies, findChipDamageSynergies, findEvolutionLines]
+  const synergies = finders.flatMap((findSome) => findSome(profile)).filter(({ importance }) => importance > 0)
   const ranked = sortDescending(synergies, ({ importance }) => importance)
-  return selectFindings(
-    uniqBy(ranked, ({ sourceId }) => sourceId),
-    MAX_SYNERGY_COUNT,
-  )
+  return uniqBy(ranked, ({ sourceId }) => sourceId)
+    .map(({ finding }) => finding)
+    .filter(({ code }, index) => code !== 'synergy_draw' || index < MAX_SEARCH_RANK)
+    .slice(0, MAX_SYNERGY_COUNT)
 }

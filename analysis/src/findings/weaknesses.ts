@@ -39,8 +39,8 @@ function rateMatchupGroup(group: RatedMatchup[], matchups: RatedMatchup[]) {
   }
 }
 
-const findDeadCard: WeaknessFinder = ({ cards }) => {
-  const candidates = cards.filter(({ isMeasured, defect }) => isMeasured && defect === null)
+const findDeadCard: WeaknessFinder = ({ cards, mainAttack }) => {
+  const candidates = cards.filter(({ card, isMeasured, defect }) => isMeasured && !defect && card !== mainAttack?.card)
   const leastPlayed = minBy(candidates, ({ playRate }) => playRate)
   if (!leastPlayed || leastPlayed.playRate > MAX_DEAD_CARD_PLAY_RATE) return undefined
   return { finding: describeDeadCard(leastPlayed), importance: DEAD_CARD_COST * (1 - leastPlayed.playRate) }
