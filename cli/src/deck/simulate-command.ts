@@ -3,11 +3,15 @@ import type { DeckList } from '@deck/domain/decks'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { compileDeck, PLAYER_NAMES, type PlayerName } from '@deck/sim'
 import { Command, InvalidArgumentError } from 'commander'
+import { clamp } from 'es-toolkit'
 import { createIntegerParser } from '../parse-integer.ts'
 import { readDeckFile } from './read-deck-file.ts'
 
-/** Enough for every thread to load its code and the catalogue before the clock starts. */
-const WARM_UP_GAMES_PER_THREAD = 128
+/** Enough for every thread to load its code and for the JIT compiler to optimise it before the clock starts. */
+const WARM_UP_GAMES_PER_THREAD = { random: 4096, standard: 512 }
+/** A short run gets a shorter warm-up: at most this many games for each measured one. */
+const MAX_WARM_UP_RATIO = 4
+const MIN_WARM_UP_GAMES = 128
 
 interface SimulateOptions {
   games: number
@@ -26,10 +30,13 @@ export function parsePlayers(text: string): [PlayerName, PlayerName] {
 async function simulateGames(decks: [DeckList, DeckList], { games, players, threads, seed }: SimulateOptions) {
   const pool = createGamePool({ threadCount: threads })
   try {
-    const warmUpCount = threads * WARM_UP_GAMES_PER_THREAD
+    // `deep` spends its time in the code of `standard`.
+    const warmUpPlayer = players.every((name) => name === 'random') ? 'random' : 'standard'
+    const warmUpCount =
+      threads * clamp(MAX_WARM_UP_RATIO * games, MIN_WARM_UP_GAMES, WARM_UP_GAMES_PER_THREAD[warmUpPlayer])
     await pool.playSeries({
       catalogue: bundledCatalogue,
-      series: [{ decks, players: ['random', 'random'], seed, gameCount: warmUpCount }],
+      series: [{ decks, players: [warmUpPlayer, warmUpPlayer], seed, firstGameIndex: games, gameCount: warmUpCount }],
     })
     const startUsage = process.cpuUsage()
     const startTime = performance.now()

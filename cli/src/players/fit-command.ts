@@ -23,8 +23,7 @@ interface FitOptions {
 async function readDeckGroups(directory: string): Promise<CompiledDeck[][]> {
   const archetypes = await readArchetypeLists(directory)
   const commonLists = archetypes.slice(0, COMMON_ARCHETYPE_COUNT).flatMap((lists) => lists.slice(0, 3))
-  const variedLists = archetypes.flatMap((lists) => lists.slice(0, Math.floor(Math.sqrt(lists.length))))
-  return [commonLists, variedLists].map((lists) => lists.map((list) => compileDeck(list, bundledCatalogue)))
+  return [commonLists, archetypes.flat()].map((lists) => lists.map((list) => compileDeck(list, bundledCatalogue)))
 }
 
 /** One array on each line. */

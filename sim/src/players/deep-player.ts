@@ -13,6 +13,8 @@ import { StandardPlayer } from './standard-player.ts'
 
 /** A rollout plays the rest of the current turn and this many more, and then evaluates. */
 const ROLLOUT_TURN_COUNT = 2
+/** For each turn, so that an earlier win and a later loss are preferred. */
+const DISCOUNT = 0.995
 const SAMPLES_PER_ROUND = 4
 const MAX_ROLLOUTS_PER_DECISION = 400
 /** Stands in for the spread of values until the samples show it. It counts as one sample. */
@@ -25,7 +27,7 @@ const SWITCH_THRESHOLD = 0.7
 
 interface Candidate {
   action: Action
-  /** From 0 to 1, one for each deal. All candidates are played on the same deals. */
+  /** From -0.5 for a loss to 0.5, one for each deal. All candidates are played on the same deals. */
   values: number[]
 }
 
@@ -103,6 +105,6 @@ export class DeepPlayer implements Player {
     }
     const lastPlayer = game.turnPlayer ^ 1
     const value = this.evaluator.evaluateWithOwnHand(game, lastPlayer) / WIN
-    return lastPlayer === player ? value : 1 - value
+    return (lastPlayer === player ? value - 0.5 : 0.5 - value) * DISCOUNT ** game.turn
   }
 }

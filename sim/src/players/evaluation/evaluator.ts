@@ -89,9 +89,8 @@ export class Evaluator {
     this.threats[player ^ 1]!.update(game, opponent, own)
     this.race.run(game, this.threats[player ^ 1]!)
 
-    if (own.odds.hasChanged || player !== this.previousPlayer) writeHandFeatures(this.ownInputs, own.odds)
-    if (opponent.odds.hasChanged || player !== this.previousPlayer)
-      writeHandFeatures(this.opponentInputs, opponent.odds)
+    if (own.odds.hasChanged || player !== this.previousPlayer) writeHandFeatures(this.ownInputs, own)
+    if (opponent.odds.hasChanged || player !== this.previousPlayer) writeHandFeatures(this.opponentInputs, opponent)
     this.previousPlayer = player
     this.writeSideFeatures(this.ownInputs, game, own, opponent)
     this.writeSideFeatures(this.opponentInputs, game, opponent, own)

@@ -1,10 +1,11 @@
 import { countBits, getLowestBit } from '../../engine/bits.ts'
-import { getCardOwner, NONE } from '../../engine/indices.ts'
+import { getCardOwner, NONE, Stat } from '../../engine/indices.ts'
 import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
+import { hasStat } from '../../engine/rules/passives.ts'
 import { getDiscardHolder } from '../../engine/state/board-state.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Feature as ImportedFeature, HAND_FEATURE_OFFSET } from './feature-names.ts'
-import { CERTAIN, scaleByChance, type HandOdds } from './hand-odds.ts'
+import { CERTAIN, scaleByChance } from './hand-odds.ts'
 import type { FeatureInputs } from './network.ts'
 import type { PokemonOutlook } from './pokemon-outlook.ts'
 import type { Race } from './race.ts'
@@ -13,6 +14,9 @@ import type { Threat } from './threat.ts'
 
 // V8 folds the fields of a module-private constant into optimised code, and does not fold those of an import.
 const Feature = ImportedFeature
+
+/** The potential from which a Pokémon counts in full as an answer to an opposing one. */
+const SUFFICIENT_POTENTIAL = 60
 
 /** Its points times the share of its HP that it has lost, in sixteenths. */
 const measureProgress = ({ points, hp, maxHp }: PokemonOutlook) => ((16 * points * (maxHp - hp)) / maxHp) | 0
@@ -44,14 +48,17 @@ export function writePlayerFeatures(features: FeatureInputs, game: Game, side: S
   features.set(Feature.benchCount, benchCount)
   features.set(
     Feature.discardedEnergy,
-    side.recyclesEnergy ? Math.min(3, game.getEnergyTotal(getDiscardHolder(player))) : 0,
+    side.deck.recyclesEnergy ? Math.min(3, game.getEnergyTotal(getDiscardHolder(player))) : 0,
   )
   features.set(Feature.ownsStadium, game.stadium !== NONE && getCardOwner(game.stadium) === player ? 1 : 0)
   features.set(Feature.itemLock, side.odds.canPlayItems ? 0 : 1)
   features.set(Feature.supporterLock, side.odds.canPlaySupporters ? 0 : 1)
 }
 
-export function writeHandFeatures(features: FeatureInputs, odds: HandOdds): void {
+export function writeHandFeatures(features: FeatureInputs, { odds, deck }: SideOutlook): void {
+  const hasUnplayedAttacker = ((odds.knownSlots | odds.poolSlots) & deck.attackerSlots) !== 0
+  features.set(Feature.attackersInHand, odds.countExpected(deck.attackerSlots))
+  features.set(Feature.unplayedPower, hasUnplayedAttacker ? deck.topPower : 0)
   features.set(Feature.handSize, countBits(odds.knownSlots) + odds.unknownCount)
   features.set(Feature.deckSize, odds.poolSize - odds.unknownCount)
   for (let group = 0; group < odds.groupSlots.length; group++) {
@@ -135,6 +142,8 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
   let durablePower = 0
   let expectedSupport = 0
   let weaknessPower = 0
+  let blockedPower = 0
+  let unblockedPower = 0
   for (let rest = game.getPokemonMask(side.player); rest !== 0; rest &= rest - 1) {
     const outlook = side.getOutlook(getLowestBit(rest))
     evolutionSlots |= outlook.evolutionSlots
@@ -143,7 +152,11 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
     bestDamageInTwo = Math.max(bestDamageInTwo, outlook.damageByTurns[2]!)
     durablePower += (outlook.potential * (outlook.hp + outlook.expectedHpGain)) >> 7
     expectedSupport += outlook.expectedSupport
-    if ((outlook.card.typeMask & weaknessMask) !== 0) weaknessPower += Math.min(60, outlook.potential)
+    if (other.blocker !== NONE) {
+      if (hasStat(game, other.blocker, Stat.damagePrevented, outlook.pokemon)) blockedPower += outlook.potential
+      else unblockedPower = Math.max(unblockedPower, Math.min(SUFFICIENT_POTENTIAL, outlook.potential))
+    }
+    if ((outlook.card.typeMask & weaknessMask) !== 0) weaknessPower += Math.min(SUFFICIENT_POTENTIAL, outlook.potential)
   }
   features.set(Feature.spareEnergy, spareEnergy)
   features.set(Feature.stageCount, stageCount)
@@ -151,6 +164,8 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
   features.set(Feature.durablePower, durablePower)
   features.set(Feature.expectedSupport, expectedSupport)
   features.set(Feature.weaknessPower, weaknessPower)
+  features.set(Feature.blockedPower, blockedPower)
+  features.set(Feature.unblockedPower, unblockedPower)
   features.set(Feature.playableEvolutions, side.odds.countExpected(evolutionSlots))
   features.set(Feature.benchSupport, side.benchSupport)
   features.set(Feature.idleSupport, side.idleSupport)

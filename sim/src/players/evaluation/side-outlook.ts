@@ -9,7 +9,7 @@ import { getDiscardHolder } from '../../engine/state/board-state.ts'
 import { PokemonFlag } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role } from '../profiles/card-profile.ts'
-import { getDeckProfile, type DeckCardProfile } from '../profiles/deck-profile.ts'
+import { getDeckProfile, type DeckCardProfile, type DeckProfile } from '../profiles/deck-profile.ts'
 import { HandOdds } from './hand-odds.ts'
 import { PokemonOutlook, type EnergySupply } from './pokemon-outlook.ts'
 
@@ -18,7 +18,7 @@ export class SideOutlook {
   readonly player: number
   readonly odds: HandOdds
   readonly profiles: readonly DeckCardProfile[]
-  readonly recyclesEnergy: boolean
+  readonly deck: DeckProfile
   active: PokemonOutlook
   /** The Benched Pokémon with the highest potential. */
   reserve: PokemonOutlook | null = null
@@ -39,16 +39,17 @@ export class SideOutlook {
   idleSupport = 0
   /** The Pokémon that hold a Tool that does something for them. */
   servedMask = 0
+  /** A Pokémon whose Ability prevents the damage of some attackers, or `NONE`. */
+  blocker: PokemonIndex = NONE
   private chargerMask = 0
   private readonly outlooks: readonly PokemonOutlook[]
   private readonly supply: EnergySupply = { zoneType: 0, perTurn: 0, nextTurn: 0 }
 
   constructor(player: number, deck: CompiledDeck, profiles: readonly DeckCardProfile[]) {
-    const { recyclesEnergy, groupSlots } = getDeckProfile(deck)
     this.player = player
     this.profiles = profiles
-    this.recyclesEnergy = recyclesEnergy
-    this.odds = new HandOdds(groupSlots)
+    this.deck = getDeckProfile(deck)
+    this.odds = new HandOdds(this.deck.groupSlots)
     this.outlooks = [0, 1, 2, 3].map((offset) => new PokemonOutlook(4 * player + offset, deck.cards[0]!))
     this.active = this.outlooks[0]!
   }
@@ -85,11 +86,13 @@ export class SideOutlook {
     this.supportDamage = this.supportBenchDamage = this.supportHealing = this.supportCharge = this.supportDraw = 0
     this.supportSwitches = this.counterDamage = this.activeSupport = this.benchSupport = this.idleSupport = 0
     this.servedMask = this.chargerMask = 0
+    this.blocker = NONE
     for (let rest = game.getPokemonMask(this.player); rest !== 0; rest &= rest - 1) {
       const pokemon = getLowestBit(rest)
       const card = game.getTopCardIndex(pokemon)
       const { support } = this.profiles[card]!.card
       if (support !== null && (game.withoutAbilityMask & (1 << pokemon)) === 0) {
+        if (support.preventsDamage) this.blocker = pokemon
         if (!this.addSupport(game, card, pokemon, active)) this.idleSupport += support.worth
         else if (pokemon === active) this.activeSupport += support.worth
         else this.benchSupport += support.worth

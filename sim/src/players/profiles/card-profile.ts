@@ -99,6 +99,7 @@ export interface SupportProfile {
   charge: number
   draw: number
   switchCount: number
+  preventsDamage: boolean
   /** Null when it has no condition. */
   isEnabled: Predicate | null
 }
@@ -218,6 +219,7 @@ function createSupportProfile(clauses: readonly Clause[]): SupportProfile | null
     charge: Math.round(traits.charge),
     draw: Math.round(traits.draw + traits.search),
     switchCount: Math.round(traits.selfSwitch),
+    preventsDamage: clauses.some((clause) => clause.kind === 'modifier' && clause.stat === 'damagePrevented'),
     isEnabled: conditions.length > 0 ? compileCondition(allOf(...conditions)) : null,
   }
 }

@@ -12,6 +12,7 @@ export const HAND_GROUPS = [...Object.keys(Role), 'Basic', 'Stage', 'Tool', 'Sta
 export const FULL_RATE = 12
 
 const MAX_ATTACHMENT_LIMIT = 8
+const MAIN_ATTACKER_SHARE = 0.7
 
 /** An attack as its deck can pay for it. */
 export interface AttackGoal {
@@ -64,6 +65,9 @@ export interface DeckProfile {
   /** Whether a Trainer or an Ability takes Energy from the discard pile. */
   recyclesEnergy: boolean
   countsTools: boolean
+  /** The highest `topPower` of its Basic Pokémon, and those that come close to it. */
+  topPower: number
+  attackerSlots: number
   getProfile(card: CompiledCard): DeckCardProfile
 }
 
@@ -170,14 +174,20 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
   const groupSlots = new Int32Array(HAND_GROUPS.length)
   deck.cards.forEach((card, slot) => (groupSlots[getHandGroup(card)]! |= 1 << slot))
   const profiles = new Map<CompiledCard, DeckCardProfile>()
+  function getProfile(card: CompiledCard): DeckCardProfile {
+    if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
+    return profiles.get(card)!
+  }
+  const getBasicPower = (card: CompiledCard) =>
+    card.kind === CardKind.Basic || card.kind === CardKind.Fossil ? getProfile(card).topPower : 0
+  const topPower = Math.max(...deck.cards.map(getBasicPower))
   return {
     groupSlots,
     recyclesEnergy: deck.cards.some((card) => getCardProfile(card).recyclesEnergy),
     countsTools: deck.cards.some((card) => getCardProfile(card).countsTools),
-    getProfile(card) {
-      if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
-      return profiles.get(card)!
-    },
+    topPower,
+    attackerSlots: findSlots(deck, (card) => getBasicPower(card) >= MAIN_ATTACKER_SHARE * topPower),
+    getProfile,
   }
 }
 

@@ -75,10 +75,13 @@ const getKey = (action: Action) => toKey(getActionKind(action), getActionCard(ac
 
 /** The stage and the role of every action between two decks. */
 export class ActionClassifier {
+  /** Whether any card ends the turn without attacking. */
+  readonly hasEndingEffect: boolean
   private readonly stages: Uint8Array
   private readonly roles: Uint8Array
 
   constructor({ cards }: CardTable) {
+    this.hasEndingEffect = cards.some((card) => getCardProfile(card).endsTurn)
     this.stages = new Uint8Array(toKey(0, cards.length)).fill(Stage.Ending)
     this.roles = new Uint8Array(this.stages.length).fill(Role.Other)
     cards.forEach((card, index) => {

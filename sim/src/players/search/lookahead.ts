@@ -2,19 +2,15 @@ import {
   ActionKind,
   ActionList,
   createAction,
-  getActionCard,
   getActionKind,
   getActionTarget,
   type Action,
 } from '../../engine/actions.ts'
 import { applyAction } from '../../engine/apply-action.ts'
 import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
-import { CardKind } from '../../engine/compiled-card.ts'
 import { NONE } from '../../engine/indices.ts'
-import { listActions } from '../../engine/list-actions.ts'
+import { listActions, listAttacks } from '../../engine/list-actions.ts'
 import { hashSeed } from '../../engine/random.ts'
-import { getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
-import { canRetreat } from '../../engine/rules/retreat.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
 import { Phase, QuestionKind } from '../../engine/state/flags.ts'
 import { Game } from '../../engine/state/game.ts'
@@ -23,6 +19,7 @@ import { CERTAIN } from '../evaluation/hand-odds.ts'
 import { WEIGHT_SCALE } from '../evaluation/network.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
 import { findDefaultAction } from './default-actions.ts'
+import { ANSWER_FOLLOW_UPS, findFollowUpRoles, FINISHERS, isOnlyPreparation } from './follow-ups.ts'
 import { ActionPruner } from './pruning.ts'
 
 const MAX_DEPTH = 8
@@ -42,11 +39,6 @@ const KEPT_CARD_BONUS = Math.round(0.02 * WEIGHT_SCALE)
 const NOTABLE_RISK = CERTAIN / 4
 
 const ANSWER_CACHE_SIZE = 16
-
-const RETREAT = 1 << ActionRole.Retreat
-const RETREAT_ENABLERS = (1 << ActionRole.Attach) | (1 << ActionRole.RetreatAid)
-const ENERGY_EFFECTS = (1 << ActionRole.Charge) | (1 << ActionRole.EnergyMove)
-const FINISHERS = (1 << ActionRole.Gust) | (1 << ActionRole.Repel) | (1 << ActionRole.Boost)
 
 /**
  * Scores an action by playing the rest of the turn after it: its questions and coins, the follow-up actions that give
@@ -71,7 +63,7 @@ export class Lookahead {
   private readonly cachedQuestions = new Int32Array(ANSWER_CACHE_SIZE)
   private readonly cachedAnswers = new Int32Array(ANSWER_CACHE_SIZE)
   /** Indexed by depth: the roles of the follow-up actions to try once the open questions are answered. */
-  private readonly followUpRoles = [0]
+  private readonly followUpRoles = [ANSWER_FOLLOW_UPS]
   /** Indexed by depth: whether the line is of no use unless a follow-up action comes. */
   private readonly needsFollowUp = [false, false]
   private player = 0
@@ -158,54 +150,15 @@ export class Lookahead {
   }
 
   private scoreChild(depth: number, action: Action, followUpCount: number): number {
-    if (getActionKind(action) !== ActionKind.Answer) {
-      this.followUpRoles[depth + 1] = followUpCount > 0 ? this.findFollowUpRoles(depth, action) : 0
-    } else this.followUpRoles[depth + 1] = depth === 0 ? 0 : this.followUpRoles[depth]!
+    const parent = this.games[depth]!
     const child = this.games[depth + 1]!
-    this.needsFollowUp[depth + 1] = this.isOnlyPreparation(this.games[depth]!, action)
+    const role = this.classifier.getRole(action)
+    if (getActionKind(action) === ActionKind.Answer) this.followUpRoles[depth + 1] = this.followUpRoles[depth]!
+    else this.followUpRoles[depth + 1] = followUpCount > 0 ? findFollowUpRoles(parent, child, action, role) : 0
+    this.needsFollowUp[depth + 1] = isOnlyPreparation(parent, action, role)
     const isFirstQuestion = child.questionOptions !== 0 && this.classifier.getStage(action) !== Stage.Ending
     if (isFirstQuestion) return this.searchAnswers(depth + 1, followUpCount)
     return this.scorePosition(depth + 1, this.followUpRoles[depth + 1]!, followUpCount)
-  }
-
-  /** An attachment to the Active Pokémon is a default action, so the line without it has the same value. */
-  private isOnlyPreparation(game: Game, action: Action): boolean {
-    const role = this.classifier.getRole(action)
-    if (role === ActionRole.Attach) return getActionTarget(action) === game.getActive(this.player)
-    const { kind } = game.cards[getActionCard(action)]!
-    return role === ActionRole.RetreatAid && (kind === CardKind.Item || kind === CardKind.Supporter)
-  }
-
-  /** Returns the mask of the roles of the actions that `action` prepares. */
-  private findFollowUpRoles(depth: number, action: Action): number {
-    const before = this.games[depth]!
-    const after = this.games[depth + 1]!
-    const active = before.getActive(this.player)
-    const role = this.classifier.getRole(action)
-    if (after.stadium !== before.stadium && after.stadium !== NONE && after.cards[after.stadium]!.activation)
-      return 1 << role
-    switch (role) {
-      case ActionRole.RetreatAid:
-        if (getRetreatCost(after, active) >= getRetreatCost(before, active)) return 0
-        return canRetreat(after, active) ? RETREAT : RETREAT_ENABLERS
-      case ActionRole.Attach:
-        if (getActionTarget(action) !== active) return 1 << ActionRole.EnergyMove
-        return after.isInPlay(active) && canRetreat(after, active) && !canRetreat(before, active) ? RETREAT : 0
-      case ActionRole.Retreat:
-      case ActionRole.Switch:
-        return ENERGY_EFFECTS | FINISHERS
-      case ActionRole.Boost:
-      case ActionRole.Gust:
-        return 1 << ActionRole.Boost
-      case ActionRole.EnergyMove:
-        return ENERGY_EFFECTS
-      case ActionRole.Damage:
-        return FINISHERS
-      case ActionRole.Search:
-        return 1 << ActionRole.Evolution
-      default:
-        return 0
-    }
   }
 
   private scorePosition(depth: number, followUpRoles: number, followUpCount: number): number {
@@ -224,13 +177,9 @@ export class Lookahead {
     const { player, evaluator } = this
     const value = evaluator.evaluate(game, player, this.logitBonus)
     const active = this.root.getActive(player)
-    if (
-      game.phase === Phase.Over
-        ? value === 0
-        : !game.isInPlay(active) ||
-          (game.getActive(player) === active && evaluator.getKnockOutRisk(player) >= NOTABLE_RISK)
-    )
-      this.pruner.riskMask |= 1 << active
+    const isThreatened = game.getActive(player) === active && evaluator.getKnockOutRisk(player) >= NOTABLE_RISK
+    const isAtRisk = game.phase === Phase.Over ? value === 0 : isThreatened || !game.isInPlay(active)
+    if (isAtRisk) this.pruner.riskMask |= 1 << active
     return value
   }
 
@@ -285,7 +234,9 @@ export class Lookahead {
     const game = this.games[depth]!
     const actions = this.actionLists[depth]!
     this.logitBonus = this.getHandBonus(game)
-    listActions(game, actions)
+    actions.count = 0
+    if (this.classifier.hasEndingEffect) listActions(game, actions)
+    else listAttacks(game, actions)
     let bestValue = 0
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)

@@ -2,7 +2,7 @@ import { ActionKind, getActionCard, getActionKind, getActionTarget, type Action 
 import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
 import { CardKind } from '../../engine/compiled-card.ts'
 import { createContext } from '../../engine/context.ts'
-import { NONE, Stat } from '../../engine/indices.ts'
+import { GameEvent, NONE, Stat } from '../../engine/indices.ts'
 import type { CardIndex, PokemonIndex } from '../../engine/observer.ts'
 import { applyWeakness } from '../../engine/rules/damage.ts'
 import { countMissingEnergy } from '../../engine/rules/energy.ts'
@@ -58,6 +58,12 @@ function estimateDamage(
     power = Math.max(power, totalDamage + effectShare * Math.max(0, attack.effectWorth))
   }
   return power
+}
+
+/** Evolving a damaged Pokémon can hand the opponent more points. */
+export function isSafeEvolution(game: Game, action: Action): boolean {
+  const { kind, points } = game.cards[getActionCard(action)]!
+  return kind === CardKind.Evolution && (points === 1 || game.getDamage(getActionTarget(action)) === 0)
 }
 
 /** Cheap rules that settle an action without scoring it. They rest on the scripts' traits, never on a card's name. */
@@ -121,6 +127,14 @@ export class ActionPruner {
       if (damage === 0 || getRemainingHp(game, getLowestBit(rest)) <= damage + UNSEEN_DAMAGE) weakCount++
     }
     return role === Role.Gust ? weakCount > 0 : weakCount === countBits(game.getBenchMask(opponent))
+  }
+
+  /** True for an attack that is never worse than passing. */
+  isHarmlessAttack(game: Game, action: Action): boolean {
+    if (getActionKind(action) !== ActionKind.Attack) return false
+    const mayBeCountered =
+      game.mayHaveTrigger(GameEvent.damagedByAttack) || game.mayHaveTrigger(GameEvent.knockedOutByAttack)
+    return !mayBeCountered && !this.profiles[getActionCard(action)]!.card.hasCostlyAttack
   }
 
   private getProfile(game: Game, pokemon: PokemonIndex): DeckCardProfile {

@@ -10,7 +10,7 @@ import {
 import { applyAction } from '../../engine/apply-action.ts'
 import { hasBit } from '../../engine/bits.ts'
 import { CardKind } from '../../engine/compiled-card.ts'
-import { GameEvent, NONE } from '../../engine/indices.ts'
+import { NONE } from '../../engine/indices.ts'
 import { listActions } from '../../engine/list-actions.ts'
 import { hashSeed } from '../../engine/random.ts'
 import { getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
@@ -21,10 +21,12 @@ import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { ActionRole, Stage, type ActionClassifier } from './action-stages.ts'
 import { findDefaultAction } from './default-actions.ts'
 import { END_TURN, Lookahead } from './lookahead.ts'
+import { isSafeEvolution } from './pruning.ts'
 
 const FOLLOW_UP_COUNT = 2
 /** How many outcomes of a search of the deck are sampled. */
 const SEARCH_SAMPLE_COUNT = 2
+const CARD_ROLES = (1 << ActionRole.Draw) | (1 << ActionRole.Redraw) | (1 << ActionRole.Search)
 
 /**
  * Picks the actions of a turn one at a time. It goes through the stages in order, and takes the action of a stage that
@@ -114,7 +116,7 @@ export class TurnPlanner {
     let bestAction = NONE
     let bestValue = -WIN - 1
     for (let index = 0; index < actions.count; index++) {
-      const value = sign * this.lookahead.scoreRootAction(actions.get(index), 0, NONE)
+      const value = sign * this.lookahead.scoreRootAction(actions.get(index), 1, NONE)
       if (value <= bestValue) continue
       bestAction = actions.get(index)
       bestValue = value
@@ -130,7 +132,7 @@ export class TurnPlanner {
       endingCount++
       bestAction = actions.get(index)
     }
-    const mayPass = !this.isHarmlessAttack(bestAction)
+    const mayPass = !this.lookahead.pruner.isHarmlessAttack(this.root, bestAction)
     if (endingCount === 1 || (endingCount === 2 && !mayPass)) return bestAction
     // With one attack, the baseline is its value.
     if (endingCount === 2 && this.baseline > this.lookahead.scoreRootAction(END_TURN, 0, NONE)) return bestAction
@@ -146,20 +148,13 @@ export class TurnPlanner {
     return bestAction
   }
 
-  private isHarmlessAttack(action: Action): boolean {
-    const { root } = this
-    if (getActionKind(action) !== ActionKind.Attack) return false
-    if (root.mayHaveTrigger(GameEvent.damagedByAttack) || root.mayHaveTrigger(GameEvent.knockedOutByAttack))
-      return false
-    return !this.evaluator.profiles[getActionCard(action)]!.card.hasCostlyAttack
-  }
-
   /** Returns `NONE` when no action up to `lastStage` improves the turn. */
   private findImprovement(actions: ActionList, lastStage: number): Action {
     const { root } = this
     this.plannedAnswer = NONE
     if (root.activeMask !== this.activeMask) this.rejectedTargets.fill(0)
-    if (root.activeMask !== this.activeMask || root.getDeck(root.turnPlayer) !== this.deck) this.baseline = NONE
+    const hasNewDefender = !hasBit(this.activeMask, root.getActive(root.turnPlayer ^ 1))
+    if (hasNewDefender || root.getDeck(root.turnPlayer) !== this.deck) this.baseline = NONE
     this.activeMask = root.activeMask
     this.deck = root.getDeck(root.turnPlayer)
 
@@ -189,12 +184,7 @@ export class TurnPlanner {
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
       if (getActionKind(action) !== ActionKind.PlayCard || this.classifier.getStage(action) < Stage.Position) continue
-      const role = this.classifier.getRole(action)
-      if (
-        !this.isSupporter(action) ||
-        (role !== ActionRole.Redraw && role !== ActionRole.Search && role !== ActionRole.Draw)
-      )
-        return false
+      if (!this.isSupporter(action) || !hasBit(CARD_ROLES, this.classifier.getRole(action))) return false
     }
     return true
   }
@@ -224,11 +214,7 @@ export class TurnPlanner {
       onlyAction = action
       candidateCount++
     }
-    // Evolving a damaged Pokémon can hand the opponent more points.
-    const isSafe =
-      stage === Stage.Evolve &&
-      (root.getDamage(getActionTarget(onlyAction)) === 0 || root.cards[getActionCard(onlyAction)]!.points === 1)
-    return candidateCount === 1 && isSafe ? onlyAction : NONE
+    return stage === Stage.Evolve && candidateCount === 1 && isSafeEvolution(root, onlyAction) ? onlyAction : NONE
   }
 
   private findBestOfStage(actions: ActionList, stage: number): Action {

@@ -1,0 +1,40 @@
+import { expect, test } from '@jest/globals'
+import { RandomSource } from '../../src/engine/random.ts'
+import { createEmptyWeights, fitWeights } from '../../src/fitting/index.ts'
+import { PositionBuffer } from '../../src/fitting/position-buffer.ts'
+import { Trainer } from '../../src/fitting/trainer.ts'
+import { compileDeck } from '../../src/index.ts'
+import { FEATURE_NAMES } from '../../src/players/evaluation/feature-names.ts'
+import { compileWeights, Network, WEIGHT_SCALE } from '../../src/players/evaluation/network.ts'
+import { catalogue, tournamentLists } from '../support/catalogue.ts'
+
+function predictScore(weights, featureName, value) {
+  const network = new Network(compileWeights(weights))
+  network.changeFeature(FEATURE_NAMES.indexOf(featureName), value)
+  return 1 / (1 + Math.exp(-network.computeLogit() / WEIGHT_SCALE))
+}
+
+function fitBriefly(seed) {
+  const deckGroups = [tournamentLists.slice(0, 4).map((list) => compileDeck(list, catalogue))]
+  return [...fitWeights({ deckGroups, initialWeights: createEmptyWeights(), roundCount: 2, gamesPerRound: 4, seed })]
+}
+
+test('the exported network reproduces the targets that the trainer learned', () => {
+  const buffer = new PositionBuffer(2)
+  const createFeatures = (activeHp) =>
+    Int32Array.from(FEATURE_NAMES, (name) => (name === 'own.activeHp' ? activeHp : 0))
+  buffer.add(createFeatures(50), 0.2)
+  buffer.add(createFeatures(150), 0.9)
+  const trainer = new Trainer(createEmptyWeights(), new RandomSource())
+  trainer.prepare(buffer)
+  trainer.train(buffer, 25_000, 0.01)
+
+  expect(predictScore(trainer.exportWeights(), 'own.activeHp', 50)).toBeCloseTo(0.2, 1)
+  expect(predictScore(trainer.exportWeights(), 'own.activeHp', 150)).toBeCloseTo(0.9, 1)
+})
+
+test('a fit depends only on its seed', () => {
+  const rounds = fitBriefly(1)
+  expect(fitBriefly(1)).toEqual(rounds)
+  expect(fitBriefly(2)).not.toEqual(rounds)
+})
