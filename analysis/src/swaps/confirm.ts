@@ -1,6 +1,6 @@
 import type { DeckEdit, Finding, Interval, Recommendation, RecommendationKind } from '@deck/domain/analyses'
 import { countRaceGames } from '../budget.ts'
-import { deriveSeed, playField, takeGames } from '../field.ts'
+import { deriveSeed, playField, takeGames, type FieldGames } from '../field.ts'
 import { explainEdit } from '../findings/swap-reasons.ts'
 import { createDeckProfile } from '../records/deck-profile.ts'
 import { toPercentage, toPercentageRange } from '../statistics.ts'
