@@ -3,7 +3,7 @@ const createProject = (name, overrides = {}) => ({
   roots: [`<rootDir>/${name}`],
   testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
   extensionsToTreatAsEsm: ['.ts'],
-  transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'] }] },
+  transform: { '\\.ts$': ['babel-jest', { presets: [['@babel/preset-typescript', { allowDeclareFields: true }]] }] },
   ...overrides,
 })
 

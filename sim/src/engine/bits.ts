@@ -1,6 +1,9 @@
+// Without the property access, `getLowestBit` is short enough for V8 to inline it everywhere.
+const { clz32 } = Math
+
 /** Returns the index of the lowest set bit, or -1 for 0. `mask &= mask - 1` clears that bit. */
 export function getLowestBit(mask: number): number {
-  return 31 - Math.clz32(mask & -mask)
+  return 31 - clz32(mask & -mask)
 }
 
 export function countBits(mask: number): number {

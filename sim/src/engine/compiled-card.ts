@@ -17,6 +17,9 @@ export const STOP = 1 << 20
 
 export const CardKind = { Basic: 0, Evolution: 1, Fossil: 2, Item: 3, Supporter: 4, Tool: 5, Stadium: 6 } as const
 
+/** The groups of a `Selector`. */
+export const Group = { self: 0, own: 1, opponent: 2, all: 3, counterpart: 4, chosen: 5 } as const
+
 export interface CompiledCost {
   /** Parallel arrays of Energy indices and counts, without colorless. */
   types: readonly number[]
@@ -50,7 +53,8 @@ export interface CompiledPassive {
   /** The attack name, type, condition or Pokémon name that it is limited to, or `NONE`. */
   detail: number
   doesNotStack: boolean
-  affectsOnlySelf: boolean
+  /** The `Group` of its scope. */
+  group: number
   /** If it reaches a Pokémon in `subjects`, a modifier returns its amount and a trigger queues its effect. */
   apply(game: Game, context: Context, subjects: number): number
 }

@@ -13,6 +13,7 @@ export const NONE = -1
 
 export const SLOTS_PER_PLAYER = 32
 export const POKEMON_COUNT = 8
+export const ALL_POKEMON = 0xff
 
 export const toCardIndex = (player: number, slot: number): CardIndex => (player << 5) | slot
 export const getCardOwner = (card: CardIndex): number => card >> 5
@@ -45,9 +46,10 @@ function enumerate<Name extends string>(names: readonly Name[], firstValue: numb
   return Object.fromEntries(names.map((name, index) => [name, firstValue + index])) as Record<Name, number>
 }
 
-/** Stats and events are both hooks: the integers under which passives are looked up. Stats are below 64. */
+/** Stats and events are both hooks: the integers under which passives are looked up. */
 export const Stat = enumerate([...NUMERIC_STATS, ...FLAG_STATS], 0)
-export const GameEvent = enumerate(TRIGGER_EVENTS, 64)
+export const GameEvent = enumerate(TRIGGER_EVENTS, Object.keys(Stat).length)
+export const HOOK_COUNT = Object.keys(Stat).length + TRIGGER_EVENTS.length
 
 const nameIds = new Map<string, number>()
 

@@ -3,15 +3,16 @@ import { ActionKind } from './actions.ts'
 import { countBits, getLowestBit } from './bits.ts'
 import { CardKind, type CompiledCard } from './compiled-card.ts'
 import { createContext } from './context.ts'
-import { getCardBit, NONE, Stat, toCardIndex } from './indices.ts'
+import { getCardBit, getSideMask, NONE, Stat, toCardIndex } from './indices.ts'
 import type { CardIndex, PokemonIndex } from './observer.ts'
 import { canPayForAttack } from './rules/attacks.ts'
 import { findFreeBenchSpot } from './rules/board.ts'
-import { canAttachFromZone } from './rules/energy.ts'
+import { findZoneEnergyTargets } from './rules/energy.ts'
 import { hasStat, sumStat } from './rules/passives.ts'
 import { removeCopies } from './rules/questions.ts'
 import { canRetreat } from './rules/retreat.ts'
 import { isFirstTurn } from './rules/turns.ts'
+import type { KindSlots } from './state/card-table.ts'
 import { IMMOBILE_CONDITIONS, Phase, PokemonFlag, TurnFlag } from './state/flags.ts'
 import type { Game } from './state/game.ts'
 
@@ -47,31 +48,53 @@ function canHoldAnotherTool(game: Game, pokemon: PokemonIndex): boolean {
   return tools === 0 || countBits(tools) <= sumStat(game, pokemon, Stat.extraTools)
 }
 
-function isTrainerAllowed(game: Game, active: PokemonIndex, card: CompiledCard): boolean {
-  if (hasStat(game, active, Stat.cannotPlayTrainers)) return false
-  switch (card.kind) {
-    case CardKind.Supporter:
-      return !game.hasTurnFlag(TurnFlag.PlayedSupporter) && !hasStat(game, active, Stat.cannotPlaySupporters)
-    case CardKind.Stadium:
-      if (game.stadium !== NONE && game.cards[game.stadium]!.nameId === card.nameId) return false
-      return !game.hasTurnFlag(TurnFlag.PlayedStadium) && !hasStat(game, active, Stat.cannotPlayStadiums)
-    case CardKind.Tool:
-      return true
-    default:
-      return !hasStat(game, active, Stat.cannotPlayItems)
+/** The slots of the Trainers that effects keep the owner of `active` from playing. */
+function findLockedTrainers(game: Game, active: PokemonIndex, slots: KindSlots): number {
+  if (hasStat(game, active, Stat.cannotPlayTrainers)) return slots.trainers
+  return (
+    (hasStat(game, active, Stat.cannotPlayItems) ? slots.items : 0) |
+    (hasStat(game, active, Stat.cannotPlaySupporters) ? slots.supporters : 0) |
+    (hasStat(game, active, Stat.cannotPlayStadiums) ? slots.stadiums : 0)
+  )
+}
+
+function mayLockTrainers(game: Game): boolean {
+  const reach =
+    game.getReach(Stat.cannotPlayTrainers) |
+    game.getReach(Stat.cannotPlayItems) |
+    game.getReach(Stat.cannotPlaySupporters) |
+    game.getReach(Stat.cannotPlayStadiums)
+  return reach !== 0
+}
+
+/** Returns those of the slots `evolutions` whose earlier Stage the turn's player does not have in play. */
+function findUnmatchedEvolutions(game: Game, evolutions: number): number {
+  let unmatched = game.getReach(Stat.evolvesAs) === 0 ? evolutions : 0
+  for (let rest = game.getPokemonMask(game.turnPlayer); rest !== 0; rest &= rest - 1) {
+    unmatched &= ~game.table.evolutionMasks[game.getTopCardIndex(getLowestBit(rest))]!
   }
+  return unmatched
+}
+
+/** The slots in the hand, without those that their kind of card rules out. */
+function findCandidateCards(game: Game, active: PokemonIndex): number {
+  const player = game.turnPlayer
+  const slots = game.table.slotsByKind[player]!
+  let candidates = game.getHand(player)
+  if (game.hasTurnFlag(TurnFlag.PlayedSupporter)) candidates &= ~slots.supporters
+  if (game.hasTurnFlag(TurnFlag.PlayedStadium)) candidates &= ~slots.stadiums
+  if (mayLockTrainers(game)) candidates &= ~findLockedTrainers(game, active, slots)
+  if (game.getPokemonMask(player) === getSideMask(player)) candidates &= ~slots.benchable
+  const evolutions = candidates & slots.evolutions
+  return evolutions === 0 ? candidates : candidates & ~findUnmatchedEvolutions(game, evolutions)
 }
 
 function listCardPlays(game: Game, actions: ActionList, cardIndex: CardIndex, active: PokemonIndex): void {
   const card = game.cards[cardIndex]!
-  if (card.kind >= CardKind.Fossil && !isTrainerAllowed(game, active, card)) return
   switch (card.kind) {
     case CardKind.Basic:
-    case CardKind.Fossil: {
-      const spot = findFreeBenchSpot(game, game.turnPlayer)
-      if (spot !== NONE) actions.add(ActionKind.PlayCard, cardIndex, spot)
-      return
-    }
+    case CardKind.Fossil:
+      return actions.add(ActionKind.PlayCard, cardIndex, findFreeBenchSpot(game, game.turnPlayer))
     case CardKind.Evolution:
     case CardKind.Tool:
       for (let rest = game.getPokemonMask(game.turnPlayer); rest !== 0; rest &= rest - 1) {
@@ -82,6 +105,7 @@ function listCardPlays(game: Game, actions: ActionList, cardIndex: CardIndex, ac
       }
       return
     case CardKind.Stadium:
+      if (game.stadium !== NONE && game.cards[game.stadium]!.nameId === card.nameId) return
       return actions.add(ActionKind.PlayCard, cardIndex, active)
     default:
       if (card.activation?.isUsable(game, createContext(cardIndex, active, active))) {
@@ -90,18 +114,28 @@ function listCardPlays(game: Game, actions: ActionList, cardIndex: CardIndex, ac
   }
 }
 
-function listActivations(game: Game, actions: ActionList, active: PokemonIndex): void {
-  for (let rest = game.getPokemonMask(game.turnPlayer) & ~game.withoutAbilityMask; rest !== 0; rest &= rest - 1) {
+function listHandPlays(game: Game, actions: ActionList, active: PokemonIndex): void {
+  for (let rest = findCandidateCards(game, active); rest !== 0;) {
+    const card = toCardIndex(game.turnPlayer, getLowestBit(rest))
+    listCardPlays(game, actions, card, active)
+    rest &= ~game.table.copyMasks[card]!
+  }
+}
+
+function listAbilityUses(game: Game, actions: ActionList, holders: number): void {
+  for (let rest = holders; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)
     const card = game.getTopCardIndex(pokemon)
-    const { activation } = game.cards[card]!
-    if (activation === null || game.hasAnyFlag(pokemon, PokemonFlag.UsedAbilityThisTurn)) continue
+    const activation = game.cards[card]!.activation!
+    if (game.hasAnyFlag(pokemon, PokemonFlag.UsedAbilityThisTurn)) continue
     if (!activation.isOncePerTurn && game.repeatedUseCount >= MAX_REPEATED_USES) continue
     if (activation.isUsable(game, createContext(card, pokemon, pokemon)))
       actions.add(ActionKind.UseAbility, card, pokemon)
   }
+}
+
+function listStadiumUse(game: Game, actions: ActionList, active: PokemonIndex): void {
   const { stadium } = game
-  if (stadium === NONE || game.hasTurnFlag(TurnFlag.UsedStadium)) return
   if (game.cards[stadium]!.activation?.isUsable(game, createContext(stadium, active, active))) {
     actions.add(ActionKind.UseStadium, stadium, active)
   }
@@ -138,16 +172,13 @@ export function listActions(game: Game, actions: ActionList): void {
   const active = game.getActive(player)
   actions.add(ActionKind.EndTurn, 0, 0)
   listAttacks(game, actions)
-  for (let rest = game.getHand(player); rest !== 0;) {
-    const card = toCardIndex(player, getLowestBit(rest))
-    listCardPlays(game, actions, card, active)
-    rest &= ~game.table.copyMasks[card]!
-  }
-  listActivations(game, actions, active)
-  for (let rest = game.zoneEnergy === NONE ? 0 : game.getPokemonMask(player); rest !== 0; rest &= rest - 1) {
-    const pokemon = getLowestBit(rest)
-    if (canAttachFromZone(game, pokemon)) actions.add(ActionKind.AttachEnergy, 0, pokemon)
-  }
+  listHandPlays(game, actions, active)
+  const ownPokemon = game.getPokemonMask(player)
+  const abilityHolders = ownPokemon & game.activationHolderMask & ~game.withoutAbilityMask
+  if (abilityHolders !== 0) listAbilityUses(game, actions, abilityHolders)
+  if (game.stadium !== NONE && !game.hasTurnFlag(TurnFlag.UsedStadium)) listStadiumUse(game, actions, active)
+  if (game.zoneEnergy !== NONE)
+    addForEachTarget(actions, ActionKind.AttachEnergy, findZoneEnergyTargets(game, ownPokemon))
   const bench = game.getBenchMask(player)
   if (bench !== 0 && canRetreat(game, active)) addForEachTarget(actions, ActionKind.Retreat, bench)
 }

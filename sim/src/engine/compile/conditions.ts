@@ -8,7 +8,7 @@ import { isFirstTurn } from '../rules/turns.ts'
 import { TurnFlag } from '../state/flags.ts'
 import { compileAmount } from './amounts.ts'
 import { ALWAYS, getPlayer, toPlayerOffset } from './scope.ts'
-import { compileSelector } from './selectors.ts'
+import { compileExistenceTest } from './selectors.ts'
 
 const COMPARISONS: Record<Comparison, (left: Query, right: Query) => Predicate> = {
   atLeast: (left, right) => (game, context) => left(game, context) >= right(game, context),
@@ -30,10 +30,8 @@ export function requireEither(left: Predicate, right: Predicate): Predicate {
 /** `attackCost` is the cost of the attack that `condition` belongs to, if any. */
 export function compileCondition(condition: Condition, attackCost?: CompiledCost): Predicate {
   switch (condition.kind) {
-    case 'exists': {
-      const select = compileSelector(condition.pokemon)
-      return (game, context) => select(game, context) !== 0
-    }
+    case 'exists':
+      return compileExistenceTest(condition.pokemon)
     case 'compare':
       return COMPARISONS[condition.comparison](
         compileAmount(condition.left, attackCost),

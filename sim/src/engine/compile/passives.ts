@@ -6,14 +6,14 @@ import {
   type Passive,
   type Trigger,
 } from '../../language/index.ts'
-import { getLowestBit, hasBit } from '../bits.ts'
+import { getLowestBit } from '../bits.ts'
 import { NEXT, STOP, type CompiledPassive, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
 import { createFrame, getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
 import { GameEvent, internName, Stat, toEnergyIndex } from '../indices.ts'
 import { compileAmount } from './amounts.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
-import { compileSelector } from './selectors.ts'
+import { compileCriteria, selectPokemon } from './selectors.ts'
 
 function compileDetail({ attackName, attackIndex, pokemonName, type, condition }: ModifierOptions): number {
   if (type) return toEnergyIndex(type)
@@ -44,11 +44,11 @@ function compileModifierCondition({ when, doesNotStack }: Modifier, scope: Compi
 function compileModifier(modifier: Modifier, scope: CompileScope): Query {
   const holds = compileModifierCondition(modifier, scope)
   const getAmount = compileAmount(modifier.amount)
-  const selectAgainst = modifier.against && compileSelector(modifier.against)
-  if (!holds && !selectAgainst) return getAmount
+  const against = modifier.against && compileCriteria(modifier.against)
+  if (!holds && !against) return getAmount
   return (game, context) => {
     if (holds && !holds(game, context)) return 0
-    return !selectAgainst || hasBit(selectAgainst(game, context), getCounterpart(context))
+    return !against || selectPokemon(game, context, against, 1 << getCounterpart(context)) !== 0
       ? getAmount(game, context)
       : 0
   }
@@ -75,13 +75,14 @@ function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Q
 
 export function compilePassive(passive: Passive, scope: CompileScope): CompiledPassive {
   const isModifier = passive.kind === 'modifier'
-  const selectScope = compileSelector(passive.scope)
+  const criteria = compileCriteria(passive.scope)
   const takeEffect = isModifier ? compileModifier(passive, scope) : compileTrigger(passive, scope)
   return {
     hook: isModifier ? Stat[passive.stat] : GameEvent[passive.event],
     detail: compileDetail(passive),
     doesNotStack: isModifier && passive.doesNotStack === true,
-    affectsOnlySelf: passive.scope.group === 'self',
-    apply: (game, context, subjects) => ((selectScope(game, context) & subjects) === 0 ? 0 : takeEffect(game, context)),
+    group: criteria.group,
+    apply: (game, context, subjects) =>
+      selectPokemon(game, context, criteria, subjects) === 0 ? 0 : takeEffect(game, context),
   }
 }

@@ -39,8 +39,9 @@ export const POKEMON_VERBS: VerbCompilers<PokemonStep> = {
 
   heal({ target, amount }, scope) {
     const getAmount = compileCount(amount, scope.attack?.cost)
-    return forEachTarget(compileEffectTarget(target, scope, canBeHealed), (game, pokemon, context) =>
-      healDamage(game, pokemon, getAmount(game, context), getSourceCard(context)),
+    return forEachTarget(
+      compileEffectTarget({ isDamaged: true, ...target }, scope, canBeHealed),
+      (game, pokemon, context) => healDamage(game, pokemon, getAmount(game, context), getSourceCard(context)),
     )
   },
 

@@ -1,9 +1,17 @@
 import { STAGES } from '@deck/domain/cards'
 import type { PokemonFilter, PokemonHistory, Selector } from '../../language/index.ts'
 import { getLowestBit, hasBit } from '../bits.ts'
-import type { Query } from '../compiled-card.ts'
+import { Group, type Predicate, type Query } from '../compiled-card.ts'
 import { getController, getCounterpart, getSelf, type Context } from '../context.ts'
-import { getCardBit, getPokemonOwner, toConditionMask, toEnergyIndex, toTypeMask } from '../indices.ts'
+import {
+  ALL_POKEMON,
+  getCardBit,
+  getPokemonOwner,
+  getSideMask,
+  toConditionMask,
+  toEnergyIndex,
+  toTypeMask,
+} from '../indices.ts'
 import type { PokemonIndex } from '../observer.ts'
 import { countAllProvidedEnergy, countProvidedEnergy } from '../rules/energy.ts'
 import { getMaxHp, getRetreatCost, getTypeMask, hasAbility } from '../rules/pokemon-stats.ts'
@@ -88,28 +96,57 @@ function compilePokemonFilter(filter: PokemonFilter): PokemonTest {
     .reduce((left, right) => (game, pokemon, context) => left(game, pokemon, context) && right(game, pokemon, context))
 }
 
-const Spots = { active: 0b01, bench: 0b10, any: 0b11 } as const
-
-function getSpotMask(game: Game, spots: number): number {
-  if (spots === Spots.any) return game.inPlayMask
-  return game.inPlayMask & (spots === Spots.active ? game.activeMask : ~game.activeMask)
+/** A `Selector` whose most common keys are mask operations. */
+interface Criteria {
+  group: number
+  /** Each is a mask that keeps or drops all Pokémon of its kind. */
+  active: number
+  benched: number
+  damaged: number
+  undamaged: number
+  /** The remaining keys. */
+  test: PokemonTest | null
+  isEligible: PokemonTest | null
 }
 
-function compileGroup(group: Selector['group'], spots: number): Query {
-  switch (group) {
-    case 'self':
-      return (game, context) => getSpotMask(game, spots) & (1 << getSelf(context))
-    case 'counterpart':
-      return (game, context) => getSpotMask(game, spots) & (1 << getCounterpart(context))
-    case 'chosen':
-      return (game) => getSpotMask(game, spots) & game.getRegister(Register.Chosen)
-    case 'own':
-      return (game, context) => getSpotMask(game, spots) & game.getPokemonMask(getController(context))
-    case 'opponent':
-      return (game, context) => getSpotMask(game, spots) & game.getPokemonMask(getController(context) ^ 1)
-    case 'all':
-      return (game) => getSpotMask(game, spots)
+export function compileCriteria({ group, spot, isDamaged, ...filter }: Selector, isEligible?: PokemonTest): Criteria {
+  return {
+    group: Group[group],
+    active: spot === 'bench' ? 0 : ALL_POKEMON,
+    benched: spot === 'active' ? 0 : ALL_POKEMON,
+    damaged: isDamaged === false ? 0 : ALL_POKEMON,
+    undamaged: isDamaged === true ? 0 : ALL_POKEMON,
+    test: Object.keys(filter).length === 0 ? null : compilePokemonFilter(filter),
+    isEligible: isEligible ?? null,
   }
+}
+
+function getGroupMask(game: Game, context: Context, group: number): number {
+  if (group === Group.self) return 1 << getSelf(context)
+  if (group === Group.own) return getSideMask(getController(context))
+  if (group === Group.opponent) return getSideMask(getController(context) ^ 1)
+  if (group === Group.all) return ALL_POKEMON
+  return group === Group.counterpart ? 1 << getCounterpart(context) : game.getRegister(Register.Chosen)
+}
+
+/** Returns those of the Pokémon in the mask `candidates` that meet `criteria`. */
+export function selectPokemon(game: Game, context: Context, criteria: Criteria, candidates: number): number {
+  const { activeMask, damagedMask } = game
+  const { test, isEligible } = criteria
+  let selected =
+    candidates &
+    game.inPlayMask &
+    getGroupMask(game, context, criteria.group) &
+    ((activeMask & criteria.active) | (~activeMask & criteria.benched)) &
+    ((damagedMask & criteria.damaged) | (~damagedMask & criteria.undamaged))
+  if (test === null && isEligible === null) return selected
+  for (let rest = selected; rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    const isMatch =
+      (test === null || test(game, pokemon, context)) && (isEligible === null || isEligible(game, pokemon, context))
+    if (!isMatch) selected ^= 1 << pokemon
+  }
+  return selected
 }
 
 export function narrowSelection(select: Query, test: PokemonTest): Query {
@@ -123,7 +160,12 @@ export function narrowSelection(select: Query, test: PokemonTest): Query {
 }
 
 /** The query returns a mask of Pokémon indices. */
-export function compileSelector({ group, spot, ...filter }: Selector): Query {
-  const selectGroup = compileGroup(group, Spots[spot ?? 'any'])
-  return Object.keys(filter).length === 0 ? selectGroup : narrowSelection(selectGroup, compilePokemonFilter(filter))
+export function compileSelector(selector: Selector, isEligible?: PokemonTest): Query {
+  const criteria = compileCriteria(selector, isEligible)
+  return (game, context) => selectPokemon(game, context, criteria, ALL_POKEMON)
+}
+
+export function compileExistenceTest(selector: Selector, isEligible?: PokemonTest): Predicate {
+  const criteria = compileCriteria(selector, isEligible)
+  return (game, context) => selectPokemon(game, context, criteria, ALL_POKEMON) !== 0
 }

@@ -10,7 +10,7 @@ import { ask } from '../rules/questions.ts'
 import { QuestionKind, Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { getPlayer, toPlayerOffset, type CompiledStep, type CompileScope } from './scope.ts'
-import { compileSelector, narrowSelection, type PokemonTest } from './selectors.ts'
+import { compileExistenceTest, compileSelector, narrowSelection, type PokemonTest } from './selectors.ts'
 
 export interface CompiledTarget {
   /** Makes the pick, if the target has one. */
@@ -26,9 +26,8 @@ export function compileTarget(
   isEligible?: PokemonTest,
   register: number = Register.Chosen,
 ): CompiledTarget {
-  const select = compileSelector(selector)
-  const getCandidates = isEligible ? narrowSelection(select, isEligible) : select
-  const hasCandidate: Predicate = (game, context) => getCandidates(game, context) !== 0
+  const getCandidates = compileSelector(selector, isEligible)
+  const hasCandidate = compileExistenceTest(selector, isEligible)
   if (!pick) return { instructions: [], getTargets: getCandidates, hasCandidate }
 
   const playerOffset = toPlayerOffset(pick.by)

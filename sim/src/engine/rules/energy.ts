@@ -1,12 +1,12 @@
 import { COST_TYPES } from '@deck/domain/cards'
-import { getLowestBit } from '../bits.ts'
+import { getLowestBit, hasBit } from '../bits.ts'
 import type { CompiledCost } from '../compiled-card.ts'
 import { COLORLESS, GameEvent, NONE, POKEMON_COUNT, Stat } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder, type EnergyHolder } from '../state/board-state.ts'
 import type { Game } from '../state/game.ts'
 import { rollEnergy } from './luck.ts'
-import { hasStat, raiseEvent, sumStat } from './passives.ts'
+import { filterByStat, hasStat, raiseEvent, sumStat } from './passives.ts'
 
 /** How much Energy one attached Energy of `type` provides. */
 export function getEnergyValue(game: Game, pokemon: PokemonIndex, type: number): number {
@@ -31,16 +31,22 @@ function getCurrentCost(game: Game, pokemon: PokemonIndex, type: number, printed
 }
 
 export function countMissingEnergy(game: Game, pokemon: PokemonIndex, cost: CompiledCost): number {
+  const isModified = hasBit(game.getReach(Stat.attackCost) | game.getReach(Stat.doubleEnergy), pokemon)
+  const { types, counts } = cost
   let missingCount = 0
-  let spareCount = countAllProvidedEnergy(game, pokemon)
-  for (let index = 0; index < cost.types.length; index++) {
-    const type = cost.types[index]!
-    const requiredCount = getCurrentCost(game, pokemon, type, cost.counts[index]!)
-    const paidCount = Math.min(requiredCount, countProvidedEnergy(game, pokemon, type))
+  let spareCount = isModified ? countAllProvidedEnergy(game, pokemon) : game.getEnergyTotal(pokemon)
+  for (let index = 0; index < types.length; index++) {
+    const type = types[index]!
+    const requiredCount = isModified ? getCurrentCost(game, pokemon, type, counts[index]!) : counts[index]!
+    const providedCount = isModified ? countProvidedEnergy(game, pokemon, type) : game.getEnergy(pokemon, type)
+    const paidCount = Math.min(requiredCount, providedCount)
     missingCount += requiredCount - paidCount
     spareCount -= paidCount
   }
-  return missingCount + Math.max(0, getCurrentCost(game, pokemon, COLORLESS, cost.colorlessCount) - spareCount)
+  const colorlessCount = isModified
+    ? getCurrentCost(game, pokemon, COLORLESS, cost.colorlessCount)
+    : cost.colorlessCount
+  return missingCount + Math.max(0, colorlessCount - spareCount)
 }
 
 /** Counts the Energy of `type` that is left when `cost` is paid with other types wherever possible. */
@@ -72,8 +78,13 @@ export function moveEnergy(
   changeEnergy(game, to, type, count, source)
 }
 
+/** Returns those of the Pokémon in the mask `candidates` that can take Energy from the Energy Zone. */
+export function findZoneEnergyTargets(game: Game, candidates: number): number {
+  return candidates & ~filterByStat(game, candidates, Stat.cannotAttachFromZone)
+}
+
 export function canAttachFromZone(game: Game, pokemon: PokemonIndex): boolean {
-  return !hasStat(game, pokemon, Stat.cannotAttachFromZone)
+  return findZoneEnergyTargets(game, 1 << pokemon) !== 0
 }
 
 /** Triggers fire once for the whole attachment, whatever `count` is. */

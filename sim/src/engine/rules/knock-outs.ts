@@ -22,12 +22,10 @@ export function endGame(game: Game, outcome: Outcome): void {
 
 function findKnockedOut(game: Game): number {
   let knockedOut = 0
-  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
+  // No modifier lowers HP, so the printed value rules most Pokémon out.
+  for (let rest = game.printedHpReachedMask; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)
-    const damage = game.getDamage(pokemon)
-    // No modifier lowers HP, so the printed value rules most Pokémon out.
-    if (damage > 0 && damage >= game.getTopCard(pokemon).hp && damage >= getMaxHp(game, pokemon))
-      knockedOut |= 1 << pokemon
+    if (game.getDamage(pokemon) >= getMaxHp(game, pokemon)) knockedOut |= 1 << pokemon
   }
   return knockedOut
 }
@@ -72,8 +70,8 @@ function fillActiveSpot(game: Game, player: number): boolean {
   return pokemon !== NONE
 }
 
-/** Handles knock-outs, the result and promotions. Returns false if the game has ended or waits for an answer. */
-export function settleBoard(game: Game): boolean {
+/** Returns false if the game has ended. */
+function resolveKnockOuts(game: Game): boolean {
   // A Pokémon that leaves play can take an HP bonus from others with it.
   for (let knockedOut = findKnockedOut(game); knockedOut !== 0; knockedOut = findKnockedOut(game)) {
     for (let rest = knockedOut; rest !== 0; rest &= rest - 1) scoreKnockOut(game, getLowestBit(rest))
@@ -82,14 +80,25 @@ export function settleBoard(game: Game): boolean {
 
   const firstCount = countWinConditions(game, 0)
   const secondCount = countWinConditions(game, 1)
-  if (firstCount + secondCount > 0) {
-    if (firstCount === secondCount) endGame(game, Outcome.Tie)
-    else endGame(game, firstCount > secondCount ? Outcome.FirstDeckWins : Outcome.SecondDeckWins)
-    return false
-  }
+  if (firstCount + secondCount === 0) return true
+  if (firstCount === secondCount) endGame(game, Outcome.Tie)
+  else endGame(game, firstCount > secondCount ? Outcome.FirstDeckWins : Outcome.SecondDeckWins)
+  return false
+}
 
-  applyImmunities(game, game.getActive(0))
-  applyImmunities(game, game.getActive(1))
+function fillActiveSpots(game: Game): boolean {
   const firstToPromote = game.phase === Phase.TurnStart ? game.turnPlayer ^ 1 : game.turnPlayer
   return fillActiveSpot(game, firstToPromote) && fillActiveSpot(game, firstToPromote ^ 1)
+}
+
+const hasEmptyActiveSpot = (game: Game): boolean => (game.activeMask & ~game.inPlayMask) !== 0
+
+/** Handles knock-outs, the result and promotions. Returns false if the game has ended or waits for an answer. */
+export function settleBoard(game: Game): boolean {
+  if ((game.printedHpReachedMask !== 0 || hasEmptyActiveSpot(game)) && !resolveKnockOuts(game)) return false
+  if (game.getReach(Stat.conditionImmunity) !== 0) {
+    applyImmunities(game, game.getActive(0))
+    applyImmunities(game, game.getActive(1))
+  }
+  return !hasEmptyActiveSpot(game) || fillActiveSpots(game)
 }

@@ -1,7 +1,7 @@
 import { getLowestBit, hasBit } from '../bits.ts'
-import type { CompiledPassive } from '../compiled-card.ts'
+import { Group, type CompiledPassive } from '../compiled-card.ts'
 import { createContext } from '../context.ts'
-import { GameEvent, getPokemonOwner, NONE, POKEMON_COUNT, Stat, toCardIndex } from '../indices.ts'
+import { ALL_POKEMON, getPokemonOwner, getSideMask, NONE, Stat, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import type { Game } from '../state/game.ts'
 import {
@@ -14,66 +14,85 @@ import {
   getLastingPassiveIndex,
   type LastingEffect,
 } from '../state/lasting-effect.ts'
+import {
+  createPassiveEntry,
+  getEntryCard,
+  getEntryHolder,
+  getEntryHook,
+  getEntryIndex,
+  getEntryReach,
+  getEntrySource,
+  PassiveSource,
+  type PassiveEntry,
+} from '../state/passive-entry.ts'
 
 export function getLastingPassive(game: Game, effect: LastingEffect): CompiledPassive {
   return game.cards[getLastingCard(effect)]!.lastingPassives[getLastingPassiveIndex(effect)]!
 }
 
-function matchesHook(passive: CompiledPassive, hook: number, detail: number): boolean {
-  return passive.hook === hook && (passive.detail === NONE || passive.detail === detail)
+function matchesDetail(passive: CompiledPassive, detail: number): boolean {
+  return passive.detail === NONE || passive.detail === detail
 }
 
-function applyCardPassives(
+function applyCardPassive(
   game: Game,
-  card: CardIndex,
-  holder: PokemonIndex,
-  hook: number,
+  entry: PassiveEntry,
   subjects: number,
   counterpart: PokemonIndex,
   detail: number,
 ): number {
-  const { passives } = game.cards[card]!
-  let total = 0
-  for (let index = 0; index < passives.length; index++) {
-    const passive = passives[index]!
-    if (matchesHook(passive, hook, detail))
-      total += passive.apply(game, createContext(card, holder, counterpart), subjects)
-  }
-  return total
+  const source = getEntrySource(entry)
+  const holder =
+    source === PassiveSource.Stadium ? game.getActive(getPokemonOwner(getLowestBit(subjects))) : getEntryHolder(entry)
+  if (source === PassiveSource.Ability && hasBit(game.withoutAbilityMask, holder)) return 0
+  const card = getEntryCard(entry)
+  const passive = game.cards[card]!.passives[getEntryIndex(entry)]!
+  return matchesDetail(passive, detail) ? passive.apply(game, createContext(card, holder, counterpart), subjects) : 0
+}
+
+function applyLastingEffect(
+  game: Game,
+  effect: LastingEffect,
+  subjects: number,
+  counterpart: PokemonIndex,
+  detail: number,
+): number {
+  const passive = getLastingPassive(game, effect)
+  if (!matchesDetail(passive, detail) || game.turn < getFirstTurn(effect)) return 0
+  const holder = getLastingHolder(effect)
+  if (getLastingAnchor(effect) === Anchor.Spot && hasStat(game, holder, Stat.attackEffectsPrevented)) return 0
+  const self = getLastingAnchor(effect) === Anchor.Player ? game.getActive(getPokemonOwner(holder)) : holder
+  return getCopyCount(effect) * passive.apply(game, createContext(getLastingCard(effect), self, counterpart), subjects)
 }
 
 /** Applies every passive on `hook` to `subjects`, which are Pokémon of one player, and sums the amounts. */
-function applyPassives(game: Game, hook: number, subjects: number, counterpart: PokemonIndex, detail: number): number {
+function applyPassives(
+  game: Game,
+  hook: number,
+  subjects: number,
+  counterpart: PokemonIndex = getLowestBit(subjects),
+  detail = NONE,
+): number {
   let total = 0
-  for (let holders = game.passiveHolderMask; holders !== 0; holders &= holders - 1) {
-    const holder = getLowestBit(holders)
-    if (!hasBit(game.withoutAbilityMask, holder)) {
-      total += applyCardPassives(game, game.getTopCardIndex(holder), holder, hook, subjects, counterpart, detail)
-    }
-    for (let tools = game.getTools(holder); tools !== 0; tools &= tools - 1) {
-      const tool = toCardIndex(getPokemonOwner(holder), getLowestBit(tools))
-      total += applyCardPassives(game, tool, holder, hook, subjects, counterpart, detail)
-    }
-  }
-  for (let index = 0; index < game.lastingCount; index++) {
-    const effect = game.getLasting(index)
-    const passive = getLastingPassive(game, effect)
-    if (!matchesHook(passive, hook, detail) || game.turn < getFirstTurn(effect)) continue
-    const holder = getLastingHolder(effect)
-    if (getLastingAnchor(effect) === Anchor.Spot && hasStat(game, holder, Stat.attackEffectsPrevented)) continue
-    const self = getLastingAnchor(effect) === Anchor.Player ? game.getActive(getPokemonOwner(holder)) : holder
+  for (let index = 0; index < game.passiveCount; index++) {
+    const entry = game.getPassive(index)
+    if (getEntryHook(entry) !== hook || (getEntryReach(entry) & subjects) === 0) continue
     total +=
-      getCopyCount(effect) * passive.apply(game, createContext(getLastingCard(effect), self, counterpart), subjects)
-  }
-  if (game.stadium !== NONE) {
-    const holder = game.getActive(getPokemonOwner(getLowestBit(subjects)))
-    total += applyCardPassives(game, game.stadium, holder, hook, subjects, counterpart, detail)
+      getEntrySource(entry) === PassiveSource.LastingEffect
+        ? applyLastingEffect(game, game.getLasting(getEntryIndex(entry)), subjects, counterpart, detail)
+        : applyCardPassive(game, entry, subjects, counterpart, detail)
   }
   return total
 }
 
 /** Sums the modifiers of `stat` on `pokemon`. For damage, `counterpart` is the other Pokémon in the attack. */
-export function sumStat(game: Game, pokemon: PokemonIndex, stat: number, counterpart = pokemon, detail = NONE): number {
+export function sumStat(
+  game: Game,
+  pokemon: PokemonIndex,
+  stat: number,
+  counterpart?: PokemonIndex,
+  detail?: number,
+): number {
   return game.mayHaveStat(pokemon, stat) ? applyPassives(game, stat, 1 << pokemon, counterpart, detail) : 0
 }
 
@@ -81,10 +100,19 @@ export function hasStat(
   game: Game,
   pokemon: PokemonIndex,
   stat: number,
-  counterpart = pokemon,
-  detail = NONE,
+  counterpart?: PokemonIndex,
+  detail?: number,
 ): boolean {
   return game.mayHaveStat(pokemon, stat) && applyPassives(game, stat, 1 << pokemon, counterpart, detail) > 0
+}
+
+/** Returns those of the Pokémon in the mask `candidates` that have `stat`. */
+export function filterByStat(game: Game, candidates: number, stat: number): number {
+  let matches = 0
+  for (let rest = candidates & game.getReach(stat); rest !== 0; rest &= rest - 1) {
+    if (applyPassives(game, stat, rest & -rest) > 0) matches |= rest & -rest
+  }
+  return matches
 }
 
 /** Queues the triggers of an `event` that happened to `subjects`, a non-empty mask of one player's Pokémon. */
@@ -93,49 +121,59 @@ export function raiseEvent(
   event: number,
   subjects: number,
   counterpart: PokemonIndex,
-  detail = NONE,
+  detail?: number,
 ): void {
-  if (game.mayHaveTrigger(event)) applyPassives(game, event, subjects, counterpart, detail)
+  if ((game.getReach(event) & subjects) !== 0) applyPassives(game, event, subjects, counterpart, detail)
 }
 
-function indexPassive(game: Game, passive: CompiledPassive, holder: PokemonIndex): void {
-  if (passive.hook >= GameEvent.ownTurnStart) game.markTrigger(passive.hook)
-  else if (passive.affectsOnlySelf && holder !== NONE) game.markStat(holder, passive.hook)
-  else for (let pokemon = 0; pokemon < POKEMON_COUNT; pokemon++) game.markStat(pokemon, passive.hook)
+/** The Pokémon that a passive of `holder` may reach. `followsSwitches` means that its `self` can change. */
+function findReach({ group }: CompiledPassive, holder: PokemonIndex, followsSwitches: boolean): number {
+  const ownSide = getSideMask(getPokemonOwner(holder))
+  if (group === Group.self) return followsSwitches ? ownSide : 1 << holder
+  if (group === Group.own) return ownSide
+  return group === Group.opponent ? ALL_POKEMON ^ ownSide : ALL_POKEMON
 }
 
-function indexCard(game: Game, card: CardIndex, holder: PokemonIndex): void {
+function indexCard(game: Game, card: CardIndex, source: number, holder: PokemonIndex): void {
   const { passives } = game.cards[card]!
-  for (let index = 0; index < passives.length; index++) indexPassive(game, passives[index]!, holder)
-  if (passives.length > 0 && holder !== NONE) game.passiveHolderMask |= 1 << holder
+  for (let index = 0; index < passives.length; index++) {
+    const passive = passives[index]!
+    const reach = source === PassiveSource.Stadium ? ALL_POKEMON : findReach(passive, holder, false)
+    game.appendPassive(createPassiveEntry(reach, passive.hook, source, holder, card, index))
+  }
+}
+
+function indexLastingEffect(game: Game, index: number): void {
+  const effect = game.getLasting(index)
+  const passive = getLastingPassive(game, effect)
+  const reach = findReach(passive, getLastingHolder(effect), getLastingAnchor(effect) !== Anchor.Pokemon)
+  game.appendPassive(createPassiveEntry(reach, passive.hook, PassiveSource.LastingEffect, 0, 0, index))
 }
 
 function findPokemonWithoutAbility(game: Game): number {
   let withoutAbility = 0
-  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
-    const pokemon = getLowestBit(rest)
-    if (hasStat(game, pokemon, Stat.noAbilities) && game.getTopCard(pokemon).hasAbility) withoutAbility |= 1 << pokemon
+  for (let rest = filterByStat(game, game.inPlayMask, Stat.noAbilities); rest !== 0; rest &= rest - 1) {
+    if (game.getTopCard(getLowestBit(rest)).hasAbility) withoutAbility |= rest & -rest
   }
   return withoutAbility
 }
 
-/** Rebuilds the masks that let most look-ups return at once. Call it when a source of passives enters or leaves play. */
+/** Rebuilds the index of passives. Call it when a card or a lasting effect enters or leaves play. */
 export function refreshPassives(game: Game): void {
   game.clearPassiveIndex()
   for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)
-    indexCard(game, game.getTopCardIndex(pokemon), pokemon)
+    const { activation, passives } = game.getTopCard(pokemon)
+    if (activation !== null) game.activationHolderMask |= 1 << pokemon
+    if (passives.length > 0) indexCard(game, game.getTopCardIndex(pokemon), PassiveSource.Ability, pokemon)
     for (let tools = game.getTools(pokemon); tools !== 0; tools &= tools - 1) {
-      indexCard(game, toCardIndex(getPokemonOwner(pokemon), getLowestBit(tools)), pokemon)
+      indexCard(game, toCardIndex(getPokemonOwner(pokemon), getLowestBit(tools)), PassiveSource.Tool, pokemon)
     }
   }
-  for (let index = 0; index < game.lastingCount; index++) {
-    const effect = game.getLasting(index)
-    const holder = getLastingAnchor(effect) === Anchor.Pokemon ? getLastingHolder(effect) : NONE
-    indexPassive(game, getLastingPassive(game, effect), holder)
-  }
-  if (game.stadium !== NONE) indexCard(game, game.stadium, NONE)
+  for (let index = 0; index < game.lastingCount; index++) indexLastingEffect(game, index)
+  if (game.stadium !== NONE) indexCard(game, game.stadium, PassiveSource.Stadium, 0)
 
+  if (game.getReach(Stat.noAbilities) === 0) return
   game.withoutAbilityMask = findPokemonWithoutAbility(game)
   // An Ability that removes Abilities may have been removed itself.
   if (game.withoutAbilityMask !== 0) game.withoutAbilityMask = findPokemonWithoutAbility(game)

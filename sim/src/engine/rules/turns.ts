@@ -25,7 +25,7 @@ export function isFirstTurn(game: Game): boolean {
 }
 
 function raisePlayerEvent(game: Game, event: number, player: number): void {
-  raiseEvent(game, event, game.getPokemonMask(player), game.getActive(player))
+  if (game.mayHaveTrigger(event)) raiseEvent(game, event, game.getPokemonMask(player), game.getActive(player))
 }
 
 function resetTurnHistory(game: Game, player: number): void {
@@ -59,6 +59,7 @@ export function endTurn(game: Game): void {
   game.phase = Phase.Checkup
   game.observer?.onTurnEnd?.(player, game.turn)
   discardZoneEnergy(game)
+  if (game.passiveCount === 0) return
   raisePlayerEvent(game, GameEvent.anyTurnEnd, player)
   raisePlayerEvent(game, GameEvent.ownTurnEnd, player)
   raisePlayerEvent(game, GameEvent.opponentTurnEnd, player ^ 1)
@@ -68,7 +69,7 @@ export function endTurn(game: Game): void {
 export function runCheckup(game: Game): void {
   const player = game.turnPlayer
   game.phase = Phase.TurnStart
-  expireLastingEffects(game)
+  if (game.lastingCount > 0) expireLastingEffects(game)
   checkConditions(game, player)
   checkConditions(game, player ^ 1)
   raisePlayerEvent(game, GameEvent.checkup, player)

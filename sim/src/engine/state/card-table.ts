@@ -6,6 +6,17 @@ import { SLOTS_PER_PLAYER } from '../indices.ts'
 const OUTSIDE_SLOT_COUNT = SLOTS_PER_PLAYER - DECK_SIZE - 1
 export const ALL_DECK_SLOTS = (1 << DECK_SIZE) - 1
 
+export interface KindSlots {
+  /** Basic Pokémon and Fossils. */
+  benchable: number
+  evolutions: number
+  trainers: number
+  /** Fossils included. */
+  items: number
+  supporters: number
+  stadiums: number
+}
+
 /** What is constant over all games between two decks. */
 export interface CardTable {
   decks: readonly [CompiledDeck, CompiledDeck]
@@ -17,10 +28,28 @@ export interface CardTable {
   copyMasks: Int32Array
   /** For each player, the slots that hold a Basic Pokémon. */
   basicMasks: Int32Array
+  /** For each player, the slots of each class of card, those from outside the deck included. */
+  slotsByKind: readonly KindSlots[]
+  /** For each `CardIndex`, the slots of the same player that evolve from it. */
+  evolutionMasks: Int32Array
+  /** The number of passives on all cards. */
+  passiveCount: number
 }
 
 export function findSlots(deck: Pick<CompiledDeck, 'cards'>, isMatch: (card: CompiledCard) => boolean): number {
   return deck.cards.reduce((mask, card, slot) => (isMatch(card) ? mask | (1 << slot) : mask), 0)
+}
+
+function groupSlotsByKind(pool: Pick<CompiledDeck, 'cards'>): KindSlots {
+  const findKinds = (...kinds: number[]) => findSlots(pool, ({ kind }) => kinds.includes(kind))
+  return {
+    benchable: findKinds(CardKind.Basic, CardKind.Fossil),
+    evolutions: findKinds(CardKind.Evolution),
+    trainers: findSlots(pool, ({ kind }) => kind >= CardKind.Fossil),
+    items: findKinds(CardKind.Item, CardKind.Fossil),
+    supporters: findKinds(CardKind.Supporter),
+    stadiums: findKinds(CardKind.Stadium),
+  }
 }
 
 /** Gives every different card a slot before any gets a second. Rental cards take the slots that remain. */
@@ -40,13 +69,17 @@ export function createCardTable(decks: readonly [CompiledDeck, CompiledDeck]): C
   const pools = decks.map((deck, player) => ({ cards: [...deck.cards, ...listOutsideCards(deck, decks[player ^ 1]!)] }))
   const cards: CompiledCard[] = []
   const copyMasks = new Int32Array(2 * SLOTS_PER_PLAYER)
+  const evolutionMasks = new Int32Array(2 * SLOTS_PER_PLAYER)
   for (const pool of pools) {
     for (let slot = 0; slot < SLOTS_PER_PLAYER; slot++) {
       const card = pool.cards[slot] ?? pool.cards[0]!
       copyMasks[cards.length] = findSlots(pool, (other) => other === card)
+      evolutionMasks[cards.length] = findSlots(pool, (other) => other.evolvesFromId === card.nameId)
       cards.push(card)
     }
   }
   const basicMasks = Int32Array.from(decks, (deck) => findSlots(deck, (card) => card.kind === CardKind.Basic))
-  return { decks, pools, cards, copyMasks, basicMasks }
+  const passiveCount = pools.flatMap((pool) => pool.cards).reduce((count, card) => count + card.passives.length, 0)
+  const slotsByKind = pools.map(groupSlotsByKind)
+  return { decks, pools, cards, copyMasks, basicMasks, slotsByKind, evolutionMasks, passiveCount }
 }
