@@ -7,12 +7,12 @@ import { Trainer } from './trainer.ts'
 
 const UNIT_COUNT = 3 * UNIT_BLOCK_SIZE
 /** Of the first round. It falls linearly over the rounds. */
-const LEARNING_RATE = 0.001
+const LEARNING_RATE = 0.0015
 const GAMES_PER_PAIR = 2
-const BUFFER_ROUND_COUNT = 100
+const BUFFER_ROUND_COUNT = 30
 const TYPICAL_POSITIONS_PER_GAME = 10
 /** How often each position is learned from, on average. */
-const REPLAY_RATIO = 4
+const REPLAY_RATIO = 3
 
 export interface FitOptions {
   /** Each game is between two random decks of one random group, such as the lists of one format. */

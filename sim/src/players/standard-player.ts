@@ -33,6 +33,7 @@ export class StandardPlayer implements Player {
 
   startGame(seed: number): void {
     this.seed = seed >> 1
+    this.planner.startGame()
     this.plannedTurn = this.deferredDrawTurn = NONE
   }
 

@@ -10,7 +10,6 @@ import { applyAction } from '../../engine/apply-action.ts'
 import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
 import { NONE } from '../../engine/indices.ts'
 import { listActions, listAttacks } from '../../engine/list-actions.ts'
-import { hashSeed } from '../../engine/random.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
 import { Phase, QuestionKind } from '../../engine/state/flags.ts'
 import { Game } from '../../engine/state/game.ts'
@@ -18,6 +17,7 @@ import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { CERTAIN } from '../evaluation/hand-odds.ts'
 import { WEIGHT_SCALE } from '../evaluation/network.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
+import { AnswerCache, EndingCache, getPositionKey } from './caches.ts'
 import { findDefaultAction } from './default-actions.ts'
 import { ANSWER_FOLLOW_UPS, findFollowUpRoles, FINISHERS, isOnlyPreparation } from './follow-ups.ts'
 import { ActionPruner } from './pruning.ts'
@@ -38,8 +38,6 @@ const KEPT_CARD_BONUS = Math.round(0.02 * WEIGHT_SCALE)
 /** The chance of a knock-out from which any retreat is worth scoring. */
 const NOTABLE_RISK = CERTAIN / 4
 
-const ANSWER_CACHE_SIZE = 16
-
 /**
  * Scores an action by playing the rest of the turn after it: its questions and coins, the follow-up actions that give
  * it its purpose, the default actions and the best attack. Values are those of the player on turn.
@@ -59,9 +57,8 @@ export class Lookahead {
   /** Indexed by depth. Deep entries are rarely needed, and are created on first use. */
   private readonly games: Game[]
   private readonly actionLists = [new ActionList()]
-  /** Questions that recur between lines, such as the opponent's promotion, are searched once. */
-  private readonly cachedQuestions = new Int32Array(ANSWER_CACHE_SIZE)
-  private readonly cachedAnswers = new Int32Array(ANSWER_CACHE_SIZE)
+  private readonly answerCache = new AnswerCache()
+  private readonly endingCache = new EndingCache()
   /** Indexed by depth: the roles of the follow-up actions to try once the open questions are answered. */
   private readonly followUpRoles = [ANSWER_FOLLOW_UPS]
   /** Indexed by depth: whether the line is of no use unless a follow-up action comes. */
@@ -81,19 +78,37 @@ export class Lookahead {
     this.games = [this.root]
   }
 
-  /** Call it when `root` is in another turn than before. */
+  /** Call it when `root` is from another game than before. */
+  forgetTurn(): void {
+    this.turn = NONE
+  }
+
+  /** Call it when `root` does not follow from the previous one. What was cached in the same turn stays valid. */
   startTurn(): void {
+    this.spareEnergyTarget = NONE
+    this.answerCache.clear()
+    if (this.turn === this.root.turn) return
     this.player = this.root.turnPlayer
     this.turn = this.root.turn
-    this.spareEnergyTarget = NONE
-    this.logitBonus = this.pruner.riskMask = 0
-    this.cachedQuestions.fill(0)
+    this.pruner.riskMask = 0
+    this.endingCache.clear()
+  }
+
+  /** Returns the best attack or other ending in `root`, which may be to pass. */
+  findBestEnding(): Action {
+    this.baseline = NONE
+    this.revealsHand = false
+    const value = this.scoreEndings(0)
+    const ending = this.endingCache.getEnding(getPositionKey(this.root))
+    if (ending === END_TURN || this.pruner.isHarmlessAttack(this.root, ending)) return ending
+    return this.scoreAction(0, END_TURN, 0) > value ? END_TURN : ending
   }
 
   /** The value of finishing the turn with the default actions and the best attack. */
   scoreRoot(): number {
     this.revealsHand = this.needsFollowUp[1] = false
     this.baseline = NONE
+    this.logitBonus = this.getHandBonus(this.root)
     this.copyToChild(0)
     return this.scorePosition(1, 0, 0)
   }
@@ -234,34 +249,34 @@ export class Lookahead {
     const game = this.games[depth]!
     const actions = this.actionLists[depth]!
     this.logitBonus = this.getHandBonus(game)
+    const key = getPositionKey(game)
+    const cachedValue = this.endingCache.getValue(key)
+    if (cachedValue !== NONE) return cachedValue
+
     actions.count = 0
     if (this.classifier.hasEndingEffect) listActions(game, actions)
     else listAttacks(game, actions)
+    let bestEnding = END_TURN
     let bestValue = 0
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
-      if (action !== END_TURN && this.classifier.getStage(action) === Stage.Ending)
-        bestValue = Math.max(bestValue, this.scoreAction(depth, action, 0))
+      if (action === END_TURN || this.classifier.getStage(action) !== Stage.Ending) continue
+      const value = this.scoreAction(depth, action, 0)
+      if (value <= bestValue) continue
+      bestEnding = action
+      bestValue = value
     }
-    return bestValue > 0 ? bestValue : this.scoreAction(depth, END_TURN, 0)
+    if (bestValue === 0) bestValue = this.scoreAction(depth, END_TURN, 0)
+    this.endingCache.set(key, bestEnding, bestValue)
+    return bestValue
   }
 
   private scoreQuestion(depth: number, followUpCount: number): number {
     const game = this.games[depth]!
-    const options = game.questionOptions
-    const key = this.getQuestionKey(game)
-    const entry = key & (ANSWER_CACHE_SIZE - 1)
-    // The best branch, such as whether to flip again, depends on more than the key holds.
-    const isCached = this.cachedQuestions[entry] === key && game.questionKind !== QuestionKind.Branch
-    if (isCached && hasBit(options, this.cachedAnswers[entry]!))
-      return this.scoreAnswer(depth, this.cachedAnswers[entry]!, followUpCount)
-    if (depth >= MAX_DEPTH) return this.scoreAnswer(depth, getLowestBit(options), 0)
+    const cachedAnswer = this.answerCache.get(game)
+    if (cachedAnswer !== NONE) return this.scoreAnswer(depth, cachedAnswer, followUpCount)
+    if (depth >= MAX_DEPTH) return this.scoreAnswer(depth, getLowestBit(game.questionOptions), 0)
     return this.searchAnswers(depth, followUpCount)
-  }
-
-  private getQuestionKey(game: Game): number {
-    const source = game.hasQueuedEffect ? game.runningFrame : NONE
-    return hashSeed(game.questionOptions ^ (game.activeMask << 22), source) >> 2
   }
 
   private scoreAnswer(depth: number, answer: number, followUpCount: number): number {
@@ -274,16 +289,18 @@ export class Lookahead {
     const isOwnQuestion = game.decidingPlayer === this.player
     let bestAnswer = NONE
     let bestValue = isOwnQuestion ? -1 : WIN + 1
-    for (let rest = game.questionOptions; rest !== 0; rest &= rest - 1) {
-      const value = this.scoreAnswer(depth, getLowestBit(rest), followUpCount)
+    // One answer of the opponent that refutes the root action is enough, and their previous best is the likeliest.
+    const mayRefute = depth === 1 && !isOwnQuestion && game.forcedCoins === LUCKY_COINS
+    const cachedAnswer = this.answerCache.get(game)
+    for (let rest = game.questionOptions; rest !== 0 && !(mayRefute && bestValue <= this.baseline);) {
+      const answer = bestAnswer === NONE && cachedAnswer !== NONE ? cachedAnswer : getLowestBit(rest)
+      const value = this.scoreAnswer(depth, answer, followUpCount)
+      rest ^= 1 << answer
       if (isOwnQuestion ? value <= bestValue : value >= bestValue) continue
-      bestAnswer = getLowestBit(rest)
+      bestAnswer = answer
       bestValue = value
-      if (depth === 1 && !isOwnQuestion && value <= this.baseline && game.forcedCoins === LUCKY_COINS) return value
     }
-    const key = this.getQuestionKey(game)
-    this.cachedQuestions[key & (ANSWER_CACHE_SIZE - 1)] = key
-    this.cachedAnswers[key & (ANSWER_CACHE_SIZE - 1)] = bestAnswer
+    this.answerCache.set(game, bestAnswer)
     if (depth === 1 && isOwnQuestion && !this.revealsHand) this.firstAnswer = bestAnswer
     return bestValue
   }

@@ -84,7 +84,9 @@ export class ActionPruner {
       case ActionKind.Retreat:
         return !hasEarlierTwin(game, target) && this.isPlausibleRetreat(game, target)
       case ActionKind.AttachEnergy:
-        return isActive || this.isPlausibleBenchAttachment(game, target)
+        // An attachment to the Active Pokémon is a default action, and is scored only as a way to retreat.
+        if (isActive) return game.getEnergyTotal(target) < getRetreatCost(game, target)
+        return this.isPlausibleBenchAttachment(game, target)
       case ActionKind.UseAbility:
         return isActive || game.getTopCard(target).kind !== CardKind.Fossil || game.getDamage(target) > 0
       case ActionKind.PlayCard:

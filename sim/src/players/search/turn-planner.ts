@@ -20,13 +20,18 @@ import type { Game } from '../../engine/state/game.ts'
 import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { ActionRole, Stage, type ActionClassifier } from './action-stages.ts'
 import { findDefaultAction } from './default-actions.ts'
-import { END_TURN, Lookahead } from './lookahead.ts'
+import { Lookahead } from './lookahead.ts'
 import { isSafeEvolution } from './pruning.ts'
 
 const FOLLOW_UP_COUNT = 2
 /** How many outcomes of a search of the deck are sampled. */
 const SEARCH_SAMPLE_COUNT = 2
 const CARD_ROLES = (1 << ActionRole.Draw) | (1 << ActionRole.Redraw) | (1 << ActionRole.Search)
+
+function includesAction(actions: ActionList, action: Action): boolean {
+  for (let index = 0; index < actions.count; index++) if (actions.get(index) === action) return true
+  return false
+}
 
 /**
  * Picks the actions of a turn one at a time. It goes through the stages in order, and takes the action of a stage that
@@ -52,6 +57,10 @@ export class TurnPlanner {
     this.lookahead = new Lookahead(table, evaluator)
     this.root = this.lookahead.root
     this.classifier = this.lookahead.classifier
+  }
+
+  startGame(): void {
+    this.lookahead.forgetTurn()
   }
 
   /** Call it whenever `root` does not follow from the action that was chosen last. */
@@ -126,26 +135,18 @@ export class TurnPlanner {
 
   private chooseEnding(actions: ActionList): Action {
     let endingCount = 0
-    let bestAction = NONE
+    let lastEnding = NONE
     for (let index = 0; index < actions.count; index++) {
       if (this.classifier.getStage(actions.get(index)) !== Stage.Ending) continue
       endingCount++
-      bestAction = actions.get(index)
+      lastEnding = actions.get(index)
     }
-    const mayPass = !this.lookahead.pruner.isHarmlessAttack(this.root, bestAction)
-    if (endingCount === 1 || (endingCount === 2 && !mayPass)) return bestAction
-    // With one attack, the baseline is its value.
-    if (endingCount === 2 && this.baseline > this.lookahead.scoreRootAction(END_TURN, 0, NONE)) return bestAction
-    let bestValue = -1
-    for (let index = 0; index < actions.count; index++) {
-      const action = actions.get(index)
-      if (this.classifier.getStage(action) !== Stage.Ending || (action === END_TURN && !mayPass)) continue
-      const value = this.lookahead.scoreRootAction(action, 0, NONE)
-      if (value < bestValue) continue
-      bestAction = action
-      bestValue = value
-    }
-    return bestAction
+    const isObvious =
+      endingCount === 1 || (endingCount === 2 && this.lookahead.pruner.isHarmlessAttack(this.root, lastEnding))
+    if (isObvious) return lastEnding
+    const bestEnding = this.lookahead.findBestEnding()
+    // After a collision of hashes, the cached ending may be illegal.
+    return includesAction(actions, bestEnding) ? bestEnding : lastEnding
   }
 
   /** Returns `NONE` when no action up to `lastStage` improves the turn. */
@@ -228,7 +229,7 @@ export class TurnPlanner {
     for (let index = 0; index < actions.count && bestValue < WIN && this.baseline < WIN; index++) {
       const action = actions.get(index)
       if (this.classifier.getStage(action) !== stage || !this.isCandidate(action)) continue
-      const value = lookahead.pruner.isPlausible(root, action) ? this.scoreAction(action, this.baseline) : 0
+      const value = lookahead.pruner.isPlausible(root, action) ? this.scoreAction(action) : 0
       const { isScoreExact, firstAnswer } = lookahead
       if (getActionKind(action) === ActionKind.AttachEnergy && value > bestAttachmentValue) {
         lookahead.spareEnergyTarget = value > this.getBaseline() ? getActionTarget(action) : NONE
@@ -274,10 +275,11 @@ export class TurnPlanner {
     return false
   }
 
-  private scoreAction(action: Action, baseline = NONE): number {
+  private scoreAction(action: Action): number {
     const { root, lookahead } = this
-    if (this.classifier.getRole(action) !== ActionRole.Search)
-      return lookahead.scoreRootAction(action, FOLLOW_UP_COUNT, baseline)
+    const role = this.classifier.getRole(action)
+    const baseline = role === ActionRole.Repel ? this.getBaseline() : NONE
+    if (role !== ActionRole.Search) return lookahead.scoreRootAction(action, FOLLOW_UP_COUNT, baseline)
     let total = 0
     for (let sample = 0; sample < SEARCH_SAMPLE_COUNT; sample++) {
       root.seedLuck(hashSeed(root.getDeckOrder(0), sample))
