@@ -34,6 +34,14 @@ function restrictImports(workspace, { directory = '.', forbiddenLayers = [] } = 
   }
 }
 
+/** APIs that Chromium has and Hermes lacks. The `lib` of app/tsconfig.json excludes those after ES2023. */
+const MISSING_IN_HERMES = [
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[property.name=/^(toSorted|formatRange|formatToParts)$/]',
+  'Property[key.name=/^(signDisplay|compactDisplay|notation)$/]',
+]
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window']
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', '**/expo-env.d.ts']),
   js.configs.recommended,
@@ -52,6 +60,13 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{app,contract,domain}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', 'Buffer', ...BROWSER_GLOBALS],
+      'no-restricted-syntax': ['error', { selector: MISSING_IN_HERMES.join(), message: 'Hermes lacks this API.' }],
+    },
   },
   Object.keys(ALLOWED_IMPORTS).map((workspace) => restrictImports(workspace)),
   restrictImports('sim', { directory: 'language', forbiddenLayers: ['cards', 'engine', 'players'] }),
