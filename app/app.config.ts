@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import languageNames from './src/i18n/language-names.json' with { type: 'json' }
 import nativeTexts from './src/i18n/native/en.json' with { type: 'json' }
 
 const DARK_BACKGROUND = '#0B0D15'
@@ -37,6 +38,7 @@ const DEPENDENT_VARIABLES = {
 
 const { env } = process
 const iosTexts = nativeTexts.ios
+const languages = Object.keys(languageNames)
 
 function checkVariables(): void {
   for (const [variable, requiredVariables] of Object.entries(DEPENDENT_VARIABLES)) {
@@ -51,7 +53,7 @@ function listPlugins(): ExpoConfig['plugins'] {
     'expo-router',
     'expo-apple-authentication',
     'expo-iap',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     // `cameraPermission: false` here would also remove the scanner's permission.
@@ -101,7 +103,7 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    locales: { en: './src/i18n/native/en.json' },
+    locales: Object.fromEntries(languages.map((language) => [language, `./src/i18n/native/${language}.json`])),
     ios: {
       bundleIdentifier: appId,
       usesAppleSignIn: true,

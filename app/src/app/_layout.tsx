@@ -6,13 +6,16 @@ import { CollectionProvider } from '../features/collection/CollectionProvider.ts
 import { ContentProvider } from '../features/content/ContentProvider.tsx'
 import { DeckStoreProvider } from '../features/decks/DeckStoreProvider.tsx'
 import { CrashScreen } from '../features/errors/CrashScreen.tsx'
+import { LanguageProvider } from '../features/language/LanguageProvider.tsx'
 import { PushListener } from '../features/notifications/PushListener.tsx'
-import { AppShell } from '../ui/index.ts'
+import { AppShell, SplashGate } from '../ui/index.ts'
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <AppShell>
-      <CrashScreen onRetry={retry} />
+      <SplashGate>
+        <CrashScreen onRetry={retry} />
+      </SplashGate>
     </AppShell>
   )
 }
@@ -20,17 +23,21 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   return (
     <AppShell>
-      <ContentProvider>
-        <SessionProvider>
-          <DeckStoreProvider>
-            <CollectionProvider>
-              <DeviceDataEraser />
-              <GuardedStack />
-              <PushListener />
-            </CollectionProvider>
-          </DeckStoreProvider>
-        </SessionProvider>
-      </ContentProvider>
+      <LanguageProvider>
+        <ContentProvider>
+          <SessionProvider>
+            <DeckStoreProvider>
+              <CollectionProvider>
+                <DeviceDataEraser />
+                <SplashGate>
+                  <GuardedStack />
+                  <PushListener />
+                </SplashGate>
+              </CollectionProvider>
+            </DeckStoreProvider>
+          </SessionProvider>
+        </ContentProvider>
+      </LanguageProvider>
     </AppShell>
   )
 }

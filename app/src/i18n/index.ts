@@ -1,5 +1,6 @@
 export type { DateInput, Formatters } from './formatters.ts'
-export { i18n } from './i18n.ts'
+export { activateLanguage, i18n } from './i18n.ts'
+export { findDeviceLanguage, LANGUAGE_NAMES, LANGUAGES } from './languages.ts'
 export { useCardName } from './use-card-name.ts'
 export { useErrorMessage } from './use-error-message.ts'
 export { useFormat } from './use-format.ts'

@@ -1,6 +1,7 @@
 import type { Endpoint, EndpointInput, EndpointReply } from '@deck/contract/endpoint'
 import { refusalSchema } from '@deck/contract/refusals'
 import ky, { HTTPError } from 'ky'
+import { i18n } from '../i18n/i18n.ts'
 import { ApiError } from './api-error.ts'
 
 /** Longer than the server's database timeout, so that its 503 arrives first. */
@@ -39,7 +40,7 @@ export async function sendRequest<E extends Endpoint>(
       method: endpoint.method,
       searchParams: query,
       json: body,
-      headers: { authorization: accessToken && `Bearer ${accessToken}` },
+      headers: { authorization: accessToken && `Bearer ${accessToken}`, 'accept-language': i18n.language },
       timeout: REQUEST_TIMEOUT_MS,
       retry: { limit: 1, methods: ['get'], statusCodes: [502, 504] },
     }).json()

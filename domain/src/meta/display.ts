@@ -2,6 +2,7 @@ import type { Card, Catalogue } from '../cards/index.ts'
 import type { Archetype, Meta, MetaResults } from './meta.ts'
 
 const DAY_MS = 24 * 60 * 60 * 1000
+const TITLE_SEPARATOR = ' / '
 
 /** Older results are marked as old. About half of the time between two expansions. */
 export const MAX_FRESH_RESULT_AGE_DAYS = 14
@@ -25,7 +26,11 @@ export function hasUnknownCards({ decklist }: Archetype, catalogue: Catalogue): 
 }
 
 export function joinTitleNames(cardNames: readonly string[]): string {
-  return cardNames.join(' / ')
+  return cardNames.join(TITLE_SEPARATOR)
+}
+
+export function splitTitleName(archetypeName: string): string[] {
+  return archetypeName.split(TITLE_SEPARATOR)
 }
 
 /**

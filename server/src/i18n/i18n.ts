@@ -2,9 +2,15 @@ import { negotiate } from '@fastify/accept-negotiator'
 import type { FastifyRequest } from 'fastify'
 import { createInstance, type TFunction } from 'i18next'
 import { en } from './en/index.ts'
+import de from './translations/de.json' with { type: 'json' }
+import es from './translations/es.json' with { type: 'json' }
+import fr from './translations/fr.json' with { type: 'json' }
+import it from './translations/it.json' with { type: 'json' }
+import ja from './translations/ja.json' with { type: 'json' }
+import pt from './translations/pt.json' with { type: 'json' }
 
 const DEFAULT_LANGUAGE = 'en'
-const resources = { en }
+const resources = { en, es, fr, de, it, pt, ja }
 
 const i18n = createInstance()
 // Mail is plain text, and the `html` template tag escapes the texts of pages.

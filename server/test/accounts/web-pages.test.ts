@@ -52,3 +52,11 @@ test.each(['en-GB', 'xx-YY,zz;q=0.5', '*', ';;,='])(
     expect(body).toMatch(/<html lang="en">.*mailto:support@example\.com/s)
   },
 )
+
+test.each([
+  ['pt-BR,pt;q=0.9,en;q=0.8', 'Ajuda e contato'],
+  ['nl-BE,fr-BE;q=0.9,en;q=0.8', 'Aide et contact'],
+])('Accept-Language %j gets the support page titled %j', async (header, expectedTitle) => {
+  const { body } = await server.sendRequest('GET', '/support', undefined, { 'accept-language': header })
+  expect(body).toContain(expectedTitle)
+})

@@ -34,6 +34,13 @@ test('a new proposal notifies its recipient', async () => {
   ])
 })
 
+test('a notification and its card name are in the language of the device', async () => {
+  const { recipient } = await createPendingTrade()
+  await recipient.sendRequest('PUT', '/push-devices', { token: TOKEN, locale: 'de' })
+  await runProposalJobs()
+  expect(pushService.messages).toMatchObject([{ body: 'Bo bietet dir Glurak an.' }])
+})
+
 test('an acceptance notifies only the sender', async () => {
   const { sender, recipient } = await createAcceptedTrade()
   await registerDevice(sender)

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useProfile, useSession } from '../../services/session.ts'
 import { radii, RetryBanner, Screen, Skeleton, TitleHeader } from '../../ui/index.ts'
 import { PlanSection } from '../billing/PlanSection.tsx'
+import { LanguagePicker } from '../language/LanguagePicker.tsx'
 import { TradeSettings } from '../trades/TradeSettings.tsx'
 import { AccountActions } from './AccountActions.tsx'
 import { HelpSection } from './HelpSection.tsx'
@@ -29,6 +30,7 @@ export function ProfileScreen() {
         </>
       )}
       <TradeSettings />
+      <LanguagePicker />
       <HelpSection />
       {isSignedIn && <AccountActions />}
     </Screen>

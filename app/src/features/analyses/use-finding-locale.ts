@@ -1,18 +1,18 @@
 import type { FindingLocale } from '@deck/domain/analyses'
 import { useTranslation } from 'react-i18next'
-import { useCardName } from '../../i18n/index.ts'
-import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { usePrintingName } from '../cards/use-printing-name.ts'
+import { useArchetypeName } from '../meta/use-archetype-name.ts'
 
 export function useFindingLocale(): FindingLocale {
   const { t } = useTranslation('findings')
-  const catalogue = useCatalogue()
-  const getCardName = useCardName()
+  const getCardName = usePrintingName()
+  const getArchetypeName = useArchetypeName()
   return {
-    // A newer server may send a finding code that this release has no wording for.
-    translate: (key, values) => t(key, { ...values, defaultValue: '' }),
-    getCardName(cardId) {
-      const card = catalogue.findCard(cardId)
-      return card ? getCardName(card) : cardId
+    translate(key, values = {}) {
+      const archetype = typeof values.archetype === 'string' ? getArchetypeName(values.archetype) : undefined
+      // A newer server may send a finding code that this release has no wording for.
+      return t(key, { ...values, archetype, defaultValue: '' })
     },
+    getCardName,
   }
 }

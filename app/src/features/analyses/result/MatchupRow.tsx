@@ -16,6 +16,7 @@ import {
   useAnimatedValue,
   useReducedMotion,
 } from '../../../ui/index.ts'
+import { useArchetypeName } from '../../meta/use-archetype-name.ts'
 import { useArchetypeTitle } from '../../meta/use-archetype-title.ts'
 import { useMeta } from '../../meta/use-meta.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
@@ -76,7 +77,9 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
   const locale = useFindingLocale()
   const styles = useStyles()
   const [isExpanded, setIsExpanded] = useState(false)
-  const { name, energyTypes, range, summary } = matchup
+  const getArchetypeName = useArchetypeName()
+  const { energyTypes, range, summary } = matchup
+  const name = getArchetypeName(matchup.name)
   const archetype = useMeta().archetypes.find(({ id }) => id === matchup.archetypeId)
   const winRate = formatPercent(matchup.winRate, 0)
   const likelyRange = t('result.likelyRange', { low: formatNumber(range[0]), high: formatPercent(range[1], 0) })
