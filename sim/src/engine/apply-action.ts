@@ -7,7 +7,7 @@ import type { CardIndex, PokemonIndex } from './observer.ts'
 import { queueAttack } from './rules/attacks.ts'
 import { evolvePokemon, putIntoPlay, replaceStadium } from './rules/board.ts'
 import { attachFromZone } from './rules/energy.ts'
-import { flipCoin } from './rules/luck.ts'
+import { flipCoin, flipEffectCoin } from './rules/luck.ts'
 import { raiseEvent, refreshPassives, sumStat } from './rules/passives.ts'
 import { startRetreat } from './rules/retreat.ts'
 import { finishPlacement } from './rules/set-up.ts'
@@ -52,7 +52,7 @@ function startAttack(game: Game, card: CardIndex, attackIndex: number): void {
   game.observer?.onAttack?.(attacker, card, attackIndex)
   if (game.hasAnyFlag(attacker, PokemonFlag.Confused) && !flipCoin(game, player)) return
   for (let coinCount = sumStat(game, attacker, Stat.attackNeedsHeads); coinCount > 0; coinCount--) {
-    if (!flipCoin(game, player)) return
+    if (!flipEffectCoin(game, player)) return
   }
   game.addFlags(attacker, PokemonFlag.AttackedThisTurn)
   game.logAttack(game.turn, card, attackIndex)

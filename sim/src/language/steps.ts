@@ -34,8 +34,11 @@ export type CopyStep =
 
 export type Duration = 'thisTurn' | 'opponentNextTurn' | 'throughOpponentNextTurn' | 'ownNextTurn' | 'whileActive'
 
+/** `attackModifiers` are boosts, Weakness, reductions and prevention. */
+export type DamageModifiers = 'weakness' | 'attackModifiers'
+
 export type PokemonStep =
-  | { verb: 'hurt'; target: Target; amount: Amount; appliesWeakness?: true }
+  | { verb: 'hurt'; target: Target; amount: Amount; modifiedBy?: DamageModifiers }
   | { verb: 'heal'; target: Target; amount: Amount | 'all' }
   | { verb: 'lowerHpTo'; target: Target; amount: Amount }
   | { verb: 'moveDamage'; target: Target; to: Selector; amount: Amount | 'all' }

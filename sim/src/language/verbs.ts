@@ -11,7 +11,15 @@ import {
   type SpecialCondition,
   type Target,
 } from './selectors.ts'
-import { toSteps, type CardMove, type Duration, type EnergyMove, type Step, type Steps } from './steps.ts'
+import {
+  toSteps,
+  type CardMove,
+  type DamageModifiers,
+  type Duration,
+  type EnergyMove,
+  type Step,
+  type Steps,
+} from './steps.ts'
 
 // Control flow
 
@@ -86,8 +94,8 @@ export const copySupporter = (zone: CardZone, cards?: CardFilter): Step => ({
 
 // Pokémon
 
-/** Damage that is not attack damage: no boosts, reductions or reactions apply. */
-export const hurt = (target: Target, amount: Amount, options?: { appliesWeakness: true }): Step => ({
+/** Damage outside an attack's damage step. It causes no reaction, and only `modifiedBy` changes its amount. */
+export const hurt = (target: Target, amount: Amount, options?: { modifiedBy: DamageModifiers }): Step => ({
   verb: 'hurt',
   target,
   amount,

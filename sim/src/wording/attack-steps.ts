@@ -17,7 +17,7 @@ export const ATTACK_WORDINGS: VerbWordings<AttackStep | CopyStep> = {
     const hpAmount = describeHpAmount(amount, context)
     const { factor, scale } = splitAmount(amount, context)
     return hpAmount
-      ? `gets ${factor < 0 ? 'weaker' : 'stronger'} by ${hpAmount}`
+      ? `the attack's damage ${factor < 0 ? 'falls' : 'rises'} by ${hpAmount}`
       : joinWords(`${formatSigned(factor)} damage`, scale)
   },
   setDamage: ({ amount }, context) => describeDamage(amount, context),

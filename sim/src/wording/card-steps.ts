@@ -8,15 +8,15 @@ import { describeZone, PLAYER_NOUNS, ZONE_NOUNS } from './targets.ts'
 /** `cards` names what moves, such as "2 random Items". */
 function describeTransfer({ side, from, top, to, by }: CardMove, cards: string): string {
   if (from === 'deck' && top === undefined)
-    return joinWords(`search your deck for ${cards}`, to === 'bench' && 'to bench')
-  if (from === 'discard' && to === 'hand') return `recover ${cards} from your discards`
+    return joinWords(`search your deck for ${cards}`, to === 'bench' && 'to put on your Bench')
+  if (from === 'discard' && to === 'hand') return `recover ${cards} from your discard pile`
   if (side === 'opponent' && from === 'hand' && by === 'random') {
     return to === 'discard'
-      ? `your opponent discards ${cards} that they hold`
-      : `your opponent returns ${cards} that they hold to the ${ZONE_NOUNS[to]}`
+      ? `your opponent discards ${cards} from their hand`
+      : `your opponent returns ${cards} from their hand to their ${ZONE_NOUNS[to]}`
   }
   const source = joinWords(
-    side === 'opponent' && by === 'controller' && 'of your choice',
+    by === 'controller' && 'of your choice',
     'from',
     top !== undefined && `the top ${top} of`,
     describeZone(side, from),
@@ -31,7 +31,9 @@ function describeCardMove(move: CardMove, context: WordingContext): string {
   if (count === 'all') {
     if (cards || top === undefined) return describeTransfer(move, `every ${describeCards(cards)}`)
     const topCards = top === 1 ? 'top card' : `top ${top} cards`
-    return to === 'discard' ? `${describeZone(side, from)} discards its ${topCards}` : `take the ${topCards}`
+    return to === 'discard'
+      ? `discard ${formatCount(top, 'card')} off the top of ${describeZone(side, from)}`
+      : `take the ${topCards}`
   }
   if (typeof count === 'object' && count.kind === 'difference') {
     return `${PLAYER_NOUNS[side]} must discard down to ${describeUnit(count.right, context)} cards in ${from}`
@@ -43,12 +45,13 @@ function describeCardMove(move: CardMove, context: WordingContext): string {
 
 function describeDraw(count: Amount, context: WordingContext): string {
   if (typeof count === 'object' && count.kind === 'difference') {
-    return typeof count.left === 'number'
-      ? `up to a hand of ${count.left}`
+    if (typeof count.left === 'number') return `up to a hand of ${count.left}`
+    return count.left.kind === 'cardCount'
+      ? `up to the size of ${describeZone(count.left.side, count.left.zone)}`
       : `up to a hand of 1 card per ${describeUnit(count.left, context)}`
   }
   const { factor, scale } = splitAmount(count, context)
-  return scale ? `${factor} ${scale}` : formatCount(factor, 'new card')
+  return scale ? `${formatCount(factor, 'card')} ${scale}` : formatCount(factor, 'new card')
 }
 
 function describeTopCards({ side, count }: { side: Side; count: Amount }, context: WordingContext): string {
@@ -73,7 +76,7 @@ export const CARD_WORDINGS: VerbWordings<CardStep | HiddenCardStep> = {
     `swap ${addArticle(describeCards(give))} in your hand for a random ${describeCards(take)} from your deck`,
   shuffleAwayFromEitherHand: () => "show 1 random card out of both hands and send it back into its owner's deck",
   rentCard: ({ name }) => `take ${addArticle(name)} from outside the game`,
-  stealCard: ({ cards }) => `steal 1 random ${describeCards(cards)} from your opponent's discards`,
+  stealCard: ({ cards }) => `steal 1 random ${describeCards(cards)} from your opponent's discard pile`,
   returnThisCard: () => 'take this card back',
   discardThisTool: () => 'discard this Tool',
   discardStadium: () => 'discard the Stadium',

@@ -61,6 +61,7 @@ export const CONTROL_WORDINGS: VerbWordings<ControlStep> = {
     if (count === 1 && !isOptional) return describeBlock(steps, context)
     // A computed limit on an optional loop only guarantees that the loop ends.
     if (isOptional && scale) return `as often as you like: ${describeBlock(steps, context)}`
+    if (factor === 1 && scale) return `${scale}, ${describeBlock(steps, context)}`
     return `${joinWords(isOptional && 'up to', factor === 1 ? 'once' : `${factor} times`, scale)}: ${describeBlock(steps, context)}`
   },
 

@@ -81,12 +81,11 @@ function describeClass(filter: Filter, defaultNoun: string, isPlural = false): s
 
 /** Returns a noun phrase without an article, such as "damaged Benched Pokémon with Energy". */
 export function describeNoun(filter: Filter, defaultNoun = 'Pokémon', isPlural = false): string {
-  const damage = filter.isDamaged !== undefined && (filter.isDamaged ? 'damage' : 'no damage')
-  const possessions = listPresent(damage, ...listPossessions(filter))
+  const possessions = listPossessions(filter)
   const history = describeHistory(filter)
   return joinWords(
     filter.exceptSelf && 'other',
-    ...listStates({ ...filter, isDamaged: undefined }),
+    ...listStates(filter),
     describeClass(filter, defaultNoun, isPlural),
     possessions.length > 0 && `with ${formatList(possessions)}`,
     filter.exceptNames && `(not ${formatList(filter.exceptNames, 'or')})`,
@@ -116,6 +115,7 @@ export function describePredicate(filter: Filter): string {
       cardClass !== 'Pokémon' && `is ${filter.names ? cardClass : addArticle(cardClass)}`,
       ...listPossessions(filter).map((possession) => `has ${possession}`),
       describeHistory(filter),
+      filter.anyOf && formatList(filter.anyOf.map(describePredicate), 'or'),
     ),
   )
 }

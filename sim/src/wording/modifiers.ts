@@ -2,7 +2,7 @@ import { THIS_ATTACK, type FlagStat, type Modifier, type ModifierOptions, type N
 import { splitAmount } from './amounts.ts'
 import { describeIf } from './conditions.ts'
 import type { WordingContext } from './context.ts'
-import { capitalize, formatCount, formatSigned, joinWords, type MergeableFragment } from './grammar.ts'
+import { capitalize, formatCount, joinWords, type MergeableFragment } from './grammar.ts'
 import { describeGroup, describeTarget, PLAYER_NOUNS } from './targets.ts'
 
 /** The words that a predicate is built from. */
@@ -21,11 +21,11 @@ interface ModifierWords extends ModifierOptions {
 
 /** For each stat, what follows a singular subject. */
 const PREDICATES: Record<NumericStat | FlagStat, (words: ModifierWords) => string> = {
-  hp: ({ factor }) => `has its maximum HP raised by ${factor}`,
+  hp: ({ factor }) => `has +${factor} maximum HP`,
   retreatCost: ({ change }) => `pays ${change} Energy to retreat`,
   attackCost: ({ change, typeName }) => `needs ${change} ${typeName} Energy to attack`,
-  damageDealt: ({ factor, attack, others }) =>
-    joinWords(`hits`, others, `for ${formatSigned(factor)} damage`, attack && `with ${attack}`),
+  damageDealt: ({ change, attack, others }) =>
+    joinWords(`deals ${change} damage`, others && `to ${others}`, attack && `with ${attack}`),
   damageTaken: ({ factor, incomingAttack }) =>
     `${factor < 0 ? `blocks ${-factor}` : `suffers +${factor}`} damage per ${incomingAttack}`,
   damageTakenOnHeads: ({ change }) => `flips a coin when an attack damages it, and takes ${change} on heads`,
@@ -47,7 +47,7 @@ const PREDICATES: Record<NumericStat | FlagStat, (words: ModifierWords) => strin
   abilityDamagePrevented: () => 'ignores damage from opposing Abilities',
   attackEffectsPrevented: () => 'ignores new effects of opposing attacks',
   conditionImmunity: ({ condition }) =>
-    condition ? `is never ${capitalize(condition)}` : 'is cured of and immune to Special Conditions',
+    condition ? `is never ${capitalize(condition)}` : 'is immune to Special Conditions (existing ones end)',
   noWeakness: () => 'loses its Weakness',
   doubleWeakness: () => 'does double damage for Weakness instead of +20',
   noAbilities: () => 'has its Ability switched off',
@@ -56,7 +56,7 @@ const PREDICATES: Record<NumericStat | FlagStat, (words: ModifierWords) => strin
   earlierAttacks: () => 'also has the attacks of the cards under it, at their usual cost',
   earlyEvolution: () => 'may evolve on your first turn or just after entering play',
   evolvesAs: ({ pokemonName }) => `can take any ${pokemonName} evolution from your hand, under the usual timing rules`,
-  cannotEvolve: () => 'is barred from evolving from the hand',
+  cannotEvolve: () => 'is unable to evolve with a card from the hand',
   cannotBeHealed: () => 'is unable to heal',
   cannotAttachFromZone: () => 'cannot get Energy from the Zone',
   cannotPlayItems: () => 'cannot play Items',

@@ -3,6 +3,7 @@ import {
   self,
   SPECIAL_CONDITIONS,
   type CardZone,
+  type DamageModifiers,
   type Duration,
   type EvolutionStep,
   type LastingStep,
@@ -43,6 +44,11 @@ const DURATION_PHRASES: Record<Duration, string> = {
   whileActive: 'while it stays Active',
 }
 
+const DAMAGE_MODIFIER_NOTES: Record<DamageModifiers, string> = {
+  weakness: '(Weakness applies)',
+  attackModifiers: '(modified like attack damage)',
+}
+
 /** Words a move of cards that are in play. `owner` is the Pokémon that they belong to. */
 function describeRemoval(cards: string, owner: Target, to: CardZone): string {
   if (to === 'discard') return `discard ${cards}`
@@ -67,7 +73,11 @@ function describeLastingEffect(duration: Duration, passive: Passive, stepContext
 }
 
 export const POKEMON_WORDINGS: VerbWordings<PokemonStep | SpecialConditionStep | EvolutionStep | LastingStep> = {
-  hurt: ({ target, amount }, context) => `${describeTarget(target, context)} takes ${describeDamage(amount, context)}`,
+  hurt: ({ target, amount, modifiedBy }, context) =>
+    joinWords(
+      `${describeTarget(target, context)} takes ${describeDamage(amount, context)}`,
+      modifiedBy && DAMAGE_MODIFIER_NOTES[modifiedBy],
+    ),
   heal({ target, amount }, context) {
     const subject = describeTarget(target, context)
     if (amount === 'all') return `${subject} heals fully`
@@ -80,10 +90,10 @@ export const POKEMON_WORDINGS: VerbWordings<PokemonStep | SpecialConditionStep |
   moveDamage: ({ target, to, amount }, context) =>
     `shift ${amount === 'all' ? 'all damage' : describeDamage(amount, context)} from ${describeTarget(target, context)} onto ${describeTarget(to, context)}`,
   knockOut: ({ target }, context) => `Knock Out ${describeTarget(target, context)}`,
-  switchIn: ({ target }, context) => `make ${describeTarget(target, context)} switch in`,
+  switchIn: ({ target }, context) => `bring ${describeTarget(target, context)} into the Active Spot`,
   switchOut: ({ target }, context) =>
     joinWords(
-      `make ${describeTarget(target, context)} switch out`,
+      `switch ${describeTarget(target, context)} out`,
       target.group === 'opponent' && '(its owner picks the replacement)',
     ),
   removeFromPlay: ({ target, to }, context) => describeRemoval(describeTarget(target, context), target, to),

@@ -32,7 +32,8 @@ function describeSingle({ group, ...filter }: Selector, context: WordingContext)
 /** `quantifier` is a word such as "each", "one" or "2". */
 function describeQuantified(quantifier: string, selector: Selector): string {
   if (selector.group === 'own') return `${quantifier} of your ${describeNoun(selector, 'Pokémon', true)}`
-  if (selector.group === 'opponent') return `${quantifier} opposing ${describeNoun(selector)}`
+  if (selector.group === 'opponent')
+    return `${quantifier} ${selector.isDamaged ? "of your opponent's" : 'opposing'} ${describeNoun(selector)}`
   return joinWords(quantifier, describeNoun(selector), selector.spot !== 'active' && 'on either side')
 }
 

@@ -3,7 +3,9 @@ import {
   anyNumberOfTimes,
   chooseBranch,
   chosen,
+  compare,
   copySupporter,
+  countCards,
   cureRandom,
   discardRandomEnergy,
   discardTopCards,
@@ -151,7 +153,11 @@ export const drawFromActiveSpot = ability('B4a-026', ['count'], ({ count }) =>
 )
 
 export const discardToDraw = ability('A2-123', ['count'], ({ count }) =>
-  oncePerTurn(moveFromOwnHand('discard', 1), ifDone(drawCards(count))),
+  oncePerTurn(
+    requireThat(compare(countCards('own', 'deck'), 'atLeast', 1)),
+    moveFromOwnHand('discard', 1),
+    ifDone(drawCards(count)),
+  ),
 )
 
 export const searchPokemonEachTurn = ability('A3a-027', ['count'], ({ count }) =>

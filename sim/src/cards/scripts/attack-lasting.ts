@@ -51,7 +51,7 @@ export const makeDefenderFlipToAttack = attack('B1a-026', [], () =>
 export const blockRetreat = attack('A1-165', [], () => affectDefenderNextTurn(grant(self, 'cannotRetreat')))
 
 export const prepareCounterattack = attack('B3b-041', ['damage'], ({ damage }) =>
-  guardSelfNextTurn(on('damagedByAttack', hurt(counterpart, damage, { appliesWeakness: true }))),
+  guardSelfNextTurn(on('damagedByAttack', hurt(counterpart, damage, { modifiedBy: 'weakness' }))),
 )
 
 export const reduceDamageNextTurn = attack('P-B-037', ['reduction'], ({ reduction }) =>
@@ -137,7 +137,7 @@ export const delayKnockOutOnSpot = attack('B4-082', [], () =>
 
 export const punishRetreat = attack('B2-117', ['damage'], ({ damage }) =>
   guardSelfNextTurn(
-    on('retreated', hurt(opponentActive, damage, { appliesWeakness: true }), {
+    on('retreated', hurt(opponentActive, damage, { modifiedBy: 'attackModifiers' }), {
       scope: opponentPokemon,
       when: selfIsActive,
     }),

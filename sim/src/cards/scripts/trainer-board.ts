@@ -32,6 +32,7 @@ import {
   switchOut,
   trainer,
   where,
+  type PokemonFilter,
 } from '../../language/index.ts'
 
 export const playAsPokemon = fossil('A1-216', ['hp', 'type'], () => [
@@ -76,9 +77,14 @@ export const switchInOpponentWithNamed = trainer('C1-126', ['names'], ({ names }
   switchIn(pickOne(opponentBench)),
 ])
 
+/** Evolving puts the Evolution card into play. */
+const PUT_INTO_PLAY_THIS_TURN: PokemonFilter = {
+  anyOf: [{ history: 'enteredPlayThisTurn' }, { history: 'evolvedThisTurn' }],
+}
+
 export const evolveTypeFromDeck = trainer('B1a-067', ['type', 1, 'evolutionType'], ({ type, evolutionType }) => [
   requireThat(not(isFirstTurn)),
-  evolveFromDeck(pickOne(where(ownPokemon, { types: [type], not: { history: 'enteredPlayThisTurn' } })), {
+  evolveFromDeck(pickOne(where(ownPokemon, { types: [type], not: PUT_INTO_PLAY_THIS_TURN })), {
     types: [evolutionType],
   }),
 ])

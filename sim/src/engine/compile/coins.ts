@@ -2,22 +2,14 @@ import type { Amount } from '../../language/index.ts'
 import { CardKind, NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard } from '../context.ts'
 import { getCardOwner, NONE, Stat } from '../indices.ts'
-import { flipCoin } from '../rules/luck.ts'
+import { flipEffectCoin } from '../rules/luck.ts'
 import { hasStat, sumStat } from '../rules/passives.ts'
 import { ask } from '../rules/questions.ts'
 import { QuestionKind, Register, TurnFlag } from '../state/flags.ts'
-import type { Game } from '../state/game.ts'
 import { compileAmount } from './amounts.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
 
 const PREVIOUS = -1
-
-function flipEffectCoin(game: Game, player: number): boolean {
-  if (player !== game.turnPlayer || !game.hasTurnFlag(TurnFlag.NextCoinIsHeads)) return flipCoin(game, player)
-  game.turnFlags &= ~TurnFlag.NextCoinIsHeads
-  game.observer?.onCoin?.(player, true)
-  return true
-}
 
 const flipUntilTails: Instruction = (game, context) => {
   let headsCount = 0

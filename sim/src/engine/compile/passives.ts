@@ -1,6 +1,7 @@
 import {
   SPECIAL_CONDITIONS,
   TIMED_EVENTS,
+  type EffectKind,
   type Modifier,
   type ModifierOptions,
   type Passive,
@@ -10,6 +11,8 @@ import { getLowestBit } from '../bits.ts'
 import { NEXT, STOP, type CompiledPassive, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
 import { createFrame, getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
 import { GameEvent, internName, Stat, toEnergyIndex } from '../indices.ts'
+import { hasLastingEffect } from '../rules/lasting-effects.ts'
+import { hasAbility } from '../rules/pokemon-stats.ts'
 import { compileAmount } from './amounts.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
@@ -54,15 +57,28 @@ function compileModifier(modifier: Modifier, scope: CompileScope): Query {
   }
 }
 
+const hasSourceAbility: Predicate = (game, context) =>
+  game.getTopCardIndex(getSelf(context)) === getSourceCard(context) && hasAbility(game, getSelf(context))
+
+const hasSourceLastingEffect: Predicate = (game, context) =>
+  hasLastingEffect(game, getSelf(context), getSourceCard(context))
+
+/** The kinds of trigger that an attack's effects can remove between an event and the reaction to it. */
+const SOURCE_TESTS: Partial<Record<EffectKind, Predicate>> = {
+  ability: hasSourceAbility,
+  attack: hasSourceLastingEffect,
+}
+
 /**
- * The query queues the trigger's effect. A reaction tests its condition when its event happens. A timed trigger tests
- * it when its effect runs, because the effects queued ahead of it can change the answer.
+ * The query queues the trigger's effect. The effect tests its source and its condition when it runs, because the effects
+ * queued ahead of it can change both. For the same reason a timed trigger is queued behind others without a test.
  */
 function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Query {
   const holds = when ? compileCondition(when) : ALWAYS
+  const hasSource = SOURCE_TESTS[scope.effectKind] ?? ALWAYS
   const isTimed = TIMED_EVENTS.includes(event)
   const startEffect: Instruction = (game, context) => {
-    if (isTimed && !holds(game, context)) return STOP
+    if (!hasSource(game, context) || !holds(game, context)) return STOP
     game.observer?.onAbility?.(getSourceCard(context), getSelf(context))
     return NEXT
   }

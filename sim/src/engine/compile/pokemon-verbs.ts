@@ -5,7 +5,7 @@ import { getController, getSelf, getSourceCard } from '../context.ts'
 import { getPokemonOwner, NONE, Stat } from '../indices.ts'
 import type { DamageCause } from '../observer.ts'
 import { removeFromPlay, removeTools, switchActive } from '../rules/board.ts'
-import { addDamage, applyWeakness, canBeHealed, healDamage } from '../rules/damage.ts'
+import { addDamage, applyWeakness, canBeHealed, healDamage, modifyAttackDamage } from '../rules/damage.ts'
 import { hasStat } from '../rules/passives.ts'
 import { getRemainingHp } from '../rules/pokemon-stats.ts'
 import { ask, askForCard } from '../rules/questions.ts'
@@ -25,14 +25,17 @@ function getDamageCause({ effectKind }: CompileScope): DamageCause {
 }
 
 export const POKEMON_VERBS: VerbCompilers<PokemonStep> = {
-  hurt({ target, amount, appliesWeakness }, scope) {
+  hurt({ target, amount, modifiedBy }, scope) {
     const getAmount = compileAmount(amount, scope.attack?.cost)
     const cause = getDamageCause(scope)
+    const attackNameId = scope.attack?.nameId ?? NONE
     return forEachTarget(compileEffectTarget(target, scope), (game, pokemon, context) => {
       const self = getSelf(context)
       if (cause === 'ability' && hasStat(game, pokemon, Stat.abilityDamagePrevented, self)) return
       let damage = getAmount(game, context)
-      if (appliesWeakness && isActive(game, pokemon, context)) damage = applyWeakness(game, self, pokemon, damage)
+      if (modifiedBy === 'attackModifiers') damage = modifyAttackDamage(game, self, pokemon, damage, attackNameId)
+      if (modifiedBy === 'weakness' && isActive(game, pokemon, context))
+        damage = applyWeakness(game, self, pokemon, damage)
       addDamage(game, pokemon, damage, getSourceCard(context), cause)
     })
   },

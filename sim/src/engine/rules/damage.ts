@@ -4,7 +4,7 @@ import type { CardIndex, DamageCause, PokemonIndex } from '../observer.ts'
 import { DamageDetail } from '../state/board-state.ts'
 import { PokemonFlag, Register, TurnFlag } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
-import { flipCoin } from './luck.ts'
+import { flipEffectCoin } from './luck.ts'
 import { hasStat, raiseEvent, sumStat } from './passives.ts'
 import { getMaxHp, getRemainingHp, getTypeMask } from './pokemon-stats.ts'
 
@@ -64,9 +64,9 @@ function applyDefence(game: Game, attacker: PokemonIndex, target: PokemonIndex, 
   if (hasStat(game, target, Stat.damagePrevented, attacker)) return 0
   let damage = incomingDamage + sumStat(game, target, Stat.damageTaken, attacker)
   const changeOnHeads = sumStat(game, target, Stat.damageTakenOnHeads, attacker)
-  if (damage > 0 && changeOnHeads !== 0 && flipCoin(game, owner)) damage += changeOnHeads
+  if (damage > 0 && changeOnHeads !== 0 && flipEffectCoin(game, owner)) damage += changeOnHeads
   if (damage <= sumStat(game, target, Stat.damagePreventedUpTo, attacker)) return 0
-  if (hasStat(game, target, Stat.damagePreventedOnHeads, attacker) && flipCoin(game, owner)) return 0
+  if (hasStat(game, target, Stat.damagePreventedOnHeads, attacker) && flipEffectCoin(game, owner)) return 0
   if (
     hasStat(game, target, Stat.firstDamagePrevented) &&
     !game.hasAnyFlag(target, PokemonFlag.UsedFirstDamagePrevention)
@@ -77,7 +77,7 @@ function applyDefence(game: Game, attacker: PokemonIndex, target: PokemonIndex, 
   return damage
 }
 
-function modifyAttackDamage(
+export function modifyAttackDamage(
   game: Game,
   attacker: PokemonIndex,
   target: PokemonIndex,
@@ -95,7 +95,7 @@ function modifyAttackDamage(
 
 function survivesLethalDamage(game: Game, target: PokemonIndex): boolean {
   if (hasStat(game, target, Stat.survives)) return true
-  return hasStat(game, target, Stat.survivesOnHeads) && flipCoin(game, getPokemonOwner(target))
+  return hasStat(game, target, Stat.survivesOnHeads) && flipEffectCoin(game, getPokemonOwner(target))
 }
 
 function reactToAttackDamage(game: Game, attacker: PokemonIndex, target: PokemonIndex): void {

@@ -5,7 +5,7 @@ import { DamageDetail } from '../state/board-state.ts'
 import { Phase, PokemonFlag, QuestionKind } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { switchActive, vacateSpot } from './board.ts'
-import { flipCoin } from './luck.ts'
+import { flipEffectCoin } from './luck.ts'
 import { hasStat, sumStat } from './passives.ts'
 import { getMaxHp, getTypeMask } from './pokemon-stats.ts'
 import { ask } from './questions.ts'
@@ -33,7 +33,7 @@ function findKnockedOut(game: Game): number {
 /** Returns the points that were awarded. */
 function awardPoints(game: Game, pokemon: PokemonIndex, isByAttack: boolean): number {
   const scorer = getPokemonOwner(pokemon) ^ 1
-  if (hasStat(game, pokemon, Stat.noPointsOnHeads) && flipCoin(game, scorer ^ 1)) return 0
+  if (hasStat(game, pokemon, Stat.noPointsOnHeads) && flipEffectCoin(game, scorer ^ 1)) return 0
   const extraPoints = isByAttack ? sumStat(game, game.getActive(scorer), Stat.extraPoints, pokemon) : 0
   const points = game.getTopCard(pokemon).points + extraPoints
   game.addPoints(scorer, points)

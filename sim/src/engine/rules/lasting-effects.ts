@@ -1,9 +1,10 @@
-import type { PokemonIndex } from '../observer.ts'
+import type { CardIndex, PokemonIndex } from '../observer.ts'
 import type { Game } from '../state/game.ts'
 import {
   addCopy,
   Anchor,
   getLastingAnchor,
+  getLastingCard,
   getLastingHolder,
   getLastTurn,
   replaceHolder,
@@ -31,6 +32,16 @@ export function addLastingEffect(game: Game, effect: LastingEffect): void {
   }
   game.appendLasting(effect)
   refreshPassives(game)
+}
+
+/** Whether a lasting effect that `card` created is on `pokemon`, on its spot or on a player. */
+export function hasLastingEffect(game: Game, pokemon: PokemonIndex, card: CardIndex): boolean {
+  for (let index = 0; index < game.lastingCount; index++) {
+    const effect = game.getLasting(index)
+    const isInScope = getLastingAnchor(effect) === Anchor.Player || getLastingHolder(effect) === pokemon
+    if (isInScope && getLastingCard(effect) === card) return true
+  }
+  return false
 }
 
 export function endLastingEffectsOn(game: Game, pokemon: PokemonIndex): void {

@@ -1,7 +1,7 @@
 import { getLowestBit } from '../bits.ts'
 import { NONE } from '../indices.ts'
 import { hashSeed, scaleRandom } from '../random.ts'
-import { RandomStream } from '../state/flags.ts'
+import { Phase, RandomStream, TurnFlag } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 
 /**
@@ -34,6 +34,15 @@ export function flipCoin(game: Game, player: number): boolean {
   const isHeads = ((forced > 1 ? forced : game.nextRandom(player, RandomStream.Coin)) & 1) === 1
   game.observer?.onCoin?.(player, isHeads)
   return isHeads
+}
+
+/** Flips for the effect of a card, which `TurnFlag.NextCoinIsHeads` can decide. Checkup is outside the turn. */
+export function flipEffectCoin(game: Game, player: number): boolean {
+  const isOwnTurn = player === game.turnPlayer && game.phase !== Phase.TurnStart
+  if (!isOwnTurn || !game.hasTurnFlag(TurnFlag.NextCoinIsHeads)) return flipCoin(game, player)
+  game.turnFlags &= ~TurnFlag.NextCoinIsHeads
+  game.observer?.onCoin?.(player, true)
+  return true
 }
 
 export function rollEnergy(game: Game, player: number): number {

@@ -170,8 +170,9 @@ export function refreshPassives(game: Game): void {
       indexCard(game, toCardIndex(getPokemonOwner(pokemon), getLowestBit(tools)), PassiveSource.Tool, pokemon)
     }
   }
-  for (let index = 0; index < game.lastingCount; index++) indexLastingEffect(game, index)
   if (game.stadium !== NONE) indexCard(game, game.stadium, PassiveSource.Stadium, 0)
+  // Triggers run in index order, and an opponent's delayed attack follows the player's own end-of-turn effects.
+  for (let index = 0; index < game.lastingCount; index++) indexLastingEffect(game, index)
 
   if (game.getReach(Stat.noAbilities) === 0) return
   game.withoutAbilityMask = findPokemonWithoutAbility(game)
