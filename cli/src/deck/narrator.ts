@@ -68,7 +68,8 @@ export function createNarrator(printLine: (line: string) => void): GameObserver 
     onEnergyChange(pokemon, type, count, source) {
       const energy = `${Math.abs(count)} ${capitalize(type)} Energy`
       if (count > 0 && source < 0) printPlay(view.turnPlayer, `attaches ${energy} to ${formatPokemon(pokemon)}`)
-      else printEffect(`${formatPokemon(pokemon)} ${count > 0 ? 'gets' : source < 0 ? 'pays' : 'loses'} ${energy}`)
+      else if (source < 0) printPlay(view.turnPlayer, `pays ${energy} for a retreat`)
+      else printEffect(`${formatPokemon(pokemon)} ${count > 0 ? 'gets' : 'loses'} ${energy}`)
     },
     onSwitch(newActive, reason) {
       const name = getName(view.getPokemonCard(newActive))
