@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { THREAD_BUILD_OPTIONS } from '@deck/analysis/pool'
 import { build } from 'esbuild'
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
@@ -20,7 +21,6 @@ export async function buildRelease(outputDirectory: string): Promise<void> {
       server: 'server/src/main.ts',
       worker: 'server/src/worker-main.ts',
       operator: 'cli/src/operator.ts',
-      'threads/play-task': 'analysis/src/pool/play-task.ts',
       'threads/worker': join(piscinaDirectory, 'worker.js'),
     },
     outdir: outputDirectory,
@@ -33,6 +33,12 @@ export async function buildRelease(outputDirectory: string): Promise<void> {
     minifySyntax: true,
     // Optional: for a graphile-worker configuration file in TypeScript, and for piscina's `niceIncrement`.
     external: ['typescript', '@napi-rs/nice'],
+  })
+  await build({
+    ...THREAD_BUILD_OPTIONS,
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: { 'threads/play-task': 'analysis/src/pool/play-task.ts' },
+    outdir: outputDirectory,
   })
   await writeFile(join(outputDirectory, 'package.json'), JSON.stringify({ private: true, type: 'module' }))
 }

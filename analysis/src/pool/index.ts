@@ -1,2 +1,3 @@
+export { THREAD_BUILD_OPTIONS } from './bundle-worker.ts'
 export * from './game-pool.ts'
 export * from './series.ts'
