@@ -1,3 +1,4 @@
+import 'intl-pluralrules'
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { describe, expect, test } from '@jest/globals'
