@@ -1,4 +1,4 @@
-import { STOP, WAIT } from './compiled-card.ts'
+import { STOP, stopEffect, WAIT } from './compiled-card.ts'
 import { createFrame, getFrameContext, getInstructionIndex, getSourceCard } from './context.ts'
 import { settleBoard } from './rules/knock-outs.ts'
 import { continueRetreat } from './rules/retreat.ts'
@@ -12,7 +12,9 @@ function runEffect(game: Game): void {
   const { instructions } = game.cards[getSourceCard(context)]!
   let index = getInstructionIndex(game.runningFrame)
   for (;;) {
-    const distance = instructions[index]!(game, context)
+    const instruction = instructions[index]!
+    // The most frequent instruction, so its call is worth saving.
+    const distance = instruction === stopEffect ? STOP : instruction(game, context)
     if (distance === STOP) return game.dequeueFrame()
     if (distance === WAIT) break
     index += distance

@@ -16,6 +16,10 @@ export function hasBit(mask: number, index: number): boolean {
   return ((mask >> index) & 1) !== 0
 }
 
+export function assignBit(mask: number, index: number, isSet: boolean): number {
+  return isSet ? mask | (1 << index) : mask & ~(1 << index)
+}
+
 /** Allocates, so it is for tests and reports, not for play. */
 export function listBits(mask: number): number[] {
   const indices = []

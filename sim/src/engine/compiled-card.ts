@@ -15,6 +15,8 @@ export const WAIT = 0
 export const NEXT = 1
 export const STOP = 1 << 20
 
+export const stopEffect: Instruction = () => STOP
+
 export const CardKind = { Basic: 0, Evolution: 1, Fossil: 2, Item: 3, Supporter: 4, Tool: 5, Stadium: 6 } as const
 
 /** The groups of a `Selector`. */
@@ -25,6 +27,7 @@ export interface CompiledCost {
   types: readonly number[]
   counts: readonly number[]
   colorlessCount: number
+  totalCount: number
 }
 
 export interface CompiledAttack {

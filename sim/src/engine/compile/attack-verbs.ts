@@ -1,5 +1,5 @@
 import type { AttackStep } from '../../language/index.ts'
-import { NEXT, STOP, type Instruction } from '../compiled-card.ts'
+import { NEXT, STOP, stopEffect, type Instruction } from '../compiled-card.ts'
 import { createFrame, getController, getSelf } from '../context.ts'
 import { NONE } from '../indices.ts'
 import { resolveAttackDamage } from '../rules/damage.ts'
@@ -40,7 +40,7 @@ export const ATTACK_VERBS: VerbCompilers<AttackStep> = {
     return { instructions: [compileTurnFlag(flag)] }
   },
 
-  cancelAttack: () => ({ instructions: [() => STOP] }),
+  cancelAttack: () => ({ instructions: [stopEffect] }),
 
   // The damage is done by the last instruction of the attack, so these steps are queued ahead of the reactions to it.
   afterDamage({ steps }, scope) {

@@ -10,6 +10,7 @@ import {
 import {
   CardKind,
   STOP,
+  stopEffect,
   type CompiledActivation,
   type CompiledAttack,
   type CompiledCard,
@@ -86,7 +87,7 @@ function createScope(programs: CardPrograms, effectKind: EffectKind, attack?: Co
     compileSteps: (steps) => compileSteps(steps, scope),
     addProgram(instructions) {
       const entry = programs.instructions.length
-      programs.instructions.push(...instructions, () => STOP)
+      programs.instructions.push(...instructions, stopEffect)
       return entry
     },
     addLastingPassive: (passive) => programs.lastingPassives.push(compilePassive(passive, scope)) - 1,
@@ -99,7 +100,12 @@ function createScope(programs: CardPrograms, effectKind: EffectKind, attack?: Co
 function compileCost(cost: readonly PokemonType[]): CompiledCost {
   const countSymbols = (type: PokemonType) => cost.filter((symbol) => symbol === type).length
   const types = [...new Set(cost)].filter((type) => type !== 'colorless')
-  return { types: types.map(toEnergyIndex), counts: types.map(countSymbols), colorlessCount: countSymbols('colorless') }
+  return {
+    types: types.map(toEnergyIndex),
+    counts: types.map(countSymbols),
+    colorlessCount: countSymbols('colorless'),
+    totalCount: cost.length,
+  }
 }
 
 function compileAlternativeCost(steps: readonly Step[]): CompiledAttack['alternativeCost'] {

@@ -19,6 +19,7 @@ const COMPARISONS: Record<Comparison, (left: Query, right: Query) => Predicate> 
 }
 
 export function requireBoth(left: Predicate, right: Predicate): Predicate {
+  if (left === ALWAYS) return right
   if (right === ALWAYS) return left
   return (game, context) => left(game, context) && right(game, context)
 }

@@ -75,10 +75,10 @@ const SOURCE_TESTS: Partial<Record<EffectKind, Predicate>> = {
  */
 function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Query {
   const holds = when ? compileCondition(when) : ALWAYS
-  const hasSource = SOURCE_TESTS[scope.effectKind] ?? ALWAYS
+  const stillApplies = requireBoth(SOURCE_TESTS[scope.effectKind] ?? ALWAYS, holds)
   const isTimed = TIMED_EVENTS.includes(event)
   const startEffect: Instruction = (game, context) => {
-    if (!hasSource(game, context) || !holds(game, context)) return STOP
+    if (!stillApplies(game, context)) return STOP
     game.observer?.onAbility?.(getSourceCard(context), getSelf(context))
     return NEXT
   }

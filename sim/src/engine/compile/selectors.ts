@@ -36,24 +36,14 @@ export function compileFlagTest(flags: number): PokemonTest {
   return (game, pokemon) => game.hasAnyFlag(pokemon, flags)
 }
 
-/** The keys that depend on the state of the game. Every other key is a fact of the top card. */
+/** The keys that depend on the state of the game and are no field of `Criteria`. Other keys are facts of the top card. */
 const TEST_COMPILERS: { [Key in keyof PokemonFilter]: (value: NonNullable<PokemonFilter[Key]>) => PokemonTest } = {
-  spot: (spot) => (game, pokemon) => hasBit(game.activeMask, pokemon) === (spot === 'active'),
   exceptSelf: () => (_game, pokemon, context) => pokemon !== getSelf(context),
-  isDamaged: (isDamaged) => (game, pokemon) => (game.getDamage(pokemon) !== 0) === isDamaged,
   hasAbility: () => hasAbility,
   hpAtMost: (hp) => (game, pokemon) => getMaxHp(game, pokemon) <= hp,
   retreatCostAtLeast: (cost) => (game, pokemon) => getRetreatCost(game, pokemon) >= cost,
   history: (history) => compileFlagTest(HISTORY_FLAGS[history]),
   condition: (condition) => compileFlagTest(condition === 'any' ? ALL_CONDITIONS : toConditionMask([condition])),
-  stage(stage) {
-    const stageMask = stage === 'evolution' ? 0b110 : 1 << STAGES.indexOf(stage)
-    return (game, pokemon) => hasBit(stageMask, game.getTopCard(pokemon).stage)
-  },
-  types(types) {
-    const typeMask = toTypeMask(types)
-    return (game, pokemon) => (getTypeMask(game, pokemon) & typeMask) !== 0
-  },
   energy({ type, atLeast }) {
     if (!type) return (game, pokemon) => countAllProvidedEnergy(game, pokemon) >= atLeast
     const energyIndex = toEnergyIndex(type)
@@ -72,14 +62,16 @@ const TEST_COMPILERS: { [Key in keyof PokemonFilter]: (value: NonNullable<Pokemo
   },
   anyOf: (filters) =>
     filters
-      .map(compilePokemonFilter)
+      .map((filter) => compileNestedFilter(filter, true))
       .reduce(
         (left, right) => (game, pokemon, context) => left(game, pokemon, context) || right(game, pokemon, context),
       ),
-  not(filter) {
-    const test = compilePokemonFilter(filter)
-    return (game, pokemon, context) => !test(game, pokemon, context)
-  },
+  not: (filter) => compileNestedFilter(filter, false),
+}
+
+function compileNestedFilter(filter: PokemonFilter, expectsMatch: boolean): PokemonTest {
+  const criteria = compileCriteria({ ...filter, group: 'all' })
+  return (game, pokemon, context) => (selectPokemon(game, context, criteria, 1 << pokemon) !== 0) === expectsMatch
 }
 
 function compileFilterEntry([key, value]: [string, unknown]): PokemonTest {
@@ -89,35 +81,47 @@ function compileFilterEntry([key, value]: [string, unknown]): PokemonTest {
   return (game, pokemon) => (getSlots(game, getPokemonOwner(pokemon)) & getCardBit(game.getTopCardIndex(pokemon))) !== 0
 }
 
-/** `filter` must have at least one key. */
-function compilePokemonFilter(filter: PokemonFilter): PokemonTest {
-  return Object.entries(filter)
-    .map(compileFilterEntry)
-    .reduce((left, right) => (game, pokemon, context) => left(game, pokemon, context) && right(game, pokemon, context))
+function requireAll(tests: readonly PokemonTest[]): PokemonTest | null {
+  if (tests.length === 0) return null
+  return tests.reduce(
+    (left, right) => (game, pokemon, context) => left(game, pokemon, context) && right(game, pokemon, context),
+  )
 }
 
-/** A `Selector` whose most common keys are mask operations. */
+/** A `Selector` whose most common keys are masks, so that they cost no call. */
 interface Criteria {
   group: number
-  /** Each is a mask that keeps or drops all Pokémon of its kind. */
+  /** Each keeps or drops all Pokémon of its kind. */
   active: number
   benched: number
   damaged: number
   undamaged: number
-  /** The remaining keys. */
+  /** Whether any of the fields below can rule a Pokémon out. */
+  testsEachPokemon: boolean
+  /** 0 matches every Pokémon. */
+  stageMask: number
+  typeMask: number
   test: PokemonTest | null
-  isEligible: PokemonTest | null
 }
 
-export function compileCriteria({ group, spot, isDamaged, ...filter }: Selector, isEligible?: PokemonTest): Criteria {
+function toStageMask(stage: PokemonFilter['stage']): number {
+  if (!stage) return 0
+  return stage === 'evolution' ? 0b110 : 1 << STAGES.indexOf(stage)
+}
+
+export function compileCriteria(selector: Selector, isEligible?: PokemonTest): Criteria {
+  const { group, spot, isDamaged, stage, types, ...filter } = selector
+  const test = requireAll([...(isEligible ? [isEligible] : []), ...Object.entries(filter).map(compileFilterEntry)])
   return {
     group: Group[group],
     active: spot === 'bench' ? 0 : ALL_POKEMON,
     benched: spot === 'active' ? 0 : ALL_POKEMON,
     damaged: isDamaged === false ? 0 : ALL_POKEMON,
     undamaged: isDamaged === true ? 0 : ALL_POKEMON,
-    test: Object.keys(filter).length === 0 ? null : compilePokemonFilter(filter),
-    isEligible: isEligible ?? null,
+    testsEachPokemon: Boolean(stage ?? types ?? test),
+    stageMask: toStageMask(stage),
+    typeMask: toTypeMask(types ?? []),
+    test,
   }
 }
 
@@ -129,24 +133,32 @@ function getGroupMask(game: Game, context: Context, group: number): number {
   return group === Group.counterpart ? 1 << getCounterpart(context) : game.getRegister(Register.Chosen)
 }
 
+function testEachPokemon(
+  game: Game,
+  context: Context,
+  { stageMask, typeMask, test }: Criteria,
+  candidates: number,
+): number {
+  let selected = 0
+  for (let rest = candidates; rest !== 0; rest &= rest - 1) {
+    const pokemon = getLowestBit(rest)
+    if (stageMask !== 0 && !hasBit(stageMask, game.getTopCard(pokemon).stage)) continue
+    if (typeMask !== 0 && (getTypeMask(game, pokemon) & typeMask) === 0) continue
+    if (test === null || test(game, pokemon, context)) selected |= 1 << pokemon
+  }
+  return selected
+}
+
 /** Returns those of the Pokémon in the mask `candidates` that meet `criteria`. */
 export function selectPokemon(game: Game, context: Context, criteria: Criteria, candidates: number): number {
   const { activeMask, damagedMask } = game
-  const { test, isEligible } = criteria
-  let selected =
+  const selected =
     candidates &
     game.inPlayMask &
     getGroupMask(game, context, criteria.group) &
     ((activeMask & criteria.active) | (~activeMask & criteria.benched)) &
     ((damagedMask & criteria.damaged) | (~damagedMask & criteria.undamaged))
-  if (test === null && isEligible === null) return selected
-  for (let rest = selected; rest !== 0; rest &= rest - 1) {
-    const pokemon = getLowestBit(rest)
-    const isMatch =
-      (test === null || test(game, pokemon, context)) && (isEligible === null || isEligible(game, pokemon, context))
-    if (!isMatch) selected ^= 1 << pokemon
-  }
-  return selected
+  return criteria.testsEachPokemon && selected !== 0 ? testEachPokemon(game, context, criteria, selected) : selected
 }
 
 export function narrowSelection(select: Query, test: PokemonTest): Query {

@@ -4,16 +4,16 @@ import { getPokemonOwner } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
-import { countMissingEnergy } from './energy.ts'
+import { canPayCost } from './energy.ts'
 
 /** The attacker is the `self` of `context`. */
 export function canPayForAttack(game: Game, { cost, alternativeCost }: CompiledAttack, context: Context): boolean {
   const attacker = getSelf(context)
-  if (countMissingEnergy(game, attacker, cost) === 0) return true
+  if (canPayCost(game, attacker, cost)) return true
   return (
     alternativeCost !== null &&
     alternativeCost.applies(game, context) &&
-    countMissingEnergy(game, attacker, alternativeCost.cost) === 0
+    canPayCost(game, attacker, alternativeCost.cost)
   )
 }
 

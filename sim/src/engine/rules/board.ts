@@ -1,5 +1,6 @@
 import type { CardZone } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
+import type { CompiledCard } from '../compiled-card.ts'
 import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder } from '../state/board-state.ts'
@@ -21,19 +22,22 @@ export function findFreeBenchSpot(game: Game, player: number): PokemonIndex {
   return getLowestBit(getSideMask(player) & ~game.inPlayMask & ~(1 << game.getActive(player)))
 }
 
+const affectsPassiveIndex = (card: CompiledCard): boolean => card.hasAbility || card.passives.length > 0
+
 export function putIntoPlay(game: Game, card: CardIndex, pokemon: PokemonIndex): void {
   game.inPlayMask |= 1 << pokemon
   game.setPokemonCards(pokemon, card, getCardBit(card))
   game.addFlags(pokemon, PokemonFlag.EnteredPlayThisTurn)
-  refreshPassives(game)
+  if (affectsPassiveIndex(game.cards[card]!)) refreshPassives(game)
 }
 
 function replaceTopCard(game: Game, pokemon: PokemonIndex, card: CardIndex, evolutionStack: number): void {
+  const needsRefresh = affectsPassiveIndex(game.getTopCard(pokemon)) || affectsPassiveIndex(game.cards[card]!)
   game.setPokemonCards(pokemon, card, evolutionStack)
   cureConditions(game, pokemon, ALL_CONDITIONS)
   game.clearFlags(pokemon, FLAGS_RESET_BY_EVOLUTION)
   endLastingEffectsOn(game, pokemon)
-  refreshPassives(game)
+  if (needsRefresh) refreshPassives(game)
 }
 
 export function evolvePokemon(game: Game, pokemon: PokemonIndex, card: CardIndex): void {

@@ -118,7 +118,7 @@ export function resolveAttackDamage(game: Game, attacker: PokemonIndex, attackNa
   const defender = game.getActive(getPokemonOwner(attacker) ^ 1)
   const mainDamage = Math.max(0, game.getRegister(Register.AttackDamage))
   game.setRegister(Register.AttackDamage, 0)
-  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
+  for (let rest = game.inPlayMask & (game.pendingDamageMask | (1 << defender)); rest !== 0; rest &= rest - 1) {
     const target = getLowestBit(rest)
     const baseDamage = game.getPendingDamage(target) + (target === defender ? mainDamage : 0)
     if (baseDamage === 0) continue

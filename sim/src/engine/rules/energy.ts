@@ -30,8 +30,17 @@ function getCurrentCost(game: Game, pokemon: PokemonIndex, type: number, printed
   return Math.max(0, printedCount + sumStat(game, pokemon, Stat.attackCost, pokemon, type))
 }
 
+function mayHaveCostModifier(game: Game, pokemon: PokemonIndex): boolean {
+  return hasBit(game.getReach(Stat.attackCost) | game.getReach(Stat.doubleEnergy), pokemon)
+}
+
+export function canPayCost(game: Game, pokemon: PokemonIndex, cost: CompiledCost): boolean {
+  if (game.getEnergyTotal(pokemon) < cost.totalCount && !mayHaveCostModifier(game, pokemon)) return false
+  return countMissingEnergy(game, pokemon, cost) === 0
+}
+
 export function countMissingEnergy(game: Game, pokemon: PokemonIndex, cost: CompiledCost): number {
-  const isModified = hasBit(game.getReach(Stat.attackCost) | game.getReach(Stat.doubleEnergy), pokemon)
+  const isModified = mayHaveCostModifier(game, pokemon)
   const { types, counts } = cost
   let missingCount = 0
   let spareCount = isModified ? countAllProvidedEnergy(game, pokemon) : game.getEnergyTotal(pokemon)

@@ -161,11 +161,9 @@ function findPokemonWithoutAbility(game: Game): number {
 /** Rebuilds the index of passives. Call it when a card or a lasting effect enters or leaves play. */
 export function refreshPassives(game: Game): void {
   game.clearPassiveIndex()
-  for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
+  for (let rest = game.passiveHolderMask; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)
-    const { activation, passives } = game.getTopCard(pokemon)
-    if (activation !== null) game.activationHolderMask |= 1 << pokemon
-    if (passives.length > 0) indexCard(game, game.getTopCardIndex(pokemon), PassiveSource.Ability, pokemon)
+    indexCard(game, game.getTopCardIndex(pokemon), PassiveSource.Ability, pokemon)
     for (let tools = game.getTools(pokemon); tools !== 0; tools &= tools - 1) {
       indexCard(game, toCardIndex(getPokemonOwner(pokemon), getLowestBit(tools)), PassiveSource.Tool, pokemon)
     }

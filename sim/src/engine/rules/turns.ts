@@ -36,8 +36,8 @@ function resetTurnHistory(game: Game, player: number): void {
   for (let rest = game.inPlayMask; rest !== 0; rest &= rest - 1) {
     const pokemon = getLowestBit(rest)
     if (game.hasAnyFlag(pokemon, PokemonFlag.AttackedThisTurn)) game.addFlags(pokemon, PokemonFlag.AttackedBefore)
-    game.clearFlags(pokemon, SINGLE_TURN_FLAGS)
-    if (getPokemonOwner(pokemon) !== player) game.clearFlags(pokemon, PokemonFlag.DamagedWhileActiveLastTurn)
+    const damageFlag = getPokemonOwner(pokemon) === player ? 0 : PokemonFlag.DamagedWhileActiveLastTurn
+    game.clearFlags(pokemon, SINGLE_TURN_FLAGS | damageFlag)
   }
 }
 

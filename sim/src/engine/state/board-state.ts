@@ -1,3 +1,4 @@
+import { assignBit } from '../bits.ts'
 import type { CompiledCard } from '../compiled-card.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import type { CardTable } from './card-table.ts'
@@ -34,12 +35,18 @@ export class BoardState {
 
   inPlayMask = 0
   stadium: CardIndex = 0
-  /** Maintained by `setActive`. */
+
+  // The setters keep these masks of Pokémon up to date.
   activeMask = 0
-  /** The Pokémon that have damage. Maintained by `setDamage`. */
   damagedMask = 0
-  /** The damaged Pokémon whose damage is at least their printed HP. Maintained by `setDamage`. */
+  /** Those whose damage is at least their printed HP. */
   printedHpReachedMask = 0
+  pendingDamageMask = 0
+  /** Those with an Ability that their owner activates. */
+  activationHolderMask = 0
+  /** Those with a passive Ability or a Tool. */
+  passiveHolderMask = 0
+
   /** The Active Pokémon of each player, in four bits. */
   private activeIndices = 0
 
@@ -56,12 +63,16 @@ export class BoardState {
     this.activeMask = source.activeMask
     this.damagedMask = source.damagedMask
     this.printedHpReachedMask = source.printedHpReachedMask
+    this.pendingDamageMask = source.pendingDamageMask
+    this.activationHolderMask = source.activationHolderMask
+    this.passiveHolderMask = source.passiveHolderMask
     this.activeIndices = source.activeIndices
   }
   protected clearBoard(): void {
     this.words.fill(0)
     this.inPlayMask = this.stadium = this.activeMask = this.activeIndices = 0
-    this.damagedMask = this.printedHpReachedMask = 0
+    this.damagedMask = this.printedHpReachedMask = this.pendingDamageMask = 0
+    this.activationHolderMask = this.passiveHolderMask = 0
   }
 
   isInPlay(pokemon: PokemonIndex): boolean {
@@ -97,13 +108,24 @@ export class BoardState {
   setPokemonCards(pokemon: PokemonIndex, topCard: CardIndex, evolutionStack: number): void {
     this.words[pokemon + CARD] = topCard
     this.words[pokemon + EVOLUTION_STACK] = evolutionStack
+    this.updateHolderMasks(pokemon)
     this.updateDamageMasks(pokemon)
   }
   /** Leaves its Energy attached. */
   clearPokemon(pokemon: PokemonIndex): void {
     for (let offset = pokemon; offset < ENERGY; offset += 8) this.words[offset] = 0
+    const others = ~(1 << pokemon)
+    this.inPlayMask &= others
+    this.pendingDamageMask &= others
+    this.activationHolderMask &= others
+    this.passiveHolderMask &= others
     this.updateDamageMasks(pokemon)
-    this.inPlayMask &= ~(1 << pokemon)
+  }
+  private updateHolderMasks(pokemon: PokemonIndex): void {
+    const { activation, passives } = this.getTopCard(pokemon)
+    const holdsPassives = passives.length > 0 || this.getTools(pokemon) !== 0
+    this.activationHolderMask = assignBit(this.activationHolderMask, pokemon, activation !== null)
+    this.passiveHolderMask = assignBit(this.passiveHolderMask, pokemon, holdsPassives)
   }
 
   getTools(pokemon: PokemonIndex): number {
@@ -111,6 +133,7 @@ export class BoardState {
   }
   setTools(pokemon: PokemonIndex, slots: number): void {
     this.words[pokemon + TOOLS] = slots
+    if (this.isInPlay(pokemon)) this.updateHolderMasks(pokemon)
   }
 
   getDamage(pokemon: PokemonIndex): number {
@@ -122,12 +145,9 @@ export class BoardState {
   }
   private updateDamageMasks(pokemon: PokemonIndex): void {
     const damage = this.getDamage(pokemon)
-    const bit = 1 << pokemon
-    this.damagedMask &= ~bit
-    this.printedHpReachedMask &= ~bit
-    if (damage <= 0) return
-    this.damagedMask |= bit
-    if (damage >= this.getTopCard(pokemon).hp) this.printedHpReachedMask |= bit
+    const reachesPrintedHp = damage > 0 && damage >= this.getTopCard(pokemon).hp
+    this.damagedMask = assignBit(this.damagedMask, pokemon, damage > 0)
+    this.printedHpReachedMask = assignBit(this.printedHpReachedMask, pokemon, reachesPrintedHp)
   }
 
   /** Damage that the running attack has assigned and not yet done. */
@@ -136,6 +156,7 @@ export class BoardState {
   }
   setPendingDamage(pokemon: PokemonIndex, damage: number): void {
     this.words[pokemon + PENDING_DAMAGE] = damage
+    this.pendingDamageMask = assignBit(this.pendingDamageMask, pokemon, damage !== 0)
   }
 
   getDamageDetail(pokemon: PokemonIndex, detail: number): number {

@@ -1,5 +1,6 @@
 import type { Frame } from '../context.ts'
 import { HOOK_COUNT } from '../indices.ts'
+import type { PokemonIndex } from '../observer.ts'
 import type { CardTable } from './card-table.ts'
 import { Register } from './flags.ts'
 import type { LastingEffect } from './lasting-effect.ts'
@@ -24,8 +25,6 @@ export class EffectState extends PlayerState {
   passiveCount = 0
   /** The Pokémon whose Ability an effect has removed. */
   withoutAbilityMask = 0
-  /** The Pokémon whose top card has an Ability that its owner activates. */
-  activationHolderMask = 0
   private queueLength = 0
   /** A view of `words`: for each hook, the Pokémon that a passive on it may reach. */
   declare private readonly hookReach: Uint8Array
@@ -40,12 +39,11 @@ export class EffectState extends PlayerState {
     this.lastingCount = source.lastingCount
     this.passiveCount = source.passiveCount
     this.withoutAbilityMask = source.withoutAbilityMask
-    this.activationHolderMask = source.activationHolderMask
     this.queueLength = source.queueLength
   }
   protected clearEffects(): void {
     this.deferredFrame = this.lastingCount = this.passiveCount = this.queueLength = 0
-    this.withoutAbilityMask = this.activationHolderMask = 0
+    this.withoutAbilityMask = 0
   }
 
   getRegister(register: number): number {
@@ -96,7 +94,7 @@ export class EffectState extends PlayerState {
     return this.hookReach[hook]!
   }
   /** False means that no modifier of `stat` can reach `pokemon`. */
-  mayHaveStat(pokemon: number, stat: number): boolean {
+  mayHaveStat(pokemon: PokemonIndex, stat: number): boolean {
     return ((this.hookReach[stat]! >> pokemon) & 1) !== 0
   }
   mayHaveTrigger(event: number): boolean {
@@ -112,6 +110,6 @@ export class EffectState extends PlayerState {
   }
   clearPassiveIndex(): void {
     while (this.passiveCount > 0) this.hookReach[getEntryHook(this.getPassive(--this.passiveCount))] = 0
-    this.withoutAbilityMask = this.activationHolderMask = 0
+    this.withoutAbilityMask = 0
   }
 }
