@@ -12,8 +12,9 @@ import {
 import { DEFAULT_BUDGET, type GameBudget } from './budget.ts'
 import { createCardUsage, type CardUsage } from './cards/card-usage.ts'
 import { describeDeck } from './describe-deck.ts'
-import { calibrateField, createArchetypeEstimator, type CalibratedOpponent } from './estimator/index.ts'
-import { createField, type SeriesPlayer } from './field.ts'
+import { createEstimator, prepareBlend, type Estimator } from './estimator/index.ts'
+import { createTierEvidence } from './evidence/index.ts'
+import { createField, type Opponent, type SeriesPlayer } from './field.ts'
 import type { GamePool } from './pool/index.ts'
 import { findRecommendations } from './recommend.ts'
 import { studyDeck } from './study-deck.ts'
@@ -21,6 +22,12 @@ import { studyDeck } from './study-deck.ts'
 export interface SimulationEngine extends AnalysisEngine {
   /** Calibrates the estimator for `data`. Otherwise the first analysis of each data version does. */
   prepare(data: AnalysisData): Promise<void>
+}
+
+interface PreparedEstimator {
+  dataVersion: string
+  field: Opponent[]
+  estimator: Estimator
 }
 
 /** Makes the report independent of the printings in the list and of their order. */
@@ -31,7 +38,7 @@ function normalizeDeck({ deck, catalogue }: AnalysisRequest): DeckList {
 }
 
 export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFAULT_BUDGET): SimulationEngine {
-  let calibration: { dataVersion: string; field: CalibratedOpponent[] } | undefined
+  let prepared: PreparedEstimator | undefined
 
   let cardUsage: { dataVersion: string; usage: CardUsage } | undefined
 
@@ -41,20 +48,21 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     return cardUsage.usage
   }
 
-  async function getCalibratedField(data: AnalysisData, signal?: AbortSignal): Promise<CalibratedOpponent[]> {
+  async function getEstimator(data: AnalysisData, signal?: AbortSignal): Promise<PreparedEstimator> {
     const dataVersion = getDataVersion(data)
-    if (calibration?.dataVersion === dataVersion) return calibration.field
-    const play: SeriesPlayer = (series) => pool.playSeries({ catalogue: data.catalogue, series, signal })
-    const field = await calibrateField(play, createField(data), budget.calibrationGameCount)
-    calibration = { dataVersion, field }
-    return field
+    if (prepared?.dataVersion === dataVersion) return prepared
+    const { catalogue, meta, evidence = createTierEvidence(meta) } = data
+    const play: SeriesPlayer = (series) => pool.playSeries({ catalogue, series, signal })
+    const blend = await prepareBlend({ catalogue, evidence, play, calibrationGameCount: budget.calibrationGameCount })
+    const field = createField(data)
+    prepared = { dataVersion, field, estimator: createEstimator(blend, field, catalogue) }
+    return prepared
   }
 
   async function analyse(request: AnalysisRequest): Promise<AnalysisReport> {
     const { catalogue, allowedCopies, seed = DEFAULT_SEED, signal, onProgress } = request
     const deck = normalizeDeck(request)
-    const field = await getCalibratedField(request, signal)
-    const estimator = createArchetypeEstimator(field, catalogue)
+    const { field, estimator } = await getEstimator(request, signal)
 
     let stage: AnalysisStage = 'matchups'
     let gameCount = 0
@@ -91,7 +99,7 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
   }
 
   async function prepare(data: AnalysisData): Promise<void> {
-    await getCalibratedField(data)
+    await getEstimator(data)
   }
 
   return { analyse, prepare }

@@ -48,3 +48,7 @@ export function sortDescending<Item>(items: readonly Item[], getValue: (item: It
     .sort((left, right) => right.value - left.value)
     .map(({ item }) => item)
 }
+
+export function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.flatMap((first, index) => items.slice(index + 1).map((second): [Item, Item] => [first, second]))
+}

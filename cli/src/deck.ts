@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { analyseCommand } from './deck/analyse-command.ts'
 import { collectionCommand } from './deck/collection-command.ts'
 import { coverageCommand } from './deck/coverage-command.ts'
+import { predictCommand } from './deck/predict-command.ts'
 import { replayCommand } from './deck/replay-command.ts'
 import { readCommand } from './deck/read-command.ts'
 import { simulateCommand } from './deck/simulate-command.ts'
@@ -13,6 +14,7 @@ const program = new Command('deck').description('Read, simulate and analyse deck
 program.addCommand(readCommand)
 program.addCommand(analyseCommand)
 program.addCommand(simulateCommand)
+program.addCommand(predictCommand)
 program.addCommand(replayCommand)
 program.addCommand(coverageCommand)
 program.addCommand(collectionCommand)

@@ -1,5 +1,7 @@
-import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit'
+import { sortBy, sumBy } from 'es-toolkit'
+import type { Pair } from '../estimator/play-pairs.ts'
 import {
+  getFirstWeekEnd,
   getList,
   NO_RESULTS,
   selectMatches,
@@ -9,21 +11,21 @@ import {
   type ListRecord,
 } from '../evidence/index.ts'
 import { deriveSeed } from '../field.ts'
-import { sortDescending } from '../statistics.ts'
-import { createArchetypeTable } from './archetype-table.ts'
+import { listPairs } from '../statistics.ts'
+import { aggregateMatches } from './archetype-table.ts'
 
-const EVIDENCE_MILLISECONDS = 7 * 24 * 60 * 60 * 1000
-const MIN_MATCHUP_MATCH_COUNT = 100
-const SAMPLED_MATCH_COUNT = 5000
 const MIN_SWAP_MATCH_COUNT = 60
 const MAX_SWAP_CARD_COUNT = 2
 const MIN_SWAP_STANDARD_ERRORS = 2
 const SWAP_OPPONENT_COUNT = 10
 
+export interface NamedFormat {
+  name: string
+  results: FormatResults
+}
+
 /** Two lists, and the decided matches that a prediction for them is scored on. */
-export interface PairCase {
-  a: EvidenceList
-  b: EvidenceList
+export interface PairCase extends Pair<EvidenceList> {
   aWins: number
   bWins: number
 }
@@ -36,31 +38,17 @@ export interface SwapCase {
 /** A format, divided into the evidence that a predictor may see and the cases that it is scored on. */
 export interface FormatCases {
   evidence: FormatResults
+  /** Archetype against archetype, each played by its usual list. */
   matchups: PairCase[]
+  /** In random order. */
   matches: PairCase[]
   swaps: SwapCase[]
   /** The usual lists of the most played archetypes. */
   swapOpponents: EvidenceList[]
 }
 
-function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
-  return items.flatMap((first, index) => items.slice(index + 1).map((second): [Item, Item] => [first, second]))
-}
-
-function countMatches({ wins, losses }: ListRecord): number {
-  return wins + losses
-}
-
-function hasEnoughMatches({ aWins, bWins }: PairCase): boolean {
-  return aWins + bWins >= MIN_MATCHUP_MATCH_COUNT
-}
-
-/** Returns each archetype's list with the most matches, the most played archetype first. */
-function listUsualLists(records: readonly ListRecord[]): EvidenceList[] {
-  const archetypes = Object.values(groupBy(records, ({ archetype }) => archetype))
-  return sortDescending(archetypes, (lists) => sumBy(lists, countMatches)).flatMap(
-    (lists) => maxBy(lists, countMatches) ?? [],
-  )
+export function countCaseMatches({ aWins, bWins }: Pick<PairCase, 'aWins' | 'bWins'>): number {
+  return aWins + bWins
 }
 
 function countChangedCards(first: EvidenceList, second: EvidenceList): number {
@@ -70,6 +58,7 @@ function countChangedCards(first: EvidenceList, second: EvidenceList): number {
 }
 
 function listSwapCases(records: readonly ListRecord[]): SwapCase[] {
+  const countMatches = ({ wins, losses }: ListRecord) => wins + losses
   const playedLists = records.filter((record) => countMatches(record) >= MIN_SWAP_MATCH_COUNT)
   return listPairs(playedLists).flatMap(([first, second]) => {
     const changedCardCount = countChangedCards(first, second)
@@ -81,48 +70,39 @@ function listSwapCases(records: readonly ListRecord[]): SwapCase[] {
   })
 }
 
-/** Totals have no dates, so they yield matchups to score and no evidence. */
-function createCasesFromTotals(results: FormatResults): FormatCases {
-  const matchups = results.matchups
+function listMatchupCases(totals: FormatResults): PairCase[] {
+  return totals.matchups
     .filter(({ a, b }) => a !== b)
-    .map((total) => ({ ...total, a: getList(results, total.a), b: getList(results, total.b) }))
-  return {
-    evidence: NO_RESULTS,
-    matchups: matchups.filter(hasEnoughMatches),
-    matches: [],
-    swaps: [],
-    swapOpponents: [],
-  }
+    .map((total) => ({ ...total, a: getList(totals, total.a), b: getList(totals, total.b) }))
 }
 
-/** Drops ties, and takes the first seven days of `results` as evidence and the rest as truth. */
-export function createCases(results: FormatResults): FormatCases {
-  if (results.matches.length === 0) return createCasesFromTotals(results)
-
+/**
+ * Drops ties, and takes the matches before `splitTime` as evidence and the rest as truth. By default the evidence is
+ * the first seven days. Totals have no dates, so they yield only matchups.
+ */
+export function createCases(results: FormatResults, splitTime = getFirstWeekEnd(results)): FormatCases {
+  if (results.matches.length === 0) {
+    return { evidence: NO_RESULTS, matchups: listMatchupCases(results), matches: [], swaps: [], swapOpponents: [] }
+  }
   const decidedMatches = results.matches.filter(({ winner }) => winner !== 'tie')
-  const startTime = decidedMatches.reduce((time, { date }) => Math.min(time, Date.parse(date)), Infinity)
-  const isEvidence = ({ date }: { date: string }) => Date.parse(date) < startTime + EVIDENCE_MILLISECONDS
-  const truth = { ...results, matches: decidedMatches.filter((match) => !isEvidence(match)) }
-
-  const records = tallyListRecords(truth)
-  const usualLists = listUsualLists(records)
-  const countWins = createArchetypeTable(truth)
-  const shuffledMatches = sortBy(
-    truth.matches.map((match, index) => ({ ...match, sortKey: deriveSeed(0, index) })),
-    ['sortKey'],
-  )
+  const truthMatches = decidedMatches
+    .map((match, index) => ({ ...match, sortKey: deriveSeed(0, index) }))
+    .filter(({ date }) => Date.parse(date) >= splitTime)
+  const truth = { ...results, matches: truthMatches }
+  const totals = aggregateMatches(truth)
   return {
-    evidence: selectMatches(results, decidedMatches.filter(isEvidence)),
-    matchups: listPairs(usualLists)
-      .map(([a, b]) => ({ a, b, aWins: countWins(a, b), bWins: countWins(b, a) }))
-      .filter(hasEnoughMatches),
-    matches: shuffledMatches.slice(0, SAMPLED_MATCH_COUNT).map(({ a, b, winner }) => ({
+    evidence: selectMatches(
+      results,
+      decidedMatches.filter(({ date }) => Date.parse(date) < splitTime),
+    ),
+    matchups: listMatchupCases(totals),
+    matches: sortBy(truthMatches, ['sortKey']).map(({ a, b, winner }) => ({
       a: getList(truth, a),
       b: getList(truth, b),
       aWins: Number(winner === 'a'),
       bWins: Number(winner === 'b'),
     })),
-    swaps: listSwapCases(records),
-    swapOpponents: usualLists.slice(0, SWAP_OPPONENT_COUNT),
+    swaps: listSwapCases(tallyListRecords(truth)),
+    swapOpponents: totals.records.slice(0, SWAP_OPPONENT_COUNT).map(({ list }) => getList(totals, list)),
   }
 }

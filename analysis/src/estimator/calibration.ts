@@ -1,38 +1,86 @@
-import { getArchetypeDeck } from '@deck/domain/meta'
-import { zip } from 'es-toolkit'
-import { allocateGames, deriveSeed, type Opponent, type SeriesPlayer } from '../field.ts'
-import { toLogit } from '../statistics.ts'
-import { getWeightedWinRate, type WeightedRecord } from './simulated-rates.ts'
+import type { Card, Catalogue } from '@deck/domain/cards'
+import { listCopies, subtractCopies } from '@deck/domain/hints'
+import { round, sumBy, zip } from 'es-toolkit'
+import {
+  createDeckCompleter,
+  getFirstWeekEnd,
+  getList,
+  tallyListRecords,
+  type CalibratedList,
+  type Evidence,
+  type FormatResults,
+} from '../evidence/index.ts'
+import { allocateGames, deriveSeed, type SeriesPlayer } from '../field.ts'
+import { listPairs, sortDescending } from '../statistics.ts'
+import { getEdge } from './edge.ts'
+import { observeEvidence, type PlayedList } from './observations.ts'
 
-const CALIBRATION_SEED = 0
+const MAX_LIST_COUNT = 30
+/** Where every variant is listed, a list this close to a more played one is represented by it. */
+const MAX_VARIANT_CARD_COUNT = 5
 
-export interface CalibratedOpponent extends Opponent {
-  /** The logit of the archetype's simulated win rate against the field. */
-  simulatedStrength: number
+function isVariant(copies: readonly Card[], list: PlayedList): boolean {
+  return subtractCopies(copies, list.copies).length <= MAX_VARIANT_CARD_COUNT
 }
 
-/** Plays the field against itself, so that each archetype's simulated strength can be compared with its real record. */
-export async function calibrateField(
+function selectLists(current: FormatResults, catalogue: Catalogue): PlayedList[] {
+  const { lists } = observeEvidence({ current, earlier: [] }, catalogue)
+  const selected: PlayedList[] = []
+  for (const list of sortDescending(lists, ({ matchCount }) => matchCount)) {
+    if (current.matches.length === 0 || !selected.some((other) => isVariant(list.copies, other))) selected.push(list)
+    if (selected.length === MAX_LIST_COUNT) break
+  }
+  return selected
+}
+
+/** Omits a format's first week, whose records are earned against untuned decks and do not last. */
+function addSettledRecords(lists: PlayedList[], current: FormatResults, catalogue: Catalogue) {
+  const firstWeekEnd = getFirstWeekEnd(current)
+  const matches = current.matches.filter(({ date }) => Date.parse(date) >= firstWeekEnd)
+  const variantRecords = tallyListRecords({ ...current, matches, records: [] }).map(({ cards, wins, losses }) => {
+    const copies = listCopies({ cards, energyTypes: [] }, catalogue)
+    return { list: lists.find((list) => isVariant(copies, list))?.listIndex, wins, losses }
+  })
+  return lists.map(({ listIndex, weight }) => {
+    const records = [...current.records, ...variantRecords].filter(({ list }) => list === listIndex)
+    return {
+      list: listIndex,
+      weight,
+      wins: sumBy(records, ({ wins }) => wins),
+      losses: sumBy(records, ({ losses }) => losses),
+    }
+  })
+}
+
+/** Plays the most played lists of the current format against each other, about `gameCount` games in all. */
+export async function calibrateEvidence(
   play: SeriesPlayer,
-  field: readonly Opponent[],
+  evidence: Evidence,
+  catalogue: Catalogue,
   gameCount: number,
-): Promise<CalibratedOpponent[]> {
-  const pairs = field.flatMap((first, index) => field.slice(index + 1).map((second) => ({ first, second })))
+): Promise<CalibratedList[]> {
+  const { current } = evidence
+  const completeDeck = createDeckCompleter(evidence, catalogue)
+  const selected = addSettledRecords(selectLists(current, catalogue), current, catalogue)
+  const totalWeight = sumBy(selected, ({ weight }) => weight)
+  const field = selected.map((entry) => ({
+    ...entry,
+    deck: completeDeck(getList(current, entry.list)),
+    weight: entry.weight / totalWeight,
+  }))
+  const pairs = listPairs(field)
   const results = await play(
-    pairs.map(({ first, second }, pairIndex) => ({
-      decks: [getArchetypeDeck(first.archetype), getArchetypeDeck(second.archetype)],
-      seed: deriveSeed(CALIBRATION_SEED, pairIndex),
-      gameCount: allocateGames((first.weight + second.weight) / (field.length - 1), gameCount),
+    pairs.map(([a, b], pairIndex) => ({
+      decks: [a.deck, b.deck],
+      seed: deriveSeed(pairIndex, 'calibration'),
+      gameCount: allocateGames((a.weight + b.weight) / (field.length - 1), gameCount),
     })),
   )
-
-  return field.map((opponent) => {
-    const mirrorRecord = { weight: opponent.weight, wins: 1, losses: 1, ties: 0 }
-    const records = zip(pairs, results).flatMap(([{ first, second }, { wins, losses, ties }]): WeightedRecord[] => {
-      if (first === opponent) return [{ weight: second.weight, wins, losses, ties }]
-      if (second === opponent) return [{ weight: first.weight, wins: losses, losses: wins, ties }]
-      return []
+  return field.map(({ list, wins, losses }) => {
+    const edge = sumBy(zip(pairs, results), ([[a, b], result]) => {
+      if (a.list === list) return b.weight * getEdge(result.wins, result.losses)
+      return b.list === list ? a.weight * getEdge(result.losses, result.wins) : 0
     })
-    return { ...opponent, simulatedStrength: toLogit(getWeightedWinRate([mirrorRecord, ...records])) }
+    return { list, wins, losses, simulatedEdge: round(edge, 3) }
   })
 }

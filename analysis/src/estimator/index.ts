@@ -1,3 +1,5 @@
-export * from './archetype-estimator.ts'
 export * from './calibration.ts'
+export * from './estimate.ts'
 export * from './estimator.ts'
+export * from './pair-predictor.ts'
+export * from './prepare-blend.ts'

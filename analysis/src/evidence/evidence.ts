@@ -47,12 +47,24 @@ export interface FormatResults {
   matchups: MatchupTotal[]
 }
 
+/** A much-played list of the current format, with the real record of its archetype. */
+export interface CalibratedList {
+  /** The index of the list. */
+  list: number
+  wins: number
+  losses: number
+  /** 4 × (simulated win rate − 0.5) against the other calibrated lists. */
+  simulatedEdge: number
+}
+
 export interface Evidence {
   /** Changes whenever the content changes. */
   version: string
   current: FormatResults
   /** The formats before `current`, newest first. */
   earlier: FormatResults[]
+  /** When omitted, the estimator plays these games before its first estimate. */
+  calibration?: CalibratedList[]
 }
 
 export const NO_RESULTS: FormatResults = { lists: [], matches: [], records: [], matchups: [] }

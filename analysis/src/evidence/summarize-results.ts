@@ -1,8 +1,8 @@
 import type { FormatResults } from './evidence.ts'
 
 /** Smaller records say little, and omitting them keeps the bundled file small. */
-const MIN_RECORD_MATCH_COUNT = 40
-const MIN_MATCHUP_MATCH_COUNT = 10
+const MIN_RECORD_MATCH_COUNT = 100
+const MIN_MATCHUP_MATCH_COUNT = 15
 
 /** Returns the larger totals of `results`, and only the lists that they refer to. */
 export function summarizeResults(results: FormatResults): FormatResults {

@@ -58,7 +58,7 @@ async function findBestInMatchup(
       edits.map(async (edit) => ({ edit, games: await playMatchup(editInPlace(profile.deck, edit, catalogue)) })),
     ),
   ])
-  const gains = results.map(({ edit, games }) => ({ edit, gain: estimator.estimateMatchupGain(before, games) }))
+  const gains = results.map(({ edit, games }) => ({ edit, gain: estimator.estimateGain(before, games) }))
   return maxBy(gains, ({ gain }) => gain.value)
 }
 

@@ -59,7 +59,8 @@ export function getEnergySupply(card: Card, type: CostType, copies: readonly Car
 
 /** Returns a function that values `card` under a selection of energy types. */
 function createCardValuer(card: Card, copies: readonly Card[], catalogue: Catalogue) {
-  const supplies = new Map(ENERGY_TYPES.map((type) => [type, getEnergySupply(card, type, copies, catalogue)]))
+  const costTypes = [...new Set(card.attacks.flatMap(({ cost }) => cost))].filter((type) => type !== 'colorless')
+  const supplies = new Map(costTypes.map((type) => [type, getEnergySupply(card, type, copies, catalogue)]))
   const triggerTypes = listEffectTypes(card.ability?.effect, ATTACHMENT_TRIGGER_SCRIPT)
   const weight =
     (card.isEx ? WEIGHTS.ex : 1) *

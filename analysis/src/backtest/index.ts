@@ -1,0 +1,5 @@
+export type { NamedFormat } from './cases.ts'
+export { fitWeights, prepareTraining } from './fit-weights.ts'
+export type { Scores } from './measures.ts'
+export * from './run-backtest.ts'
+export type { Simulation } from './training-set.ts'

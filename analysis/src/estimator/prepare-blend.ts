@@ -1,0 +1,31 @@
+import type { Catalogue } from '@deck/domain/cards'
+import type { Evidence } from '../evidence/index.ts'
+import type { SeriesPlayer } from '../field.ts'
+import { createBlend, type Blend } from './blend.ts'
+import { calibrateEvidence } from './calibration.ts'
+import { createEvidenceModel } from './evidence-model.ts'
+import { fitRecordCorrection } from './record-correction.ts'
+import { FITTED_WEIGHTS } from './weights.ts'
+
+const DEFAULT_CALIBRATION_GAME_COUNT = 4000
+
+export interface EstimatorInputs {
+  catalogue: Catalogue
+  evidence: Evidence
+  play: SeriesPlayer
+  /** Played only if `evidence` has no calibration. */
+  calibrationGameCount?: number
+}
+
+export async function addCalibration(inputs: EstimatorInputs): Promise<Evidence> {
+  const { catalogue, evidence, play, calibrationGameCount = DEFAULT_CALIBRATION_GAME_COUNT } = inputs
+  const calibration = evidence.calibration ?? (await calibrateEvidence(play, evidence, catalogue, calibrationGameCount))
+  return { ...evidence, calibration }
+}
+
+export async function prepareBlend(inputs: EstimatorInputs, weights = FITTED_WEIGHTS): Promise<Blend> {
+  const evidence = await addCalibration(inputs)
+  const blend = createBlend(createEvidenceModel(evidence, inputs.catalogue), weights)
+  const getCorrection = fitRecordCorrection(blend, evidence, inputs.catalogue)
+  return { ...blend, rateDeck: (deck) => ({ ...blend.rateDeck(deck), correction: getCorrection(deck) }) }
+}
