@@ -47,11 +47,12 @@ export interface ExternalServices {
 export type Dependencies = ServerDependencies & JobDependencies & FeedDependencies
 
 export function createDependencies({ db, signingKey, ...services }: ExternalServices): Dependencies {
+  const catalogueSource = createCatalogueSource(db)
   return {
     ...services,
     ...createAccountAdapters(db, signingKey, services.clock),
-    ...createCatalogueSource(db),
-    ...createTradeAdapters(db),
+    ...catalogueSource,
+    ...createTradeAdapters(db, catalogueSource),
     ...createMetaSource(db),
     ...createTournamentAdapters(db, services.clock, services.feedSettings),
     subscriptions: createSubscriptionStore(db),

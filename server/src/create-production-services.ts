@@ -1,14 +1,14 @@
-import { pino } from 'pino'
 import { connectDatabase } from './adapters/database/connect.ts'
 import { createSmtpMailer } from './adapters/mail/smtp-mailer.ts'
 import { createExpoPushSender } from './adapters/notifications/expo-push-sender.ts'
 import { systemClock } from './clock.ts'
 import type { ExternalServices } from './create-dependencies.ts'
 import { createStoreServices } from './create-store-services.ts'
+import { createLogger } from './logger.ts'
 import type { Settings } from './settings.ts'
 
 export function createProductionServices(settings: Settings): ExternalServices {
-  const logger = pino({ level: settings.LOG_LEVEL })
+  const logger = createLogger(settings.LOG_LEVEL)
   return {
     db: connectDatabase(settings.DATABASE_URL),
     clock: systemClock,
@@ -20,7 +20,7 @@ export function createProductionServices(settings: Settings): ExternalServices {
       ? createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }, logger)
       : undefined,
     feedSettings: settings,
-    analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT },
+    analysisLimits: { maxQueuedCount: settings.ANALYSIS_QUEUE_LIMIT, timeoutMs: settings.ANALYSIS_TIMEOUT_MS },
     ...createStoreServices(settings, logger),
   }
 }

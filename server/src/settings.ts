@@ -22,6 +22,7 @@ const settingsSchema = z.object({
   /** Simulation threads of a worker process. Defaults to one per core. */
   ANALYSIS_THREADS: z.coerce.number().int().min(1).optional(),
   ANALYSIS_QUEUE_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_ANALYSIS_LIMITS.maxQueuedCount),
+  ANALYSIS_TIMEOUT_MS: z.coerce.number().pipe(z.int32().min(1000)).default(DEFAULT_ANALYSIS_LIMITS.timeoutMs),
   ...storeSettingsSchema.shape,
   ...feedSettingsSchema.shape,
   /** Authorises requests to Expo's push service. Without it, no push notification is sent. */

@@ -2,7 +2,8 @@ import { createSimulationEngine, getDataVersion, type AnalysisData, type Analysi
 import { createGamePool } from '@deck/analysis/pool'
 import { loadAnalysisData } from '../features/analyses/analysis-data.ts'
 import { createFeedJobs, type FeedDependencies } from '../features/tournaments/jobs.ts'
-import { startWorker, type Worker, type WorkerDependencies } from './start-worker.ts'
+import type { JobRunner } from './job-runner.ts'
+import { startWorker, type WorkerDependencies } from './start-worker.ts'
 
 const DATA_CHECK_INTERVAL_MS = 30_000
 
@@ -11,7 +12,7 @@ export async function startSimulationWorker(
   databaseUrl: string,
   deps: Omit<WorkerDependencies, 'analysisEngine'> & FeedDependencies,
   threadCount?: number,
-): Promise<Worker> {
+): Promise<JobRunner> {
   const pool = createGamePool({ threadCount })
   const engine = createSimulationEngine(pool)
   let isStopped = false

@@ -4,9 +4,9 @@ import { bundledMeta } from '../../src/bundled/meta.ts'
 /** Bulbasaur, Caterpie, Weedle, Oddish and Paras. */
 const SUGGESTED_CARD_IDS = ['A1-001', 'A1-005', 'A1-008', 'A1-011', 'A1-014']
 
-export const legalDeck = getArchetypeDeck(bundledMeta.archetypes[0])
+export const legalDeck = getArchetypeDeck(bundledMeta.archetypes[0]!)
 
-const [{ cardId }] = legalDeck.cards
+const { cardId } = legalDeck.cards[0]!
 const finding = {
   code: 'type_weakness',
   parameters: { cards: { cardIds: ['A1-036'] }, type: { types: ['water'] }, fieldShare: 12, winRate: 41 },

@@ -21,7 +21,7 @@ export function createTestClock() {
 }
 
 /** Builds the whole server on `databaseUrl`. `overrides` replaces external services. */
-export async function buildTestServer(databaseUrl, overrides = {}) {
+export async function buildTestServer(databaseUrl, { trustProxy, ...overrides } = {}) {
   const services = {
     db: overrides.db ?? connectDatabase(databaseUrl),
     clock: createTestClock(),
@@ -39,7 +39,7 @@ export async function buildTestServer(databaseUrl, overrides = {}) {
   }
   const { db, clock, logger } = services
   const deps = createDependencies(services)
-  const fastify = await buildServer(deps, { loggerInstance: logger })
+  const fastify = await buildServer(deps, { loggerInstance: logger, trustProxy })
 
   async function sendRequest(method, url, body, headers = {}) {
     const response = await fastify.inject({ method, url, body, headers })
@@ -61,6 +61,11 @@ export async function buildTestServer(databaseUrl, overrides = {}) {
       })
       .returningAll()
       .executeTakeFirstOrThrow()
+    return connectPlayer(user)
+  }
+
+  /** Returns `user` with a `sendRequest` that is authenticated to this server. */
+  function connectPlayer(user) {
     return {
       ...user,
       sendRequest: async (method, url, body) =>
@@ -73,7 +78,7 @@ export async function buildTestServer(databaseUrl, overrides = {}) {
     await db.destroy()
   }
 
-  return { ...services, databaseUrl, deps, fastify, sendRequest, createPlayer, close }
+  return { ...services, databaseUrl, deps, fastify, sendRequest, createPlayer, connectPlayer, close }
 }
 
 /** Gives the enclosing suite a server on its own clone of the template database. */

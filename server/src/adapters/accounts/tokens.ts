@@ -1,4 +1,4 @@
-import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose'
+import { createSigner, createVerifier, TokenError } from 'fast-jwt'
 import type { Clock } from '../../clock.ts'
 import type { AccessTokens } from '../../features/accounts/authenticate.ts'
 import type { RefreshTokens } from '../../features/accounts/sessions.ts'
@@ -6,24 +6,31 @@ import type { RefreshTokens } from '../../features/accounts/sessions.ts'
 const ISSUER = 'card-deck-analysis'
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000
 
-/** `audience` keeps one kind of token from being accepted as the other. */
-function createJwtCodec<Claims extends JWTPayload>(audience: 'access' | 'refresh', signingKey: string, clock: Clock) {
-  const key = new TextEncoder().encode(signingKey)
+/**
+ * `audience` keeps one kind of token from being accepted as the other. Every request verifies a token, so this uses
+ * fast-jwt, which is synchronous, rather than jose, which dispatches each signature to a thread.
+ */
+function createJwtCodec<Claims extends object>(audience: 'access' | 'refresh', key: string, clock: Clock) {
+  const signToken = createSigner({ key, algorithm: 'HS256', iss: ISSUER, aud: audience, noTimestamp: true })
+  const verifyToken = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    allowedIss: ISSUER,
+    allowedAud: audience,
+    requiredClaims: ['iss', 'aud', 'exp'],
+    // `exp` is compared with `clock` below.
+    ignoreExpiration: true,
+  })
   return {
-    signClaims: (claims: Claims, expiresAt: Date) =>
-      new SignJWT(claims)
-        .setProtectedHeader({ alg: 'HS256' })
-        .setIssuer(ISSUER)
-        .setAudience(audience)
-        .setExpirationTime(expiresAt)
-        .sign(key),
+    signClaims: async (claims: Claims, expiresAt: Date) =>
+      signToken({ ...claims, exp: Math.floor(expiresAt.getTime() / 1000) }),
 
     async verifyClaims(token: string): Promise<Claims | null> {
       try {
-        const options = { algorithms: ['HS256'], issuer: ISSUER, audience, currentDate: clock.now() }
-        return (await jwtVerify<Claims>(token, key, options)).payload
+        const claims: Claims & { exp: number } = verifyToken(token)
+        return claims.exp * 1000 > clock.now().getTime() ? claims : null
       } catch (error) {
-        if (error instanceof errors.JOSEError) return null
+        if (error instanceof TokenError) return null
         throw error
       }
     },

@@ -1,9 +1,16 @@
-import type { UserStore } from '../../features/accounts/user-store.ts'
+import type { UserStatus, UserStore } from '../../features/accounts/user-store.ts'
+import { createBatchedLookup } from '../database/batched-lookup.ts'
 import type { Database } from '../database/schema.ts'
 
 export function createUserStore(db: Database): UserStore {
   return {
     findUser: (userId) => db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst(),
+
+    // The subquery hides the array's length from the planner, which would otherwise plan every run again.
+    findUserStatus: createBatchedLookup<UserStatus>(
+      db,
+      'SELECT id AS key, banned_at, last_active_at FROM users WHERE id = ANY ((SELECT $1::uuid[])::uuid[])',
+    ),
 
     findUserByEmail: (email) => db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst(),
 

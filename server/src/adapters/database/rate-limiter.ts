@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
+import { memoize } from 'es-toolkit'
 import { CompiledQuery, sql } from 'kysely'
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import type { RateLimit, RateLimiter } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Database } from './schema.ts'
@@ -8,6 +9,11 @@ import type { Database } from './schema.ts'
 /** Bounds the length of `key` and keeps e-mail and IP addresses out of the table. */
 function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url')
+}
+
+/** At least 1, because a block of 0 seconds never expires. */
+function getRetryAfterSeconds({ msBeforeNext }: RateLimiterRes): number {
+  return Math.max(1, Math.ceil(msBeforeNext / 1000))
 }
 
 /** Deletes the counters of `key` under every limit. */
@@ -19,30 +25,48 @@ export function createRateLimiter(db: Database): RateLimiter {
   const storeClient = {
     query: ({ text, values }: { text: string; values: unknown[] }) => db.executeQuery(CompiledQuery.raw(text, values)),
   }
-  const createCounter = ({ name, maxCount, windowSeconds }: RateLimit) =>
-    new RateLimiterPostgres({
-      storeClient,
-      storeType: 'client',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      clearExpiredByTimeout: false,
-      keyPrefix: name,
-      points: maxCount,
-      duration: windowSeconds,
-    })
+  const getSharedCounter = memoize(
+    ({ name, maxCount, windowSeconds }: RateLimit) =>
+      new RateLimiterPostgres({
+        storeClient,
+        storeType: 'client',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: name,
+        points: maxCount,
+        duration: windowSeconds,
+      }),
+  )
+  const getLocalCounter = memoize(
+    ({ maxCount, windowSeconds }: RateLimit) => new RateLimiterMemory({ points: maxCount, duration: windowSeconds }),
+  )
+
+  async function consumeInBatches(limit: RateLimit, key: string, batchSize: number): Promise<void> {
+    const localCounter = getLocalCounter(limit)
+    const { consumedPoints } = await localCounter.consume(key)
+    if (consumedPoints % batchSize !== 0) return
+    try {
+      await getSharedCounter(limit).consume(hashKey(key), batchSize)
+    } catch (rejection) {
+      if (rejection instanceof RateLimiterRes) await localCounter.block(key, getRetryAfterSeconds(rejection))
+      throw rejection
+    }
+  }
 
   return {
     async consume(limit, key) {
       try {
-        await createCounter(limit).consume(hashKey(key))
+        if (limit.batchSize) await consumeInBatches(limit, key, limit.batchSize)
+        else await getSharedCounter(limit).consume(hashKey(key))
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection
-        throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) })
+        throw new Refusal('rate_limited', { retryAfterSeconds: getRetryAfterSeconds(rejection) })
       }
     },
 
     async refund(limit, key) {
-      await createCounter(limit).reward(hashKey(key))
+      await getSharedCounter(limit).reward(hashKey(key))
     },
 
     async deleteExpiredCounters() {

@@ -1,7 +1,9 @@
 import type { TradeRules } from '@deck/domain/trades'
 import { sql } from 'kysely'
+import type { CatalogueSource } from '../../features/catalogue/catalogue-source.ts'
 import type { TradeAdapters, TradeStores } from '../../features/trades/stores.ts'
 import { lockUsers } from '../accounts/lock-users.ts'
+import { createRevisionCache } from '../content/content-cache.ts'
 import type { Database } from '../database/schema.ts'
 import { exportTradeData } from './export-trade-data.ts'
 import { createListingStore } from './listing-store.ts'
@@ -28,11 +30,14 @@ function readTradeRules(db: Database): Promise<TradeRules> {
     .executeTakeFirstOrThrow()
 }
 
-export function createTradeAdapters(db: Database): TradeAdapters {
+export function createTradeAdapters(db: Database, { getCatalogue }: CatalogueSource): TradeAdapters {
   return {
     ...createTradeStores(db),
     matchIndex: createMatchIndex(db),
-    getTradeRules: () => readTradeRules(db),
+    getTradeData: createRevisionCache(db, 'catalogue', async () => ({
+      catalogue: await getCatalogue(),
+      rules: await readTradeRules(db),
+    })),
     exportTradeData: (userId) => exportTradeData(db, userId),
 
     runTradeTransaction: (userIds, operation) =>

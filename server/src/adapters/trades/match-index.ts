@@ -19,52 +19,77 @@ const MAX_EXCLUSIONS_PER_SWAP = 500
 const RANK_COLUMNS = sql`active_date, completed_count, listing_id`
 const RANK_ORDER = sql`active_date DESC, completed_count DESC, listing_id DESC`
 
+/** The subquery hides `value` from the planner, which would otherwise plan the statement again for every request. */
+function bindValue(value: unknown, type = 'text[]') {
+  return sql`(SELECT ${value}::${sql.raw(type)})`
+}
+
 function isRankedAfter(rank: OfferRank | undefined) {
   if (!rank) return sql`true`
   return sql`(${RANK_COLUMNS}) < (${rank.activeDate}::date, ${rank.completedCount}::integer, ${rank.listingId}::uuid)`
 }
 
-/** Joins each row of `target` to its top `limit` offers in each language, by one ordered index scan apiece. */
-function joinTopOffers({ viewer, now }: OfferScope, condition: RawBuilder<unknown>, limit: number) {
+function joinViewerLanguages({ viewer }: OfferScope) {
+  return sql`CROSS JOIN unnest(${bindValue(viewer.languages)}) AS viewer_language`
+}
+
+/** Joins each row of `target` to its top `limit` offers in `viewer_language`, by one ordered index scan apiece. */
+function joinTopOffers({ viewer, now }: OfferScope, condition: RawBuilder<unknown>, limit: RawBuilder<unknown>) {
   const firstActiveDate = new Date(now.getTime() - ACTIVITY_WINDOW_MS).toISOString().slice(0, 10)
   return sql`
-    CROSS JOIN unnest(${viewer.languages}::text[]) AS viewer_language
     CROSS JOIN LATERAL (
       SELECT ${RANK_COLUMNS}, user_id, card_id, language, listed_at
       FROM match_index
       WHERE card_id = target.printing_id AND language = viewer_language AND ${condition}
-        AND active_date >= ${firstActiveDate}::date
-        AND (hidden_from IS NULL OR hidden_from > ${now})
-        AND user_id <> ALL (${[viewer.id, ...viewer.blockedIds]}::uuid[])
+        AND active_date >= ${bindValue(firstActiveDate, 'date')}
+        AND (hidden_from IS NULL OR hidden_from > ${bindValue(now, 'timestamptz')})
+        AND user_id <> ALL (${bindValue([viewer.id, ...viewer.blockedIds], 'uuid[]')}::uuid[])
       ORDER BY ${RANK_ORDER} LIMIT ${limit}
     ) AS offer`
 }
 
+function unnestSwaps(search: OfferSearch) {
+  const giveListingIds = search.swaps.map(({ offer }) => offer.id)
+  return sql`
+    unnest(
+      ${bindValue(search.swaps.map(({ printingId }) => printingId))},
+      ${bindValue(giveListingIds, 'uuid[]')},
+      ${bindValue(search.swaps.map(({ offer }) => offer.cardId))},
+      ${bindValue(search.swaps.map(({ offer }) => offer.language))}
+    ) AS target (printing_id, give_listing_id, give_card_id, give_language)
+    ${joinViewerLanguages(search)}`
+}
+
+const IS_SWAP_WANTED = sql`
+  want_card_id = target.give_card_id AND target.give_language = ANY (accepted_languages)
+  AND (target.give_card_id, target.give_language) <> (target.printing_id, viewer_language)`
+
+/**
+ * A viewer can have hundreds of swaps, so each is first ranked by its best offer alone. A swap with n better swaps
+ * can contribute at most `limit` - n offers to the page.
+ */
 function selectTwoWayOffers(search: OfferSearch) {
-  const { swaps, after, limit } = search
-  const condition = sql`
-    want_card_id = target.give_card_id AND target.give_language = ANY (accepted_languages) AND ${isRankedAfter(after)}
-    AND (target.give_card_id, target.give_language) <> (target.printing_id, viewer_language)`
+  const condition = sql`${IS_SWAP_WANTED} AND ${isRankedAfter(search.after)}`
   return sql`
     SELECT offer.*, give_listing_id
-    FROM unnest(
-      ${swaps.map(({ printingId }) => printingId)}::text[],
-      ${swaps.map(({ offer }) => offer.id)}::uuid[],
-      ${swaps.map(({ offer }) => offer.cardId)}::text[],
-      ${swaps.map(({ offer }) => offer.language)}::text[]
-    ) AS target (printing_id, give_listing_id, give_card_id, give_language)
-    ${joinTopOffers(search, condition, limit)}`
+    FROM (
+      SELECT target.*, viewer_language,
+        ${sql.lit(search.limit + 1)} - dense_rank() OVER (ORDER BY ${RANK_ORDER}) AS max_offer_count
+      FROM ${unnestSwaps(search)} ${joinTopOffers(search, condition, sql.lit(1))}
+    ) AS target
+    ${joinTopOffers(search, condition, sql`max_offer_count`)}
+    WHERE max_offer_count > 0`
 }
 
 function selectOneWayOffers(search: OfferSearch) {
-  const twoWayOffers = selectTwoWayOffers({ ...search, after: undefined, limit: MAX_EXCLUSIONS_PER_SWAP })
   const condition = sql`
-    want_card_id IS NULL AND ${isRankedAfter(search.after)}
-    AND listing_id <> ALL (ARRAY(SELECT listing_id FROM (${twoWayOffers}) AS two_way_offer))`
+    want_card_id IS NULL AND ${isRankedAfter(search.after)} AND listing_id <> ALL (ARRAY(
+      SELECT listing_id FROM ${unnestSwaps(search)} ${joinTopOffers(search, IS_SWAP_WANTED, sql.lit(MAX_EXCLUSIONS_PER_SWAP))}
+    ))`
   return sql`
     SELECT offer.*, NULL::uuid AS give_listing_id
-    FROM unnest(${search.printingIds}::text[]) AS target (printing_id)
-    ${joinTopOffers(search, condition, search.limit)}`
+    FROM unnest(${bindValue(search.printingIds)}) AS target (printing_id) ${joinViewerLanguages(search)}
+    ${joinTopOffers(search, condition, sql.lit(search.limit))}`
 }
 
 export function createMatchIndex(db: Database): MatchIndex {
@@ -78,7 +103,7 @@ export function createMatchIndex(db: Database): MatchIndex {
         SELECT page.*, ${PROFILE_COLUMNS}
         FROM (
           SELECT DISTINCT ON (${RANK_COLUMNS}) * FROM (${offers}) AS candidate
-          ORDER BY ${RANK_ORDER}, give_listing_id LIMIT ${search.limit}
+          ORDER BY ${RANK_ORDER}, give_listing_id LIMIT ${sql.lit(search.limit)}
         ) AS page
         JOIN users ON users.id = page.user_id
         ORDER BY ${RANK_ORDER}`.execute(db)
@@ -94,14 +119,14 @@ export function createMatchIndex(db: Database): MatchIndex {
             least(count(*) OVER (PARTITION BY base_id), ${MAX_RADAR_PLAYER_COUNT})::integer AS player_count,
             row_number() OVER (PARTITION BY base_id ORDER BY active_date DESC, completed_count DESC, user_id) AS position
           FROM unnest(
-            ${printings.map(({ cardId }) => cardId)}::text[] COLLATE "C",
-            ${printings.map(({ printingId }) => printingId)}::text[]
-          ) AS target (base_id, printing_id)
-          ${joinTopOffers(scope, sql`want_card_id IS NULL`, MAX_RADAR_PLAYER_COUNT)}
+            ${bindValue(printings.map(({ cardId }) => cardId))} COLLATE "C",
+            ${bindValue(printings.map(({ printingId }) => printingId))}
+          ) AS target (base_id, printing_id) ${joinViewerLanguages(scope)}
+          ${joinTopOffers(scope, sql`want_card_id IS NULL`, sql.lit(MAX_RADAR_PLAYER_COUNT))}
           GROUP BY base_id, active_date, completed_count, user_id
         ) AS ranked
         JOIN users ON users.id = ranked.user_id
-        WHERE position <= ${RADAR_TRADER_COUNT}
+        WHERE position <= ${sql.lit(RADAR_TRADER_COUNT)}
         ORDER BY position`.execute(db)
       return rows
     },

@@ -1,6 +1,8 @@
 import type { Clock } from '../../clock.ts'
 import { parseBearerToken } from '../../http/bearer-token.ts'
+import type { RateLimiter } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
+import { REQUESTS_PER_PLAYER } from '../../http/request-limits.ts'
 import type { Authenticator } from '../../http/router.ts'
 import type { UserStore } from './user-store.ts'
 
@@ -16,20 +18,29 @@ export interface AccessTokens {
 export interface AuthenticatorDependencies {
   accessTokens: AccessTokens
   users: UserStore
+  rateLimiter: RateLimiter
   clock: Clock
 }
 
-export function createAuthenticator({ accessTokens, users, clock }: AuthenticatorDependencies): Authenticator {
+export function createAuthenticator({
+  accessTokens,
+  users,
+  rateLimiter,
+  clock,
+}: AuthenticatorDependencies): Authenticator {
   return async (authorization) => {
     const token = parseBearerToken(authorization)
     const userId = token && (await accessTokens.verifyToken(token))
-    const user = userId && (await users.findUser(userId))
+    if (!userId) throw new Refusal('unauthorized')
+    await rateLimiter.consume(REQUESTS_PER_PLAYER, userId)
+
+    const user = await users.findUserStatus(userId)
     if (!user) throw new Refusal('unauthorized')
     if (user.bannedAt) throw new Refusal('account_banned')
 
     const now = clock.now()
     if (now.getTime() - user.lastActiveAt.getTime() >= ACTIVITY_WRITE_INTERVAL_MS)
-      await users.recordActivity(user.id, now)
-    return user.id
+      await users.recordActivity(userId, now)
+    return userId
   }
 }

@@ -10,8 +10,7 @@ import { html, sendPage } from '../../http/html-page.ts'
 export function addLinkPage(fastify: FastifyInstance): void {
   fastify.get<{ Querystring: { token: string } }>(
     `/${SIGN_IN_LINK_PATH}`,
-    // The request log would contain the token.
-    { logLevel: 'silent', schema: { hide: true, querystring: z.object({ token: linkTokenSchema }) } },
+    { schema: { hide: true, querystring: z.object({ token: linkTokenSchema }) } },
     (request, reply) => {
       const appLink = `${APP_URL_SCHEME}://${SIGN_IN_LINK_PATH}?token=${request.query.token}`
       return sendPage(reply, (t) => ({

@@ -15,10 +15,14 @@ export interface User {
   createdAt: Date
 }
 
+export type UserStatus = Pick<User, 'bannedAt' | 'lastActiveAt'>
+
 export type UserChanges = Omit<ProfileChanges, 'acceptsTerms'> & { termsAcceptedAt?: Date }
 
 export interface UserStore {
   findUser(userId: string): Promise<User | undefined>
+  /** A cheaper `findUser` for the check that precedes every request. */
+  findUserStatus(userId: string): Promise<UserStatus | undefined>
   findUserByEmail(email: string): Promise<User | undefined>
   /** A null `verifiedEmail` always creates a user. */
   findOrCreateUser(verifiedEmail: string | null, now: Date): Promise<User>

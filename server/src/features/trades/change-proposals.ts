@@ -15,14 +15,7 @@ import { Refusal } from '../../http/refusal.ts'
 import { saveQuantity } from './listings.ts'
 import { getPartyView, loadOwnProposal } from './read-proposals.ts'
 import type { ProposalRecord, TraderRecord, TradeStores } from './stores.ts'
-import {
-  assertCanTrade,
-  findOffer,
-  loadCaller,
-  loadTradeData,
-  presentTradedCard,
-  type TradeDependencies,
-} from './trade-context.ts'
+import { assertCanTrade, findOffer, loadCaller, presentTradedCard, type TradeDependencies } from './trade-context.ts'
 
 /** Bounds the notifications that repeated proposing and cancelling can cause. */
 const PROPOSAL_RATE_LIMIT: RateLimit = { name: 'proposals', maxCount: 100, windowSeconds: 3600 }
@@ -57,7 +50,7 @@ export async function proposeTrade(
   request: NewProposal,
 ): Promise<ProposalRecord> {
   await deps.rateLimiter.consume(PROPOSAL_RATE_LIMIT, userId)
-  const [data, partnerId] = await Promise.all([loadTradeData(deps), deps.listings.findOwnerId(request.getListingId)])
+  const [data, partnerId] = await Promise.all([deps.getTradeData(), deps.listings.findOwnerId(request.getListingId)])
   if (!partnerId || partnerId === userId) throw new Refusal('listing_not_found')
 
   return deps.runTradeTransaction([userId, partnerId], async (stores) => {
@@ -107,7 +100,7 @@ export async function actOnProposal(
   userId: string,
   { id, action }: { id: string; action: ProposalAction },
 ): Promise<ProposalRecord> {
-  const data = await loadTradeData(deps)
+  const data = await deps.getTradeData()
   const { role, partnerId, give, get } = getPartyView(await loadOwnProposal(deps, userId, id), userId)
   if (!partnerId) throw new Refusal('action_not_allowed')
 

@@ -4,7 +4,7 @@ import type { Job } from '../../jobs/job.ts'
 import { sendNotification, type NotificationDependencies } from '../notifications/send-notification.ts'
 import { readMatches } from './matches.ts'
 import { presentProposal } from './read-proposals.ts'
-import { loadTradeData, type TradeDependencies } from './trade-context.ts'
+import { type TradeDependencies } from './trade-context.ts'
 
 const MATCH_CHECKS_PER_RUN = 1000
 const MATCH_NOTIFICATION_INTERVAL_MS = 12 * 60 * 60_000
@@ -37,7 +37,7 @@ async function announceNewMatches(deps: TradeJobDependencies): Promise<void> {
   if (!deps.pushSender) return
   const { traders, matchIndex } = deps
   const now = deps.clock.now()
-  const data = await loadTradeData(deps)
+  const data = await deps.getTradeData()
   const notifiedBefore = new Date(now.getTime() - MATCH_NOTIFICATION_INTERVAL_MS)
 
   for (const userId of await traders.claimMatchChecks({ now, notifiedBefore, limit: MATCH_CHECKS_PER_RUN })) {

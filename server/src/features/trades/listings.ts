@@ -2,7 +2,7 @@ import type { Listing, NewListing } from '@deck/contract/trades'
 import { isTradable, MAX_LISTING_QUANTITY, MAX_LISTINGS, type TradeData } from '@deck/domain/trades'
 import { Refusal } from '../../http/refusal.ts'
 import type { ListingRecord, TraderRecord, TradeStores } from './stores.ts'
-import { assertCanTrade, loadCaller, loadTradeData, type TradeDependencies } from './trade-context.ts'
+import { assertCanTrade, loadCaller, type TradeDependencies } from './trade-context.ts'
 
 function presentListing(listing: ListingRecord, data: TradeData): Listing {
   return { ...listing, active: isTradable(listing.cardId, data) }
@@ -22,12 +22,12 @@ function assertListingCount(listingCount: number): void {
 }
 
 export async function readListings(deps: TradeDependencies, userId: string): Promise<Listing[]> {
-  const [data, trader] = await Promise.all([loadTradeData(deps), loadCaller(deps, userId, deps.clock.now())])
+  const [data, trader] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId, deps.clock.now())])
   return trader.listings.map((listing) => presentListing(listing, data))
 }
 
 export async function addListing(deps: TradeDependencies, userId: string, request: NewListing): Promise<Listing> {
-  const data = await loadTradeData(deps)
+  const data = await deps.getTradeData()
   return deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
     const trader = await loadCaller(stores, userId, now)
@@ -50,7 +50,7 @@ export async function addMissingWants(
   userId: string,
   wants: Pick<NewListing, 'cardId' | 'quantity'>[],
 ): Promise<void> {
-  const data = await loadTradeData(deps)
+  const data = await deps.getTradeData()
   await deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
     const trader = await loadCaller(stores, userId, now)
@@ -84,7 +84,7 @@ export async function changeQuantity(
   userId: string,
   { id, quantity }: Pick<Listing, 'id' | 'quantity'>,
 ): Promise<Listing> {
-  const data = await loadTradeData(deps)
+  const data = await deps.getTradeData()
   return deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
     const listing = (await loadCaller(stores, userId, now)).listings.find((candidate) => candidate.id === id)

@@ -69,10 +69,9 @@ export async function readMatchPage(
   // One extra result shows whether another page follows.
   const results: { searchIndex: number; offer: OfferRecord }[] = []
   for (const [searchIndex, search] of searches.entries()) {
-    const limit = PAGE_SIZE + 1 - results.length
-    if (searchIndex < cursor.searchIndex || limit === 0) continue
+    if (searchIndex < cursor.searchIndex || results.length > PAGE_SIZE) continue
     const after = searchIndex === cursor.searchIndex ? cursor.after : undefined
-    const offers = await matchIndex.searchOffers({ ...search, after, limit })
+    const offers = await matchIndex.searchOffers({ ...search, after, limit: PAGE_SIZE + 1 })
     results.push(...offers.map((offer) => ({ searchIndex, offer })))
   }
 

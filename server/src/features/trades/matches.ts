@@ -2,20 +2,13 @@ import type { MatchPage, OfferDetail, RadarCard, TradeSummary } from '@deck/cont
 import { countAvailableCopies, findCardPairProblem, isTradable, listTradablePrintings } from '@deck/domain/trades'
 import { Refusal } from '../../http/refusal.ts'
 import { readMatchPage, type MatchContext } from './match-pages.ts'
-import {
-  findOffer,
-  loadCaller,
-  loadTradeData,
-  presentTradedCard,
-  presentTrader,
-  type TradeDependencies,
-} from './trade-context.ts'
+import { findOffer, loadCaller, presentTradedCard, presentTrader, type TradeDependencies } from './trade-context.ts'
 
 const TOP_MATCH_COUNT = 2
 
 export async function loadMatchContext(deps: TradeDependencies, userId: string): Promise<MatchContext> {
   const now = deps.clock.now()
-  const [data, viewer] = await Promise.all([loadTradeData(deps), loadCaller(deps, userId, now)])
+  const [data, viewer] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId, now)])
   return { data, viewer, now, matchIndex: deps.matchIndex }
 }
 
@@ -67,7 +60,7 @@ export async function readTradeSummary(deps: TradeDependencies, userId: string):
 
 export async function readOffer(deps: TradeDependencies, userId: string, listingId: string): Promise<OfferDetail> {
   const now = deps.clock.now()
-  const [data, ownerId] = await Promise.all([loadTradeData(deps), deps.listings.findOwnerId(listingId)])
+  const [data, ownerId] = await Promise.all([deps.getTradeData(), deps.listings.findOwnerId(listingId)])
   const owner = ownerId && ownerId !== userId ? await deps.traders.findTrader(ownerId, now) : undefined
   const offer = owner && findOffer(owner, listingId)
   if (!offer || owner.blockedIds.includes(userId)) throw new Refusal('listing_not_found')

@@ -8,7 +8,7 @@ import {
 } from '@deck/domain/trades'
 import { Refusal } from '../../http/refusal.ts'
 import type { ProposalRecord, TradeStores } from './stores.ts'
-import { loadTradeData, presentTrader, type TradeDependencies } from './trade-context.ts'
+import { presentTrader, type TradeDependencies } from './trade-context.ts'
 
 const PAGE_SIZE = 20
 
@@ -33,7 +33,7 @@ async function loadPresenter(deps: TradeDependencies, userId: string, proposals:
   const now = deps.clock.now()
   const partnerIds = proposals.flatMap((proposal) => getPartyView(proposal, userId).partnerId ?? [])
   const [data, partners] = await Promise.all([
-    loadTradeData(deps),
+    deps.getTradeData(),
     deps.traders.listVisibleContacts(userId, partnerIds),
   ])
 

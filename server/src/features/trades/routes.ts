@@ -8,7 +8,7 @@ import { addSafetyRoutes } from './safety-routes.ts'
 import type { TradeDependencies } from './trade-context.ts'
 
 function addListingRoutes(router: Router, deps: TradeDependencies): void {
-  router.addEndpoint(endpoints.getTradeRules, () => deps.getTradeRules())
+  router.addEndpoint(endpoints.getTradeRules, async () => (await deps.getTradeData()).rules)
   router.addEndpoint(endpoints.listListings, async ({ userId }) => ({ listings: await readListings(deps, userId) }))
   router.addEndpoint(endpoints.createListing, ({ userId, body }) => addListing(deps, userId, body))
   router.addEndpoint(endpoints.ensureWants, async ({ userId, body }) => {

@@ -1,7 +1,7 @@
 import type { PlayerReport } from '@deck/contract/player-safety'
 import type { Listing, NewListing, NewProposal, ProposalFilter, TradedCard, TradeSummary } from '@deck/contract/trades'
 import type { CardLanguage } from '@deck/domain/cards'
-import type { ProposalRole, ProposalTiming, TradeRules } from '@deck/domain/trades'
+import type { ProposalRole, ProposalTiming, TradeData } from '@deck/domain/trades'
 
 export interface TraderProfile {
   id: string
@@ -143,7 +143,7 @@ export interface TradeStores {
 
 export interface TradeAdapters extends TradeStores {
   matchIndex: MatchIndex
-  getTradeRules(): Promise<TradeRules>
+  getTradeData(): Promise<TradeData>
   /** Runs `operation` while no other trade transaction involves any of `userIds`, then re-indexes their offers. */
   runTradeTransaction<Result>(userIds: string[], operation: (stores: TradeStores) => Promise<Result>): Promise<Result>
   /** Resolves to the player's collection and trading data, without other players' contact details. */

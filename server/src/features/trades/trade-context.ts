@@ -1,20 +1,13 @@
 import type { TradedCard, Trader } from '@deck/contract/trades'
 import { isProActive, resolveAvatarId } from '@deck/domain/accounts'
-import type { TradeData } from '@deck/domain/trades'
 import type { Clock } from '../../clock.ts'
 import type { RateLimiter } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
-import type { CatalogueSource } from '../catalogue/catalogue-source.ts'
 import type { ListingRecord, TradeAdapters, TraderProfile, TraderRecord, TradeStores } from './stores.ts'
 
-export interface TradeDependencies extends TradeAdapters, CatalogueSource {
+export interface TradeDependencies extends TradeAdapters {
   clock: Clock
   rateLimiter: RateLimiter
-}
-
-export async function loadTradeData(deps: TradeDependencies): Promise<TradeData> {
-  const [catalogue, rules] = await Promise.all([deps.getCatalogue(), deps.getTradeRules()])
-  return { catalogue, rules }
 }
 
 export async function loadCaller({ traders }: TradeStores, userId: string, now: Date): Promise<TraderRecord> {

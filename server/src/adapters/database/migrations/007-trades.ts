@@ -11,6 +11,12 @@ INSERT INTO trade_rarities VALUES
 CREATE TABLE trade_locked_sets (
   set_code text PRIMARY KEY REFERENCES expansions ON DELETE CASCADE
 );
+
+-- Servers cache these rules together with the catalogue.
+CREATE TRIGGER bump_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON trade_rarities
+  EXECUTE FUNCTION bump_content_revision('catalogue');
+CREATE TRIGGER bump_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON trade_locked_sets
+  EXECUTE FUNCTION bump_content_revision('catalogue');
 `
 
 const playerTables = `
@@ -133,18 +139,21 @@ CREATE VIEW match_index_source AS
   JOIN traders ON traders.user_id = users.id
   -- LIMIT makes PostgreSQL evaluate hidden_from once for each player instead of once for each row.
   CROSS JOIN LATERAL (SELECT hidden_from FROM trader_visibility WHERE user_id = users.id LIMIT 1) AS visibility
-  JOIN trade_listings AS offer ON offer.user_id = users.id AND offer.kind = 'offer'
-  JOIN printings AS offered_printing ON offered_printing.id = offer.card_id
-  -- One row for the offer itself, and one for each want of the same rarity.
+  -- One row for each rarity that the player lists.
   CROSS JOIN LATERAL (
-    SELECT NULL AS card_id
-    UNION
-    SELECT card_id FROM trade_listings
-    WHERE user_id = users.id AND kind = 'want'
-      AND (SELECT rarity FROM printings WHERE id = card_id) = offered_printing.rarity
-  ) AS want
-  WHERE users.friend_id IS NOT NULL AND users.banned_at IS NULL
-    AND offer.quantity > (SELECT count(*) FROM trade_reservations WHERE user_id = users.id AND listing_id = offer.id);
+    SELECT (SELECT rarity FROM printings WHERE id = card_id) AS rarity,
+      array_agg(listing) FILTER (WHERE kind = 'offer') AS offers,
+      array_agg(DISTINCT card_id) FILTER (WHERE kind = 'want') AS want_card_ids
+    FROM trade_listings AS listing
+    WHERE user_id = users.id AND quantity > cardinality(array_positions(
+      ARRAY(SELECT listing_id FROM trade_reservations WHERE user_id = users.id), listing.id
+    ))
+    GROUP BY rarity
+  ) AS available
+  CROSS JOIN unnest(available.offers) AS offer
+  -- One row for each want of the same rarity, and one for the offer alone.
+  CROSS JOIN unnest(array_append(available.want_card_ids, NULL)) AS want (card_id)
+  WHERE users.friend_id IS NOT NULL AND users.banned_at IS NULL AND available.rarity IS NOT NULL;
 
 CREATE TABLE match_index AS TABLE match_index_source;
 CREATE INDEX match_index_user ON match_index (user_id);
