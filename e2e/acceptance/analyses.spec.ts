@@ -1,6 +1,7 @@
 import meta from '@deck/data/meta.json' with { type: 'json' }
 import { expect, test } from '@playwright/test'
-import { pressAnalyse, runAnalysis, waitForResult } from '../support/analyses.ts'
+import { runAnalysis, waitForResult } from '../support/analyses.ts'
+import { pressButton } from '../support/controls.ts'
 import { openDeck, uploadDeck } from '../support/decks.ts'
 import { signInPlayer } from '../support/players.ts'
 
@@ -14,7 +15,7 @@ test('check 3: a free user sees an ad, then a grade, score, win rate, 3 recommen
   const player = await signInPlayer(page)
   await uploadDeck(player)
   await openDeck(page)
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
 
   await expect(page.getByLabel('Advertisement')).toBeVisible()
   await expect(page.getByText('Estimated win rate')).toHaveCount(0)
@@ -39,7 +40,7 @@ test('check 4: a used-up quota shows the reset time and a Pro prompt without a s
   const requestUrls = []
   page.on('request', (request) => requestUrls.push(request.url()))
 
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
 
   await expect(page.getByText("You've used today's 2 analyses")).toBeVisible()
   // Midnight UTC in Tokyo.
@@ -58,7 +59,7 @@ test('check 5: a Pro user sees no ad, and win rates against the S-tier archetype
       globalThis.wasAdShown ||= document.querySelector('[aria-label=Advertisement]') !== null
     }).observe(document.body, { childList: true, subtree: true })
   })
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
   await waitForResult(page)
 
   expect(await page.evaluate(() => globalThis.wasAdShown)).toBe(false)

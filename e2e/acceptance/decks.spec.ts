@@ -1,11 +1,12 @@
 import { expect, test } from '@playwright/test'
+import { getButton, getTab } from '../support/controls.ts'
 import { getTrayCard, openDeck, uploadDeck } from '../support/decks.ts'
 import { signInPlayer } from '../support/players.ts'
 
 test('check 1: a new account sees the empty Deck Arena with New deck and Import QR', async ({ page }) => {
   await signInPlayer(page)
   await page.goto('/')
-  await page.getByRole('tab', { name: 'Decks' }).click()
+  await getTab(page, 'Decks').click()
 
   await expect(page.getByRole('heading', { name: 'Deck Arena' })).toBeVisible()
   await expect(page.getByRole('heading', { name: 'Build your first deck' })).toBeVisible()
@@ -16,7 +17,7 @@ test('check 1: a new account sees the empty Deck Arena with New deck and Import 
 test('check 2: a deck with 19 cards cannot be analysed and shows the rule', async ({ page }) => {
   await uploadDeck(await signInPlayer(page))
   await openDeck(page)
-  const analyseButton = page.getByRole('button', { name: 'Analyse', exact: true })
+  const analyseButton = getButton(page, 'Analyse')
   await expect(analyseButton).toBeEnabled()
 
   await getTrayCard(page, 'A1-096').click()

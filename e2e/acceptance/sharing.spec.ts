@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test'
-import { LEGAL_DECK, openDeck, pollServerDecks, pressButton, uploadDeck } from '../support/decks.ts'
-import { insertAnalysis, shareScoreCard } from '../support/exchange.ts'
+import { insertAnalysis } from '../support/analyses.ts'
+import { pressButton } from '../support/controls.ts'
+import { LEGAL_DECK, openDeck, pollServerDecks, uploadDeck } from '../support/decks.ts'
+import { shareScoreCard } from '../support/exchange.ts'
 import { launchWithFakeCamera } from '../support/fake-camera.ts'
 import { getPngSize, readPixels } from '../support/images.ts'
 import { openDevicePage, signInPlayer } from '../support/players.ts'
@@ -20,7 +22,7 @@ function countPixelsOfColor(rgbaPixels, { left, right, top, bottom }, color) {
 }
 
 test('check 6: sharing an analysis with score 92 opens the share sheet with a Diamond image', async ({ page }) => {
-  const analysisId = await insertAnalysis(await signInPlayer(page), 92)
+  const analysisId = await insertAnalysis(await signInPlayer(page), { score: 92 })
   await page.goto(`/analyses/${analysisId}`)
 
   const image = await shareScoreCard(page)

@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test } from '@playwright/test'
+import { getButton, getTab, receiveSharedFile } from '../support/controls.ts'
 import { uploadDeck } from '../support/decks.ts'
 import { listSignInMails, openDevicePage, signInPlayer } from '../support/players.ts'
 
 const DELETED_NOTICE = 'Your account and its data have been deleted.'
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 /** Lists the keys of the stored items whose key or value contains `text`. */
 function listStorageKeys(page, text) {
@@ -22,14 +20,14 @@ async function openProfileWithSyncedData(page) {
   await page.goto('/')
   await expect.poll(() => listStorageKeys(page, deckId)).toContain(`decks.${player.id}`)
   await expect.poll(() => listStorageKeys(page, 'A1-001')).toContain(`collection.${player.id}`)
-  await page.getByRole('tab', { name: 'Profile' }).click()
+  await getTab(page, 'Profile').click()
   return player
 }
 
 test('Export my data saves the profile and decks as JSON', async ({ page }) => {
   const { email } = await openProfileWithSyncedData(page)
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export my data').click()])
-  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({ profile: { email }, decks: [{}] })
+  const exportedFile = await receiveSharedFile(getButton(page, 'Export my data'))
+  expect(JSON.parse(exportedFile)).toMatchObject({ profile: { email }, decks: [{}] })
 })
 
 test('deleting the account erases it from the server and the device', async ({ page }) => {

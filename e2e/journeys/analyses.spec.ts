@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test'
-import { getUsedCount, pressAnalyse, runAnalysis, waitForResult } from '../support/analyses.ts'
+import { getUsedCount, insertAnalysis, runAnalysis, waitForResult } from '../support/analyses.ts'
+import { getButton, pressButton } from '../support/controls.ts'
 import { getDeckRow, openDeck, uploadDeck } from '../support/decks.ts'
 import { signInPlayer } from '../support/players.ts'
 
@@ -11,7 +12,7 @@ async function signInWithAnalysedDeck(page) {
 test('an unchanged deck offers its stored result without using the quota', async ({ page }) => {
   const { player, analysis } = await signInWithAnalysedDeck(page)
   await page.goto('/')
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
   await page.getByRole('button', { name: 'View saved result' }).click()
 
   await expect(page.getByTestId('analysis-score')).toHaveText(String(analysis.result.score))
@@ -22,7 +23,7 @@ test('saving an applied suggestion marks the grade as out of date', async ({ pag
   const { analysis } = await signInWithAnalysedDeck(page)
   await page.goto(`/analyses/${analysis.id}`)
   await page.getByRole('button', { name: 'Apply suggestion' }).first().click()
-  await page.getByRole('button', { name: 'Save', exact: true }).click()
+  await pressButton(page, 'Save')
   await expect(page.getByText('Unsaved changes')).toBeHidden()
 
   await page.goto('/decks')
@@ -42,7 +43,7 @@ test('retrying after a lost reply is charged once', async ({ page }) => {
   await uploadDeck(player)
   await openDeck(page)
   await page.route('**/api/analyses', (route) => route.fetch().then(() => route.abort()), { times: 1 })
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
   await page.getByRole('button', { name: 'Retry' }).click()
 
   await waitForResult(page)
@@ -54,7 +55,7 @@ test('an analysis that was running when the app closed is on Home after a restar
   // No other test analyses this list, so it is not cached.
   await uploadDeck(player, { energyTypes: ['lightning', 'metal'] })
   await openDeck(page)
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
   await expect(page.getByLabel('Advertisement')).toBeVisible()
 
   await page.goto('/')
@@ -63,13 +64,18 @@ test('an analysis that was running when the app closed is on Home after a restar
   expect(await getUsedCount(player)).toBe(1)
 })
 
-test('the last score is shown after a restart without a server', async ({ page }) => {
-  const { analysis } = await signInWithAnalysedDeck(page)
-  const lastScore = page.getByRole('button', { name: 'Last score' })
+test('a result that has been seen opens after a restart without a server', async ({ page }) => {
+  const player = await signInPlayer(page)
+  await insertAnalysis(player, { score: 77, deckId: await uploadDeck(player) })
   await page.goto('/')
-  await expect(lastScore).toBeVisible()
+  await pressButton(page, /Last score/i)
+  await expect(page.getByTestId('analysis-score')).toHaveText('77')
 
   await page.route('**/api/**', (route) => route.abort())
-  await page.reload()
-  await expect(lastScore).toContainText(analysis.result.grade)
+  await page.goto('/')
+  await pressButton(page, /Last score/i)
+
+  await expect(page.getByTestId('analysis-score')).toHaveText('77')
+  await pressButton(page, 'Past analyses')
+  await expect(getButton(page, /^Platinum · 77/)).toBeVisible()
 })

@@ -1,15 +1,17 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test } from '@playwright/test'
 import { runAnalysis, waitForResult } from '../support/analyses.ts'
+import { getButton, getTab, pickFile, receiveSharedFile } from '../support/controls.ts'
 import { getGridCard, uploadDeck } from '../support/decks.ts'
 import { signInPlayer } from '../support/players.ts'
 
 const expectServerCopies = (player) => expect.poll(async () => (await player.callApi('GET', '/collection')).copies)
 
-async function chooseFile(page, content) {
-  const fileChooser = page.waitForEvent('filechooser')
-  await page.getByRole('button', { name: /^Choose/ }).click()
-  await (await fileChooser).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(content) })
+function chooseFile(page, content) {
+  return pickFile(getButton(page, /^Choose/), {
+    name: 'export.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  })
 }
 
 test('copies marked offline reach the server after reconnecting', async ({ page, context }) => {
@@ -34,7 +36,7 @@ test('an import previews its changes and bad rows before applying them', async (
 
   await chooseFile(page, 'Id,CardName,NumberOwned\nA1-1,Bulbasaur,0\nA1-2,Ivysaur,3\nA1-3,Venusaur,two')
   await expect(page.getByText('5 → 0')).toBeVisible()
-  await page.getByRole('tab', { name: '1 row skipped' }).click()
+  await getTab(page, '1 row skipped').click()
   await expect(page.getByText('Line 4')).toBeVisible()
   await page.getByRole('button', { name: 'Apply 2 changes' }).click()
 
@@ -49,9 +51,7 @@ test("importing the export of an expansion's commons changes nothing", async ({ 
   await page.getByRole('checkbox', { name: 'Genetic Apex' }).click()
   await page.getByRole('button', { name: 'Mark 100 cards' }).click()
 
-  const download = page.waitForEvent('download')
-  await page.getByRole('button', { name: 'Export CSV' }).click()
-  const exportedText = await readFile(await (await download).path(), 'utf8')
+  const exportedText = String(await receiveSharedFile(getButton(page, 'Export CSV')))
   expect(exportedText).toContain('A1-1,Bulbasaur,2')
   await page.getByRole('button', { name: 'Import CSV' }).click()
   await chooseFile(page, exportedText)

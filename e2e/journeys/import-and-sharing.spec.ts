@@ -3,9 +3,11 @@ import meta from '@deck/data/meta.json' with { type: 'json' }
 import { createCatalogue } from '@deck/domain/cards'
 import { encodeGameCode } from '@deck/domain/exchange'
 import { expect, test } from '@playwright/test'
-import { LEGAL_DECK, openDeck, pollServerDecks, pressButton, uploadDeck } from '../support/decks.ts'
+import { insertAnalysis } from '../support/analyses.ts'
+import { getTab, pressButton, receiveSharedFile } from '../support/controls.ts'
+import { LEGAL_DECK, openDeck, pollServerDecks, uploadDeck } from '../support/decks.ts'
 import { drawDottedCode } from '../support/dotted-code.ts'
-import { importPicture, insertAnalysis, receiveSharedFile, shareScoreCard } from '../support/exchange.ts'
+import { importPicture, shareScoreCard } from '../support/exchange.ts'
 import { recompressImage } from '../support/images.ts'
 import { signInPlayer } from '../support/players.ts'
 
@@ -37,7 +39,7 @@ test('a typed list is saved as a draft with the chosen card and suggested energy
 
 test('a score card imports after JPEG recompression at half its size', async ({ page }) => {
   const player = await signInPlayer(page)
-  await page.goto(`/analyses/${await insertAnalysis(player, 80)}`)
+  await page.goto(`/analyses/${await insertAnalysis(player, { score: 80 })}`)
   const jpeg = await recompressImage(page, await shareScoreCard(page), { scale: 0.5, quality: 0.5 })
 
   await importPicture(page, jpeg, 'image/jpeg')
@@ -55,7 +57,7 @@ test('a screenshot of a dotted game code with a centre icon imports', async ({ p
 
 test('the shared image of a game code imports', async ({ page }) => {
   await openShareSheet(page)
-  await page.getByRole('tab', { name: 'For the game' }).click()
+  await getTab(page, 'For the game').click()
   const image = await receiveSharedFile(page.getByRole('button', { name: 'Share image' }))
 
   const recipient = await signInPlayer(page)

@@ -1,5 +1,6 @@
 import bundledMeta from '@deck/data/meta.json' with { type: 'json' }
 import { expect, test } from '@playwright/test'
+import { getTab } from '../support/controls.ts'
 import { signInPlayer } from '../support/players.ts'
 
 const [topArchetype] = bundledMeta.archetypes
@@ -87,7 +88,7 @@ test('For me lists the deck with the fewest missing cards first', async ({ page 
   await player.callApi('PATCH', '/collection', { copies: { ...copies, 'P-A-007': 1 } })
   await page.goto('/meta')
 
-  await page.getByRole('tab', { name: 'For me' }).click()
+  await getTab(page, 'For me').click()
 
   await expect(page.getByRole('button', { name: new RegExp(`${name}.*1 card missing`) })).toBeInViewport()
 })

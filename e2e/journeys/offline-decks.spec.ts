@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test'
-import { getDeckRow, getGridCard, getTrayCard, pollServerDecks, pressButton, uploadDeck } from '../support/decks.ts'
+import { getTab, pressButton } from '../support/controls.ts'
+import { getDeckRow, getGridCard, getTrayCard, pollServerDecks, uploadDeck } from '../support/decks.ts'
 import { createPlayer, signInPlayer, storeSession } from '../support/players.ts'
 
 async function saveNewDeck(page) {
@@ -43,7 +44,7 @@ test('a deck built after "Look around first" joins the account at sign-in', asyn
   const player = await createPlayer()
   await page.goto('/')
   await pressButton(page, 'Look around first')
-  await page.getByRole('tab', { name: 'Decks' }).click()
+  await getTab(page, 'Decks').click()
   await saveNewDeck(page)
 
   await storeSession(page, player)

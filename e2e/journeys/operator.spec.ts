@@ -4,7 +4,8 @@ import { promisify } from 'node:util'
 import { test as baseTest, expect } from '@playwright/test'
 import pg from 'pg'
 import { createPrinting } from '../../server/test/content/expansion-fixtures.ts'
-import { pressAnalyse, waitForResult } from '../support/analyses.ts'
+import { waitForResult } from '../support/analyses.ts'
+import { getTab, pressButton } from '../support/controls.ts'
 import { getDeckRow, getGridCard, LEGAL_DECK, uploadDeck } from '../support/decks.ts'
 import startStack from '../support/global-setup.ts'
 import { signInPlayer } from '../support/players.ts'
@@ -54,16 +55,16 @@ test('a player builds and analyses a deck with an expansion that was imported wh
   await expect(getDeckRow(page)).toBeVisible()
 
   await importExpansion(testInfo.outputPath())
-  await page.getByRole('tab', { name: 'Meta' }).click()
+  await getTab(page, 'Meta').click()
   await expect(page.getByText(`before ${EXPANSION.name} came out`)).toBeVisible()
 
-  await page.getByRole('tab', { name: 'Decks' }).click()
+  await getTab(page, 'Decks').click()
   await getDeckRow(page).click()
   await page.getByRole('searchbox').fill(PRINTING.name)
   await getGridCard(page, PRINTING.id).click()
   await getGridCard(page, PRINTING.id).click()
   await page.getByRole('searchbox').blur()
-  await pressAnalyse(page)
+  await pressButton(page, 'Analyse')
   await waitForResult(page)
 
   await expect(page.getByText(`Not simulated: ${PRINTING.name}.`)).toBeVisible()

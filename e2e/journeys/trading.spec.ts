@@ -1,21 +1,20 @@
 import { expect, test } from '@playwright/test'
-import { LEGAL_DECK, uploadDeck } from '../support/decks.ts'
+import { getTab, pressButton } from '../support/controls.ts'
+import { getGridCard, LEGAL_DECK, openDeck, uploadDeck } from '../support/decks.ts'
 import { createPlayer, openDevicePage, signInPlayer } from '../support/players.ts'
 import { createUniqueName, getMatch, uploadListing } from '../support/trades.ts'
 
-const clickButton = (scope, name) => scope.getByRole('button', { name }).click()
-
 /** Starts and ends on the Trade tab. `cards` maps a kind of listing to a card's name and id. */
 async function addListings(page, cards) {
-  await clickButton(page, 'Add listing')
+  await pressButton(page, 'Add listing')
   for (const [kind, [name, cardId]] of Object.entries(cards)) {
     await page.getByPlaceholder('Search name').fill(name)
-    await clickButton(page, cardId)
-    await page.getByRole('tab', { name: `I ${kind} it` }).click()
-    await clickButton(page, `Add to my ${kind}s`)
+    await getGridCard(page, cardId).click()
+    await getTab(page, `I ${kind} it`).click()
+    await pressButton(page, `Add to my ${kind}s`)
     await expect(page.getByRole('dialog')).toHaveCount(0)
   }
-  await clickButton(page, /^Back$/)
+  await pressButton(page, 'Back')
 }
 
 test('two players on two devices complete a trade', async ({ page: anaPage, browser }) => {
@@ -30,31 +29,31 @@ test('two players on two devices complete a trade', async ({ page: anaPage, brow
   await addListings(anaPage, { offer: blastoise, want: gengar })
   await addListings(boPage, { offer: gengar, want: blastoise })
 
-  await clickButton(getMatch(boPage, ana), 'Propose')
-  await clickButton(boPage, 'Send proposal')
+  await pressButton(getMatch(boPage, ana), 'Propose')
+  await pressButton(boPage, 'Send proposal')
   await expect(boPage.getByText('Friend IDs are shared once')).toBeVisible()
   await expect
     .poll(() => ana.callApi('GET', '/dev/pushes'))
     .toContainEqual(expect.objectContaining({ body: `${bo.profile.displayName} offers you Gengar.` }))
 
-  await anaPage.getByRole('tab', { name: 'Home' }).click()
-  await expect(anaPage.getByRole('tab', { name: 'Trade, 2 new' })).toBeVisible()
+  await getTab(anaPage, 'Home').click()
+  await expect(getTab(anaPage, 'Trade, 2 new')).toBeVisible()
   await expect(anaPage.getByText('New trade matches')).toBeVisible()
-  await clickButton(anaPage, '1 open proposal')
-  await clickButton(anaPage, `From ${bo.profile.displayName}`)
-  await clickButton(anaPage, 'Accept')
+  await pressButton(anaPage, /^1 open proposal/)
+  await pressButton(anaPage, new RegExp(`^From ${bo.profile.displayName}`))
+  await pressButton(anaPage, 'Accept')
 
-  await clickButton(boPage, 'Copy')
+  await pressButton(boPage, 'Copy')
   expect(await boPage.evaluate(() => navigator.clipboard.readText())).toBe('0011222233334444')
-  await clickButton(boPage, 'Mark done')
-  await clickButton(boPage.getByRole('dialog'), 'Mark done')
+  await pressButton(boPage, 'Mark done')
+  await pressButton(boPage.getByRole('dialog'), 'Mark done')
 
   await expect(anaPage.getByText('This trade is done.')).toBeVisible()
   expect((await ana.callApi('GET', '/listings')).listings).toEqual([])
   await boPage.close()
 })
 
-test("Radar lists a deck's missing cards and wants them in one tap", async ({ page }) => {
+test("the builder's Radar lists the deck's missing cards and wants them in one tap", async ({ page }) => {
   const [zapdos, pikachuEx, pokeBall] = ['A1-104', 'A1-096', 'P-A-005']
   const owner = await createPlayer({ displayName: createUniqueName('Mika') })
   await uploadListing(owner, 'offer', zapdos)
@@ -63,18 +62,19 @@ test("Radar lists a deck's missing cards and wants them in one tap", async ({ pa
   const wholeDeck = Object.fromEntries(LEGAL_DECK.cards.map(({ cardId, count }) => [cardId, count]))
   await player.callApi('PATCH', '/collection', { copies: { ...wholeDeck, [zapdos]: 1, [pikachuEx]: 0, [pokeBall]: 1 } })
 
-  await page.goto('/trade?tab=radar')
+  await openDeck(page)
+  await pressButton(page, /Trade Radar/)
   await expect(page.getByTestId('missing-card')).toHaveText([
     /Zapdos ex.*need\s1.*1 player offers it.*5,000 Shinedust/,
     /Pikachu ex.*need\s2.*No offers yet/,
     /Poké Ball.*need\s1/,
   ])
-  await clickButton(page, /^Want all/)
+  await pressButton(page, /^Want all/)
   await expect(page.getByText('Added to your wants')).toBeVisible()
   const { listings } = await player.callApi('GET', '/listings')
   expect(listings).toContainEqual(expect.objectContaining({ kind: 'want', cardId: pikachuEx, quantity: 2 }))
 
-  await clickButton(page, /^Offers$/)
+  await pressButton(page, 'Offers')
   await expect(getMatch(page, owner)).toBeVisible()
 })
 
@@ -84,19 +84,19 @@ test('a player is reported, blocked and unblocked', async ({ page }) => {
   await uploadListing(await signInPlayer(page), 'want', 'A1-013')
   await page.goto('/trade')
 
-  await clickButton(getMatch(page, owner), 'Report or block')
-  await clickButton(page.getByRole('dialog'), 'Report')
+  await pressButton(getMatch(page, owner), /^Report or block/)
+  await pressButton(page.getByRole('dialog'), /^Report/)
   await page.getByRole('radio', { name: 'Offensive name' }).click()
-  await clickButton(page, 'Send report')
+  await pressButton(page, 'Send report')
   await expect(page.getByRole('dialog')).toHaveCount(0)
 
-  await clickButton(getMatch(page, owner), 'Report or block')
-  await clickButton(page.getByRole('dialog'), 'Block')
-  await clickButton(page.getByRole('dialog', { name: /^Block/ }), 'Block')
+  await pressButton(getMatch(page, owner), /^Report or block/)
+  await pressButton(page.getByRole('dialog'), /^Block/)
+  await pressButton(page.getByRole('dialog', { name: /^Block/ }), /^Block/)
   await expect(page.getByText('No matches yet')).toBeVisible()
 
-  await page.getByRole('tab', { name: 'Profile' }).click()
-  await clickButton(page, 'Blocked players')
-  await clickButton(page, 'Unblock')
+  await getTab(page, 'Profile').click()
+  await pressButton(page, 'Blocked players')
+  await pressButton(page, /^Unblock/)
   await expect(page.getByText('Nobody is blocked')).toBeVisible()
 })

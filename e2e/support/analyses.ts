@@ -1,5 +1,9 @@
+import { headlineSchema } from '@deck/contract/analyses'
+import { getGrade } from '@deck/domain/analyses'
 import { randomUUID } from 'node:crypto'
 import { expect } from '@playwright/test'
+import { fixedReport } from '../../server/test/analyses/fixed-report.ts'
+import { runQuery } from './database.ts'
 import { LEGAL_DECK } from './decks.ts'
 
 /** Covers two attempts and an analysis of another test that is ahead in the queue. */
@@ -14,12 +18,22 @@ export async function runAnalysis(player, deckId = randomUUID()) {
   return getAnalysis()
 }
 
-export async function getUsedCount(player) {
-  return (await player.callApi('GET', '/analyses/overview')).quota.usedCount
+/** Stores a finished analysis of `LEGAL_DECK` without running the engine, and returns its id. */
+export async function insertAnalysis(player, { score = fixedReport.score, deckId = randomUUID() } = {}) {
+  const id = randomUUID()
+  const { name, ...deck } = LEGAL_DECK
+  const report = { ...fixedReport, score, grade: getGrade(score), featuredCardIds: ['A1-096', 'A1-104', 'A1-095'] }
+  await runQuery(
+    `INSERT INTO analyses
+       (user_id, id, deck_id, deck_name, deck, headline, report, tier_at_run, status, usage_date, heartbeat_at, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, 'free', 'done', now(), now(), now())`,
+    [player.id, id, deckId, name, deck, headlineSchema.parse(report), report],
+  )
+  return id
 }
 
-export function pressAnalyse(page) {
-  return page.getByRole('button', { name: 'Analyse', exact: true }).click()
+export async function getUsedCount(player) {
+  return (await player.callApi('GET', '/analyses/overview')).quota.usedCount
 }
 
 export function waitForResult(page) {

@@ -31,10 +31,6 @@ export function pollServerDecks(player) {
   return expect.poll(async () => (await player.callApi('GET', '/decks')).decks)
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click()
-}
-
 export function getDeckRow(page, name = LEGAL_DECK.name) {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) })
 }

@@ -1,4 +1,4 @@
-import pg from 'pg'
+import { runQuery } from './database.ts'
 
 /** ◊3 printings. */
 export const VENUSAUR = 'A1-003'
@@ -20,13 +20,10 @@ export function getMatch(page, player) {
 }
 
 export async function backdateProposal(id, interval) {
-  const client = new pg.Client({ connectionString: process.env.E2E_DATABASE_URL })
-  await client.connect()
-  await client.query(
+  await runQuery(
     `UPDATE trade_proposals
      SET created_at = created_at - $2::interval, updated_at = updated_at - $2::interval, expires_at = expires_at - $2::interval
      WHERE id = $1`,
     [id, interval],
   )
-  await client.end()
 }

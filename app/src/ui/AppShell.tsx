@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useMemo, type ReactNode } from 'react'
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { View } from 'react-native'
 import { i18n } from '../i18n/index.ts'
@@ -12,6 +12,8 @@ import { MAX_CONTENT_WIDTH } from './theme/tokens.ts'
 import { FONT_ASSETS } from './theme/typography.ts'
 
 void SplashScreen.preventAutoHideAsync()
+
+const AreFontsReadyContext = createContext(false)
 
 function ThemedWindow({ children }: { children: ReactNode }) {
   const { scheme, colors } = useTheme()
@@ -35,23 +37,28 @@ function ThemedWindow({ children }: { children: ReactNode }) {
   )
 }
 
-/** Provides fonts, translations, the theme and toasts. expo-router provides the safe area. */
+/** Provides translations, the theme and toasts. expo-router provides the safe area. */
 export function AppShell({ children }: { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
-  // After a load error the app continues with the system font.
-  const isReady = areFontsLoaded || fontError !== null
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide()
-  }, [isReady])
-
   return (
-    <I18nextProvider i18n={i18n}>
-      <ThemeProvider>
-        <ThemedWindow>{isReady && children}</ThemedWindow>
-      </ThemeProvider>
-    </I18nextProvider>
+    // After a load error the app continues with the system font.
+    <AreFontsReadyContext value={areFontsLoaded || fontError !== null}>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider>
+          <ThemedWindow>{children}</ThemedWindow>
+        </ThemeProvider>
+      </I18nextProvider>
+    </AreFontsReadyContext>
   )
+}
+
+/** Replaces the splash screen with `children`. Place it below the providers that read storage while fonts load. */
+export function SplashGate({ children }: { children: ReactNode }) {
+  const areFontsReady = use(AreFontsReadyContext)
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide()
+  }, [areFontsReady])
+  return areFontsReady && children
 }
 
 const useStyles = createStyles(({ colors }) => ({

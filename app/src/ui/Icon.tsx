@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTheme } from './theme/ThemeProvider.tsx'
 import type { ColorName } from './theme/tokens.ts'
@@ -12,11 +13,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control or adjacent text carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps) {
   const { colors } = useTheme()
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={2} />
     </View>
   )
-}
+})

@@ -6,7 +6,7 @@ import { textStyles, type TextVariant } from './theme/typography.ts'
 /** Titles and figures are already large, so they follow the system text size less far than running text. */
 const DISPLAY_FONT_SIZE = 24
 const MAX_DISPLAY_FONT_SCALE = 1.3
-const MAX_FONT_SCALE = 2
+export const MAX_FONT_SCALE = 2
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant

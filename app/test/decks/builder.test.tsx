@@ -1,12 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
-import { DeviceEventEmitter, ScrollView } from 'react-native'
+import { DeviceEventEmitter } from 'react-native'
 import * as cardArtwork from '../../src/ui/art/card-artwork.ts'
-import { renderApp } from '../support/render-app.tsx'
+import { layOutLists, renderApp } from '../support/render-app.tsx'
 import { createMemoryStorage } from '../support/test-services.ts'
-
-const GRID_LAYOUT = { x: 0, y: 0, width: 718, height: 600 }
-const LAYOUT_DURATION_MS = 200
 
 const getGrid = () => within(screen.getByTestId('catalogue-grid'))
 const pressGridCard = (name) => act(async () => fireEvent.press(getGrid().getByRole('button', { name })))
@@ -14,9 +11,7 @@ const pressGridCard = (name) => act(async () => fireEvent.press(getGrid().getByR
 beforeEach(async () => {
   const deviceStorage = createMemoryStorage({ 'is-guest': JSON.stringify({ version: 1, value: true }) })
   await renderApp({ initialUrl: '/decks/new', services: { deviceStorage } })
-  await act(() => jest.advanceTimersByTimeAsync(LAYOUT_DURATION_MS))
-  fireEvent(getGrid().UNSAFE_getByType(ScrollView), 'layout', { nativeEvent: { layout: GRID_LAYOUT } })
-  await act(() => jest.advanceTimersByTimeAsync(LAYOUT_DURATION_MS))
+  await layOutLists()
 })
 
 test('adding a card renders no face of any other card', async () => {

@@ -2,28 +2,7 @@ import { expect, test } from '@jest/globals'
 import { screen } from 'expo-router/testing-library'
 import { renderApp } from '../support/render-app.tsx'
 import { createSignedInStorage } from '../support/test-account.ts'
-
-const PROPOSAL = {
-  id: '00000000-0000-4000-8000-000000000001',
-  state: 'accepted',
-  role: 'sender',
-  partner: {
-    id: 'partner',
-    displayName: 'Ana',
-    avatarId: 'moss',
-    languages: ['en'],
-    lastActiveAt: '2027-01-08T12:00:00Z',
-    completedCount: 0,
-  },
-  partnerFriendId: '0011222233334444',
-  give: { listingId: 'give', cardId: 'A1-003', language: 'en' },
-  get: { listingId: 'get', cardId: 'Z9-001', language: 'en' },
-  actions: ['complete'],
-  problem: null,
-  isUnread: false,
-  updatedAt: '2027-01-08T12:00:00Z',
-  expiresAt: '2027-01-22T12:00:00Z',
-}
+import { PROPOSAL } from '../support/test-trades.ts'
 
 test('a notification that launches the app opens its proposal', async () => {
   const push = {

@@ -1,7 +1,7 @@
 import { listNameKeys } from './card-names.ts'
 import type { Card, PokemonType, Printing, Rarity, TrainerKind } from './card.ts'
 import type { Catalogue } from './catalogue.ts'
-import { memoizeByCatalogue } from './memoize-by-catalogue.ts'
+import { memoizeByCard, memoizeByCatalogue } from './memoize-by-catalogue.ts'
 import { splitIntoWords } from './text-key.ts'
 
 export type CardTypeFilter = PokemonType | TrainerKind
@@ -29,12 +29,13 @@ export interface CardSearchResult {
 interface SearchDocument {
   cardId: string
   englishNameKey: string
-  nameKeys: string[]
+  nameKeys: readonly string[]
   /** The words of the name, attacks, Ability and effects, each preceded by a space. */
   text: string
 }
 
-function createSearchDocument(card: Card): SearchDocument {
+/** Calling it early keeps its cost out of the first keystroke. */
+export const getSearchDocument = memoizeByCard((card): SearchDocument => {
   const nameKeys = listNameKeys(card)
   const texts = [
     card.name,
@@ -45,10 +46,9 @@ function createSearchDocument(card: Card): SearchDocument {
   ]
   const text = ` ${splitIntoWords(texts.join(' ')).join(' ')}`
   return { cardId: card.id, englishNameKey: nameKeys[0] ?? '', nameKeys, text }
-}
+})
 
-/** Built on first use. Calling it early keeps that cost out of the first keystroke. */
-export const getSearchIndex = memoizeByCatalogue((catalogue) => catalogue.cards.map(createSearchDocument))
+const getSearchIndex = memoizeByCatalogue((catalogue) => catalogue.cards.map(getSearchDocument))
 
 /** Returns the rank of each card that matches `words`. A lower rank is a better match. */
 function rankCards(words: string[], catalogue: Catalogue): Map<string, number> {

@@ -25,6 +25,11 @@ export function EditProfileScreen({ profile }: { profile: Profile }) {
     if (update.isSuccess) closeAfterSave()
   }, [update.isSuccess])
 
+  function discardChanges(action: NavigationAction) {
+    setBlockedAction(null)
+    navigation.dispatch(action)
+  }
+
   return (
     <Screen
       header={<BackHeader title={t('editProfile.title')} />}
@@ -44,7 +49,7 @@ export function EditProfileScreen({ profile }: { profile: Profile }) {
           message={t('editProfile.discardMessage')}
           confirmLabel={t('editProfile.discard')}
           cancelLabel={t('editProfile.keepEditing')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => discardChanges(blockedAction)}
           onCancel={() => setBlockedAction(null)}
         />
       )}

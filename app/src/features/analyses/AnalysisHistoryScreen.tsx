@@ -52,8 +52,7 @@ export function AnalysisHistoryScreen({ deckId }: { deckId: string }) {
   const catalogue = useCatalogue()
   const deck = useDeck(deckId)
   const startAnalysis = useStartAnalysis()
-  const history = useAnalysisHistory(deckId)
-  const analyses = history.data ?? []
+  const { analyses, query: history } = useAnalysisHistory(deckId)
 
   return (
     <Screen

@@ -13,7 +13,7 @@ import { useAnalysis } from './use-analysis.ts'
 export function AnalysisScreen({ id }: { id: string }) {
   const { t } = useTranslation('analyses')
   const getErrorMessage = useErrorMessage()
-  const { data: analysis, error, isPending, refetch } = useAnalysis(id)
+  const { analysis, error, refetch } = useAnalysis(id)
   if (analysis?.result) return <ResultScreen analysis={analysis} result={analysis.result} />
 
   const canRetry = isTransientError(error)
@@ -22,7 +22,7 @@ export function AnalysisScreen({ id }: { id: string }) {
       header={<BackHeader title={analysis?.deckName ?? t('title')} />}
       banner={canRetry && <RetryBanner onRetry={refetch} />}
     >
-      {isPending && <AnalysisSkeleton />}
+      {!analysis && !error && <AnalysisSkeleton />}
       {error && !canRetry && <ErrorPanel message={getErrorMessage(error)} />}
       {analysis?.status === 'failed' && <FailedAnalysis key={id} analysis={analysis} />}
       {analysis && isAnalysisPending(analysis) && <RunProgress analysis={analysis} />}

@@ -64,7 +64,7 @@ function PlayerContent() {
   const { overview, error } = useAnalysisOverview()
   return (
     <>
-      {overview || error ? <NewestScore analyses={overview?.latest ?? []} /> : <Skeleton height={136} />}
+      {overview || error ? <NewestScore analyses={overview?.latest ?? []} /> : <Skeleton height={136} color="line" />}
       {overview?.pending.map(({ id, deckName }) => (
         <ListRow
           key={id}

@@ -1,5 +1,6 @@
 export const analysisKeys = {
   storedOverview: ['analyses', 'storedOverview'],
+  storedAnalyses: ['analyses', 'storedAnalyses'],
   /** The prefix of the queries that change when an analysis starts or ends. */
   lists: ['analyses', 'lists'],
   overview: ['analyses', 'lists', 'overview'],

@@ -34,7 +34,7 @@ function FilterChip<Value extends string>({ label, options, value, onChange }: F
         visible={isOpen}
         title={label}
         options={options}
-        selectedValues={value ? [value] : []}
+        selectedValue={value}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />
@@ -66,7 +66,7 @@ export const CardFilterChips = memo(function CardFilterChips({ filters, onChange
     value: rarity,
     label: t(`rarities.${rarity}`),
     leading: (
-      <View style={styles.rarityMark}>
+      <View aria-hidden style={styles.rarityMark}>
         <RarityMark rarity={rarity} />
       </View>
     ),

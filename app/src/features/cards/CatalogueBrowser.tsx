@@ -1,6 +1,5 @@
 import {
   EMPTY_CARD_FILTERS,
-  getSearchIndex,
   searchCards,
   type CardSearch,
   type CardSearchResult,
@@ -8,7 +7,7 @@ import {
 } from '@deck/domain/cards'
 import { countOwnedCopies } from '@deck/domain/collection'
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentType } from 'react'
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import {
@@ -16,19 +15,19 @@ import {
   Column,
   EmptyState,
   getCardHeight,
+  getPositionKey,
   SearchField,
   spacing,
   useCardColumnCount,
   useCardWidth,
 } from '../../ui/index.ts'
+import { useCardIndexing } from '../catalogue/use-card-indexing.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useCollectionState } from '../collection/use-collection.ts'
 import { CardFilterChips, type BrowserFilters } from './CardFilterChips.tsx'
 
 const COLUMN_COUNT = 3
-/** Long enough for the screen transition to finish. */
-const INDEX_BUILD_DELAY_MS = 500
 const EMPTY_FILTERS: BrowserFilters = { ...EMPTY_CARD_FILTERS, isOwnedOnly: false }
 
 export interface CatalogueCellProps extends CardSearchResult {
@@ -50,19 +49,26 @@ function splitIntoRows(results: CardSearchResult[], columnCount: number): GridRo
   return Array.from({ length: rowCount }, (_, index) => results.slice(index * columnCount, (index + 1) * columnCount))
 }
 
-/** Keyed by position, so that a new search updates the mounted cells instead of replacing them. */
-const getRowKey = (_row: GridRow, index: number) => String(index)
 const dismissKeyboard = () => Keyboard.dismiss()
 
-/** The whole catalogue as a grid with search and filters. It fills its parent's height. */
-export function CatalogueBrowser({ Cell, groupBy, includesPrinting }: CatalogueBrowserProps) {
+interface CardGridProps extends CatalogueBrowserProps {
+  query: string
+  filters: BrowserFilters
+  onClearSearch(): void
+}
+
+const CardGrid = memo(function CardGrid({
+  Cell,
+  groupBy,
+  includesPrinting,
+  query,
+  filters,
+  onClearSearch,
+}: CardGridProps) {
   const { t } = useTranslation(['cards', 'common'])
   const catalogue = useCatalogue()
-  const [query, setQuery] = useState('')
-  const [filters, setFilters] = useState(EMPTY_FILTERS)
   // Null without the Owned filter, so that marking a card does not render the grid.
   const collection = useCollectionState((state) => (filters.isOwnedOnly ? state.copies : null))
-  const deferredQuery = useDeferredValue(query)
   const columnCount = useCardColumnCount(COLUMN_COUNT)
   const cardWidth = useCardWidth(columnCount)
   const rowHeight = getCardHeight(cardWidth) + spacing.sm
@@ -73,16 +79,12 @@ export function CatalogueBrowser({ Cell, groupBy, includesPrinting }: CatalogueB
       if (!collection) return true
       return groupBy === 'printing' ? id in collection : countOwnedCopies(collection, id, catalogue) > 0
     }
-    const results = searchCards({ ...filters, query: deferredQuery, groupBy }, catalogue).filter(
+    const results = searchCards({ ...filters, query, groupBy }, catalogue).filter(
       ({ printing }) => passesOwnedFilter(printing) && (includesPrinting?.(printing) ?? true),
     )
     return splitIntoRows(results, columnCount)
-  }, [filters, deferredQuery, groupBy, catalogue, columnCount, collection, includesPrinting])
-  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters, deferredQuery])
-  useEffect(() => {
-    const timer = setTimeout(() => getSearchIndex(catalogue), INDEX_BUILD_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [catalogue])
+  }, [filters, query, groupBy, catalogue, columnCount, collection, includesPrinting])
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters, query])
 
   const getRowHeight = useCallback(() => rowHeight, [rowHeight])
   const renderRow = useCallback(
@@ -96,37 +98,51 @@ export function CatalogueBrowser({ Cell, groupBy, includesPrinting }: CatalogueB
     [Cell, cardWidth, rowHeight],
   )
 
-  function clearSearch() {
+  return (
+    <View style={styles.grid} testID="catalogue-grid">
+      <LegendList
+        ref={listRef}
+        data={rows}
+        extraData={renderRow}
+        renderItem={renderRow}
+        keyExtractor={getPositionKey}
+        getFixedItemSize={getRowHeight}
+        estimatedItemSize={rowHeight}
+        drawDistance={rowHeight / 2}
+        recycleItems
+        ListEmptyComponent={
+          <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
+            {collection && Object.keys(collection).length === 0 && <CollectionPrompt />}
+            <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={onClearSearch} />
+          </EmptyState>
+        }
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={dismissKeyboard}
+        style={styles.grid}
+      />
+    </View>
+  )
+})
+
+/** The whole catalogue as a grid with search and filters. It fills its parent's height. */
+export function CatalogueBrowser(gridProps: CatalogueBrowserProps) {
+  const { t } = useTranslation('cards')
+  const [query, setQuery] = useState('')
+  const [filters, setFilters] = useState(EMPTY_FILTERS)
+  // The field and the chips respond first; the faces take longer.
+  const deferredQuery = useDeferredValue(query)
+  const deferredFilters = useDeferredValue(filters)
+  const clearSearch = useCallback(() => {
     setQuery('')
     setFilters(EMPTY_FILTERS)
-  }
+  }, [])
+  useCardIndexing()
 
   return (
     <Column grow gap={spacing.xs}>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('browser.search')} />
       <CardFilterChips filters={filters} onChange={setFilters} />
-      <View style={styles.grid} testID="catalogue-grid">
-        <LegendList
-          ref={listRef}
-          data={rows}
-          extraData={renderRow}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          getFixedItemSize={getRowHeight}
-          estimatedItemSize={rowHeight}
-          drawDistance={rowHeight / 2}
-          recycleItems
-          ListEmptyComponent={
-            <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
-              {collection && Object.keys(collection).length === 0 && <CollectionPrompt />}
-              <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={clearSearch} />
-            </EmptyState>
-          }
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={dismissKeyboard}
-          style={styles.grid}
-        />
-      </View>
+      <CardGrid {...gridProps} query={deferredQuery} filters={deferredFilters} onClearSearch={clearSearch} />
     </Column>
   )
 }

@@ -1,11 +1,11 @@
 import { countCards } from '@deck/domain/decks'
 import { getRankInTier, type Archetype, type Tier } from '@deck/domain/meta'
-import { LegendList } from '@legendapp/list/react-native'
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { useMutation } from '@tanstack/react-query'
-import { memo, useMemo } from 'react'
+import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Column, EmptyState, spacing, Text } from '../../ui/index.ts'
+import { Column, EmptyState, getPositionKey, spacing, Text } from '../../ui/index.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useMissingCards } from '../collection/use-collection.ts'
 import { useContentStatus } from '../content/use-content-status.ts'
@@ -45,12 +45,17 @@ export const ArchetypeList = memo(function ArchetypeList({ tab }: { tab: TierLis
   const archetypes = useListedArchetypes(tab)
   const manualRefresh = useMutation({ mutationFn: useContentStatus().refreshContent })
   const isTier = tab !== 'buildable'
+  const listRef = useRef<LegendListRef>(null)
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [tab])
+
   return (
     <LegendList
+      ref={listRef}
       data={archetypes}
-      keyExtractor={({ id }) => id}
+      keyExtractor={getPositionKey}
       renderItem={({ item }) => <ArchetypePanel archetype={item} rank={getRankInTier(item, meta)} />}
       estimatedItemSize={ESTIMATED_PANEL_HEIGHT}
+      drawDistance={ESTIMATED_PANEL_HEIGHT / 2}
       recycleItems
       refreshing={manualRefresh.isPending}
       onRefresh={() => manualRefresh.mutate()}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../i18n/index.ts'
 import { Column, Icon, Panel, PressableScale, Row, spacing, Tag, Text, TierBadge } from '../../ui/index.ts'
+import { EVEN_WIN_RATE } from '../analyses/result/win-rate-scale.ts'
 import { openArchetype } from './archetype-route.ts'
 import { useArchetypeTags } from './ArchetypeTags.tsx'
 import { EnergyTypes } from './EnergyTypes.tsx'
@@ -21,7 +22,7 @@ function WinRate({ archetype: { winRate, matchCount } }: { archetype: Archetype 
   return (
     <Column align="flex-end">
       {matchCount > 0 && (
-        <Text variant="figure24" color={winRate >= 50 ? 'good' : 'text'}>
+        <Text variant="figure24" color={winRate >= EVEN_WIN_RATE ? 'good' : 'text'}>
           {formatPercent(winRate)}
         </Text>
       )}

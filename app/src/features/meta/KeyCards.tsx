@@ -1,5 +1,5 @@
-import { CardFace, Row, useCardColumnCount, useCardWidth, type CardFaceProps } from '../../ui/index.ts'
-import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { Row, useCardColumnCount, useCardWidth, type CardFaceProps } from '../../ui/index.ts'
+import { PrintingFace } from '../cards/PrintingFace.tsx'
 
 const COLUMN_COUNT = 5
 
@@ -11,18 +11,16 @@ interface KeyCardsProps extends Pick<CardFaceProps, 'onPress' | 'accessibilityHi
 }
 
 export function KeyCards({ cardIds, inset, gap, ...faceProps }: KeyCardsProps) {
-  const catalogue = useCatalogue()
   const width = useCardWidth(useCardColumnCount(COLUMN_COUNT), { inset, gap })
   return (
     <Row wrap gap={gap}>
       {cardIds.map((cardId) => (
-        <CardFace
+        <PrintingFace
           key={cardId}
           size="small"
           width={width}
           cardId={cardId}
-          card={catalogue.findCard(cardId)}
-          printing={catalogue.findPrinting(cardId)}
+
           {...faceProps}
         />
       ))}

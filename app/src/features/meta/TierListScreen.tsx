@@ -59,7 +59,7 @@ export function TierListScreen() {
         />
         <ResultsWarning />
       </Column>
-      <ArchetypeList key={listedTab} tab={listedTab} />
+      <ArchetypeList tab={listedTab} />
     </Screen>
   )
 }

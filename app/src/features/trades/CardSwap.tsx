@@ -13,7 +13,7 @@ function SwapSide({ side, card, size }: { side: 'give' | 'get'; card: TradedCard
   const width = CARD_WIDTHS[size]
   return (
     <Column gap={spacing.xs}>
-      <Text variant="overline" color={side === 'get' ? 'good' : 'text2'}>
+      <Text variant="overline" color={side === 'get' ? 'good' : 'text2'} style={size === 'small' && styles.smallLabel}>
         {t(`swap.${side}`)}
       </Text>
       {card ? (
@@ -50,6 +50,7 @@ export function CardSwap({ give, get, size }: { give: TradedCard | null; get: Tr
 
 const useStyles = createStyles(({ colors }) => ({
   arrow: { alignSelf: 'center', marginTop: spacing.md },
+  smallLabel: { fontSize: 10, letterSpacing: 0 },
   emptySlot: {
     justifyContent: 'center',
     padding: spacing.xs,

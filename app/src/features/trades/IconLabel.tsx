@@ -12,9 +12,7 @@ interface IconLabelProps {
 export function IconLabel({ icon, label, color = 'text2', children }: IconLabelProps) {
   return (
     <Row gap={6}>
-      <Row>
-        <Icon icon={icon} color={color} size={15} />
-      </Row>
+      <Icon icon={icon} color={color} size={15} />
       <Text color={color} style={styles.label}>
         {label}
       </Text>

@@ -54,7 +54,7 @@ export function QueryList<Item>({
           renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
           estimatedItemSize={estimatedItemHeight}
           recycleItems={false}
-          ListHeaderComponent={header}
+          ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
           ListFooterComponent={isFetchingNextPage ? <Spinner /> : null}
           onEndReached={loadNextPage}
           refreshing={isRefreshing}

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { isTransientError } from '../../services/api-error.ts'
 import { useIsOnline } from '../../services/connectivity.ts'
@@ -18,13 +17,12 @@ export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch 
 
   if (!isOnline || isTransientError(error)) {
     return (
-      <View style={styles.banner}>
-        <RetryBanner
-          message={dataUpdatedAt ? undefined : t('needsConnection')}
-          lastUpdatedAt={dataUpdatedAt}
-          onRetry={refetch}
-        />
-      </View>
+      <RetryBanner
+        inline
+        message={dataUpdatedAt ? undefined : t('needsConnection')}
+        lastUpdatedAt={dataUpdatedAt}
+        onRetry={refetch}
+      />
     )
   }
   if (error) return <ErrorPanel message={getErrorMessage(error)} />
@@ -36,5 +34,3 @@ export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch 
     </Column>
   )
 }
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm } })

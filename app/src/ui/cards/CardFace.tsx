@@ -2,7 +2,7 @@ import type { Card, Printing } from '@deck/domain/cards'
 import type { TFunction } from 'i18next'
 import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useCardName } from '../../i18n/index.ts'
 import { PressableScale } from '../controls/PressableScale.tsx'
 import { DiagonalGradient } from '../layout/DiagonalGradient.tsx'
@@ -63,29 +63,27 @@ export const CardFace = memo(function CardFace({
   const { t } = useTranslation('cards')
   const getCardName = useCardName()
   const findArtworkUrl = use(ArtworkUrlContext)
-  const layout = getFaceLayout(size, width)
+  const exGradient = findExGradient(card)
+  const layout = getFaceLayout(size, width, exGradient !== undefined)
   const { styles } = layout
   const printingId = printing?.id ?? card?.id ?? cardId
   const name = card ? getCardName(card) : t('face.unknown')
   const label = formatFaceLabel({ card, name, printingId, copies, missingCount }, t)
   const { bright, plate } = getFaceColors(card)
-  const exGradient = findExGradient(card)
-  const frameStyle = [styles.frame, exGradient ? styles.exFrame : { backgroundColor: mixColors(plate, bright, 0.26) }]
+  const frameStyle = [styles.frame, !exGradient && { backgroundColor: mixColors(plate, bright, 0.26) }]
 
   const content = (
     <>
-      {exGradient && <DiagonalGradient colors={exGradient} style={StyleSheet.absoluteFill} />}
-      <View style={[styles.body, exGradient && styles.exBody, { backgroundColor: plate }]}>
-        <FaceArt
-          card={card}
-          layout={layout}
-          copies={copies}
-          missingCount={missingCount}
-          artworkUrl={findArtworkUrl(printingId)}
-          t={t}
-        />
-        <FacePlate card={card} name={name} printingId={printingId} rarity={printing?.rarity} layout={layout} t={t} />
-      </View>
+      {exGradient && <DiagonalGradient colors={exGradient} style={styles.frameGradient} />}
+      <FaceArt
+        card={card}
+        layout={layout}
+        copies={copies}
+        missingCount={missingCount}
+        artworkUrl={findArtworkUrl(printingId)}
+        t={t}
+      />
+      <FacePlate card={card} name={name} printingId={printingId} rarity={printing?.rarity} layout={layout} t={t} />
     </>
   )
 

@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
@@ -23,35 +23,39 @@ interface PipStripProps extends PipColors {
   size: number
 }
 
+/** Memoised, because a recycled face usually keeps most of its pips. */
+const Pip = memo(function Pip({ type, x, groundColor, glyphColor = INK }: PipColors & { type: CardType; x: number }) {
+  const { path, strokeWidth } = TYPE_GLYPHS[type]
+  const paint = strokeWidth ? { fill: 'none', stroke: glyphColor, strokeWidth } : { fill: glyphColor }
+  return (
+    <>
+      <Rect
+        x={x}
+        width={PIP_SIZE}
+        height={PIP_SIZE}
+        rx={PIP_SIZE * TILE_RADIUS_RATIO}
+        fill={groundColor ?? TYPE_COLORS[type].bright}
+      />
+      <Path
+        d={path}
+        transform={`translate(${x + GLYPH_INSET} ${GLYPH_INSET})`}
+        fillRule="evenodd"
+        strokeLinecap="round"
+        {...paint}
+      />
+    </>
+  )
+})
+
 /** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
-export const PipStrip = memo(function PipStrip({ types, size, groundColor, glyphColor = INK }: PipStripProps) {
+export const PipStrip = memo(function PipStrip({ types, size, ...colors }: PipStripProps) {
   if (types.length === 0) return null
   const viewBoxWidth = types.length * (PIP_SIZE + PIP_GAP) - PIP_GAP
   return (
     <Svg width={(size * viewBoxWidth) / PIP_SIZE} height={size} viewBox={`0 0 ${viewBoxWidth} ${PIP_SIZE}`}>
-      {types.map((type, index) => {
-        const x = index * (PIP_SIZE + PIP_GAP)
-        const { path, strokeWidth } = TYPE_GLYPHS[type]
-        const paint = strokeWidth ? { fill: 'none', stroke: glyphColor, strokeWidth } : { fill: glyphColor }
-        return (
-          <Fragment key={index}>
-            <Rect
-              x={x}
-              width={PIP_SIZE}
-              height={PIP_SIZE}
-              rx={PIP_SIZE * TILE_RADIUS_RATIO}
-              fill={groundColor ?? TYPE_COLORS[type].bright}
-            />
-            <Path
-              d={path}
-              transform={`translate(${x + GLYPH_INSET} ${GLYPH_INSET})`}
-              fillRule="evenodd"
-              strokeLinecap="round"
-              {...paint}
-            />
-          </Fragment>
-        )
-      })}
+      {types.map((type, index) => (
+        <Pip key={index} type={type} x={index * (PIP_SIZE + PIP_GAP)} {...colors} />
+      ))}
     </Svg>
   )
 })

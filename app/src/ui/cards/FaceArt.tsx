@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { getCardArtwork } from '../art/card-artwork.ts'
 import { Drawing } from '../art/Drawing.tsx'
 import { DiagonalGradient } from '../layout/DiagonalGradient.tsx'
-import { INK, MISSING_GRADIENT, WHITE } from '../theme/card-colors.ts'
+import { MISSING_GRADIENT } from '../theme/card-colors.ts'
 import { PipStrip } from './EnergyPip.tsx'
 import { findExGradient, getFaceColors, listCardTypes } from './face-content.ts'
 import type { FaceLayout } from './face-layout.ts'
@@ -36,12 +36,10 @@ function CardTabs({ card, layout, copies, t }: FaceArtProps & { card: Card }) {
         <PipStrip types={listCardTypes(card)} size={typePipSize} />
       </View>
       {card.type === 'pokemon' && (
-        <View style={[styles.hpTab, plateStyle]}>
-          <FaceText style={styles.hp}>
-            {size !== 'small' && <FaceText style={styles.hpUnit}>{t('face.hp')} </FaceText>}
-            {card.hp}
-          </FaceText>
-        </View>
+        <FaceText style={[styles.hpTab, plateStyle]}>
+          {size !== 'small' && <FaceText style={styles.hpUnit}>{t('face.hp')} </FaceText>}
+          {card.hp}
+        </FaceText>
       )}
       {exGradient && (
         <DiagonalGradient colors={exGradient} style={styles.exTab}>
@@ -67,17 +65,11 @@ export function FaceArt(props: FaceArtProps) {
         <Image source={artworkUrl} recyclingKey={artworkUrl} contentPosition="top" alt="" style={pictureStyle} />
       ) : null}
       {card && <CardTabs {...props} card={card} />}
-      {isMissing && (
-        <View style={styles.missingTag}>
-          <FaceText style={styles.missingLabel}>{t('face.need', { count: missingCount })}</FaceText>
-        </View>
-      )}
+      {isMissing && <FaceText style={styles.missingTag}>{t('face.need', { count: missingCount })}</FaceText>}
       {copies > 0 && (
-        <View style={[styles.copiesTab, { backgroundColor: isOnPaper ? INK : WHITE }]}>
-          <FaceText style={[styles.copies, isOnPaper && { color: WHITE }]}>
-            {t('face.copies', { count: copies })}
-          </FaceText>
-        </View>
+        <FaceText style={[styles.copiesTab, isOnPaper && styles.copiesTabOnPaper]}>
+          {t('face.copies', { count: copies })}
+        </FaceText>
       )}
     </LinearGradient>
   )

@@ -4,10 +4,10 @@ import { memo } from 'react'
 import { Text, View } from 'react-native'
 import { getCardType } from '../art/card-artwork.ts'
 import { PipStrip } from './EnergyPip.tsx'
-import { findStrongestAttack, formatDamage, getFaceColors, getPrintedName } from './face-content.ts'
+import { findStrongestAttack, formatDamage, getFaceColors, getPrintedName, hasLongWord } from './face-content.ts'
 import type { FaceLayout } from './face-layout.ts'
 import { FaceText } from './FaceText.tsx'
-import { hasRaritySymbol, RarityMark } from './RarityMark.tsx'
+import { hasRaritySymbol, RarityMark, RaritySymbols } from './RarityMark.tsx'
 
 interface PlateSectionProps {
   card: Card
@@ -62,7 +62,8 @@ function Footer({
 }: PlateSectionProps & Pick<FacePlateProps, 'printingId' | 'rarity'>) {
   const { size, styles, rarityMarkSize } = layout
   const categoryStyle = [styles.category, { color: getFaceColors(card).bright }]
-  const rarityMark = rarity ? <RarityMark rarity={rarity} size={rarityMarkSize} scheme="dark" /> : <View />
+  const Mark = rarity && size !== 'large' && hasRaritySymbol(rarity) ? RaritySymbols : RarityMark
+  const rarityMark = rarity ? <Mark rarity={rarity} size={rarityMarkSize} scheme="dark" /> : <View />
   if (size === 'small') {
     return (
       <View style={styles.plateRow}>
@@ -99,9 +100,10 @@ interface FacePlateProps {
 /** The lower part of a face. */
 export const FacePlate = memo(function FacePlate({ card, name, printingId, rarity, layout, t }: FacePlateProps) {
   const { size, styles } = layout
+  const plateStyle = [styles.plate, { backgroundColor: getFaceColors(card).plate }]
   if (!card) {
     return (
-      <View style={styles.plate}>
+      <View style={plateStyle}>
         <FaceText numberOfLines={2} style={styles.name}>
           {name}
         </FaceText>
@@ -111,11 +113,12 @@ export const FacePlate = memo(function FacePlate({ card, name, printingId, rarit
       </View>
     )
   }
+  const printedName = getPrintedName(card, name)
   const strongestAttack = findStrongestAttack(card)
   return (
-    <View style={styles.plate}>
-      <FaceText numberOfLines={2} style={styles.name}>
-        {getPrintedName(card, name)}
+    <View style={plateStyle}>
+      <FaceText numberOfLines={2} style={[styles.name, hasLongWord(printedName, size) && styles.longName]}>
+        {printedName}
       </FaceText>
       {size === 'medium' && strongestAttack && <AttackRow attack={strongestAttack} layout={layout} />}
       {size === 'large' && <Rules card={card} layout={layout} t={t} />}

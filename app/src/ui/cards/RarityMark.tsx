@@ -59,17 +59,26 @@ interface RarityMarkProps {
   size?: number
   /** Overrides the theme, for a mark on a ground that does not follow it. */
   scheme?: ColorScheme
-  color?: string
 }
 
-export const RarityMark = memo(function RarityMark({ rarity, size = 10, scheme, color }: RarityMarkProps) {
+/** Has no accessible name, and renders nothing for a rarity that is written as a word. */
+export const RaritySymbols = memo(function RaritySymbols({ rarity, size, scheme }: Required<RarityMarkProps>) {
+  const mark = MARKS[rarity]
+  if (!mark) return null
+  return (
+    <Svg width={(size * mark.width) / SYMBOL_HEIGHT} height={size} viewBox={`0 0 ${mark.width} ${SYMBOL_HEIGHT}`}>
+      <Path d={mark.path} fill={THEMES[scheme].colors[mark.color]} />
+    </Svg>
+  )
+})
+
+export const RarityMark = memo(function RarityMark({ rarity, size = 10, scheme: fixedScheme }: RarityMarkProps) {
   const { t } = useTranslation('cards')
   const theme = useTheme()
-  const { colors } = scheme ? THEMES[scheme] : theme
+  const { scheme, colors } = fixedScheme ? THEMES[fixedScheme] : theme
   const label = t(`rarities.${rarity}`)
-  const mark = MARKS[rarity]
-  if (!mark) {
-    const style = { color: color ?? colors.text2, fontFamily: fonts.displaySemiBold, fontSize: size * 1.2 }
+  if (!hasRaritySymbol(rarity)) {
+    const style = { color: colors.text2, fontFamily: fonts.displaySemiBold, fontSize: size * 1.2 }
     return (
       <Text allowFontScaling={false} numberOfLines={1} style={style}>
         {label}
@@ -78,9 +87,7 @@ export const RarityMark = memo(function RarityMark({ rarity, size = 10, scheme, 
   }
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={(size * mark.width) / SYMBOL_HEIGHT} height={size} viewBox={`0 0 ${mark.width} ${SYMBOL_HEIGHT}`}>
-        <Path d={mark.path} fill={color ?? colors[mark.color]} />
-      </Svg>
+      <RaritySymbols rarity={rarity} size={size} scheme={scheme} />
     </View>
   )
 })

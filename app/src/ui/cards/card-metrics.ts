@@ -3,6 +3,8 @@ import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens.ts'
 
 export type CardFaceSize = 'small' | 'medium' | 'large'
 
+const DESIGN_WIDTH = 390
+
 export const CARD_WIDTHS: Record<CardFaceSize, number> = { small: 65, medium: 114, large: 234 }
 
 export function getCardHeight(width: number): number {
@@ -12,6 +14,11 @@ export function getCardHeight(width: number): number {
 /** Returns the width of the app's column, which is narrower than the window on a tablet. */
 export function useContentWidth(): number {
   return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH)
+}
+
+/** Returns whether the screen is narrower than the one that the layouts are drawn for. */
+export function useIsCompact(): boolean {
+  return useContentWidth() < DESIGN_WIDTH
 }
 
 interface GridSpacing {

@@ -9,15 +9,24 @@ import {
   type CardType,
   type Gradient,
 } from '../theme/card-colors.ts'
+import type { CardFaceSize } from './card-metrics.ts'
 
 const MEGA_PREFIX = /^(M[eé]ga[ -]?|メガ|메가|超級)/
 const EX_SUFFIX = /[ -]?ex$/
+const FULL_WIDTH_CHARACTER = /[\u3000-\uffef]/g
+const LETTERS_PER_LINE: Record<CardFaceSize, number> = { small: 10, medium: 14, large: 18 }
 const UNKNOWN_CARD_COLORS = { bright: PLATE_TEXT_COLOR, plate: TRAINER_PLATE_COLOR }
 
 /** Removes "Mega" and "ex" from `localizedName`, because the face shows them on a tab. */
 export function getPrintedName({ isMega, isEx }: Card, localizedName: string): string {
   const name = isMega ? localizedName.replace(MEGA_PREFIX, '') : localizedName
   return isEx ? name.replace(EX_SUFFIX, '') : name
+}
+
+/** Returns whether `name` needs a smaller font to avoid a line break inside a word. */
+export function hasLongWord(name: string, size: CardFaceSize): boolean {
+  const words = name.replace(FULL_WIDTH_CHARACTER, 'xx').split(/[ -]/)
+  return words.some((word) => word.length > LETTERS_PER_LINE[size])
 }
 
 export function listCardTypes(card: Card): CardType[] {

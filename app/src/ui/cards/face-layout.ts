@@ -4,7 +4,7 @@ import { THEMES } from '../theme/tokens.ts'
 import { fonts } from '../theme/typography.ts'
 import { CARD_WIDTHS, getCardHeight, type CardFaceSize } from './card-metrics.ts'
 
-function createFaceLayout(size: CardFaceSize, width: number) {
+function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
   /** Selects the length for `size` and scales it to `width`, rounded to half a point. */
   function scaleLength(small: number, medium: number, large: number): number {
     return Math.round((2 * { small, medium, large }[size] * width) / CARD_WIDTHS[size]) / 2
@@ -16,7 +16,8 @@ function createFaceLayout(size: CardFaceSize, width: number) {
 
   const height = getCardHeight(width)
   const radius = scaleLength(8, 12, 18)
-  const exFrameWidth = scaleLength(1.5, 2, 3)
+  const frameWidth = isEx ? scaleLength(1.5, 2, 3) : 1
+  const innerRadius = radius - frameWidth
   const tabRadius = scaleLength(6, 9, 14)
   const tabPadding = scaleLength(3, 6, 12)
   const rarityMarkSize = scaleLength(8, 7.5, 14)
@@ -26,15 +27,20 @@ function createFaceLayout(size: CardFaceSize, width: number) {
     frame: {
       width,
       borderRadius: radius,
-      padding: 1,
-      overflow: 'hidden',
+      padding: frameWidth,
       ...(size === 'large' ? { minHeight: height } : { height }),
     },
-    exFrame: { padding: exFrameWidth },
-    body: { flexGrow: 1, borderRadius: radius - 1, overflow: 'hidden' },
-    exBody: { borderRadius: radius - exFrameWidth },
+    frameGradient: { position: 'absolute', inset: 0, borderRadius: radius },
 
-    art: { flexGrow: 1, minHeight: scaleLength(0, 0, 150), alignItems: 'center', justifyContent: 'center' },
+    art: {
+      flexGrow: 1,
+      minHeight: scaleLength(0, 0, 150),
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderTopLeftRadius: innerRadius,
+      borderTopRightRadius: innerRadius,
+      overflow: 'hidden',
+    },
     missingEmblem: { position: 'absolute', inset: 0, opacity: 0.35 },
     typeTab: {
       position: 'absolute',
@@ -50,8 +56,8 @@ function createFaceLayout(size: CardFaceSize, width: number) {
       paddingHorizontal: tabPadding,
       paddingVertical: scaleLength(1, 2.5, 5),
       borderBottomLeftRadius: tabRadius,
+      ...createTextStyle(fonts.displayBold, scaleLength(11, 15, 25), WHITE),
     },
-    hp: createTextStyle(fonts.displayBold, scaleLength(11, 15, 25), WHITE),
     hpUnit: createTextStyle(fonts.displaySemiBold, scaleLength(8, 10, 13), PLATE_TEXT_COLOR),
     exTab: {
       position: 'absolute',
@@ -69,21 +75,25 @@ function createFaceLayout(size: CardFaceSize, width: number) {
       paddingHorizontal: scaleLength(4, 8, 12),
       paddingVertical: scaleLength(0.5, 2.5, 4),
       borderTopLeftRadius: tabRadius * 0.85,
+      backgroundColor: WHITE,
+      ...createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
     },
-    copies: createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
+    copiesTabOnPaper: { backgroundColor: INK, color: WHITE },
     missingTag: {
       paddingHorizontal: scaleLength(4, 8, 14),
       paddingVertical: scaleLength(1.5, 3, 5),
       borderRadius: radius,
       backgroundColor: THEMES.dark.colors.warn,
+      ...createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
     },
-    missingLabel: createTextStyle(fonts.displayBold, scaleLength(11, 14, 20), INK),
 
     plate: {
       gap: scaleLength(0, 1, 6),
       paddingHorizontal: scaleLength(3, 7, 12),
       paddingTop: scaleLength(2, 5, 9),
       paddingBottom: scaleLength(2, 5, 10),
+      borderBottomLeftRadius: innerRadius,
+      borderBottomRightRadius: innerRadius,
     },
     plateRow: {
       flexDirection: 'row',
@@ -99,6 +109,7 @@ function createFaceLayout(size: CardFaceSize, width: number) {
       minHeight: scaleLength(13, 17.5, 24),
     },
     name: createTextStyle(size === 'small' ? fonts.displaySemiBold : fonts.displayBold, scaleLength(11, 14, 22), WHITE),
+    longName: { fontSize: scaleLength(9, 12, 19) },
     category: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 1 },
     printingId: { ...createTextStyle(fonts.displayMedium, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 0 },
     moveName: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 12, 15), WHITE), flex: 1 },
@@ -114,9 +125,9 @@ export type FaceLayout = ReturnType<typeof createFaceLayout>
 const layoutCache = new Map<string, FaceLayout>()
 
 /** Returns the styles of a face, shared by every face of the same size and width. */
-export function getFaceLayout(size: CardFaceSize, width: number): FaceLayout {
-  const key = `${size} ${width}`
-  const layout = layoutCache.get(key) ?? createFaceLayout(size, width)
+export function getFaceLayout(size: CardFaceSize, width: number, isEx: boolean): FaceLayout {
+  const key = `${size} ${width} ${isEx}`
+  const layout = layoutCache.get(key) ?? createFaceLayout(size, width, isEx)
   layoutCache.set(key, layout)
   return layout
 }

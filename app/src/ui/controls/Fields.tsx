@@ -7,7 +7,7 @@ import { TextInput, View, type TextInputProps } from 'react-native'
 import { useAnnouncement } from '../feedback/use-announcement.ts'
 import { Icon } from '../Icon.tsx'
 import { Column, Row } from '../layout/Flex.tsx'
-import { Text } from '../Text.tsx'
+import { MAX_FONT_SCALE, Text } from '../Text.tsx'
 import { createStyles, useTheme } from '../theme/ThemeProvider.tsx'
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/tokens.ts'
 import { fonts } from '../theme/typography.ts'
@@ -24,6 +24,7 @@ function Input({ style, onFocus, onBlur, ...inputProps }: InputProps) {
   return (
     <TextInput
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.text3}
       cursorColor={colors.accent}
       style={[styles.input, isFocused && styles.focused, style]}

@@ -4,7 +4,7 @@ import { ActivityIndicator, Animated, type DimensionValue } from 'react-native'
 import { createTiming } from '../motion/animation.ts'
 import { useAnimatedValue } from '../motion/hooks.ts'
 import { useTheme } from '../theme/ThemeProvider.tsx'
-import { radii } from '../theme/tokens.ts'
+import { radii, type ColorName } from '../theme/tokens.ts'
 
 const SKELETON_DELAY_MS = 200
 const PULSE_DURATION_MS = 1200
@@ -13,10 +13,11 @@ interface SkeletonProps {
   width?: DimensionValue
   height: number
   radius?: number
+  color?: ColorName
 }
 
 /** Reserves its space at once but appears only after a delay, so that fast loads do not flash. */
-export function Skeleton({ width, height, radius = radii.panel }: SkeletonProps) {
+export function Skeleton({ width, height, radius = radii.panel, color = 'raised' }: SkeletonProps) {
   const { colors } = useTheme()
   const opacity = useAnimatedValue(0)
 
@@ -33,7 +34,7 @@ export function Skeleton({ width, height, radius = radii.panel }: SkeletonProps)
   return (
     <Animated.View
       aria-hidden
-      style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors.raised }}
+      style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors[color] }}
     />
   )
 }

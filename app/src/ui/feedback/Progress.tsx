@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { mixColors } from '../theme/mix-colors.ts'
 import { createStyles } from '../theme/ThemeProvider.tsx'
@@ -14,6 +15,11 @@ interface ProgressSegmentsProps {
   style?: StyleProp<ViewStyle>
 }
 
+const Segment = memo(function Segment({ isFilled, isOutlined }: { isFilled: boolean; isOutlined?: boolean }) {
+  const styles = useStyles()
+  return <View style={[styles.track, styles.segment, isFilled && styles.filled, isOutlined && styles.next]} />
+})
+
 export function ProgressSegments({ value, total, label, highlightNext, style }: ProgressSegmentsProps) {
   const styles = useStyles()
   return (
@@ -27,15 +33,7 @@ export function ProgressSegments({ value, total, label, highlightNext, style }: 
       style={[styles.segments, style]}
     >
       {Array.from({ length: total }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.track,
-            styles.segment,
-            index < value && styles.filled,
-            highlightNext && index === value && styles.next,
-          ]}
-        />
+        <Segment key={index} isFilled={index < value} isOutlined={highlightNext && index === value} />
       ))}
     </View>
   )

@@ -22,16 +22,18 @@ interface RetryBannerProps {
   /** Replaces the default offline message. */
   message?: string
   lastUpdatedAt?: DateInput
+  /** For a banner inside padded content, where it extends through the gutters. */
+  inline?: boolean
 }
 
-export function RetryBanner({ onRetry, message, lastUpdatedAt }: RetryBannerProps) {
+export function RetryBanner({ onRetry, message, lastUpdatedAt, inline }: RetryBannerProps) {
   const { t } = useTranslation('common')
   const styles = useStyles()
   const offlineMessage = useOfflineMessage(lastUpdatedAt)
   const text = message ?? offlineMessage
   useAnnouncement(text)
   return (
-    <Row role="alert" style={styles.banner}>
+    <Row role="alert" style={[styles.banner, inline && styles.inline]}>
       <Icon icon={CloudOff} color="warn" size={18} />
       <Text variant="bodyMedium" color="warn" style={styles.message}>
         {text}
@@ -45,6 +47,7 @@ export function RetryBanner({ onRetry, message, lastUpdatedAt }: RetryBannerProp
 
 const useStyles = createStyles(({ colors }) => ({
   banner: { marginBottom: spacing.sm, paddingLeft: spacing.lg, backgroundColor: colors.warnBg },
+  inline: { marginHorizontal: -spacing.lg, marginBottom: 0 },
   message: { flex: 1, paddingVertical: spacing.xs },
   retry: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
 }))

@@ -32,7 +32,7 @@ export function TitleHeader({ title, eyebrow, children }: TitleHeaderProps) {
             {eyebrow}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </Column>

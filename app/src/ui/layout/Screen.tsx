@@ -1,11 +1,10 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
-import { use, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native'
+import { use, useDeferredValue, type ReactNode } from 'react'
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 import { spacing } from '../theme/tokens.ts'
-
-const SCROLL_THROTTLE_MS = 50
+import { FormScrollView } from './FormScrollView.tsx'
 
 interface ScreenProps {
   header?: ReactNode
@@ -39,6 +38,8 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isAboveTabBar ? 0 : insets.bottom
   const bodyInset = footer ? 0 : bottomInset
+  // Navigation shows the header at once, and the body follows in an interruptible render.
+  const body = useDeferredValue(true, false) && children
   const bodyStyle = { gap, paddingHorizontal: padded ? spacing.lg : 0 }
 
   return (
@@ -47,16 +48,14 @@ export function Screen({
       <View style={{ paddingTop: Math.max(insets.top, spacing.sm) }}>{header}</View>
       {banner}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={SCROLL_THROTTLE_MS}
+        <FormScrollView
           onScroll={onScroll}
           contentContainerStyle={[styles.scrollContent, bodyStyle, { paddingBottom: bodyInset + spacing.lg }]}
         >
-          {children}
-        </ScrollView>
+          {body}
+        </FormScrollView>
       ) : (
-        <View style={[styles.fixedContent, bodyStyle, { paddingBottom: bodyInset }]}>{children}</View>
+        <View style={[styles.fixedContent, bodyStyle, { paddingBottom: bodyInset }]}>{body}</View>
       )}
       {footer && <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>{footer}</View>}
     </KeyboardAvoidingView>

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, PanResponder, ScrollView, View } from 'react-native'
+import { Animated, PanResponder, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../controls/IconButton.tsx'
 import { Row } from '../layout/Flex.tsx'
+import { FormScrollView } from '../layout/FormScrollView.tsx'
 import { createSpring, useReducedMotion } from '../motion/animation.ts'
 import { useAnimatedValue } from '../motion/hooks.ts'
 import { Text } from '../Text.tsx'
@@ -64,9 +65,7 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
         </Row>
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Button } from '../controls/Button.tsx'
-import { CheckIndicator } from '../controls/Checkbox.tsx'
-import { PressableScale } from '../controls/PressableScale.tsx'
-import { ListRow } from '../layout/ListRow.tsx'
-import { playHaptic } from '../motion/haptics.ts'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { OptionRow } from '../controls/OptionRow.tsx'
 import { BottomSheet } from './BottomSheet.tsx'
+
+/** Fills the tallest sheet. */
+const INITIAL_ROW_COUNT = 16
 
 export interface SheetOption<Value> {
   value: Value
@@ -19,60 +17,47 @@ interface OptionSheetProps<Value> {
   visible: boolean
   title: string
   options: readonly SheetOption<Value>[]
-  selectedValues: readonly Value[]
+  selectedValue?: Value | null
   /** Called with the pressed option's value, whether or not it was already selected. */
   onSelect: (value: Value) => void
   onClose: () => void
-  /** Keeps the sheet open after a selection. */
-  multiple?: boolean
 }
 
 export function OptionSheet<Value extends string | number>({
   visible,
   title,
   options,
-  selectedValues,
+  selectedValue,
   onSelect,
   onClose,
-  multiple,
 }: OptionSheetProps<Value>) {
-  const { t } = useTranslation('common')
-
   function selectValue(value: Value) {
-    playHaptic('selection')
     onSelect(value)
-    if (!multiple) onClose()
+    onClose()
   }
 
   return (
-    <BottomSheet
-      visible={visible}
-      title={title}
-      onClose={onClose}
-      footer={multiple && <Button label={t('actions.done')} onPress={onClose} />}
-    >
-      <View role={multiple ? 'group' : 'radiogroup'}>
-        {options.map(({ value, label, description, leading }) => {
-          const isSelected = selectedValues.includes(value)
-          return (
-            <PressableScale
-              key={value}
-              role={multiple ? 'checkbox' : 'radio'}
-              aria-checked={isSelected}
-              aria-label={label}
-              accessibilityHint={description}
+    <BottomSheet visible={visible} title={title} onClose={onClose} scroll={false}>
+      <View role="radiogroup" style={styles.group}>
+        {/* Unlike LegendList, a FlatList takes the height of its content. */}
+        <FlatList
+          data={options}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          keyExtractor={({ value }) => String(value)}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: { value, label, description, leading } }) => (
+            <OptionRow
+              title={label}
+              subtitle={description}
+              leading={leading}
+              checked={value === selectedValue}
               onPress={() => selectValue(value)}
-            >
-              <ListRow
-                title={label}
-                subtitle={description}
-                leading={leading}
-                trailing={<CheckIndicator checked={isSelected} round={!multiple} />}
-              />
-            </PressableScale>
-          )
-        })}
+            />
+          )}
+        />
       </View>
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({ group: { flexShrink: 1 } })

@@ -33,7 +33,7 @@ export function AnalyseButton() {
         visible={isChoosing}
         title={t('home.chooseDeck')}
         options={legalDecks.map(({ id, name }) => ({ value: id, label: name }))}
-        selectedValues={[]}
+
         onSelect={startAnalysis}
         onClose={() => setIsChoosing(false)}
       />

@@ -2,25 +2,20 @@ import type { AnalysisHeadline } from '@deck/contract/analyses'
 import { Trans, useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { CardFace, Column, GRADE_COLORS, GradeBadge, Row, spacing, Text } from '../../../ui/index.ts'
-import { useCatalogue } from '../../catalogue/use-catalogue.ts'
-
-function FeaturedCard({ cardId, width }: { cardId: string; width: number }) {
-  const { findCard, findPrinting } = useCatalogue()
-  return <CardFace size="small" width={width} cardId={cardId} card={findCard(cardId)} printing={findPrinting(cardId)} />
-}
+import { Column, GRADE_COLORS, GradeBadge, Row, spacing, Text } from '../../../ui/index.ts'
+import { PrintingFace } from '../../cards/PrintingFace.tsx'
 
 export function FeaturedCards({ cardIds: [frontCardId, backCardId] }: { cardIds: string[] }) {
   return (
     <View style={styles.cards} aria-hidden>
       {backCardId && (
         <View style={styles.backCard}>
-          <FeaturedCard cardId={backCardId} width={70} />
+          <PrintingFace size="small" cardId={backCardId} width={70} />
         </View>
       )}
       {frontCardId && (
         <View style={styles.frontCard}>
-          <FeaturedCard cardId={frontCardId} width={88} />
+          <PrintingFace size="small" cardId={frontCardId} width={88} />
         </View>
       )}
     </View>

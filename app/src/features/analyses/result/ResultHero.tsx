@@ -3,7 +3,7 @@ import { formatFinding, GRADES, MIN_SCORE_BY_GRADE, type Grade } from '@deck/dom
 import Info from 'lucide-react-native/icons/info'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, useWindowDimensions } from 'react-native'
+import { Animated } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
 import {
   Column,
@@ -19,6 +19,7 @@ import {
   Text,
   useAnimatedValue,
   useCountUp,
+  useIsCompact,
   useReducedMotion,
 } from '../../../ui/index.ts'
 import { ScoreRing } from '../ScoreRing.tsx'
@@ -26,8 +27,6 @@ import { useFindingLocale } from '../use-finding-locale.ts'
 import { RangeBar } from './RangeBar.tsx'
 
 const MAX_SCORE = 100
-/** Below this window width, the badge and the ring shrink so that the grade name fits between them. */
-const COMPACT_BREAKPOINT = 390
 
 function AnimatedGradeBadge({ grade, size }: { grade: Grade; size: number }) {
   const entrance = useAnimatedValue(0)
@@ -62,7 +61,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
   const { t } = useTranslation('analyses')
   const { formatPercent } = useFormat()
   const locale = useFindingLocale()
-  const isCompact = useWindowDimensions().width < COMPACT_BREAKPOINT
+  const isCompact = useIsCompact()
   const color = GRADE_COLORS[grade].light
   const nextGrade = GRADES[GRADES.indexOf(grade) + 1]
 

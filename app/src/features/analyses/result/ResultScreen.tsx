@@ -77,7 +77,6 @@ export function ResultScreen({ analysis, result }: ResultProps) {
   const { formatPercent, formatRelativeTime } = useFormat()
   const [isHeroHidden, setIsHeroHidden] = useState(false)
   const [isSharing, setIsSharing] = useState(false)
-  const shareAction = { icon: Share, label: t('exchange:scoreCard.share'), onPress: () => setIsSharing(true) }
   const { grade, score, winRate } = result
   const subtitle = isHeroHidden
     ? t('result.summary', { grade: t(`grades.${grade}`), score, winRate: formatPercent(winRate) })
@@ -89,10 +88,16 @@ export function ResultScreen({ analysis, result }: ResultProps) {
         <BackHeader title={analysis.deckName} subtitle={subtitle}>
           <UsageCounter />
           <IconButton icon={History} label={t('history.title')} onPress={() => openAnalysisHistory(analysis.deckId)} />
-          <IconButton {...shareAction} />
         </BackHeader>
       }
-      footer={<Button variant="neutral" {...shareAction} />}
+      footer={
+        <Button
+          variant="neutral"
+          icon={Share}
+          label={t('exchange:scoreCard.share')}
+          onPress={() => setIsSharing(true)}
+        />
+      }
       onScroll={({ nativeEvent }) => setIsHeroHidden(nativeEvent.contentOffset.y > HERO_HIDDEN_OFFSET)}
     >
       <ResultContent analysis={analysis} result={result} />

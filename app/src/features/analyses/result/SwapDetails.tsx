@@ -4,11 +4,14 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import { Trans, useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { Button, Column, EnergyPip, Icon, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import { Button, Column, EnergyPip, Icon, Row, spacing, Tag, Text, useIsCompact } from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { CardAvailability } from '../../trades/radar/CardAvailability.tsx'
 import { useFindingLocale } from '../use-finding-locale.ts'
+
+/** About four lines beside the cards. */
+const MAX_SHORT_REASON_LENGTH = 100
 
 interface SwapDetailsProps {
   swap: Recommendation
@@ -68,13 +71,15 @@ export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, o
   const { formatList } = useFormat()
   const { getCardName } = useFindingLocale()
   const catalogue = useCatalogue()
+  const isReasonBesideCards = !useIsCompact() && reason.length <= MAX_SHORT_REASON_LENGTH
+  const reasonText = <Text color="text2">{reason}</Text>
   const changeGroups = groupChanges(swap)
   const countAfterSwap = (cardId: string) =>
     countCopies(analysedCards, cardId, catalogue) + swap.changes.filter(({ add }) => add === cardId).length
 
   return (
     <Column gap={spacing.md}>
-      <Row gap={spacing.md} align="flex-start">
+      <Row gap={spacing.md} align={isReasonBesideCards ? 'flex-start' : 'center'}>
         <Column gap={spacing.sm} align="center">
           {changeGroups.map(({ key, remove, add, count }) => (
             <Row key={key} gap={2}>
@@ -93,9 +98,10 @@ export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, o
         </Column>
         <Column grow gap={2}>
           <SwapGain swap={swap} />
-          <Text color="text2">{reason}</Text>
+          {isReasonBesideCards && reasonText}
         </Column>
       </Row>
+      {!isReasonBesideCards && reasonText}
       <Row>
         <Column grow gap={2}>
           {changeGroups.map(({ key, remove, add, count }) => (

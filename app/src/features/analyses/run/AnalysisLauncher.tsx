@@ -23,7 +23,7 @@ interface AnalysisLauncherProps {
 }
 
 function PolledProgress({ id }: { id: string }) {
-  return <RunProgress analysis={useAnalysis(id).data} />
+  return <RunProgress analysis={useAnalysis(id).analysis} />
 }
 
 /** Starts an analysis of `deck` on mount, unless the quota is used up or the same answer already exists. */

@@ -17,11 +17,17 @@ function useSaveStatus(deckId: string) {
   return record.isPending ? 'savedOnDevice' : 'saved'
 }
 
+/** Separate from the header, which then does not render on every edit. */
+function ShareButton() {
+  return <ShareDeckButton deck={useBuilderState((state) => state.content)} />
+}
+
 export function BuilderHeader({ onSave }: { onSave: SaveDeck }) {
   const { t } = useTranslation(['decks', 'common'])
   const { renameDeck } = useBuilder()
   const deckId = useBuilderState((state) => state.deckId)
-  const content = useBuilderState((state) => state.content)
+  const name = useBuilderState((state) => state.content.name)
+  const isEmpty = useBuilderState((state) => state.content.cards.length === 0)
   const saveStatus = useSaveStatus(deckId)
   const [isRenaming, setIsRenaming] = useState(false)
 
@@ -33,21 +39,16 @@ export function BuilderHeader({ onSave }: { onSave: SaveDeck }) {
   return (
     <>
       <BackHeader
-        title={content.name}
+        title={name}
         subtitle={t(`builder.status.${saveStatus}`)}
         titleHint={t('builder.rename')}
         onTitlePress={() => setIsRenaming(true)}
       >
-        <IconButton
-          icon={Radar}
-          label={t('builder.radar')}
-          disabled={content.cards.length === 0}
-          onPress={saveAndOpenRadar}
-        />
-        <ShareDeckButton deck={content} />
+        <IconButton icon={Radar} label={t('builder.radar')} disabled={isEmpty} onPress={saveAndOpenRadar} />
+        <ShareButton />
         <Button variant="text" label={t('common:actions.save')} disabled={saveStatus !== 'unsaved'} onPress={onSave} />
       </BackHeader>
-      {isRenaming && <RenameSheet name={content.name} onRename={renameDeck} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && <RenameSheet name={name} onRename={renameDeck} onClose={() => setIsRenaming(false)} />}
     </>
   )
 }

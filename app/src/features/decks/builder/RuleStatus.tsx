@@ -4,9 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native'
-import { useCardName } from '../../../i18n/index.ts'
 import { playHaptic, Tag, useShake } from '../../../ui/index.ts'
-import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useDeckProblemMessage } from '../use-deck-messages.ts'
 import { useBuilder, useBuilderState, type EditRefusal } from './builder-store.ts'
 
@@ -14,13 +13,11 @@ const REFUSAL_DISPLAY_MS = 3000
 
 function useRefusalMessage(): (refusal: EditRefusal) => string {
   const { t } = useTranslation('decks')
-  const catalogue = useCatalogue()
-  const getCardName = useCardName()
+  const getPrintingName = usePrintingName()
   return (refusal) => {
     if (refusal.rule === 'energy_limit') return t('problems.energyLimit', { limit: MAX_ENERGY_TYPES })
     if (refusal.rule === 'deck_full') return t('problems.deckFull', { deckSize: DECK_SIZE })
-    const card = catalogue.findCard(refusal.cardId)
-    return t('problems.tooManyCopies', { limit: MAX_COPIES_PER_NAME, name: card ? getCardName(card) : refusal.cardId })
+    return t('problems.tooManyCopies', { limit: MAX_COPIES_PER_NAME, name: getPrintingName(refusal.cardId) })
   }
 }
 

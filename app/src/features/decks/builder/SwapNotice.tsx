@@ -1,16 +1,15 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useCardName, useFormat } from '../../../i18n/index.ts'
+import { useFormat } from '../../../i18n/index.ts'
 import { Notice } from '../../../ui/index.ts'
-import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useBuilderState } from './builder-store.ts'
 
 export const SwapNotice = memo(function SwapNotice() {
   const { t } = useTranslation(['decks', 'cards'])
   const { formatList } = useFormat()
-  const catalogue = useCatalogue()
-  const getCardName = useCardName()
+  const getPrintingName = usePrintingName()
   const swap = useBuilderState((state) => state.swap)
   if (!swap) return null
   if (!swap.isApplied) return <Notice tone="warn" message={t('swap.outOfDate')} />
@@ -18,8 +17,7 @@ export const SwapNotice = memo(function SwapNotice() {
   /** Names each card once, with its count: `2× Potion`. */
   function formatCards(cardIds: string[]): string {
     const labels = [...new Set(cardIds)].map((cardId) => {
-      const card = catalogue.findCard(cardId)
-      const name = card ? getCardName(card) : cardId
+      const name = getPrintingName(cardId)
       const copyCount = cardIds.filter((id) => id === cardId).length
       return copyCount > 1 ? t('swap.copies', { copyCount, name }) : name
     })

@@ -2,7 +2,8 @@ import { countCopies, sortEntriesForDisplay, type DeckEntry } from '@deck/domain
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { CardFace, createStyles, getCardHeight, radii, spacing, Text } from '../../../ui/index.ts'
+import { createStyles, getCardHeight, radii, spacing, Text } from '../../../ui/index.ts'
+import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useBuilderState } from './builder-store.ts'
 import { useCardEdits } from './use-card-edits.ts'
@@ -12,16 +13,14 @@ const CARD_WIDTH = 65
 const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntry & { isSwappedIn: boolean }) {
   const { t } = useTranslation('decks')
   const styles = useStyles()
-  const catalogue = useCatalogue()
   const { removeCard, openCardDetail } = useCardEdits()
   return (
     <View>
-      <CardFace
+      <PrintingFace
         size="small"
         width={CARD_WIDTH}
         cardId={cardId}
-        card={catalogue.findCard(cardId)}
-        printing={catalogue.findPrinting(cardId)}
+
         copies={count}
         onPress={removeCard}
         onLongPress={openCardDetail}

@@ -1,8 +1,8 @@
 import { getSetCode } from '@deck/domain/cards'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useCardName } from '../../../i18n/index.ts'
 import { CardToken, ListPanel, ListRow, OptionSheet } from '../../../ui/index.ts'
+import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 
 interface CardChooserProps {
@@ -15,10 +15,10 @@ interface CardChooserProps {
 export function CardChooser({ candidates, selectedId, onSelect }: CardChooserProps) {
   const { t } = useTranslation(['exchange', 'cards'])
   const catalogue = useCatalogue()
-  const getCardName = useCardName()
+  const getPrintingName = usePrintingName()
   const [isOpen, setIsOpen] = useState(false)
   const selectedCard = catalogue.findCard(selectedId)
-  const title = t('import.whichCard', { name: selectedCard ? getCardName(selectedCard) : selectedId })
+  const title = t('import.whichCard', { name: getPrintingName(selectedId) })
 
   function describeCard(cardId: string): string {
     const card = catalogue.findCard(cardId)
@@ -54,7 +54,7 @@ export function CardChooser({ candidates, selectedId, onSelect }: CardChooserPro
         visible={isOpen}
         title={title}
         options={options}
-        selectedValues={[selectedId]}
+        selectedValue={selectedId}
         onSelect={onSelect}
         onClose={() => setIsOpen(false)}
       />

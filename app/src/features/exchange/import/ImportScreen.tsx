@@ -1,8 +1,8 @@
-import { getCardsByNameKey } from '@deck/domain/cards'
 import { createEmptyReading } from '@deck/domain/exchange'
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHeader, Button, Screen } from '../../../ui/index.ts'
+import { useCardIndexing } from '../../catalogue/use-card-indexing.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { ImportPreview } from './ImportPreview.tsx'
 import { ImportSources } from './ImportSources.tsx'
@@ -10,8 +10,6 @@ import { ImportTextField } from './ImportTextField.tsx'
 import { readPreview } from './read-preview.ts'
 import { useDeckImport } from './use-deck-import.ts'
 
-/** Longer than the screen's opening transition. */
-const INDEX_BUILD_DELAY_MS = 400
 const EMPTY_READING = createEmptyReading('text_list')
 
 function ImportForm({ initialText, onReset }: { initialText: string; onReset(): void }) {
@@ -47,11 +45,7 @@ function ImportForm({ initialText, onReset }: { initialText: string; onReset(): 
 
 /** `linkedText` is the code or list of the deep link that opened the screen. */
 export function ImportScreen({ linkedText }: { linkedText: string }) {
-  const catalogue = useCatalogue()
-  useEffect(() => {
-    const timer = setTimeout(() => getCardsByNameKey(catalogue), INDEX_BUILD_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [catalogue])
+  useCardIndexing()
 
   // A new key discards the text together with the choices, name and energy that belong to it.
   const [resetCount, setResetCount] = useState(0)

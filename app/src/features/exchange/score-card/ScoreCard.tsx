@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
 import { useProfile } from '../../../services/session.ts'
-import { Avatar, CardFace, FaceText, GRADE_COLORS, GradeBadge, PipStrip } from '../../../ui/index.ts'
+import { Avatar, FaceText, GRADE_COLORS, GradeBadge, PipStrip } from '../../../ui/index.ts'
+import { EVEN_WIN_RATE } from '../../analyses/result/win-rate-scale.ts'
+import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { QrCode } from '../share/QrCode.tsx'
 import { createScoreCardLayout, type ScoreCardLayout } from './score-card-layout.ts'
 import { ScoreCardBackground } from './ScoreCardBackground.tsx'
 
-const EVEN_WIN_RATE = 50
 /** In UTF-8 bytes, so that wide Japanese characters count for more than Latin ones. */
 const MAX_SHORT_NAME_BYTES = 14
 /** Each energy pip after the first takes the width of this many bytes of the name. */
@@ -75,7 +76,6 @@ function Figures({ result: { score, winRate, range }, layout: { styles } }: Part
 }
 
 function FeaturedCards({ result: { featuredCardIds }, layout: { styles, scaleLength } }: PartProps) {
-  const catalogue = useCatalogue()
   const [mainCardId, leftCardId, rightCardId] = featuredCardIds
   const isPair = featuredCardIds.length === 2
   const slots = [
@@ -88,13 +88,7 @@ function FeaturedCards({ result: { featuredCardIds }, layout: { styles, scaleLen
       {slots.map(({ cardId, style }) =>
         cardId ? (
           <View key={cardId} style={style}>
-            <CardFace
-              size="medium"
-              width={scaleLength(FACE_WIDTH)}
-              cardId={cardId}
-              card={catalogue.findCard(cardId)}
-              printing={catalogue.findPrinting(cardId)}
-            />
+            <PrintingFace size="medium" width={scaleLength(FACE_WIDTH)} cardId={cardId} />
           </View>
         ) : null,
       )}

@@ -3,7 +3,6 @@ import { MAX_LISTING_QUANTITY, MAX_LISTINGS, type ListingKind } from '@deck/doma
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import {
   Button,
   Column,
@@ -87,7 +86,7 @@ export function ListingList({ kind }: { kind: ListingKind }) {
       renderItem={(listing) => <ListingPanel {...listing} />}
       estimatedItemHeight={125}
       header={
-        <Text variant="caption" color="text3" style={styles.usage}>
+        <Text variant="caption" color="text3">
           {t('listings.usage', { usedCount: query.data?.length, limit: MAX_LISTINGS })}
         </Text>
       }
@@ -99,5 +98,3 @@ export function ListingList({ kind }: { kind: ListingKind }) {
     />
   )
 }
-
-const styles = StyleSheet.create({ usage: { paddingBottom: spacing.sm } })

@@ -51,7 +51,7 @@ function MatchPanel({ match, isPrimary }: { match: Match; isPrimary: boolean }) 
             onPress={() => openPropose(match)}
           />
         </TraderRow>
-        <Row gap={spacing.md} align="flex-end" wrap>
+        <Row align="flex-end" wrap>
           <CardSwap give={match.give} get={match.get} size="small" />
           <MatchFacts {...match.get} />
         </Row>
@@ -79,7 +79,7 @@ function renderMatch(match: Match, index: number) {
 const useStyles = createStyles(({ colors }) => ({
   facts: {
     flex: 1,
-    minWidth: 116,
+    minWidth: 104,
     minHeight: 91,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,

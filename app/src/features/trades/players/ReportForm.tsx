@@ -6,8 +6,7 @@ import {
 } from '@deck/contract/player-safety'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Column, TextField } from '../../../ui/index.ts'
-import { RadioRow } from '../RadioRow.tsx'
+import { Button, Column, OptionRow, TextField } from '../../../ui/index.ts'
 import { useTradeMutation } from '../trade-mutations.ts'
 
 export function ReportForm({ playerId, onSent }: { playerId: string; onSent(): void }) {
@@ -25,7 +24,7 @@ export function ReportForm({ playerId, onSent }: { playerId: string; onSent(): v
     <>
       <Column role="radiogroup" aria-label={t('player.reason')}>
         {REPORT_REASONS.map((option) => (
-          <RadioRow
+          <OptionRow
             key={option}
             title={t(`player.reasons.${option}`)}
             checked={option === reason}

@@ -2,13 +2,12 @@ import type { OfferDetail } from '@deck/contract/trades'
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CardToken, ListPanel, Notice, RarityMark, Row, Section, Text } from '../../../ui/index.ts'
+import { CardToken, ListPanel, Notice, OptionRow, RarityMark, Row, Section, Text } from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useCollection } from '../../collection/use-collection.ts'
 import { ListingSheet } from '../listings/ListingSheet.tsx'
-import { RadioRow } from '../RadioRow.tsx'
 import type { GiveOption } from './give-options.ts'
 
 function OptionFacts({ cardId, language, problem, matchesWant }: GiveOption) {
@@ -70,7 +69,7 @@ export function GiveChooser({ offer, options, selectedOption, onSelect }: GiveCh
         {options.length > 0 && (
           <ListPanel role="radiogroup" aria-label={t('propose.yourOffers')}>
             {options.map((option) => (
-              <RadioRow
+              <OptionRow
                 key={option.listingId}
                 leading={<CardToken card={catalogue.findCard(option.cardId)} size={36} />}
                 title={getPrintingName(option.cardId)}

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { Avatar, Button, Column, MIN_TARGET_SIZE, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import { Avatar, Button, Column, MIN_TARGET_SIZE, Row, spacing, Tag, Text, useIsCompact } from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -79,10 +79,21 @@ function MissingCardAction({
   onWant(): void
 }) {
   const { t } = useTranslation('trades')
+  const isCompact = useIsCompact()
   if (offers?.playerCount)
-    return <Button variant="tonal" label={t('radar.offers')} onPress={() => openCardOffers(cardId)} />
+    return (
+      <Button style={styles.action} variant="tonal" label={t('radar.offers')} onPress={() => openCardOffers(cardId)} />
+    )
   if (hasWant) return <Tag icon={Check} label={t('radar.inWants')} />
-  return cheapestPrintingId ? <Button variant="neutral" icon={Plus} label={t('radar.want')} onPress={onWant} /> : null
+  return cheapestPrintingId ? (
+    <Button
+      style={styles.action}
+      variant="neutral"
+      icon={isCompact ? undefined : Plus}
+      label={t('radar.want')}
+      onPress={onWant}
+    />
+  ) : null
 }
 
 interface MissingCardRowProps {
@@ -96,7 +107,7 @@ export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProp
   const getPrintingName = usePrintingName()
   const { cardId, count, cheapestPrintingId, isUntradable, offers } = card
   return (
-    <Row gap={spacing.md} style={styles.row} testID="missing-card">
+    <Row gap={10} style={styles.row} testID="missing-card">
       <PrintingFace cardId={cheapestPrintingId ?? cardId} size="small" onPress={onCardPress} />
       <Column grow gap={2}>
         <Text variant="row">
@@ -112,6 +123,7 @@ export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProp
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
+  action: { paddingHorizontal: spacing.md },
   traders: { minHeight: MIN_TARGET_SIZE },
   traderName: { flex: 1, marginLeft: spacing.xs },
 })

@@ -56,7 +56,7 @@ export function Radar({ initialDeckId }: { initialDeckId?: string }) {
         visible={isChoosingDeck}
         title={t('radar.chooseDeck')}
         options={decks.map(({ id, name }) => ({ value: id, label: name }))}
-        selectedValues={deck ? [deck.id] : []}
+        selectedValue={deck?.id}
         onSelect={setDeckId}
         onClose={() => setIsChoosingDeck(false)}
       />
