@@ -13,6 +13,9 @@ const MIN_GAMES_PER_TASK = 64
 const MAX_GAMES_PER_TASK = 2048
 const TASKS_PER_THREAD = 16
 
+/** A thread keeps about 30 MB alive. Without limits, V8 lets garbage grow to several times that before it collects. */
+const THREAD_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 112 }
+
 export interface SeriesRequest {
   catalogue: Catalogue
   series: readonly Series[]
@@ -69,6 +72,7 @@ export function createGamePool({ threadCount = availableParallelism() }: { threa
     ...getThreadEntry(),
     // An inherited `--import tsx` would start a loader that the bundle does not need.
     execArgv: [],
+    resourceLimits: THREAD_RESOURCE_LIMITS,
     minThreads: threadCount,
     maxThreads: threadCount,
   })
