@@ -7,7 +7,7 @@ import { Trainer } from './trainer.ts'
 
 const UNIT_COUNT = 3 * UNIT_BLOCK_SIZE
 /** Of the first round. It falls linearly over the rounds. */
-const LEARNING_RATE = 0.0015
+const LEARNING_RATE = 0.001
 const GAMES_PER_PAIR = 2
 const BUFFER_ROUND_COUNT = 30
 const TYPICAL_POSITIONS_PER_GAME = 10

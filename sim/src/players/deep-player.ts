@@ -15,13 +15,13 @@ import { StandardPlayer } from './standard-player.ts'
 const ROLLOUT_TURN_COUNT = 2
 /** For each turn, so that an earlier win and a later loss are preferred. */
 const DISCOUNT = 0.995
-const SAMPLES_PER_ROUND = 4
-const MAX_ROLLOUTS_PER_DECISION = 400
+const SAMPLES_PER_ROUND = 8
+const MAX_ROLLOUTS_PER_DECISION = 800
 /** Stands in for the spread of values until the samples show it. It counts as one sample. */
-const PRIOR_DEVIATION = 0.05
+const PRIOR_DEVIATION = 0.08
 /** An action is dropped when it is this many standard errors short of beating the leader by `MIN_GAIN`. */
-const DROP_THRESHOLD = 1.3
-const MIN_GAIN = 0.01
+const DROP_THRESHOLD = 1.6
+const MIN_GAIN = 0.008
 /** The standard errors by which an action must beat the choice of `standard` to replace it. */
 const SWITCH_THRESHOLD = 0.7
 

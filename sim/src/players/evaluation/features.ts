@@ -135,7 +135,6 @@ export function writeBenchFeatures(features: FeatureInputs, game: Game, side: Si
 export function writeTeamFeatures(features: FeatureInputs, game: Game, side: SideOutlook, other: SideOutlook): void {
   const { active, reserve } = other
   const { weaknessMask } = (reserve !== null && reserve.potential > active.potential ? reserve : active).card
-  let evolutionSlots = 0
   let spareEnergy = 0
   let stageCount = 0
   let bestDamageInTwo = 0
@@ -146,7 +145,6 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
   let unblockedPower = 0
   for (let rest = game.getPokemonMask(side.player); rest !== 0; rest &= rest - 1) {
     const outlook = side.getOutlook(getLowestBit(rest))
-    evolutionSlots |= outlook.evolutionSlots
     spareEnergy += Math.min(3, outlook.energy - outlook.usefulEnergy)
     stageCount += outlook.card.stage
     bestDamageInTwo = Math.max(bestDamageInTwo, outlook.damageByTurns[2]!)
@@ -166,7 +164,7 @@ export function writeTeamFeatures(features: FeatureInputs, game: Game, side: Sid
   features.set(Feature.weaknessPower, weaknessPower)
   features.set(Feature.blockedPower, blockedPower)
   features.set(Feature.unblockedPower, unblockedPower)
-  features.set(Feature.playableEvolutions, side.odds.countExpected(evolutionSlots))
+  features.set(Feature.playableEvolutions, side.odds.countExpected(side.evolutionSlots))
   features.set(Feature.benchSupport, side.benchSupport)
   features.set(Feature.idleSupport, side.idleSupport)
   features.set(Feature.supportDamage, side.supportDamage)

@@ -27,6 +27,8 @@ export interface EnergySupply {
   perTurn: number
   /** Before the next attack. */
   nextTurn: number
+  /** The chance of one more before the next attack, from a card that is not yet in play or at hand. */
+  extraChance: number
 }
 
 /** Returns an integer that determines which costs `pokemon` can pay, or `NONE` if no small one does. */
@@ -42,7 +44,6 @@ function getEnergyKey(game: Game, pokemon: PokemonIndex): number {
 export class PokemonOutlook {
   readonly pokemon: PokemonIndex
   card: CompiledCard
-  evolutionSlots = 0
   hp = 0
   maxHp = 0
   points = 0
@@ -57,10 +58,10 @@ export class PokemonOutlook {
   /** The best attack that its top card can use in its owner's next turn. */
   nextAttack: AttackProfile | null = null
   nextDamage = 0
-  /** The same for an Evolution, and the chance of having that Evolution in time. */
-  evolvedAttack: AttackProfile | null = null
-  evolvedDamage = 0
-  evolvedChance = 0
+  /** A stronger attack that needs an Evolution or extra Energy, and the chance of having that in time. */
+  uncertainAttack: AttackProfile | null = null
+  uncertainDamage = 0
+  uncertainChance = 0
   /** The chance that it can evolve next turn, and what it can expect to gain by evolving. */
   evolutionChance = 0
   expectedHpGain = 0
@@ -83,7 +84,7 @@ export class PokemonOutlook {
     this.maxHp = getMaxHp(game, pokemon)
     this.hp = this.maxHp - game.getDamage(pokemon)
     this.energy = game.getEnergyTotal(pokemon)
-    const supplyKey = supply.zoneType | (supply.perTurn << 4) | (supply.nextTurn << 9)
+    const supplyKey = supply.zoneType | (supply.perTurn << 4) | (supply.nextTurn << 9) | (supply.extraChance << 14)
     const ruleKey = (isFirstTurn(game) ? 1 : 0) | (odds.canPlayItems ? 2 : 0)
     const pokemonKey = game.getTopCardIndex(pokemon) | (ruleKey << 6) | (supplyKey << 8)
     const energyKey = profile.hasVariableDamage ? NONE : getEnergyKey(game, pokemon)
@@ -101,12 +102,11 @@ export class PokemonOutlook {
   private updateAttacks(game: Game, profile: DeckCardProfile, odds: HandOdds, supply: EnergySupply): void {
     this.card = game.getTopCard(this.pokemon)
     this.points = this.card.points
-    this.evolutionSlots = profile.evolutionSlots
     this.usefulEnergy = Math.min(this.energy, profile.energyNeed)
     for (let turnCount = 0; turnCount <= HORIZON; turnCount++) this.damageByTurns[turnCount] = 0
-    this.potential = this.missingEnergy = this.nextDamage = this.evolvedDamage = this.evolvedChance = 0
+    this.potential = this.missingEnergy = this.nextDamage = this.uncertainDamage = this.uncertainChance = 0
     this.evolutionChance = this.expectedHpGain = this.expectedSupport = 0
-    this.nextAttack = this.evolvedAttack = null
+    this.nextAttack = this.uncertainAttack = null
 
     const { goals, evolutions } = profile
     for (let index = 0; index < goals.length; index++) this.addOwnGoal(game, goals[index]!, supply)
@@ -129,6 +129,8 @@ export class PokemonOutlook {
       this.nextAttack = attack
       this.nextDamage = damage
     }
+    if (firstTurn > 1 && missingCount <= supply.nextTurn + 2)
+      this.addUncertainAttack(attack, damage, supply.extraChance)
   }
 
   private addEvolution(game: Game, path: EvolutionPath, evolvesItself: boolean, odds: HandOdds, supply: EnergySupply) {
@@ -158,13 +160,18 @@ export class PokemonOutlook {
         if (gain > 0) this.damageByTurns[turnCount]! += scaleByChance(gain, turnCount <= 1 ? nextChance : laterChance)
       }
       this.raisePotential(damage + attack.effectWorth, missingCount, meanChance)
-      const gain = (damage - this.nextDamage) * nextChance
-      if (firstTurn <= 1 && gain > (this.evolvedDamage - this.nextDamage) * this.evolvedChance) {
-        this.evolvedAttack = attack
-        this.evolvedDamage = damage
-        this.evolvedChance = nextChance
-      }
+      if (firstTurn <= 1) this.addUncertainAttack(attack, damage, nextChance)
+      else if (missingCount <= supply.nextTurn + 2)
+        this.addUncertainAttack(attack, damage, scaleByChance(nextChance, supply.extraChance))
     }
+  }
+
+  private addUncertainAttack(attack: AttackProfile, damage: number, chance: number): void {
+    const bestGain = Math.max(0, (this.uncertainDamage - this.nextDamage) * this.uncertainChance)
+    if ((damage - this.nextDamage) * chance <= bestGain) return
+    this.uncertainAttack = attack
+    this.uncertainDamage = damage
+    this.uncertainChance = chance
   }
 
   private raisePotential(power: number, missingCount: number, chance: number): void {
@@ -192,10 +199,15 @@ export class PokemonOutlook {
   }
 
   /** Damage that depends on the board is estimated with the Energy that the Pokémon will have by then. */
-  private estimateDamage(game: Game, attack: AttackProfile, missingCount: number, { zoneType }: EnergySupply): number {
+  private estimateDamage(
+    game: Game,
+    attack: AttackProfile,
+    missingCount: number,
+    { zoneType, nextTurn }: EnergySupply,
+  ): number {
     if (attack.getDamage === null) return attack.damage
     const { pokemon } = this
-    const addedCount = Math.max(1, missingCount)
+    const addedCount = Math.max(1 + nextTurn, missingCount)
     game.addEnergy(pokemon, zoneType, addedCount)
     const damage = attack.getDamage(game, createContext(game.getTopCardIndex(pokemon), pokemon, pokemon))
     game.addEnergy(pokemon, zoneType, -addedCount)

@@ -41,9 +41,11 @@ export class SideOutlook {
   servedMask = 0
   /** A Pokémon whose Ability prevents the damage of some attackers, or `NONE`. */
   blocker: PokemonIndex = NONE
+  /** The cards that its Pokémon in play can evolve into. */
+  evolutionSlots = 0
   private chargerMask = 0
   private readonly outlooks: readonly PokemonOutlook[]
-  private readonly supply: EnergySupply = { zoneType: 0, perTurn: 0, nextTurn: 0 }
+  private readonly supply: EnergySupply = { zoneType: 0, perTurn: 0, nextTurn: 0, extraChance: 0 }
 
   constructor(player: number, deck: CompiledDeck, profiles: readonly DeckCardProfile[]) {
     this.player = player
@@ -85,12 +87,13 @@ export class SideOutlook {
   private updateSupport(game: Game, active: PokemonIndex): void {
     this.supportDamage = this.supportBenchDamage = this.supportHealing = this.supportCharge = this.supportDraw = 0
     this.supportSwitches = this.counterDamage = this.activeSupport = this.benchSupport = this.idleSupport = 0
-    this.servedMask = this.chargerMask = 0
+    this.servedMask = this.chargerMask = this.evolutionSlots = 0
     this.blocker = NONE
     for (let rest = game.getPokemonMask(this.player); rest !== 0; rest &= rest - 1) {
       const pokemon = getLowestBit(rest)
       const card = game.getTopCardIndex(pokemon)
       const { support } = this.profiles[card]!.card
+      this.evolutionSlots |= this.profiles[card]!.evolutionSlots
       if (support !== null && (game.withoutAbilityMask & (1 << pokemon)) === 0) {
         if (support.preventsDamage) this.blocker = pokemon
         if (!this.addSupport(game, card, pokemon, active)) this.idleSupport += support.worth
@@ -124,6 +127,10 @@ export class SideOutlook {
   private updateSupply(game: Game, pokemon: PokemonIndex): void {
     const { supply, odds } = this
     supply.perTurn = supply.nextTurn = 0
+    const { chargerSlots } = this.profiles[game.getTopCardIndex(pokemon)]!
+    const trainerGroups = odds.groupSlots[Role.EnergyMove]! | (odds.groupSlots[Role.Charge]! & ~odds.knownSlots)
+    // Such a card often has a further condition.
+    supply.extraChance = (3 * odds.getChance(chargerSlots & (trainerGroups | this.evolutionSlots), 0)) >> 2
     const trainerSlots = odds.knownSlots & odds.groupSlots[Role.Charge]!
     if ((this.chargerMask | trainerSlots) === 0) return
     const slotBit = getCardBit(game.getTopCardIndex(pokemon))

@@ -106,7 +106,7 @@ export class Threat {
     return Math.max(effectChance, shortfall === 1 ? (CERTAIN + aidChance) >> 1 : (3 * aidChance) >> 2)
   }
 
-  /** Sets `hitDamage` and `hitKnockOutChance` for the best next attack of `attacker`, evolved or not. */
+  /** Sets `hitDamage` and `hitKnockOutChance` for the best next attack of `attacker`, certain or not. */
   private estimateHit(
     game: Game,
     attacker: PokemonOutlook,
@@ -115,15 +115,15 @@ export class Threat {
     attackChance: number,
     boostChance: number,
   ): void {
-    const { pokemon, nextAttack, evolvedAttack } = attacker
+    const { pokemon, nextAttack, uncertainAttack } = attacker
     this.hitDamage = this.hitKnockOutChance = 0
     if (nextAttack !== null && !hasStat(game, pokemon, Stat.cannotAttack, pokemon, nextAttack.nameId)) {
       const damage = modifyDamage(game, pokemon, defender, nextAttack.nameId, attacker.nextDamage)
       this.raiseHit(nextAttack, damage, remainingHp, attackChance, boostChance)
     }
-    if (evolvedAttack !== null) {
-      const damage = modifyDamage(game, pokemon, defender, evolvedAttack.nameId, attacker.evolvedDamage)
-      this.raiseHit(evolvedAttack, damage, remainingHp, attacker.evolvedChance, boostChance)
+    if (uncertainAttack !== null) {
+      const damage = modifyDamage(game, pokemon, defender, uncertainAttack.nameId, attacker.uncertainDamage)
+      this.raiseHit(uncertainAttack, damage, remainingHp, attacker.uncertainChance, boostChance)
     }
     if (this.hitDamage === 0) return
     const hitChance = getHitChance(game, defender, pokemon)
@@ -150,7 +150,7 @@ export class Threat {
       const { hp, maxHp, points } = defenders.getOutlook(getLowestBit(rest))
       lowestPoints = Math.min(lowestPoints, hp <= gustDamage ? points : 0)
       if (hp <= snipeDamage) this.addBenchTarget(points, CERTAIN, neededPoints)
-      else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0))
+      else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0 || attackers.deck.gustsUndamaged))
         this.addBenchTarget(points, attackers.odds.getRoleChance(Role.Gust), neededPoints)
     }
     // After a forced switch, the defender promotes the Pokémon that costs them least.

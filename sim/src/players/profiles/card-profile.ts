@@ -9,7 +9,7 @@ import {
   type Query,
 } from '../../engine/compiled-card.ts'
 import { toEnergyIndex } from '../../engine/indices.ts'
-import { allOf, type Clause, type Condition, type TriggerEvent } from '../../language/index.ts'
+import { allOf, type Clause, type Condition, type Step, type TriggerEvent } from '../../language/index.ts'
 import { estimateAttackDamage, type DamageEstimate } from './attack-estimate.ts'
 import {
   addPassiveTraits,
@@ -122,6 +122,8 @@ export interface CardProfile {
   recyclesEnergy: boolean
   selfDamage: number
   needsActiveSpot: boolean
+  /** Whether it can switch in an opponent's Pokémon that has no damage. */
+  gustsUndamaged: boolean
   triggersWhenBenched: boolean
   triggersOnAttachment: boolean
   support: SupportProfile | null
@@ -140,8 +142,8 @@ function addExtraEnergy(cost: CompiledCost, condition: Condition): CompiledCost 
   return { ...cost, types, counts }
 }
 
-function mentionsAny({ steps }: CompiledAttack, terms: readonly string[]): boolean {
-  const script = JSON.stringify(steps)
+function mentionsAny(parts: readonly (Step | Clause)[], terms: readonly string[]): boolean {
+  const script = JSON.stringify(parts)
   return terms.some((term) => script.includes(`"${term}"`))
 }
 
@@ -164,7 +166,7 @@ function createAttackProfile(attack: CompiledAttack, cost: CompiledCost, assumed
     benchDamage: Math.round(traits.benchDamage),
     effectDamage: Math.round(traits.conditionDamage + traits.activeDamage),
     evolves: traits.evolution > 0,
-    countsEnergy: getDamage !== null && mentionsAny(attack, ['energyCount', 'energyTypeCount', 'previousResult']),
+    countsEnergy: getDamage !== null && mentionsAny(attack.steps, ['energyCount', 'energyTypeCount', 'previousResult']),
   }
 }
 
@@ -233,8 +235,8 @@ function createCardProfile(card: CompiledCard): CardProfile {
   return {
     attacks: card.attacks.flatMap(createAttackProfiles),
     hasCostlyAttack: card.attacks.some(isCostly),
-    countsTools: card.attacks.some((attack) => mentionsAny(attack, ['tool', 'tools'])),
-    countsPokemon: card.attacks.some((attack) => mentionsAny(attack, ['pokemonCount'])),
+    countsTools: card.attacks.some((attack) => mentionsAny(attack.steps, ['tool', 'tools'])),
+    countsPokemon: card.attacks.some((attack) => mentionsAny(attack.steps, ['pokemonCount'])),
     traits,
     role: ROLES_BY_TRAIT.find(([trait]) => traits[trait] > 0)?.[1] ?? Role.Other,
     isFreeDraw: presentTraits.length > 0 && presentTraits.every((trait) => trait === 'draw' || trait === 'search'),
@@ -245,6 +247,7 @@ function createCardProfile(card: CompiledCard): CardProfile {
     needsActiveSpot: card.clauses
       .flatMap(listConditions)
       .some((test) => test.kind === 'exists' && test.pokemon.group === 'self' && test.pokemon.spot === 'active'),
+    gustsUndamaged: traits.gust > 0 && !mentionsAny(card.clauses, ['isDamaged']),
     triggersWhenBenched: hasTrigger('benchedFromHand'),
     triggersOnAttachment: hasTrigger('energyAttachedFromZone'),
     support: card.kind === CardKind.Fossil ? null : createSupportProfile(card.clauses.filter(isRecurring)),

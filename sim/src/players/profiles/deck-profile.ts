@@ -52,6 +52,7 @@ export interface DeckCardProfile {
   topPower: number
   /** The most Energy that one Trainer or Ability of the deck can give it. */
   chargeLimit: number
+  /** The cards that can give Energy to it or its Evolutions. */
   chargerSlots: number
   /** The Pokémon that its Ability or Trainer text can attach Energy to. */
   chargedSlots: number
@@ -65,6 +66,7 @@ export interface DeckProfile {
   /** Whether a Trainer or an Ability takes Energy from the discard pile. */
   recyclesEnergy: boolean
   countsTools: boolean
+  gustsUndamaged: boolean
   /** The highest `topPower` of its Basic Pokémon, and those that come close to it. */
   topPower: number
   attackerSlots: number
@@ -164,7 +166,9 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
       ...payableGoals.map(({ attack }) => attack.damage * (attack.getDamage ? 2 : 1) + attack.effectWorth),
     ),
     chargeLimit: Math.max(...deck.cards.map((source) => countGivenEnergy(source, card))),
-    chargerSlots: findSlots(deck, (source) => countGivenEnergy(source, card) > 0),
+    chargerSlots: findSlots(deck, (source) =>
+      [card, ...evolutions.map((path) => path.card)].some((receiver) => countGivenEnergy(source, receiver) > 0),
+    ),
     chargedSlots: findSlots(deck, (other) => canCharge(card, other)),
     evolvesItself: profile.traits.evolution > 0 || profile.attacks.some((attack) => attack.evolves),
   }
@@ -185,6 +189,7 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
     groupSlots,
     recyclesEnergy: deck.cards.some((card) => getCardProfile(card).recyclesEnergy),
     countsTools: deck.cards.some((card) => getCardProfile(card).countsTools),
+    gustsUndamaged: deck.cards.some((card) => getCardProfile(card).gustsUndamaged),
     topPower,
     attackerSlots: findSlots(deck, (card) => getBasicPower(card) >= MAIN_ATTACKER_SHARE * topPower),
     getProfile,

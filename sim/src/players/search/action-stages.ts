@@ -49,13 +49,18 @@ function getEffectStage(card: CompiledCard): number {
   return card.hasAbility ? Stage.Ability : Stage.Item
 }
 
+function chargesOnEvolving(card: CompiledCard): boolean {
+  const { role, support } = getCardProfile(card)
+  return role === Role.Charge && support === null
+}
+
 function getPlayStage(card: CompiledCard): number {
   switch (card.kind) {
     case CardKind.Basic:
     case CardKind.Fossil:
       return Stage.Bench
     case CardKind.Evolution:
-      return Stage.Evolve
+      return chargesOnEvolving(card) ? Stage.Position : Stage.Evolve
     case CardKind.Tool:
     case CardKind.Stadium:
       if (card.activation) return Math.min(Stage.Item, Math.max(Stage.Exchange, getEffectStage(card)))
@@ -66,7 +71,7 @@ function getPlayStage(card: CompiledCard): number {
 }
 
 function getPlayRole(card: CompiledCard): number {
-  if (card.kind === CardKind.Evolution) return Role.Evolution
+  if (card.kind === CardKind.Evolution) return chargesOnEvolving(card) ? Role.Charge : Role.Evolution
   return card.kind <= CardKind.Fossil ? Role.Other : getCardProfile(card).role
 }
 

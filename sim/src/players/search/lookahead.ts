@@ -31,9 +31,9 @@ const EVEN_COINS = 0b1_0101_0101_0101
 const UNLUCKY_COINS = 0b1_1010_1010_1000
 
 /** The log-odds that a card drawn before the attack adds, because it may still be played. */
-const DRAWN_CARD_BONUS = Math.round(0.06 * WEIGHT_SCALE)
+const DRAWN_CARD_BONUS = Math.round(0.09 * WEIGHT_SCALE)
 /** The log-odds that a card in the hand adds, so that noise in the evaluation does not spend cards. */
-const KEPT_CARD_BONUS = Math.round(0.02 * WEIGHT_SCALE)
+const KEPT_CARD_BONUS = Math.round(0.005 * WEIGHT_SCALE)
 
 /** The chance of a knock-out from which any retreat is worth scoring. */
 const NOTABLE_RISK = CERTAIN / 4
