@@ -26,7 +26,7 @@ const RESULT_BY_OUTCOME = {
   [Outcome.Tie]: 'tie',
 } as const
 
-function createEmptyRecord(): GameRecord {
+export function createEmptyRecord(): GameRecord {
   return {
     result: 'tie',
     isFirstPlayer: false,

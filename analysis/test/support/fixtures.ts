@@ -42,3 +42,5 @@ export function createEdit(...swaps) {
 export function swapCards(deck, ...swaps) {
   return applyDeckEdit(deck, createEdit(...swaps), catalogue)
 }
+
+export const strandedDeck = swapCards(charizardDeck, [PROFESSORS_RESEARCH, BLASTOISE], [PROFESSORS_RESEARCH, BLASTOISE])
