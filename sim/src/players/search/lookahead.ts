@@ -7,7 +7,7 @@ import {
   type Action,
 } from '../../engine/actions.ts'
 import { applyAction } from '../../engine/apply-action.ts'
-import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
+import { getLowestBit, hasBit } from '../../engine/bits.ts'
 import { NONE } from '../../engine/indices.ts'
 import { listActions, listAttacks } from '../../engine/list-actions.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
@@ -15,11 +15,11 @@ import { Phase, QuestionKind } from '../../engine/state/flags.ts'
 import { Game } from '../../engine/state/game.ts'
 import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { CERTAIN } from '../evaluation/hand-odds.ts'
-import { WEIGHT_SCALE } from '../evaluation/network.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
 import { AnswerCache, EndingCache, getPositionKey } from './caches.ts'
 import { findDefaultAction } from './default-actions.ts'
 import { ANSWER_FOLLOW_UPS, findFollowUpRoles, FINISHERS, isOnlyPreparation } from './follow-ups.ts'
+import { getLogitBonus } from './logit-bonus.ts'
 import { ActionPruner } from './pruning.ts'
 
 const MAX_DEPTH = 8
@@ -29,11 +29,6 @@ export const END_TURN = createAction(ActionKind.EndTurn, 0, 0)
 const LUCKY_COINS = 0b1_1010_1010_1011
 const EVEN_COINS = 0b1_0101_0101_0101
 const UNLUCKY_COINS = 0b1_1010_1010_1000
-
-/** The log-odds that a card drawn before the attack adds, because it may still be played. */
-const DRAWN_CARD_BONUS = Math.round(0.09 * WEIGHT_SCALE)
-/** The log-odds that a card in the hand adds, so that noise in the evaluation does not spend cards. */
-const KEPT_CARD_BONUS = Math.round(0.005 * WEIGHT_SCALE)
 
 /** The chance of a knock-out from which any retreat is worth scoring. */
 const NOTABLE_RISK = CERTAIN / 4
@@ -108,7 +103,7 @@ export class Lookahead {
   scoreRoot(): number {
     this.revealsHand = this.needsFollowUp[1] = false
     this.baseline = NONE
-    this.logitBonus = this.getHandBonus(this.root)
+    this.logitBonus = getLogitBonus(this.root)
     this.copyToChild(0)
     return this.scorePosition(1, 0, 0)
   }
@@ -126,7 +121,7 @@ export class Lookahead {
       (root.questionOptions !== 0 && root.questionKind === QuestionKind.OwnCard)
     this.isScoreExact = !this.revealsHand && this.classifier.getRole(action) !== ActionRole.Disruption
     this.firstAnswer = NONE
-    this.logitBonus = this.getHandBonus(root)
+    this.logitBonus = getLogitBonus(root)
     return this.scoreAction(0, action, followUpCount)
   }
 
@@ -239,16 +234,11 @@ export class Lookahead {
     }
   }
 
-  private getHandBonus(game: Game): number {
-    const hand = game.getHand(this.player)
-    return KEPT_CARD_BONUS * countBits(hand) + DRAWN_CARD_BONUS * countBits(hand & ~game.getRevealedHand(this.player))
-  }
-
   /** Passing is scored only when no attack is possible or every attack loses. */
   private scoreEndings(depth: number): number {
     const game = this.games[depth]!
     const actions = this.actionLists[depth]!
-    this.logitBonus = this.getHandBonus(game)
+    this.logitBonus = getLogitBonus(game)
     const key = getPositionKey(game)
     const cachedValue = this.endingCache.getValue(key)
     if (cachedValue !== NONE) return cachedValue
