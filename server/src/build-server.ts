@@ -1,8 +1,8 @@
 import { DEFAULT_BODY_LIMIT_BYTES } from '@deck/contract/endpoint'
-import helmet from '@fastify/helmet'
 import swagger from '@fastify/swagger'
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
+import helmet from 'helmet'
 import { createAuthenticator } from './features/accounts/authenticate.ts'
 import { addFeatureRoutes, type FeatureDependencies } from './features/index.ts'
 import { createErrorHandler, type OutageDetector } from './http/error-handler.ts'
@@ -35,7 +35,9 @@ export async function buildServer(deps: ServerDependencies, options: ServerOptio
   })
 
   fastify.addHook('onResponse', logRequest)
-  await fastify.register(helmet)
+  // Not @fastify/helmet, which rebuilds this middleware for every request.
+  const setSecurityHeaders = helmet()
+  fastify.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()))
   limitPublicRequests(fastify, deps.rateLimiter)
   await fastify.register(swagger, {
     openapi: {
