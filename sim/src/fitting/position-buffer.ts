@@ -17,7 +17,7 @@ export class PositionBuffer {
     return Math.min(this.addedCount, this.targets.length)
   }
 
-  add(features: Int32Array, target: number): void {
+  add(features: Int16Array, target: number): void {
     const index = this.addedCount++ % this.targets.length
     this.features.set(features, index * FEATURE_NAMES.length)
     this.targets[index] = target

@@ -20,7 +20,7 @@ const DISCOUNT = 0.99
 const EXPLORATION_INTERVAL = 40
 
 interface Position {
-  features: Int32Array
+  features: Int16Array
   /** The evaluation for the player whose turn has ended, from 0 to 1. */
   value: number
   /** Whether a random action was taken between this position and the next. */

@@ -10,7 +10,7 @@ import { catalogue, tournamentLists } from '../support/catalogue.ts'
 
 function predictScore(weights, featureName, value) {
   const network = new Network(compileWeights(weights))
-  network.changeFeature(FEATURE_NAMES.indexOf(featureName), value)
+  network.features[FEATURE_NAMES.indexOf(featureName)] = value
   return 1 / (1 + Math.exp(-network.computeLogit() / WEIGHT_SCALE))
 }
 
@@ -22,7 +22,7 @@ function fitBriefly(seed) {
 test('the exported network reproduces the targets that the trainer learned', () => {
   const buffer = new PositionBuffer(2)
   const createFeatures = (activeHp) =>
-    Int32Array.from(FEATURE_NAMES, (name) => (name === 'own.activeHp' ? activeHp : 0))
+    Int16Array.from(FEATURE_NAMES, (name) => (name === 'own.activeHp' ? activeHp : 0))
   buffer.add(createFeatures(50), 0.2)
   buffer.add(createFeatures(150), 0.9)
   const trainer = new Trainer(createEmptyWeights(), new RandomSource())
