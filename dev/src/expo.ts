@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process'
 import { createRequire } from 'node:module'
+import { availableParallelism } from 'node:os'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
@@ -24,7 +25,16 @@ export async function runExpoCommand(projectDirectory: string, args: string[]): 
 
 /** Writes an optimised web build of the development app to `outputDirectory`. */
 export function exportWebApp(outputDirectory: string): Promise<void> {
-  return runExpoCommand(DEV_APP_DIRECTORY, ['export', '--platform', 'web', '--output-dir', outputDirectory])
+  // Metro's default leaves one of two cores idle.
+  const workerArgs = ['--max-workers', String(availableParallelism())]
+  return runExpoCommand(DEV_APP_DIRECTORY, [
+    'export',
+    '--platform',
+    'web',
+    ...workerArgs,
+    '--output-dir',
+    outputDirectory,
+  ])
 }
 
 function isResponding(url: string): Promise<boolean> {

@@ -13,3 +13,8 @@ test('the empty prompt appears only after the first sync has found no decks', as
   resolveReply({ decks: [], deletedIds: [], revision: 0 })
   expect(await screen.findByText('Build your first deck')).toBeOnTheScreen()
 })
+
+test('a failed first sync does not claim that the account has no decks', async () => {
+  await renderApp({ initialUrl: '/decks', services: createSignedInStorage() })
+  expect(await screen.findByText("Can't reach the server")).toBeOnTheScreen()
+})

@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useApi } from '../../services/api.ts'
 import { useSession, useSessionStore } from '../../services/session.ts'
 
-export const PROFILE_QUERY_KEY = ['profile']
+const PROFILE_QUERY_KEY = ['profile']
 
 /** Keeps the value of `useProfile` current. */
 export function useProfileQuery() {

@@ -16,6 +16,7 @@ import {
   Screen,
   Skeleton,
   Tag,
+  UnreachableState,
 } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { useDeck } from '../decks/use-decks.ts'
@@ -60,6 +61,7 @@ export function AnalysisHistoryScreen({ deckId }: { deckId: string }) {
       banner={history.isError && <RetryBanner onRetry={history.refetch} />}
     >
       {history.isPending && <Skeleton height={190} radius={radii.panel} />}
+      {history.isError && analyses.length === 0 && <UnreachableState />}
       {history.isSuccess && analyses.length === 0 && (
         <EmptyState title={t('history.emptyTitle')} message={t('history.emptyMessage')}>
           {deck && <Button label={t('analyse')} onPress={() => startAnalysis(deck.id)} />}

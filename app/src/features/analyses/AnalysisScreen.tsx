@@ -2,7 +2,7 @@ import { isAnalysisPending } from '@deck/contract/analyses'
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { isTransientError } from '../../services/api-error.ts'
-import { BackHeader, ErrorPanel, RetryBanner, Screen } from '../../ui/index.ts'
+import { BackHeader, ErrorPanel, RetryBanner, Screen, UnreachableState } from '../../ui/index.ts'
 import { AnalysisSkeleton } from './AnalysisSkeleton.tsx'
 import { ResultScreen } from './result/ResultScreen.tsx'
 import { FailedAnalysis } from './run/FailedAnalysis.tsx'
@@ -23,6 +23,7 @@ export function AnalysisScreen({ id }: { id: string }) {
       banner={canRetry && <RetryBanner onRetry={refetch} />}
     >
       {!analysis && !error && <AnalysisSkeleton />}
+      {!analysis && canRetry && <UnreachableState />}
       {error && !canRetry && <ErrorPanel message={getErrorMessage(error)} />}
       {analysis?.status === 'failed' && <FailedAnalysis key={id} analysis={analysis} />}
       {analysis && isAnalysisPending(analysis) && <RunProgress analysis={analysis} />}

@@ -19,7 +19,8 @@ import {
   Text,
 } from '../../ui/index.ts'
 import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
-import { CatalogueBrowser, type CatalogueCellProps } from '../cards/CatalogueBrowser.tsx'
+import type { CatalogueCellProps } from '../cards/CardGrid.tsx'
+import { CatalogueBrowser } from '../cards/CatalogueBrowser.tsx'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionSyncBanner } from './CollectionSyncBanner.tsx'
 import { MarkExpansionSheet } from './MarkExpansionSheet.tsx'

@@ -21,6 +21,7 @@ import {
   spacing,
   Text,
   TitleHeader,
+  UnreachableState,
 } from '../../ui/index.ts'
 import { NEW_DECK_ID, openBuilder } from './builder-route.ts'
 import { DeckRow } from './DeckRow.tsx'
@@ -132,6 +133,7 @@ export function DeckArenaScreen() {
   const isUnreadable = useDeckState((state) => state.status === 'unreadable')
   const { loadData, syncData } = useDeckActions()
   const isFirstSyncPending = useIsFirstSyncPending()
+  const hasDownloadFailed = useDeckState((state) => !state.hasSynced && state.syncError !== null)
   const hasDecks = decks.length > 0
   useFocusEffect(useCallback(() => void syncData(), [syncData]))
 
@@ -139,6 +141,14 @@ export function DeckArenaScreen() {
     if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadData().then(syncData)} />
     if (hasDecks) return <DeckList decks={decks} />
     if (isFirstSyncPending) return <DeckListSkeleton />
+    if (hasDownloadFailed) {
+      return (
+        <UnreachableState>
+          <NewDeckButton />
+          <ImportButton />
+        </UnreachableState>
+      )
+    }
     return (
       <EmptyState title={t('arena.emptyTitle')} message={t('arena.emptyMessage')}>
         <NewDeckButton />

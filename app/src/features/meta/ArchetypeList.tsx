@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query'
 import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Column, EmptyState, getPositionKey, spacing, Text } from '../../ui/index.ts'
+import { Column, EmptyState, spacing, Text } from '../../ui/index.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useMissingCards } from '../collection/use-collection.ts'
 import { useContentStatus } from '../content/use-content-status.ts'
@@ -17,6 +17,9 @@ const ESTIMATED_PANEL_HEIGHT = 200
 
 /** `buildable` lists every tier, with the fewest missing cards first. */
 export type TierListTab = Tier | 'buildable'
+
+/** Lets a change of tab update the mounted panels instead of replacing them. */
+const getPositionKey = (_archetype: Archetype, index: number) => String(index)
 
 function useListedArchetypes(tab: TierListTab): Archetype[] {
   const { archetypes } = useMeta()

@@ -1,7 +1,9 @@
-import { Row, useCardColumnCount, useCardWidth, type CardFaceProps } from '../../ui/index.ts'
+import { useDeferredValue } from 'react'
+import { getCardHeight, Row, spacing, useCardColumnCount, useCardWidth, type CardFaceProps } from '../../ui/index.ts'
 import { PrintingFace } from '../cards/PrintingFace.tsx'
 
 const COLUMN_COUNT = 5
+const NO_CARD_IDS: string[] = []
 
 interface KeyCardsProps extends Pick<CardFaceProps, 'onPress' | 'accessibilityHint'> {
   cardIds: string[]
@@ -10,19 +12,17 @@ interface KeyCardsProps extends Pick<CardFaceProps, 'onPress' | 'accessibilityHi
   gap?: number
 }
 
-export function KeyCards({ cardIds, inset, gap, ...faceProps }: KeyCardsProps) {
-  const width = useCardWidth(useCardColumnCount(COLUMN_COUNT), { inset, gap })
+/** The faces follow their panel in an interruptible render. Until then, their space is reserved and blank. */
+export function KeyCards({ cardIds, inset, gap = spacing.sm, ...faceProps }: KeyCardsProps) {
+  const columnCount = useCardColumnCount(COLUMN_COUNT)
+  const width = useCardWidth(columnCount, { inset, gap })
+  const renderedCardIds = useDeferredValue(cardIds, NO_CARD_IDS)
+  const rowCount = Math.ceil(cardIds.length / columnCount)
+  const height = Math.max(0, rowCount * (getCardHeight(width) + gap) - gap)
   return (
-    <Row wrap gap={gap}>
-      {cardIds.map((cardId) => (
-        <PrintingFace
-          key={cardId}
-          size="small"
-          width={width}
-          cardId={cardId}
-
-          {...faceProps}
-        />
+    <Row wrap gap={gap} style={{ height, opacity: renderedCardIds === cardIds ? 1 : 0 }}>
+      {renderedCardIds.map((cardId, index) => (
+        <PrintingFace key={index} size="small" width={width} cardId={cardId} {...faceProps} />
       ))}
     </Row>
   )

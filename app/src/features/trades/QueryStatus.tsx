@@ -3,30 +3,39 @@ import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { isTransientError } from '../../services/api-error.ts'
 import { useIsOnline } from '../../services/connectivity.ts'
-import { Column, ErrorPanel, RetryBanner, Skeleton, spacing } from '../../ui/index.ts'
+import { Column, ErrorPanel, RetryBanner, Skeleton, spacing, UnreachableState } from '../../ui/index.ts'
 
 const SKELETON_HEIGHT = 140
 
 export type QueryState = Pick<UseQueryResult, 'error' | 'isPending' | 'dataUpdatedAt'> & { refetch(): Promise<unknown> }
 
+interface QueryStatusProps {
+  query: QueryState
+  /** Whether the screen has something to show without the query's data. */
+  hasOwnContent?: boolean
+}
+
 /** Renders a query's loading, offline or error state, above whatever data it already has. */
-export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch } }: { query: QueryState }) {
+export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch }, hasOwnContent }: QueryStatusProps) {
   const { t } = useTranslation('trades')
   const getErrorMessage = useErrorMessage()
   const isOnline = useIsOnline()
 
   if (!isOnline || isTransientError(error)) {
     return (
-      <RetryBanner
-        inline
-        message={dataUpdatedAt ? undefined : t('needsConnection')}
-        lastUpdatedAt={dataUpdatedAt}
-        onRetry={refetch}
-      />
+      <>
+        <RetryBanner
+          inline
+          message={dataUpdatedAt ? undefined : t('needsConnection')}
+          lastUpdatedAt={dataUpdatedAt}
+          onRetry={refetch}
+        />
+        {!dataUpdatedAt && !hasOwnContent && <UnreachableState />}
+      </>
     )
   }
   if (error) return <ErrorPanel message={getErrorMessage(error)} />
-  if (!isPending) return null
+  if (!isPending || hasOwnContent) return null
   return (
     <Column gap={spacing.sm}>
       <Skeleton height={SKELETON_HEIGHT} />

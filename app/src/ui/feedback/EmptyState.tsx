@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 import { Column } from '../layout/Flex.tsx'
@@ -47,6 +48,16 @@ export function EmptyState({ title, message, children }: EmptyStateProps) {
         </Column>
       )}
     </Column>
+  )
+}
+
+/** Stands in for content that could not be downloaded and has no copy on the device. */
+export function UnreachableState({ children }: Pick<EmptyStateProps, 'children'>) {
+  const { t } = useTranslation('common')
+  return (
+    <EmptyState title={t('offline.unreachableTitle')} message={t('offline.unreachableMessage')}>
+      {children}
+    </EmptyState>
   )
 }
 

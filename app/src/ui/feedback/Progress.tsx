@@ -39,25 +39,6 @@ export function ProgressSegments({ value, total, label, highlightNext, style }: 
   )
 }
 
-/** `fraction` is in the range 0 to 1, and `label` is the accessible name. */
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
-  const styles = useStyles()
-  const percentage = Math.round(fraction * 100)
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
-      <View style={[styles.track, styles.filled, { width: `${percentage}%` }]} />
-    </View>
-  )
-}
-
 const useStyles = createStyles(({ colors }) => ({
   segments: { flexDirection: 'row', gap: 3 },
   track: {

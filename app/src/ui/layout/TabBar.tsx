@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, StyleSheet, View } from 'react-native'
 import { PressableScale } from '../controls/PressableScale.tsx'
@@ -8,21 +9,31 @@ import { Text } from '../Text.tsx'
 import { createStyles, useTheme } from '../theme/ThemeProvider.tsx'
 import { spacing } from '../theme/tokens.ts'
 
-interface TabProps {
-  options: BottomTabBarProps['descriptors'][string]['options']
+type TabOptions = BottomTabBarProps['descriptors'][string]['options']
+
+interface TabProps extends Pick<TabOptions, 'title' | 'tabBarIcon' | 'tabBarBadge'> {
+  route: BottomTabBarProps['state']['routes'][number]
+  navigation: BottomTabBarProps['navigation']
   isSelected: boolean
-  onPress: () => void
 }
 
-function Tab({ options: { title, tabBarIcon, tabBarBadge }, isSelected, onPress }: TabProps) {
+const Tab = memo(function Tab({ title, tabBarIcon, tabBarBadge, route, navigation, isSelected }: TabProps) {
   const { t } = useTranslation('common')
   const { colors } = useTheme()
   const styles = useStyles()
   const indicatorOpacity = useFade(isSelected)
   const color = isSelected ? 'accent' : 'text3'
   const label = tabBarBadge ? t('tabs.labelWithBadge', { label: title, badge: tabBarBadge }) : title
+
+  function selectTab() {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
+    if (isSelected || event.defaultPrevented) return
+    playHaptic('selection')
+    navigation.navigate(route.name, route.params)
+  }
+
   return (
-    <PressableScale role="tab" aria-label={label} aria-selected={isSelected} style={styles.tab} onPress={onPress}>
+    <PressableScale role="tab" aria-label={label} aria-selected={isSelected} style={styles.tab} onPress={selectTab}>
       <View style={styles.iconFrame}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.indicator, { opacity: indicatorOpacity }]} />
         <View aria-hidden>{tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}</View>
@@ -37,7 +48,7 @@ function Tab({ options: { title, tabBarIcon, tabBarBadge }, isSelected, onPress 
       </Text>
     </PressableScale>
   )
-}
+})
 
 /** Draws each tab from its `title`, `tabBarIcon` and `tabBarBadge` options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -45,19 +56,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       {state.routes.map((route, index) => {
-        const isSelected = index === state.index
-        const selectTab = () => {
-          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
-          if (isSelected || event.defaultPrevented) return
-          playHaptic('selection')
-          navigation.navigate(route.name, route.params)
-        }
+        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {}
         return (
           <Tab
             key={route.key}
-            options={descriptors[route.key]?.options ?? {}}
-            isSelected={isSelected}
-            onPress={selectTab}
+            title={title}
+            tabBarIcon={tabBarIcon}
+            tabBarBadge={tabBarBadge}
+            route={route}
+            navigation={navigation}
+            isSelected={index === state.index}
           />
         )
       })}

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { memo, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFormat } from '../../../i18n/index.ts'
 import { useIsOnline } from '../../../services/connectivity.ts'
@@ -31,6 +31,9 @@ import { SwapNotice } from './SwapNotice.tsx'
 import { TrayCards } from './TrayCards.tsx'
 import { useCardEdits } from './use-card-edits.ts'
 import type { SaveDeck } from './use-save-deck.ts'
+
+/** Below this window height, relative to the text size, the deck's cards appear only in the tray's sheet. */
+const MIN_HEIGHT_WITH_CARDS = 520
 
 const TrayControls = memo(function TrayControls({ isValid, onSave }: { isValid: boolean; onSave: SaveDeck }) {
   const { t } = useTranslation(['decks', 'cards'])
@@ -82,6 +85,8 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
   // The counter responds to a tap first; mounting a card face takes longer.
   const deferredEntries = useDeferredValue(content.cards)
   const isKeyboardVisible = useIsKeyboardVisible()
+  const { height, fontScale } = useWindowDimensions()
+  const hasRoomForCards = height / fontScale >= MIN_HEIGHT_WITH_CARDS
   const [isExpanded, setIsExpanded] = useState(false)
   const cardCount = countCards(content.cards)
   const countLabel = t('cardCount', { cardCount, deckSize: DECK_SIZE })
@@ -109,7 +114,7 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
       </Pressable>
       <View style={isKeyboardVisible ? styles.hidden : styles.details}>
         <SwapNotice />
-        <TrayCards entries={deferredEntries} />
+        {hasRoomForCards && <TrayCards entries={deferredEntries} />}
         <DeckHints />
         <TrayControls isValid={!problem} onSave={onSave} />
       </View>

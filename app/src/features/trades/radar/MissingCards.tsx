@@ -59,7 +59,7 @@ export function MissingCards({ missingCards, radarQuery }: MissingCardsProps) {
 
   return (
     <Section title={t('radar.missingCards')} caption={t('radar.languages', { languages: formatList(languageNames) })}>
-      <QueryStatus query={{ ...(tradeDataQuery.error ? tradeDataQuery : radarQuery), isPending: false }} />
+      <QueryStatus hasOwnContent query={tradeDataQuery.error ? tradeDataQuery : radarQuery} />
       <ListPanel>
         {rows.map((row) => (
           <MissingCardRow key={row.cardId} card={row} onWant={() => addWants([row])} onCardPress={setDetailCardId} />
