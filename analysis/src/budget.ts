@@ -31,17 +31,17 @@ export interface GameBudget {
 }
 
 export const DEFAULT_BUDGET: GameBudget = {
-  totalGameCount: 13_000,
+  totalGameCount: 9000,
   calibrationGameCount: 4000,
-  fieldGameCount: 2100,
-  minGamesPerOpponent: 60,
+  fieldGameCount: 1600,
+  minGamesPerOpponent: 44,
   raceRounds: [
-    { candidateCount: 16, totalGameCount: 100 },
-    { candidateCount: 7, totalGameCount: 300 },
+    { candidateCount: 12, totalGameCount: 80 },
+    { candidateCount: 5, totalGameCount: 240 },
   ],
-  directionGameCount: 160,
+  directionGameCount: 120,
   minConfirmationGameCount: 500,
-  tradeOff: { candidateCount: 6, selectionGameCount: 120, matchupGameCount: 400, fieldGameCount: 800 },
+  tradeOff: { candidateCount: 4, selectionGameCount: 100, matchupGameCount: 320, fieldGameCount: 600 },
 }
 
 export function countRaceGames({ raceRounds }: GameBudget): number {

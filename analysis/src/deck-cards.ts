@@ -5,5 +5,3 @@ export function getCard(cardId: string, catalogue: Catalogue): Card {
   if (!card) throw new Error(`Card ${cardId} is not in catalogue version ${catalogue.version}`)
   return card
 }
-
-export { listCopies, listDistinctCards, subtractCopies } from '@deck/domain/hints'

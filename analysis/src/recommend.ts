@@ -13,6 +13,7 @@ import { findTradeOffs } from './swaps/trade-offs.ts'
 
 /** In percentage points. */
 const REBUILD_GAIN = 10
+const MIN_PLAYABLE_WIN_RATE = 0.25
 
 async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Promise<Recommendation[]> {
   const [minCount, maxCount] = [MIN_RECOMMENDATION_COUNT - earlierCount, RECOMMENDATION_LIMIT.pro - earlierCount]
@@ -21,7 +22,8 @@ async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Pr
   const swaps = [...improvements, ...partition(techSwaps, ({ kind }) => kind === 'improvement').flat()]
 
   // Advice on playing a list that needs rebuilding is given only to reach the minimum count.
-  const needsRebuilding = earlierCount > 0 || sumBy(improvements, ({ gain }) => gain ?? 0) >= REBUILD_GAIN
+  const totalGain = sumBy(improvements, ({ gain }) => gain ?? 0)
+  const needsRebuilding = earlierCount > 0 || totalGain >= REBUILD_GAIN || study.profile.winRate < MIN_PLAYABLE_WIN_RATE
   const { tips, spareTips } = findPlayTips(study, improvements)
   const recommendations = [...swaps, ...tips, ...spareTips]
   return recommendations.slice(0, clamp(swaps.length + (needsRebuilding ? 0 : tips.length), minCount, maxCount))

@@ -20,14 +20,15 @@ import { findRecommendations } from './recommend.ts'
 import { studyDeck } from './study-deck.ts'
 
 export interface SimulationEngine extends AnalysisEngine {
-  /** Calibrates the estimator for `data`. Otherwise the first analysis of each data version does. */
+  /** Fits the estimator and the card statistics to `data`. Otherwise the first analysis of each data version does. */
   prepare(data: AnalysisData): Promise<void>
 }
 
-interface PreparedEstimator {
+interface PreparedData {
   dataVersion: string
   field: Opponent[]
   estimator: Estimator
+  usage: CardUsage
 }
 
 /** Makes the report independent of the printings in the list and of their order. */
@@ -38,31 +39,23 @@ function normalizeDeck({ deck, catalogue }: AnalysisRequest): DeckList {
 }
 
 export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFAULT_BUDGET): SimulationEngine {
-  let prepared: PreparedEstimator | undefined
+  let prepared: PreparedData | undefined
 
-  let cardUsage: { dataVersion: string; usage: CardUsage } | undefined
-
-  function getCardUsage(data: AnalysisData): CardUsage {
-    const dataVersion = getDataVersion(data)
-    if (cardUsage?.dataVersion !== dataVersion) cardUsage = { dataVersion, usage: createCardUsage(data) }
-    return cardUsage.usage
-  }
-
-  async function getEstimator(data: AnalysisData, signal?: AbortSignal): Promise<PreparedEstimator> {
+  async function getPreparedData(data: AnalysisData, signal?: AbortSignal): Promise<PreparedData> {
     const dataVersion = getDataVersion(data)
     if (prepared?.dataVersion === dataVersion) return prepared
     const { catalogue, meta, evidence = createTierEvidence(meta) } = data
     const play: SeriesPlayer = (series) => pool.playSeries({ catalogue, series, signal })
     const blend = await prepareBlend({ catalogue, evidence, play, calibrationGameCount: budget.calibrationGameCount })
     const field = createField(data)
-    prepared = { dataVersion, field, estimator: createEstimator(blend, field, catalogue) }
+    prepared = { dataVersion, field, estimator: createEstimator(blend, field, catalogue), usage: createCardUsage(data) }
     return prepared
   }
 
   async function analyse(request: AnalysisRequest): Promise<AnalysisReport> {
     const { catalogue, allowedCopies, seed = DEFAULT_SEED, signal, onProgress } = request
     const deck = normalizeDeck(request)
-    const { field, estimator } = await getEstimator(request, signal)
+    const { field, estimator, usage } = await getPreparedData(request, signal)
 
     let stage: AnalysisStage = 'matchups'
     let gameCount = 0
@@ -75,7 +68,7 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     const context = {
       catalogue,
       field,
-      usage: getCardUsage(request),
+      usage,
       estimator,
       budget,
       seed,
@@ -99,7 +92,7 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
   }
 
   async function prepare(data: AnalysisData): Promise<void> {
-    await getEstimator(data)
+    await getPreparedData(data)
   }
 
   return { analyse, prepare }

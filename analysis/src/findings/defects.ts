@@ -32,7 +32,8 @@ export function describeDefect(profile: DeckProfile, cardProfile: CardProfile): 
     case 'missing_energy':
       return describeMissingEnergy(card, profile.deck.energyTypes)
     case 'missing_evolution':
-      return createFinding('missing_evolution', { card: referToCards(card.id) })
+    case 'information_only':
+      return createFinding(defect, { card: referToCards(card.id) })
     case 'missing_target':
       return describeMissingTarget(profile, card)
     case 'never_played':

@@ -1,5 +1,5 @@
 import { createFinding, referToCards, type DeckEdit, type Finding } from '@deck/domain/analyses'
-import { countCopiesOf } from '@deck/domain/hints'
+import { countCopiesOf, listEvolutions } from '@deck/domain/hints'
 import { compact, groupBy, maxBy, meanBy, minBy, round, sumBy } from 'es-toolkit'
 import { listRoles, type CardRole } from '../cards/card-roles.ts'
 import { isLostWithEmptyBoard, isReadyByTurn, type CardProfile, type DeckProfile } from '../records/deck-profile.ts'
@@ -124,14 +124,16 @@ function explainEnergyChange(profiles: EditedProfiles): Finding {
 }
 
 /** Returns what the games show about the cards that `edit` removes, then about the most important one that it adds. */
-export function explainEdit({ changes }: DeckEdit, study: DeckStudy, after: DeckProfile): Finding[] {
-  const profiles = { before: study.profile, after }
+export function explainEdit({ changes }: DeckEdit, study: DeckStudy, profiles: EditedProfiles): Finding[] {
+  const { after } = profiles
   const addedCards = after.cards.filter(({ card }) => changes.some(({ add }) => add === card.id))
   const [added] = sortDescending(addedCards, ({ card, pointShare }) => pointShare + Number(card.hp !== null))
   if (!added) return [explainEnergyChange(profiles)]
 
   const removed = study.profile.cards.filter(({ card }) => changes.some(({ remove }) => remove === card.id))
   const defects = compact(removed.map((entry) => describeDefect(study.profile, entry))).slice(0, MAX_DEFECT_COUNT)
-  const removalReasons = defects.length > 0 ? defects : compact([explainLiveRemoval(study, removed)])
+  // An earlier stage is not there to score.
+  const judged = removed.filter(({ card }) => listEvolutions(card, after.copies, study.catalogue).length === 0)
+  const removalReasons = defects.length > 0 ? defects : compact([explainLiveRemoval(study, judged)])
   return [...removalReasons, explainAddition(profiles, added, addedCards)]
 }

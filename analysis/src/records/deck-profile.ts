@@ -106,7 +106,7 @@ function findDefect(sample: DeckSample, copies: Card[], statistics: CardStatisti
 }
 
 function measureReferencePlayRate(games: GameRecord[], card: Card): number | null {
-  const plays = games.flatMap((game) => game.opponentTrainerPlays[card.id] ?? [])
+  const plays = games.map((game) => game.opponentTrainerPlays[card.id]).filter((isPlayed) => isPlayed !== undefined)
   return plays.length < MIN_REFERENCE_GAME_COUNT ? null : getFraction(plays, Boolean)
 }
 

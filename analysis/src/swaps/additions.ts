@@ -20,6 +20,8 @@ export interface Addition {
   replacedCards?: Card[]
   /** The card of the deck for whose sake these are added. */
   partnerCard?: Card
+  /** Whether these are the missing stages of a line of which the deck has two stages. */
+  completesLine?: boolean
 }
 
 export interface NewCopy {

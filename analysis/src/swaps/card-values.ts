@@ -32,7 +32,7 @@ const ABILITY_VALUE = 0.005
 const POINT_SHARE_VALUE = 0.08
 const CONCEDED_SHARE_VALUE = 0.03
 /** Negative, so that a dead card goes before any live one. */
-const DEAD_CARD_VALUE = -0.015
+const DEAD_CARD_VALUE = -0.01
 
 export function getSimilarListValue({ similarLists }: DeckStudy, card: Card, copyNumber: number): number {
   return SIMILAR_LIST_VALUE * similarLists.closeness * similarLists.getShare(card, copyNumber)

@@ -1,8 +1,15 @@
-import type { DeckEdit, Finding, Interval, Recommendation, RecommendationKind } from '@deck/domain/analyses'
+import {
+  createFinding,
+  type DeckEdit,
+  type Finding,
+  type Interval,
+  type Recommendation,
+  type RecommendationKind,
+} from '@deck/domain/analyses'
 import { countRaceGames } from '../budget.ts'
 import { deriveSeed, playField, takeGames, type FieldGames } from '../field.ts'
 import { explainEdit } from '../findings/swap-reasons.ts'
-import { createDeckProfile } from '../records/deck-profile.ts'
+import { createDeckProfile, type DeckProfile } from '../records/deck-profile.ts'
 import { toPercentage, toPercentageRange } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { alignDeck, editInPlace, invertEdit, isValidEdit } from './edit-deck.ts'
@@ -17,9 +24,13 @@ export interface MeasuredEdit extends DeckEdit {
   reasons: Finding[]
   /** The games of the edited deck. */
   games: FieldGames
+  profile: DeckProfile
 }
 
-export function toRecommendation({ games, ...measured }: MeasuredEdit, kind: RecommendationKind): Recommendation {
+export function toRecommendation(
+  { games, profile, ...measured }: MeasuredEdit,
+  kind: RecommendationKind,
+): Recommendation {
   return { kind, ...measured }
 }
 
@@ -65,12 +76,14 @@ export async function measureEdit(
   if (addedCards.some(({ defect }) => defect)) return undefined
 
   const estimate = estimator.estimateGain(before, after)
+  const reasons = explainEdit(edit, study, { before: (previous ?? study).profile, after: editedProfile })
   return {
     changes: edit.changes,
     energyTypes: edit.energyTypes,
     gain: toPercentage(estimate.value, 1),
     gainRange: toPercentageRange(estimate.range),
-    reasons: explainEdit(edit, study, editedProfile),
+    reasons: previous ? [...reasons, createFinding('edit_after_repairs', {})] : reasons,
     games: after,
+    profile: editedProfile,
   }
 }

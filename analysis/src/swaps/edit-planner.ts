@@ -34,8 +34,9 @@ export interface EditPlanner {
 
 function canMakeRoom({ cards, kind }: Removal, addition: Addition): boolean {
   if (cards.some((card) => addition.cards.includes(card) || card === addition.partnerCard)) return false
+  // The empty addition replaces a line, or several Trainers whose single gains are too small to confirm.
+  if (addition.cards.length === 0) return kind !== 'copies' || cards.every(({ type }) => type === 'trainer')
   if (kind === 'copies') return cards.length === addition.cards.length
-  // The empty addition covers a line that is replaced by Trainers alone.
   const isTrainerForLine = kind === 'line_group' && addition.cards[0]?.type === 'trainer'
   return cards.length >= addition.cards.length && !isTrainerForLine
 }

@@ -5,7 +5,7 @@ import type { RaceResult } from './race.ts'
 /** Prefers the smaller of two similar edits, and rules out a gain too small to confirm. */
 const COST_PER_CHANGE = 0.003
 /** Exceeds any difference of gains. */
-const REPAIR_PRIORITY = 2
+const RANK_PRIORITY = 2
 /** Enough for the raced edit to be among them, if it is still possible. */
 const PLANS_PER_RESULT = 2
 
@@ -21,7 +21,9 @@ function adaptResult(
 }
 
 function getPriority({ edit, expectedGain }: RaceResult<Candidate>): number {
-  return expectedGain - COST_PER_CHANGE * edit.changes.length + (edit.isRepair ? REPAIR_PRIORITY : 0)
+  // A player who has most of a line wants it completed, not removed.
+  const rank = edit.isRepair ? 1 + Number(edit.addition.completesLine ?? false) : 0
+  return rank * RANK_PRIORITY + expectedGain - COST_PER_CHANGE * edit.changes.length
 }
 
 function findNextFinalist(planner: EditPlanner, ranked: RaceResult<Candidate>[], finalists: Candidate[]) {

@@ -1,6 +1,6 @@
-import { createFinding, type DeckEdit, type Recommendation } from '@deck/domain/analyses'
-import { compact, partition } from 'es-toolkit'
-import { sortDescending } from '../statistics.ts'
+import type { DeckEdit, Recommendation } from '@deck/domain/analyses'
+import { clamp, compact, partition, sumBy } from 'es-toolkit'
+import { sortDescending, toPercentage } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { measureEdit, passesDirectionCheck, toRecommendation, type MeasuredEdit } from './confirm.ts'
 import { createEditPlanner } from './edit-planner.ts'
@@ -19,36 +19,44 @@ async function confirmRepairs(study: DeckStudy, repairs: DeckEdit[], gameCount: 
   const confirmed: MeasuredEdit[] = []
   for (const repair of repairs) {
     const measured = await measureEdit(study, repair, gameCount, confirmed.at(-1))
-    if (!measured || measured.gain <= 0) continue
-    const conditions = confirmed.length > 0 ? [createFinding('edit_after_repairs', {})] : []
-    confirmed.push({ ...measured, reasons: [...measured.reasons, ...conditions] })
+    if (measured && measured.gain > 0) confirmed.push(measured)
   }
   return confirmed
 }
 
-async function confirmSwaps(study: DeckStudy, swaps: DeckEdit[], gameCount: number): Promise<MeasuredEdit[]> {
-  const measured = compact(await Promise.all(swaps.map((swap) => measureEdit(study, swap, gameCount))))
+async function confirmSwaps(
+  study: DeckStudy,
+  swaps: DeckEdit[],
+  gameCount: number,
+  previous?: MeasuredEdit,
+): Promise<MeasuredEdit[]> {
+  const measured = compact(await Promise.all(swaps.map((swap) => measureEdit(study, swap, gameCount, previous))))
   const confirmed = measured.filter(({ gainRange }) => gainRange[0] > 0)
   return sortDescending(confirmed, ({ gain }) => gain)
 }
 
 /** Returns card swaps with a confirmed gain: those that repair a dead card first, then the others by gain. */
 export async function findImprovements(study: DeckStudy, maxCount: number): Promise<Recommendation[]> {
-  const { raceRounds, totalGameCount, minConfirmationGameCount } = study.budget
+  const { raceRounds, totalGameCount, directionGameCount, minConfirmationGameCount } = study.budget
+  const countRemainingGames = () => totalGameCount - study.getPlayedGameCount()
   const planner = createEditPlanner(study)
   const results = await raceEdits(study, createShortlist(planner, SHORTLIST_SIZE), raceRounds)
 
   study.setStage('confirming')
+  const affordableCount = Math.floor(countRemainingGames() / (2 * directionGameCount + minConfirmationGameCount))
+  const finalists = selectFinalists(planner, results, clamp(affordableCount, 1, maxCount))
   // The inverse of a repair brings back a defect, so a repair needs no direction check.
-  const [repairs, others] = partition(selectFinalists(planner, results, maxCount), ({ isRepair }) => isRepair)
+  const [repairs, others] = partition(finalists, ({ isRepair }) => isRepair)
   const hasPassed = await Promise.all(others.map((edit) => passesDirectionCheck(study, edit)))
   const swaps = others.filter((_, index) => hasPassed[index])
 
-  const remainingGameCount = totalGameCount - study.getPlayedGameCount()
-  const gameCount = Math.max(minConfirmationGameCount, Math.floor(remainingGameCount / (repairs.length + swaps.length)))
-  const confirmed = await Promise.all([
-    confirmRepairs(study, repairs, gameCount),
-    confirmSwaps(study, swaps, gameCount),
-  ])
-  return confirmed.flat().map((measured) => toRecommendation(measured, 'improvement'))
+  const gameCount = Math.max(
+    minConfirmationGameCount,
+    Math.floor(countRemainingGames() / (repairs.length + swaps.length)),
+  )
+  const confirmedRepairs = await confirmRepairs(study, repairs, gameCount)
+  // A deck that hardly wins before its repairs shows no other gain without them.
+  const isBroken = sumBy(confirmedRepairs, ({ gain }) => gain) > toPercentage(study.profile.winRate)
+  const confirmedSwaps = await confirmSwaps(study, swaps, gameCount, isBroken ? confirmedRepairs.at(-1) : undefined)
+  return [...confirmedRepairs, ...confirmedSwaps].map((measured) => toRecommendation(measured, 'improvement'))
 }

@@ -77,7 +77,10 @@ function listMissingStages(search: PokemonSearch): Addition[] {
     const stages = findBestCardsNamed(search, listMissingStageNames(card, copies, catalogue))
     const withRareCandy = stages.map((stage) => (stage?.stage === 'stage1' ? search.rareCandy : stage))
     const value = MISSING_STAGE_VALUE + Math.max(0, getRatingValue(search.getRating(card) - search.mainRating))
-    return [stages, withRareCandy].flatMap((option) => addOnceOrTwice(search, option, value, card))
+    const completesLine = copies.some((copy) => listEvolutions(copy, [card], catalogue).length > 0)
+    return [stages, withRareCandy]
+      .flatMap((option) => addOnceOrTwice(search, option, value, card))
+      .map((addition) => ({ ...addition, completesLine }))
   })
 }
 
@@ -101,7 +104,7 @@ function listNextStages(search: PokemonSearch): Addition[] {
 function listUpgrades(search: PokemonSearch): Addition[] {
   const { cards, copies } = search.profile
   return cards.flatMap(({ card, defect }) => {
-    if (card.type !== 'pokemon' || defect) return []
+    if (card.type !== 'pokemon' || defect || search.similarLists.isPlayed(card, 1)) return []
     const alternatives = search.attackers.filter(({ name, evolvesFrom }) =>
       card.evolvesFrom ? evolvesFrom === card.evolvesFrom : name === card.name,
     )

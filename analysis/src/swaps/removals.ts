@@ -1,6 +1,6 @@
 import type { Card, EnergyType } from '@deck/domain/cards'
 import { countCopiesOf, listEvolutions, subtractCopies } from '@deck/domain/hints'
-import { range, sortBy, sumBy } from 'es-toolkit'
+import { range, sortBy, sumBy, uniqBy } from 'es-toolkit'
 import { listDeadCopies } from '../cards/rule-defects.ts'
 import type { CardProfile } from '../records/deck-profile.ts'
 import type { DeckStudy } from '../study-deck.ts'
@@ -10,6 +10,7 @@ const MAX_CHANGE_COUNT = 8
 /** Copies that leave without their line are taken from this many of the least valuable copies. */
 const WEAK_COPY_COUNT = 10
 const MIN_KEY_POINT_SHARE = 0.25
+const MIN_KEY_LINE_POINT_SHARE = 0.4
 /** A Trainer that this share of tournament lists plays is a staple. */
 const MIN_STAPLE_ADOPTION = 0.7
 
@@ -72,7 +73,7 @@ function listDependentCards(
   )
 }
 
-/** Lists each evolution line, and the cards of each energy type, except those of the main attacker. */
+/** Lists each evolution line, and the cards of each energy type, except those of a key attacker. */
 function listLineRemovals(study: DeckStudy, deckCopies: DeckCopy[]): Removal[] {
   const { deck, cards, copies, mainAttack, catalogue } = study.profile
   const roots = cards.map(({ card }) => card).filter((card) => card.hp !== null && card.evolvesFrom === null)
@@ -88,7 +89,12 @@ function listLineRemovals(study: DeckStudy, deckCopies: DeckCopy[]): Removal[] {
   return [...lines, ...colors].flatMap(({ groupCards, energyTypes }) => {
     const group = deckCopies.filter(({ card }) => groupCards.includes(card))
     const isCore = group.some(({ card }) => card === mainAttack?.card || study.similarLists.isPlayed(card, 1))
-    if (isCore || group.length === 0 || group.length > MAX_CHANGE_COUNT) return []
+    const isKeyLine =
+      sumBy(
+        uniqBy(group, ({ card }) => card),
+        ({ pointShare }) => pointShare,
+      ) >= MIN_KEY_LINE_POINT_SHARE
+    if (isCore || isKeyLine || group.length === 0 || group.length > MAX_CHANGE_COUNT) return []
     return [{ ...createRemoval(group, 'line_group'), energyTypes }]
   })
 }

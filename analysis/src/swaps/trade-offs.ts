@@ -11,7 +11,7 @@ import { listNewCopies } from './additions.ts'
 import { getDeckCopyValue } from './card-values.ts'
 import { measureEdit, passesDirectionCheck, toRecommendation } from './confirm.ts'
 import { combineEdits, editInPlace, isValidEdit } from './edit-deck.ts'
-import { countAnsweredCopies, isTechCard, isTierList, revertsTechSwap } from './tech-cards.ts'
+import { countAnsweredCopies, isFlexibleCard, isTechCard, isTierList, revertsTechSwap } from './tech-cards.ts'
 
 /** The value of a tech card for each opposing copy that it answers. */
 const ANSWERED_COPY_VALUE = 0.004
@@ -19,26 +19,32 @@ const ANSWERED_COPY_VALUE = 0.004
 const MIN_MATCHUP_GAIN = 1.5
 const MAX_OVERALL_LOSS = 1.5
 
-/** Lists swaps of the deck's least valuable tech card for those that best answer the opponent of `matchup`. */
+/** Lists swaps of the deck's least valuable flexible card for the tech cards that best answer the opponent of `matchup`. */
 function listTechSwaps(study: DeckStudy, { archetype }: RatedMatchup, earlierEdits: DeckEdit[]): DeckEdit[] {
   const { deck, cards, copies, catalogue } = study.profile
   const changedIds = combineEdits(earlierEdits).changes.flatMap(({ remove, add }) => [remove, add])
-  const techCards = cards.filter(
-    ({ card, isMeasured }) => isMeasured && isTechCard(study, card) && !changedIds.includes(card.id),
+  const flexibleCards = cards.filter(
+    ({ card, isMeasured }) => isMeasured && isFlexibleCard(study, card) && !changedIds.includes(card.id),
   )
-  const removed = minBy(techCards, (entry) => getDeckCopyValue(study, entry, countCopiesOf(entry.card, copies)))?.card
+  const removed = minBy(flexibleCards, (entry) =>
+    getDeckCopyValue(study, entry, countCopiesOf(entry.card, copies)),
+  )?.card
   if (!removed) return []
 
   const opposingCopies = listCopies(getArchetypeDeck(archetype), catalogue)
   const answers = listNewCopies(study)
     .filter(({ card, copyNumber }) => copyNumber === countCopiesOf(card, copies) + 1 && isTechCard(study, card))
     .filter(({ card }) => card !== removed && !changedIds.includes(card.id))
-  const ranked = sortDescending(
-    answers,
-    ({ card, value }) => value + ANSWERED_COPY_VALUE * countAnsweredCopies(card, opposingCopies),
-  )
-  return ranked
-    .map(({ card }) => ({ changes: [{ remove: removed.id, add: card.id }], energyTypes: null }))
+  const options = answers.map(({ card, value }) => {
+    const edit = { changes: [{ remove: removed.id, add: card.id }], energyTypes: null }
+    const answerValue = ANSWERED_COPY_VALUE * countAnsweredCopies(card, opposingCopies)
+    return {
+      edit,
+      priority: value + answerValue + study.estimator.predictGain(deck, editInPlace(deck, edit, catalogue)),
+    }
+  })
+  return sortDescending(options, ({ priority }) => priority)
+    .map(({ edit }) => edit)
     .filter((edit) => [edit, combineEdits([...earlierEdits, edit])].every((each) => isValidEdit(deck, each, catalogue)))
     .filter((edit) => !revertsTechSwap(study, edit))
     .slice(0, study.budget.tradeOff.candidateCount)
@@ -97,8 +103,8 @@ export async function findTradeOffs(
   earlierEdits: DeckEdit[],
   maxCount: number,
 ): Promise<Recommendation[]> {
-  const { candidateCount, selectionGameCount, matchupGameCount } = study.budget.tradeOff
-  const attemptGameCount = (candidateCount + 1) * selectionGameCount + 2 * matchupGameCount
+  const { candidateCount, selectionGameCount, matchupGameCount, fieldGameCount } = study.budget.tradeOff
+  const attemptGameCount = (candidateCount + 1) * selectionGameCount + 2 * matchupGameCount + fieldGameCount
   const tradeOffs: Recommendation[] = []
   for (const matchup of rankWorstMatchups(study.matchups)) {
     const isAffordable = study.getPlayedGameCount() + attemptGameCount <= study.budget.totalGameCount
