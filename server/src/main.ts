@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8'
 import { buildServer } from './build-server.ts'
+import { loadAnalysisData } from './features/analyses/analysis-data.ts'
 import { runProcess } from './run-process.ts'
 
 const IDLE_CHECK_INTERVAL_MS = 100
@@ -11,6 +12,8 @@ await runProcess({
   shutdownTimeoutMs: 20_000,
   async start(deps, settings) {
     const fastify = await buildServer(deps, { loggerInstance: deps.logger, trustProxy: settings.TRUSTED_PROXIES })
+    // Otherwise the first requests would wait for the catalogue to load.
+    await loadAnalysisData(deps)
     await fastify.listen({ host: settings.HOST, port: settings.PORT })
     return {
       async stop() {

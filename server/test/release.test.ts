@@ -65,11 +65,12 @@ test('the operator commands run', async () => {
 })
 
 test('the log is JSON and holds no secret of a sign-in', async () => {
-  const [server] = servers
+  const server = await release.startServer(settings)
   const { email, code, link, accessToken, refreshToken, sendRequest } = await signIn(server)
   for (const path of [link.pathname, `${link.pathname}/`, '/%zz']) await fetch(server.url + path + link.search)
   await ky.post(`${server.url}/auth/refresh`, { json: { refreshToken } })
   await sendRequest('GET', '/me')
+  await server.stop()
 
   const log = await server.readLog()
   const entries = log

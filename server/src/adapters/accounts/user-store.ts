@@ -1,10 +1,15 @@
 import type { UserStatus, UserStore } from '../../features/accounts/user-store.ts'
 import { createBatchedLookup } from '../database/batched-lookup.ts'
+import { defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
+
+export const selectUser = defineQuery((db, { userId }: { userId: string }) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId),
+)
 
 export function createUserStore(db: Database): UserStore {
   return {
-    findUser: (userId) => db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst(),
+    findUser: async (userId) => (await selectUser(db, { userId }))[0],
 
     // The subquery hides the array's length from the planner, which would otherwise plan every run again.
     findUserStatus: createBatchedLookup<UserStatus>(

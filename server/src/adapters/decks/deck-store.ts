@@ -1,9 +1,19 @@
 import type { DeckStore, DeckTransaction } from '../../features/decks/deck-store.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { lockUsers } from '../accounts/lock-users.ts'
+import { defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 const VERSION_COLUMNS = ['id', 'content', 'revision', 'updatedAt'] as const
+
+const selectChanges = defineQuery((db, { ownerId, afterRevision }: { ownerId: string; afterRevision: number }) =>
+  db
+    .selectFrom('decks')
+    .select(VERSION_COLUMNS)
+    .where('ownerId', '=', ownerId)
+    .where('revision', '>', afterRevision)
+    .orderBy('revision'),
+)
 
 function createDeckTransaction(db: Database, ownerId: string): DeckTransaction {
   const ownedDecks = db.selectFrom('decks').where('ownerId', '=', ownerId)
@@ -39,14 +49,7 @@ function createDeckTransaction(db: Database, ownerId: string): DeckTransaction {
 
 export function createDeckStore(db: Database): DeckStore {
   return {
-    listChanges: (ownerId, afterRevision) =>
-      db
-        .selectFrom('decks')
-        .select(VERSION_COLUMNS)
-        .where('ownerId', '=', ownerId)
-        .where('revision', '>', afterRevision)
-        .orderBy('revision')
-        .execute(),
+    listChanges: (ownerId, afterRevision) => selectChanges(db, { ownerId, afterRevision }),
 
     runTransaction: (ownerId, operation) =>
       db.transaction().execute(async (transaction) => {

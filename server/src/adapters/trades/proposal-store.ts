@@ -1,6 +1,7 @@
 import type { ProposalRole } from '@deck/domain/trades'
 import { sql, type RawBuilder } from 'kysely'
 import type { ProposalCounts, ProposalStore } from '../../features/trades/stores.ts'
+import { defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 /** Keeps one run of the expiry job well within the statement timeout. */
@@ -10,6 +11,22 @@ const hasParty = (userId: string) => sql<boolean>`(from_user_id = ${userId} OR t
 const hasListing = (listingId: string) => sql<boolean>`${listingId}::uuid IN (give_listing_id, get_listing_id)`
 const HAS_OPEN_STATE = sql<boolean>`state IN ('pending', 'accepted')`
 const isOpen = (now: Date) => sql<boolean>`(${HAS_OPEN_STATE} AND expires_at > ${now})`
+
+const selectProposalCounts = defineQuery((db, { userId, now }: { userId: string; now: Date }) => {
+  const countWhere = (condition: RawBuilder<unknown>) => sql<number>`count(*) FILTER (WHERE ${condition})::integer`
+  const isPending = sql`state = 'pending' AND expires_at > ${now}`
+  const isUnread = sql`CASE from_user_id WHEN ${userId} THEN 'sender' ELSE 'recipient' END = ANY (unread_roles)`
+  const isHidden = sql<boolean>`(SELECT hidden_from <= ${now} FROM trader_visibility WHERE user_id = ${userId}) IS TRUE`
+  return db
+    .selectFrom('tradeProposals')
+    .where(hasParty(userId))
+    .select([
+      countWhere(isOpen(now)).as('openProposalCount'),
+      countWhere(sql`${isPending} AND from_user_id = ${userId}`).as('pendingSentCount'),
+      countWhere(sql`(${isPending} AND to_user_id = ${userId}) OR ${isUnread}`).as('proposalAlertCount'),
+      isHidden.as('isHiddenFromMatches'),
+    ])
+})
 
 export function createProposalStore(db: Database): ProposalStore {
   const allProposals = db.selectFrom('tradeProposals').selectAll()
@@ -44,22 +61,8 @@ export function createProposalStore(db: Database): ProposalStore {
         .execute()
     },
 
-    countProposals(userId, now): Promise<ProposalCounts> {
-      const countWhere = (condition: RawBuilder<unknown>) => sql<number>`count(*) FILTER (WHERE ${condition})::integer`
-      const isPending = sql`state = 'pending' AND expires_at > ${now}`
-      const isUnread = sql`CASE from_user_id WHEN ${userId} THEN 'sender' ELSE 'recipient' END = ANY (unread_roles)`
-      const isHidden = sql<boolean>`(SELECT hidden_from <= ${now} FROM trader_visibility WHERE user_id = ${userId}) IS TRUE`
-      return db
-        .selectFrom('tradeProposals')
-        .where(hasParty(userId))
-        .select([
-          countWhere(isOpen(now)).as('openProposalCount'),
-          countWhere(sql`${isPending} AND from_user_id = ${userId}`).as('pendingSentCount'),
-          countWhere(sql`(${isPending} AND to_user_id = ${userId}) OR ${isUnread}`).as('proposalAlertCount'),
-          isHidden.as('isHiddenFromMatches'),
-        ])
-        .executeTakeFirstOrThrow()
-    },
+    // An aggregate without GROUP BY has exactly one row.
+    countProposals: async (userId, now) => (await selectProposalCounts(db, { userId, now }))[0] as ProposalCounts,
 
     insertProposal: (proposal) =>
       db

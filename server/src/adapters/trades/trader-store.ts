@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import type { TraderContact, TraderRecord, TraderStore } from '../../features/trades/stores.ts'
+import { bindValue, defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 /** The columns of a TraderProfile, except for `completedCount`. */
@@ -15,38 +16,40 @@ function selectBlockedIds(userId: string) {
     SELECT blocker_id FROM player_blocks WHERE blocked_id = ${userId}`
 }
 
+const selectTrader = defineQuery(
+  (_db, { userId, now }: { userId: string; now: Date }) => sql<TraderRecord>`
+    SELECT ${PROFILE_COLUMNS}, users.friend_id,
+      coalesce(traders.completed_count, 0) AS completed_count,
+      coalesce(traders.matches_seen_at, 'epoch') AS matches_seen_at,
+      coalesce(traders.matches_notified_at, 'epoch') AS matches_notified_at,
+      ARRAY(${selectBlockedIds(userId)}) AS blocked_ids,
+      (
+        SELECT coalesce(json_agg(listing), '[]') FROM (
+          SELECT id, kind, card_id AS "cardId", language, quantity,
+            to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
+            cardinality(array_positions(
+              ARRAY(SELECT listing_id FROM trade_reservations WHERE user_id = ${userId} AND expires_at > ${now}), id
+            )) AS "reservedCount"
+          FROM trade_listings WHERE user_id = ${userId} ORDER BY created_at DESC, id
+        ) AS listing
+      ) AS listings
+    FROM users LEFT JOIN traders ON traders.user_id = users.id
+    WHERE users.id = ${userId} AND users.banned_at IS NULL`,
+)
+
+const selectVisibleContacts = defineQuery(
+  (_db, { viewerId, userIds }: { viewerId: string; userIds: string[] }) => sql<TraderContact>`
+    SELECT ${PROFILE_COLUMNS}, ${COMPLETED_COUNT_COLUMN}, friend_id FROM users
+    WHERE id = ANY (${bindValue(userIds, 'uuid[]')}::uuid[])
+      AND banned_at IS NULL AND id NOT IN (${selectBlockedIds(viewerId)})`,
+)
+
 export function createTraderStore(db: Database): TraderStore {
   return {
-    async findTrader(userId, now) {
-      const { rows } = await sql<TraderRecord>`
-        WITH reservations AS MATERIALIZED (
-          SELECT listing_id FROM trade_reservations WHERE user_id = ${userId} AND expires_at > ${now}
-        )
-        SELECT ${PROFILE_COLUMNS}, users.friend_id,
-          coalesce(traders.completed_count, 0) AS completed_count,
-          coalesce(traders.matches_seen_at, 'epoch') AS matches_seen_at,
-          coalesce(traders.matches_notified_at, 'epoch') AS matches_notified_at,
-          ARRAY(${selectBlockedIds(userId)}) AS blocked_ids,
-          to_json(ARRAY(
-            SELECT json_build_object(
-              'id', id, 'kind', kind, 'cardId', card_id, 'language', language, 'quantity', quantity,
-              'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-              'reservedCount', (SELECT count(*) FROM reservations WHERE listing_id = trade_listings.id)
-            )
-            FROM trade_listings WHERE user_id = ${userId} ORDER BY created_at DESC, id
-          )) AS listings
-        FROM users LEFT JOIN traders ON traders.user_id = users.id
-        WHERE users.id = ${userId} AND users.banned_at IS NULL`.execute(db)
-      return rows[0]
-    },
+    findTrader: async (userId, now) => (await selectTrader(db, { userId, now }))[0],
 
-    async listVisibleContacts(viewerId, userIds) {
-      if (userIds.length === 0) return []
-      const { rows } = await sql<TraderContact>`
-        SELECT ${PROFILE_COLUMNS}, ${COMPLETED_COUNT_COLUMN}, friend_id FROM users
-        WHERE id = ANY (${userIds}) AND banned_at IS NULL AND id NOT IN (${selectBlockedIds(viewerId)})`.execute(db)
-      return rows
-    },
+    listVisibleContacts: async (viewerId, userIds) =>
+      userIds.length === 0 ? [] : selectVisibleContacts(db, { viewerId, userIds }),
 
     async updateTrader(userId, times) {
       await db.updateTable('traders').set(times).where('userId', '=', userId).execute()

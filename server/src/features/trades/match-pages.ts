@@ -2,10 +2,15 @@ import type { Match, MatchPage } from '@deck/contract/trades'
 import { countAvailableCopies, findCardPairProblem, type TradeData } from '@deck/domain/trades'
 import { z } from 'zod'
 import { Refusal } from '../../http/refusal.ts'
-import type { MatchIndex, OfferRank, OfferRecord, OfferScope, OfferSearch } from './stores.ts'
+import {
+  MATCH_PAGE_SIZE,
+  type MatchIndex,
+  type OfferRank,
+  type OfferRecord,
+  type OfferScope,
+  type OfferSearch,
+} from './stores.ts'
 import { findOffer, presentTradedCard, presentTrader } from './trade-context.ts'
-
-const PAGE_SIZE = 20
 
 export interface MatchContext extends OfferScope {
   data: TradeData
@@ -66,19 +71,18 @@ export async function readMatchPage(
     return [true, false].map((isTwoWay) => ({ viewer, now, printingIds, swaps, isTwoWay }))
   })
 
-  // One extra result shows whether another page follows.
   const results: { searchIndex: number; offer: OfferRecord }[] = []
   for (const [searchIndex, search] of searches.entries()) {
-    if (searchIndex < cursor.searchIndex || results.length > PAGE_SIZE) continue
+    if (searchIndex < cursor.searchIndex || results.length > MATCH_PAGE_SIZE) continue
     const after = searchIndex === cursor.searchIndex ? cursor.after : undefined
-    const offers = await matchIndex.searchOffers({ ...search, after, limit: PAGE_SIZE + 1 })
+    const offers = await matchIndex.searchOffers({ ...search, after })
     results.push(...offers.map((offer) => ({ searchIndex, offer })))
   }
 
-  const page = results.slice(0, PAGE_SIZE)
+  const page = results.slice(0, MATCH_PAGE_SIZE)
   const last = page.at(-1)
   return {
     matches: page.map(({ offer }) => presentMatch(context, offer)),
-    nextCursor: last && results.length > PAGE_SIZE ? formatCursor(last.searchIndex, last.offer) : null,
+    nextCursor: last && results.length > MATCH_PAGE_SIZE ? formatCursor(last.searchIndex, last.offer) : null,
   }
 }

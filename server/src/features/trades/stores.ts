@@ -105,6 +105,10 @@ export interface OfferScope {
   now: Date
 }
 
+export const MATCH_PAGE_SIZE = 20
+/** The most offers that a search returns. The one beyond a page shows whether another page follows. */
+export const OFFER_SEARCH_LIMIT = MATCH_PAGE_SIZE + 1
+
 export interface OfferSearch extends OfferScope {
   printingIds: string[]
   /** The viewer's offers that could be given for each printing. */
@@ -112,7 +116,6 @@ export interface OfferSearch extends OfferScope {
   /** Selects the offers whose owner wants one of `swaps`, or all the others. */
   isTwoWay: boolean
   after: OfferRank | undefined
-  limit: number
 }
 
 export interface OfferingTrader extends TraderProfile {
