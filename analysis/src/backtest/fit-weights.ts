@@ -10,14 +10,14 @@ import { createNormalEquations, solveRidge, type NormalEquations } from './ridge
 import { createTrainingSets, type Simulation, type TrainingSet } from './training-set.ts'
 
 /** The first style term, Weakness, is known to matter. Each of the others is a guess. */
-const STYLE_PENALTIES = { weakness: 0.01, other: 0.3 }
+const STYLE_PENALTIES = { weakness: 0.01, other: 0.6 }
 
-const RULE_TERMS = ['style', 'singlePokemon', 'deadCopies']
-const RESULT_TERMS = ['strength', 'matchup', 'variantShare', 'rarePokemon', 'rareTrainers', 'missingStaples']
+const RULE_TERMS = ['style', 'singlePokemon']
+const RESULT_TERMS = ['matchup', 'variantShare', 'rarePokemon', 'rareTrainers', 'missingStaples']
 const TERMS_BY_KIND: Record<EvidenceKind, string[]> = {
   none: RULE_TERMS,
   totals: [...RULE_TERMS, ...RESULT_TERMS],
-  matches: [...RULE_TERMS, ...RESULT_TERMS, 'archetypeSimulation', 'twinShare', 'trainerTrend'],
+  matches: [...RULE_TERMS, ...RESULT_TERMS, 'strength', 'twinShare'],
 }
 
 export interface TrainingFormat {

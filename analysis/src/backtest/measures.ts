@@ -24,6 +24,8 @@ export interface Scores {
   dayOneCoverage: number[]
   weekOneCoverage: number[]
   deckCoverage: number[]
+  settledError: number[]
+  settledCoverage: number[]
 }
 
 export function isScoredMatchup(matchup: PairCase): boolean {
@@ -84,7 +86,7 @@ export interface Predictors {
   weekOne: Predictor
 }
 
-export async function scoreFormat(cases: FormatCases, { dayOne, weekOne }: Predictors): Promise<Scores> {
+export async function scoreFormat(cases: FormatCases, { dayOne, weekOne }: Predictors) {
   const matchups = cases.matchups.filter(isScoredMatchup)
   const dayOneMatchups = dayOne ? await predictCases(matchups, dayOne) : []
   const weekOneMatchups = await predictCases(matchups, weekOne)
@@ -98,4 +100,9 @@ export async function scoreFormat(cases: FormatCases, { dayOne, weekOne }: Predi
     weekOneCoverage: scoreMatchupCoverage(weekOneMatchups),
     deckCoverage: scoreDeckCoverage(matches),
   }
+}
+
+export async function scoreSettledFormat(cases: FormatCases, predict?: Predictor) {
+  const matchups = predict ? await predictCases(cases.matchups.filter(isScoredMatchup), predict) : []
+  return { settledError: matchups.map(getError).map(Math.abs), settledCoverage: scoreMatchupCoverage(matchups) }
 }

@@ -1,10 +1,11 @@
 import { preparePairPredictor } from '../estimator/index.ts'
 import type { EstimatorWeights } from '../estimator/weights.ts'
-import { NO_EVIDENCE, type Evidence, type FormatResults } from '../evidence/index.ts'
+import { NO_EVIDENCE, NO_RESULTS, type FormatResults } from '../evidence/index.ts'
 import { createArchetypeTable } from './archetype-table.ts'
 import { createCases, type NamedFormat } from './cases.ts'
 import heldOutWeights from './held-out-weights.json' with { type: 'json' }
-import { scoreFormat, type Predictor, type Scores } from './measures.ts'
+import { scoreFormat, scoreSettledFormat, type Predictor, type Predictors, type Scores } from './measures.ts'
+import { createSettledCases } from './settled-cases.ts'
 import type { Simulation } from './training-set.ts'
 
 /** For each format of the fit, the weights that were fitted without it. */
@@ -37,19 +38,26 @@ export async function backtestFormat(
   budget: BacktestBudget,
 ): Promise<Record<PredictorName, Scores>> {
   const cases = createCases(format.results)
+  const settledCases = createSettledCases(format.results)
 
-  async function preparePredictor(evidence: Evidence): Promise<Predictor> {
+  async function preparePredictor(current: FormatResults): Promise<Predictor> {
+    const evidence = { ...NO_EVIDENCE, current }
     const predict = await preparePairPredictor({ ...simulation, evidence }, WEIGHTS_BY_HELD_OUT_FORMAT[format.name])
     return (pairs, options) => predict(pairs, options?.isSample ? budget.gamesPerSampledMatch : budget.gamesPerPair)
   }
 
+  async function scorePredictors({ settled, ...predictors }: Predictors & { settled?: Predictor }): Promise<Scores> {
+    return { ...(await scoreFormat(cases, predictors)), ...(await scoreSettledFormat(settledCases, settled)) }
+  }
+
   return {
-    even: await scoreFormat(cases, { dayOne: predictEven, weekOne: predictEven }),
-    rawTable: await scoreFormat(cases, { weekOne: createTablePredictor(cases.evidence, 0) }),
-    smoothedTable: await scoreFormat(cases, { weekOne: createTablePredictor(cases.evidence, TABLE_PRIOR_WIN_COUNT) }),
-    estimator: await scoreFormat(cases, {
-      dayOne: await preparePredictor(NO_EVIDENCE),
-      weekOne: await preparePredictor({ ...NO_EVIDENCE, current: cases.evidence }),
+    even: await scorePredictors({ dayOne: predictEven, weekOne: predictEven, settled: predictEven }),
+    rawTable: await scorePredictors({ weekOne: createTablePredictor(cases.evidence, 0) }),
+    smoothedTable: await scorePredictors({ weekOne: createTablePredictor(cases.evidence, TABLE_PRIOR_WIN_COUNT) }),
+    estimator: await scorePredictors({
+      dayOne: await preparePredictor(NO_RESULTS),
+      weekOne: await preparePredictor(cases.evidence),
+      settled: await preparePredictor(settledCases.evidence),
     }),
   }
 }

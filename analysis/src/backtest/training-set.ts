@@ -1,12 +1,11 @@
 import { memoizeByIdentity } from '@deck/domain/cards'
-import { zipWith } from 'es-toolkit'
+import { partition, zipWith } from 'es-toolkit'
 import { getEdge } from '../estimator/edge.ts'
 import { createEvidenceModel, type EvidenceModel, type RatedDeck, type Terms } from '../estimator/evidence-model.ts'
 import { playPairs, type Pair } from '../estimator/play-pairs.ts'
-import { addCalibration, type EstimatorInputs } from '../estimator/prepare-blend.ts'
+import type { EstimatorInputs } from '../estimator/prepare-blend.ts'
 import {
   createDeckCompleter,
-  listMatchTimes,
   NO_EVIDENCE,
   summarizeResults,
   type Evidence,
@@ -14,19 +13,18 @@ import {
 } from '../evidence/index.ts'
 import { aggregateMatches } from './archetype-table.ts'
 import { countCaseMatches, createCases, type FormatCases, type PairCase } from './cases.ts'
+import { createSettledCases } from './settled-cases.ts'
 
 const MAX_MATCH_COUNT = 15_000
-const SIMULATED_MATCH_COUNT = 1500
-const GAMES_PER_MATCH = 2
+const SIMULATED_MATCH_COUNT = 2500
+const GAMES_PER_MATCH = 4
 const MIN_MATCHUP_MATCH_COUNT = 30
 const MIN_SIMULATED_MATCHUP_MATCH_COUNT = 70
-const GAMES_PER_MATCHUP = 32
-const CALIBRATION_GAME_COUNT = 1000
+const GAMES_PER_MATCHUP = 64
 /** With this many matches, a matchup's sampling noise equals the typical error of its prediction. */
 const SATURATION_MATCH_COUNT = 100
-/** The total weight of a format's single matches is 1. This gives its matchups about twice that. */
-const MATCHUP_WEIGHT = 0.35
-const TIER_ARCHETYPE_COUNT = 30
+/** The total weight of a format's single matches is 1. This gives its matchups about 1.5. */
+const MATCHUP_WEIGHT = 0.55
 
 export interface TrainingRow extends Pair<RatedDeck> {
   terms: Terms
@@ -48,8 +46,7 @@ export type Simulation = Pick<EstimatorInputs, 'catalogue' | 'play'>
 
 async function createTrainingSet(simulation: Simulation, cases: FormatCases, evidence: Evidence): Promise<TrainingSet> {
   const { catalogue, play } = simulation
-  const calibrated = await addCalibration({ ...simulation, evidence, calibrationGameCount: CALIBRATION_GAME_COUNT })
-  const model = createEvidenceModel(calibrated, catalogue)
+  const model = createEvidenceModel(evidence, catalogue)
   const completeDeck = memoizeByIdentity(createDeckCompleter(evidence, catalogue))
   const rateDeck = memoizeByIdentity(model.rateDeck)
 
@@ -73,29 +70,17 @@ async function createTrainingSet(simulation: Simulation, cases: FormatCases, evi
     })
   }
 
-  const isSimulated = (matchup: PairCase) => countCaseMatches(matchup) >= MIN_SIMULATED_MATCHUP_MATCH_COUNT
+  const [largeMatchups, smallMatchups] = partition(
+    matchups,
+    (matchup) => countCaseMatches(matchup) >= MIN_SIMULATED_MATCHUP_MATCH_COUNT,
+  )
   const rows = [
     ...(await createRows(matches.slice(0, SIMULATED_MATCH_COUNT), GAMES_PER_MATCH)),
     ...(await createRows(matches.slice(SIMULATED_MATCH_COUNT), 0)),
-    ...(await createRows(matchups.filter(isSimulated), GAMES_PER_MATCHUP)),
-    ...(await createRows(
-      matchups.filter((matchup) => !isSimulated(matchup)),
-      0,
-    )),
+    ...(await createRows(largeMatchups, GAMES_PER_MATCHUP)),
+    ...(await createRows(smallMatchups, 0)),
   ]
   return { model, rows }
-}
-
-/** Imitates the bundled evidence: the records of the leading archetypes, and the totals of the format before. */
-function createTotalsEvidence(matches: FormatResults, previous: FormatResults | undefined): Evidence {
-  const totals = aggregateMatches(matches)
-  return {
-    version: 'totals',
-    current: { ...totals, records: totals.records.slice(0, TIER_ARCHETYPE_COUNT), matchups: [] },
-    earlier: previous ? [summarizeResults(aggregateMatches(previous))] : [],
-    // No fitted term of this kind uses it.
-    calibration: [],
-  }
 }
 
 /** Returns a training set for each kind of evidence that `results` can imitate. `previous` must have single matches. */
@@ -108,11 +93,11 @@ export async function createTrainingSets(
   const withoutEvidence = await createTrainingSet(simulation, weekOneCases, NO_EVIDENCE)
   if (results.matches.length === 0) return [withoutEvidence]
 
-  const times = listMatchTimes(results)
-  const settledCases = createCases(results, times[Math.floor(times.length / 2)])
+  const settledCases = createSettledCases(results)
+  const earlier = previous ? [summarizeResults(aggregateMatches(previous))] : []
   return [
     withoutEvidence,
     await createTrainingSet(simulation, weekOneCases, { ...NO_EVIDENCE, current: weekOneCases.evidence }),
-    await createTrainingSet(simulation, settledCases, createTotalsEvidence(settledCases.evidence, previous)),
+    await createTrainingSet(simulation, settledCases, { ...NO_EVIDENCE, current: settledCases.evidence, earlier }),
   ]
 }

@@ -17,6 +17,8 @@ const MIN_WIN_RATE = 0.005
 const RATE_PRIOR_GAME_COUNT = 4
 /** People exploit a deck that cannot function more than the simulator's player does, and a match has several games. */
 const DEFECT_PENALTY = 0.5
+/** The cost of a card that can do nothing. It is not fitted, because hardly any tournament list has one. */
+const DEAD_COPY_EDGES = { real: -0.12, simulated: -0.15 }
 /** With this many matches by similar lists, a list counts as half tested. */
 const HALF_TESTED_MATCH_COUNT = 100
 
@@ -75,15 +77,25 @@ export function createBlend(model: EvidenceModel, allWeights: EstimatorWeights) 
   const sharedVariance = SHARED_RESIDUAL_FRACTION * weights.residualVariance
   const ownVariance = weights.residualVariance - sharedVariance
 
+  /** `expectedEdge` is the prediction of the simulated games. Only their departure from it is news. */
+  function predictWithoutGames(deck: RatedDeck, opponent: RatedDeck): { priorLogit: number; expectedEdge: number } {
+    const style = getStyleEdge(allWeights.style, deck.style, opponent.style, model.meanStyle ?? allWeights.meanStyle)
+    const terms = { ...model.getTerms(deck, opponent), style }
+    const deadCopyCount = deck.deadCopyCount - opponent.deadCopyCount
+    const correction = deck.correction - opponent.correction
+    return {
+      priorLogit: applyWeights(weights.real, terms) + DEAD_COPY_EDGES.real * deadCopyCount + correction,
+      expectedEdge: applyWeights(weights.simulated, terms) + DEAD_COPY_EDGES.simulated * deadCopyCount,
+    }
+  }
+
   /** Returns the log-odds that `deck` wins a decided match, for each of `matchups`. */
   function estimateLogits(deck: RatedDeck, matchups: readonly Matchup[]): number[] {
     const rows = matchups.map(({ opponent, weight, wins, losses }) => {
-      const style = getStyleEdge(allWeights.style, deck.style, opponent.style, model.meanStyle ?? allWeights.meanStyle)
-      const terms = { ...model.getTerms(deck, opponent), style }
-      const expectedEdge = applyWeights(weights.simulated, terms)
+      const { priorLogit, expectedEdge } = predictWithoutGames(deck, opponent)
       const gameCount = wins + losses
       const residual = getEdge(wins, losses) - expectedEdge
-      return { opponent, terms, expectedEdge, gameCount, residual, weight: gameCount > 0 ? weight : 0 }
+      return { opponent, priorLogit, expectedEdge, gameCount, residual, weight: gameCount > 0 ? weight : 0 }
     })
     // A matchup with few games borrows the residual of the deck's other matchups.
     const meanResidual = getWeightedMean(rows, ({ residual }) => residual)
@@ -95,9 +107,8 @@ export function createBlend(model: EvidenceModel, allWeights: EstimatorWeights) 
     )
     const fieldExcess = rows.length > 1 ? fieldLogit - toLogit(LOW_END_RATES.field) : 0
 
-    return rows.map(({ opponent, terms, expectedEdge, gameCount, residual }) => {
+    return rows.map(({ opponent, priorLogit, expectedEdge, gameCount, residual }) => {
       const ownResidual = getReliability(ownVariance, gameCount) * (residual - meanResidual)
-      const priorLogit = applyWeights(weights.real, terms) + deck.correction - opponent.correction
       const logit = priorLogit + weights.residualSlope * (meanReliability * meanResidual + ownResidual)
       const simulatedLogit = toSimulatedLogit(expectedEdge + meanResidual + ownResidual, totalGameCount)
       return (

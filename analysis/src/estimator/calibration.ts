@@ -52,7 +52,7 @@ function addSettledRecords(lists: PlayedList[], current: FormatResults, catalogu
   })
 }
 
-/** Plays the most played lists of the current format against each other, about `gameCount` games in all. */
+/** Plays the most played lists that have a settled record against each other, about `gameCount` games in all. */
 export async function calibrateEvidence(
   play: SeriesPlayer,
   evidence: Evidence,
@@ -61,7 +61,9 @@ export async function calibrateEvidence(
 ): Promise<CalibratedList[]> {
   const { current } = evidence
   const completeDeck = createDeckCompleter(evidence, catalogue)
-  const selected = addSettledRecords(selectLists(current, catalogue), current, catalogue)
+  const selected = addSettledRecords(selectLists(current, catalogue), current, catalogue).filter(
+    ({ wins, losses }) => wins + losses > 0,
+  )
   const totalWeight = sumBy(selected, ({ weight }) => weight)
   const field = selected.map((entry) => ({
     ...entry,

@@ -15,9 +15,6 @@ import { getStyle } from './style.ts'
 
 export type EvidenceKind = 'none' | 'totals' | 'matches'
 
-/** With this many matches by similar lists, half of their simulated strength is set against their results. */
-const CALIBRATION_MATCH_COUNT = 100
-
 /** Named predictors of the edge of one deck over another. Exchanging the decks negates each. */
 export type Terms = Record<string, number>
 
@@ -26,6 +23,7 @@ export interface RatedDeck {
   style: number[]
   matchupFeatures: MatchupFeatures
   ratings: Terms
+  deadCopyCount: number
   defectSeverity: number
   /** An edge that is added to the blend. See `fitRecordCorrection`. */
   correction: number
@@ -60,20 +58,11 @@ export function createEvidenceModel(evidence: Evidence, catalogue: Catalogue): E
   const results = fitResultsModel(index, observations, covariates)
 
   const matchCounts = Float64Array.from(lists, ({ formatIndex, matchCount }) => (formatIndex === 0 ? matchCount : 0))
-  const simulatedEdges = lists.map(
-    ({ listIndex }) => evidence.calibration?.find(({ list }) => list === listIndex)?.simulatedEdge,
-  )
-  const calibrationCounts = matchCounts.map((matchCount, listIndex) => {
-    const isCalibrated = matchCount > 0 && simulatedEdges[listIndex] !== undefined
-    return isCalibrated ? sumBySimilarity(ARCHETYPE_KERNEL, index.locations[listIndex]!, matchCounts) : 0
-  })
-  const calibrationSums = calibrationCounts.map((count, listIndex) => count * (simulatedEdges[listIndex] ?? 0))
 
   function rateDeck(deck: DeckList): RatedDeck {
     const copies = listCopies(deck, catalogue)
     const location = index.locateList(copies)
     const style = getStyle(copies)
-    const sumSimilar = (values: Float64Array) => sumBySimilarity(ARCHETYPE_KERNEL, location, values)
     const defects = copies.map((card) => findRuleDefect(card, { ...deck, copies }, catalogue))
     return {
       style,
@@ -81,14 +70,13 @@ export function createEvidenceModel(evidence: Evidence, catalogue: Catalogue): E
       ratings: {
         ...(lists.length > 0 && measurePopularity(copies, location)),
         strength: results.getStrength(location),
-        archetypeSimulation: sumSimilar(calibrationSums) / (sumSimilar(calibrationCounts) + CALIBRATION_MATCH_COUNT),
         singlePokemon: countSinglePokemon(copies),
-        // A Pokémon without its Energy can still be charged by an effect.
-        deadCopies: defects.filter((defect) => defect && defect !== 'missing_energy').length,
       },
+      // A Pokémon without its Energy can still be charged by an effect.
+      deadCopyCount: defects.filter((defect) => defect && defect !== 'missing_energy').length,
       defectSeverity: getDefectSeverity(deck, catalogue),
       correction: 0,
-      matchCount: sumSimilar(matchCounts),
+      matchCount: sumBySimilarity(ARCHETYPE_KERNEL, location, matchCounts),
     }
   }
 

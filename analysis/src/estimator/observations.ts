@@ -8,7 +8,6 @@ import {
   type EvidenceMatch,
   type FormatResults,
 } from '../evidence/index.ts'
-import { getWeightedMean } from '../statistics.ts'
 import { getEdge, MATCH_VARIANCE } from './edge.ts'
 import { getStyle } from './style.ts'
 
@@ -36,8 +35,6 @@ export interface PlayedList {
   archetype: string
   /** Its fraction of its format's entries, with recent entries and formats counting more. */
   weight: number
-  /** The mean number of days by which its entries are more recent than the average entry. */
-  recency: number
   matchCount: number
 }
 
@@ -111,8 +108,7 @@ export function observeEvidence(evidence: Pick<Evidence, 'current' | 'earlier'>,
     const entries = countEntries(results, matches).filter(({ weight }) => weight > 0)
     const sumWeights = (group: Entries[]) =>
       sumBy(group, ({ weight, age }) => weight * Math.exp(-ENTRY_DECAY_RATE * age))
-    const getMeanAge = (group: Entries[]) => getWeightedMean(group, ({ age }) => age)
-    const [totalWeight, meanAge] = [sumWeights(entries), getMeanAge(entries)]
+    const totalWeight = sumWeights(entries)
     const entriesByList = groupBy(entries, ({ list }) => list)
 
     const newIndices = results.lists.map(({ cards, energyTypes, archetype }, listIndex) => {
@@ -120,19 +116,8 @@ export function observeEvidence(evidence: Pick<Evidence, 'current' | 'earlier'>,
       if (!listEntries || findListProblems({ cards, energyTypes }, catalogue).length > 0) return undefined
       const copies = listCopies({ cards, energyTypes: [] }, catalogue)
       const weight = (FORMAT_DECAY ** formatIndex * sumWeights(listEntries)) / totalWeight
-      const recency = meanAge - getMeanAge(listEntries)
-      return (
-        lists.push({
-          copies,
-          style: getStyle(copies),
-          formatIndex,
-          listIndex,
-          archetype,
-          weight,
-          recency,
-          matchCount: 0,
-        }) - 1
-      )
+      lists.push({ copies, style: getStyle(copies), formatIndex, listIndex, archetype, weight, matchCount: 0 })
+      return lists.length - 1
     })
 
     for (const { weight, ...observation } of listObservations(results, matches)) {

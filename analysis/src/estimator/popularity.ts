@@ -11,8 +11,8 @@ const MIN_LIST_SHARE = 0.0003
 const MIN_CARD_SHARE = 0.002
 /** The weight of overall card usage in the usage of similar lists, as a share of entries. */
 const USAGE_PRIOR_SHARE = 0.0006
-/** Shrinks the trend of a card with few entries. */
-const TREND_PRIOR_SHARE = 0.006
+/** A card counts as rare below about these shares of similar lists and of all lists. */
+const RARE_SHARES = { similar: 0.02, overall: 0.05 }
 const NEGLIGIBLE_SIMILARITY = 0.01
 /** Only a card that nearly all similar lists play counts as a staple. */
 const STAPLE_EXPONENT = 8
@@ -37,7 +37,6 @@ export function createPopularityMeter({ lists, locations, copies: playedCopies }
     return sums
   }
   const overallUsage = sumByCopy((listIndex) => shares[listIndex]!)
-  const recencySums = sumByCopy((listIndex) => shares[listIndex]! * lists[listIndex]!.recency)
 
   return (copies: readonly Card[], location: ListLocation) => {
     const archetypeShare = sumBySimilarity(ARCHETYPE_KERNEL, location, shares)
@@ -51,8 +50,8 @@ export function createPopularityMeter({ lists, locations, copies: playedCopies }
 
     const usages = location.copyIndices.map((copyIndex, slot) => {
       const [overall, similar] = [overallUsage[copyIndex] ?? 0, similarUsage[copyIndex] ?? 0]
-      const trend = (recencySums[copyIndex] ?? 0) / (overall + TREND_PRIOR_SHARE)
-      return { type: copies[slot]!.type, overall, similar, trend, rarity: Math.exp(-similar / 0.02 - overall / 0.05) }
+      const rarity = Math.exp(-similar / RARE_SHARES.similar - overall / RARE_SHARES.overall)
+      return { type: copies[slot]!.type, overall, similar, rarity }
     })
     const pokemon = usages.filter(({ type }) => type === 'pokemon')
     const trainers = usages.filter(({ type }) => type === 'trainer')
@@ -72,7 +71,6 @@ export function createPopularityMeter({ lists, locations, copies: playedCopies }
       rarePokemon: sumBy(pokemon, ({ rarity }) => rarity),
       rareTrainers: sumBy(trainers, ({ rarity }) => rarity),
       missingStaples: sumBy([...missingStaples], (usage) => usage ** STAPLE_EXPONENT),
-      trainerTrend: sumBy(trainers, ({ trend }) => trend),
     }
   }
 }

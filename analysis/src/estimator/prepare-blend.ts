@@ -17,15 +17,10 @@ export interface EstimatorInputs {
   calibrationGameCount?: number
 }
 
-export async function addCalibration(inputs: EstimatorInputs): Promise<Evidence> {
+export async function prepareBlend(inputs: EstimatorInputs, weights = FITTED_WEIGHTS): Promise<Blend> {
   const { catalogue, evidence, play, calibrationGameCount = DEFAULT_CALIBRATION_GAME_COUNT } = inputs
   const calibration = evidence.calibration ?? (await calibrateEvidence(play, evidence, catalogue, calibrationGameCount))
-  return { ...evidence, calibration }
-}
-
-export async function prepareBlend(inputs: EstimatorInputs, weights = FITTED_WEIGHTS): Promise<Blend> {
-  const evidence = await addCalibration(inputs)
-  const blend = createBlend(createEvidenceModel(evidence, inputs.catalogue), weights)
-  const getCorrection = fitRecordCorrection(blend, evidence, inputs.catalogue)
+  const blend = createBlend(createEvidenceModel(evidence, catalogue), weights)
+  const getCorrection = fitRecordCorrection(blend, { ...evidence, calibration }, catalogue)
   return { ...blend, rateDeck: (deck) => ({ ...blend.rateDeck(deck), correction: getCorrection(deck) }) }
 }

@@ -29,7 +29,7 @@ export function fitRecordCorrection(
   const completeDeck = createDeckCompleter(evidence, catalogue)
   const field = (evidence.calibration ?? []).flatMap(({ list, simulatedEdge, wins, losses }) => {
     const deck = completeDeck(getList(evidence.current, list))
-    if (wins + losses === 0 || findListProblems(deck, catalogue).length > 0) return []
+    if (findListProblems(deck, catalogue).length > 0) return []
     const copies = listCopies(deck, catalogue)
     return {
       copies,
