@@ -14,10 +14,14 @@ export interface CardReference {
   /** Empty when the item has only an id. */
   name: string
   id: WrittenId | null
+  /** The expansion of an item that states no card number, as in `Eevee (Eevee Grove)`. */
+  setCode?: string
 }
 
 const SET_AND_NUMBER = /(?<![\p{L}\d])((?:promo|p)[- ]?[a-z]|[a-z]{1,4}\d{0,2}[a-z]?)[\s\-–#/_]+(\d{1,4})(?![\dx])/giu
 const ID_ALONE = /^(.{1,16})[\s\p{Pd}#/_](\d{1,4})$/u
+/** One digit without `#` may be a count, so it is not taken as a card number. */
+const TRAILING_CARD_NUMBER = /^(?<prefix>.+?)(?:[ #]+(?<number>\d{2,4}|(?<=#)\d)[)\]]?)?$/
 const POCKET_SET_CODE = /^([a-z]{1,2}\d{1,2}[a-z]?|(promo|p)-[a-z])$/i
 const PAPER_SET_CODE = /^(?!EX$)[A-Z]{2,4}$/
 
@@ -29,10 +33,10 @@ const EXPLICIT_COUNT_PATTERNS = [
 ]
 /** These also match ordinary sentences, so they apply only if the remainder is a card name. */
 const LOOSE_COUNT_PATTERNS = [
-  /^(?<count>\d{1,2})(?<name>.*)$/,
-  /^(?<count>\d{1,2})x(?<name>.*)$/i,
+  /^[([]?(?<count>\d{1,2})(?<name>.*)$/,
+  /^[([]?(?<count>\d{1,2})(?:x| cop(?:y|ies) of)(?<name>.*)$/i,
   /^(?<name>.*)x(?<count>\d{1,2})$/i,
-  /^(?<name>.*)(?<![\d#])(?<count>\d)[x枚장張]?[)\]]?$/i,
+  /^(?<name>.*)(?<![\d#])(?<count>\d)(?:[x枚장張]| cop(?:y|ies))?[)\]]?$/i,
 ]
 
 /** Set codes of the paper card game, such as `SSP`, have no digit. */
@@ -45,7 +49,8 @@ function getSetKey(setCode: string): string {
 }
 
 const getSetCodesByKey = memoizeByCatalogue(
-  (catalogue) => new Map(catalogue.expansions.map(({ code }) => [getSetKey(code), code])),
+  ({ expansions }) =>
+    new Map(expansions.flatMap(({ code, name }) => [name, code].map((text) => [getSetKey(text), code]))),
 )
 
 /** Finds the printing for any spelling of an id alone, such as `A1-1` or `PROMO-A-007`. */
@@ -55,7 +60,7 @@ export function findPrintingByText(idText: string, catalogue: Catalogue): Printi
   return setCode ? catalogue.findPrinting(formatPrintingId(setCode, Number(number))) : undefined
 }
 
-/** Returns the catalogue's spelling of a set code, such as `P-A` for `promo-a`. */
+/** Returns the code for any spelling of a set's code or name, such as `P-A` for `promo-a`. */
 export function findSetCode(text: string, catalogue: Catalogue): string | undefined {
   return getSetCodesByKey(catalogue).get(getSetKey(text))
 }
@@ -91,7 +96,7 @@ function listWrittenIds(text: string, catalogue: Catalogue): WrittenId[] {
   })
 }
 
-export function parseCardReference(text: string, catalogue: Catalogue): CardReference {
+function parseNameAndId(text: string, catalogue: Catalogue): CardReference {
   if (!/\d/.test(text)) return { count: null, name: trimName(text), id: null }
   const ids = listWrittenIds(text, catalogue)
   const splitAroundId = (id: WrittenId) => ({ ...splitCountAndName(text.replace(id.text, ''), catalogue), id })
@@ -106,4 +111,25 @@ export function parseCardReference(text: string, catalogue: Catalogue): CardRefe
     .map(splitAroundId)
     .find(({ id, count }) => POCKET_SET_CODE.test(id.setCode) || (count !== null && isPaperSetCode(id.setCode)))
   return withUnknownSet ?? withoutId
+}
+
+/** Parses a card name that precedes its expansion, as in `2 Eevee (A1)` or `Eevee - Genetic Apex #206 x2`. */
+function parseNameAndExpansion({ count, name: text }: CardReference, catalogue: Catalogue): CardReference | null {
+  const { prefix = '', number } = TRAILING_CARD_NUMBER.exec(text)?.groups ?? {}
+  const words = prefix.split(' ')
+  for (let nameLength = words.length - 1; nameLength > 0; nameLength--) {
+    const name = trimName(words.slice(0, nameLength).join(' '))
+    const setCode = findSetCode(words.slice(nameLength).join(' '), catalogue)
+    if (!setCode || findCardsByName(name, catalogue).length === 0) continue
+    if (!number) return { count, name, id: null, setCode }
+    const printingId = formatPrintingId(setCode, Number(number))
+    return { count, name, id: { text: printingId, setCode, printingId } }
+  }
+  return null
+}
+
+export function parseCardReference(text: string, catalogue: Catalogue): CardReference {
+  const reference = parseNameAndId(text, catalogue)
+  if (reference.id || findCardsByName(reference.name, catalogue).length > 0) return reference
+  return parseNameAndExpansion(reference, catalogue) ?? reference
 }

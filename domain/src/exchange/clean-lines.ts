@@ -4,7 +4,9 @@ const INVISIBLE_CHARACTERS = /\p{Cf}/gu
 const MARKDOWN_EMPHASIS = /```\w*|`|\*\*|__/g
 /** Gender signs are part of card names, and U+FFFD marks a decoding error. */
 const PICTOGRAPHS = /(?![♀♂\ufffd])\p{So}|\p{Me}|\ufe0f/gu
-const LIST_MARKER = /^(?:[\s>*•·\-–—]+|\d{1,2}[.)] )/
+const BULLET = /^[\s>*•·\-–—]+/
+const ORDINAL = /^(\d{1,2})[.)] /
+const JSON_ENTRY = /\[\s*"([\w-]{1,16})",\s*(\d{1,2})\s*\]/g
 const CARD_LINK = /https?:\/\/[^\s/]{1,80}\/cards\/([\w-]{1,12})\/(\d{1,4})[^\s,;]*/gi
 const IMAGE_ALT_TEXT = /pok[eé]mon tcg pocket ?- ?([\w-]{1,12} \d{1,4}) card/gi
 
@@ -25,17 +27,26 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '')
 }
 
+/** Returns whether the `2.` of `2. Sabrina` is a count. In a numbered list it occurs once, or precedes a `3.`. */
+function hasOrdinalsAsCounts(lines: string[]): boolean {
+  const ordinals = lines.map((line) => ORDINAL.exec(line)?.[1])
+  return ordinals.filter((ordinal) => ordinal === '2').length > 1 && !ordinals.includes('3')
+}
+
 /** Splits `text` into non-empty lines without chat formatting. Card links and image captions become `SET NUMBER`. */
 export function splitIntoCleanLines(text: string): string[] {
-  return removeInvisibleCharacters(text)
+  const lines = removeInvisibleCharacters(text)
     .normalize('NFKC')
     .replace(MARKDOWN_EMPHASIS, '')
     .replace(CARD_LINK, '$1 $2')
     .replace(IMAGE_ALT_TEXT, '$1')
+    .replace(JSON_ENTRY, '\n$2 $1\n')
     .replace(/[×✕✖]/g, 'x')
     .replace(PICTOGRAPHS, '')
     .replace(/ +/g, ' ')
     .split(/[\r\n\u2028\u2029]+/)
-    .map((line) => line.replace(LIST_MARKER, '').trim())
+    .map((line) => line.replace(BULLET, '').trim())
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
+  const ordinalReplacement = hasOrdinalsAsCounts(lines) ? '$1 ' : ''
+  return lines.map((line) => line.replace(ORDINAL, ordinalReplacement))
 }

@@ -19,6 +19,8 @@ const ENERGY_LABELS = new Set(
   splitIntoWords('energy energies énergie energien energía energías エネルギー 에너지 能量'),
 )
 const FILLER_WORDS = new Set(splitIntoWords('type types zone used only and y et und e de'))
+/** The extra text of the labels `Deck energy` and `Energy type(s)`. */
+const LABEL_AFFIXES = /^deck (?=energy)|\(s\)/gi
 
 export interface EnergyClause {
   energyTypes: EnergyType[]
@@ -30,7 +32,8 @@ function listValueWords(text: string): string[] {
 }
 
 /** Parses `Energy: Fire, Water`, `Fire Energy` or a bare type name. Returns null for any other text. */
-export function parseEnergyClause(text: string): EnergyClause | null {
+export function parseEnergyClause(itemText: string): EnergyClause | null {
+  const text = itemText.replace(LABEL_AFFIXES, '')
   if (!splitIntoWords(text).some((word) => ENERGY_LABELS.has(word) || TYPES_BY_WORD.has(word))) return null
   const [label = ''] = text.split(/[:=(]/)
   const hasLabel = splitIntoWords(label).some((word) => ENERGY_LABELS.has(word)) && listValueWords(label).length === 0

@@ -1,22 +1,11 @@
 import { findCardsByName, getTextKey, listNameKeys, type Catalogue } from '../cards/index.ts'
 import { DECK_SIZE } from '../decks/index.ts'
-import { parseCardReference, type CardReference } from './card-reference.ts'
-import { isSectionHeader, splitIntoCleanLines } from './clean-lines.ts'
+import type { CardReference } from './card-reference.ts'
+import { splitIntoCleanLines } from './clean-lines.ts'
 import { addCardsToReading, createEmptyReading, type DeckReading } from './deck-reading.ts'
-import { parseEnergyClause, type EnergyClause } from './energy-clause.ts'
-import { parseTableRow } from './table-row.ts'
+import { parseLine, type ListItem } from './parse-line.ts'
 
-/** No card reference is longer. The limit also bounds the cost of the patterns that parse one. */
-const MAX_ITEM_LENGTH = 120
-const MAX_TABLE_COLUMNS = 20
-/** The second alternative separates `A2 150 2 Sabrina` in a list that has lost its line breaks. */
-const ITEM_SEPARATORS = /[,;\t、]+|(?<=\d) (?=[12]x? \p{L}|Energy:)/u
-const DECK_NAME_LINE = /^(?:deck ?name|name|deck|title) ?: ?(.*\p{L}.*)$/iu
-
-type ListItem =
-  | { kind: 'card'; reference: CardReference }
-  | { kind: 'energy'; clause: EnergyClause }
-  | { kind: 'name' | 'remark'; text: string }
+const BARE_COUNT = /^x? ?([1-9]) ?x?$/i
 
 function isNameOfPrinting(name: string, printingId: string, catalogue: Catalogue): boolean {
   const card = catalogue.findCard(printingId)
@@ -26,54 +15,25 @@ function isNameOfPrinting(name: string, printingId: string, catalogue: Catalogue
   return isTranslation || listNameKeys(card).includes(getTextKey(name))
 }
 
-function parseItem(text: string, catalogue: Catalogue): ListItem[] {
-  if (text.length > MAX_ITEM_LENGTH) return [{ kind: 'remark', text }]
-  if (text === '' || isSectionHeader(text)) return []
-  const clause = parseEnergyClause(text)
-  if (clause) return [{ kind: 'energy', clause }]
-  const reference = parseCardReference(text, catalogue)
-  const { id, count, name } = reference
-  const isCard = id !== null || (count !== null && name !== '') || findCardsByName(name, catalogue).length > 0
-  return [isCard && count !== 0 ? { kind: 'card', reference } : { kind: 'remark', text }]
-}
-
-/** Returns whether one card accounts for all of the item's text, as in a spreadsheet row with several cells. */
-function isSingleCard(item: ListItem, catalogue: Catalogue): boolean {
-  if (item.kind !== 'card') return false
-  return item.reference.name === '' || findCardsByName(item.reference.name, catalogue).length > 0
-}
-
-function parseCells(cells: string[], catalogue: Catalogue): ListItem[] {
-  const wholeLineItems = parseItem(cells.join(' '), catalogue)
-  const [wholeLineItem] = wholeLineItems
-  if (!wholeLineItem || cells.length === 1 || isSingleCard(wholeLineItem, catalogue)) return wholeLineItems
-
-  const row = cells.length <= MAX_TABLE_COLUMNS ? parseTableRow(cells, catalogue) : null
-  const items = (row ? [row.text, ...row.otherCells] : cells).flatMap((cell) => parseItem(cell, catalogue))
-  // A table's type column states the type of a Pokémon, which need not be the deck's energy.
-  if (row) return items.filter((item) => item.kind !== 'energy')
-  const isEnergyLine = wholeLineItem.kind === 'energy' && !items.some((item) => item.kind === 'card')
-  return isEnergyLine ? wholeLineItems : items
-}
-
-/** Removes the `Trainers:` of `Trainers: 2 Sabrina, 1 Cyrus`. */
-function removeSectionLabel(line: string): string {
-  const colonIndex = line.indexOf(':')
-  if (colonIndex < 0 || !isSectionHeader(line.slice(0, colonIndex))) return line
-  return isSectionHeader(line) ? '' : line.slice(colonIndex + 1)
-}
-
-function parseLine(line: string, catalogue: Catalogue): ListItem[] {
-  const deckName = DECK_NAME_LINE.exec(line)?.[1]
-  if (deckName && !/^\d/.test(deckName)) return [{ kind: 'name', text: deckName }]
-
-  const cells = removeSectionLabel(line).replaceAll('"', '').split(ITEM_SEPARATORS)
-  const items = parseCells(
-    cells.map((cell) => cell.trim()),
-    catalogue,
+/**
+ * Joins counts that have their own lines, as in text copied from a web page, with their cards. They stay remarks
+ * unless every count has a card on one side, and not on both.
+ */
+function mergeBareCounts(items: ListItem[]): ListItem[] {
+  const counts = items.map((item) => (item.kind === 'remark' ? BARE_COUNT.exec(item.text)?.[1] : undefined))
+  const isUncountedCard = (item: ListItem | undefined) => item?.kind === 'card' && item.reference.count === null
+  const [cardOffset, otherOffset] = [1, -1].filter((offset) =>
+    counts.every((count, index) => !count || isUncountedCard(items[index + offset])),
   )
-  const isRemark = items.length > 0 && items.every((item) => item.kind === 'remark')
-  return isRemark ? [{ kind: 'remark', text: line }] : items
+  if (!cardOffset || otherOffset) return items
+
+  return items.flatMap((item, index): ListItem[] => {
+    if (counts[index]) return []
+    const count = counts[index - cardOffset]
+    return count && item.kind === 'card'
+      ? [{ ...item, reference: { ...item.reference, count: Number(count) } }]
+      : [item]
+  })
 }
 
 /** Joins a bare id with the caption after it, which is how a copied table of card images arrives. */
@@ -97,11 +57,17 @@ function hasUnreadCount({ count, name }: CardReference): boolean {
   return (count === null ? /\d/ : /^\d/).test(name)
 }
 
+function listCandidates({ name, setCode }: CardReference, catalogue: Catalogue) {
+  const cards = findCardsByName(name, catalogue)
+  if (!setCode) return cards
+  return cards.filter(({ id }) => catalogue.listPrintings(id).some((printing) => printing.setCode === setCode))
+}
+
 function addReference(reading: DeckReading, reference: CardReference, catalogue: Catalogue): void {
   const { id, name } = reference
   const count = reference.count ?? 1
-  const text = `${name} ${id?.text ?? ''}`.trim()
-  const candidates = findCardsByName(name, catalogue)
+  const text = `${name} ${id?.text ?? reference.setCode ?? ''}`.trim()
+  const candidates = listCandidates(reference, catalogue)
   const [firstCandidate] = candidates
 
   if (!id) {
@@ -128,7 +94,7 @@ function startsWithTitle([first, ...others]: CardReference[]): boolean {
 
 /** Reads a deck list as sites, tools and people write it. */
 export function readTextList(text: string, catalogue: Catalogue): DeckReading {
-  const items = splitIntoCleanLines(text).flatMap((line) => parseLine(line, catalogue))
+  const items = mergeBareCounts(splitIntoCleanLines(text).flatMap((line) => parseLine(line, catalogue)))
   const energyClauses = items.flatMap((item) => (item.kind === 'energy' ? item.clause : []))
   const energyTypes = [...new Set(energyClauses.flatMap((clause) => clause.energyTypes))]
   const references = mergeCaptions(

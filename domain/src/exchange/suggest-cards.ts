@@ -13,6 +13,7 @@ const MAX_SUGGESTION_COUNT = 3
 const MIN_QUERY_LENGTH = 3
 const CHARACTERS_PER_EDIT = 3
 const MAX_EDIT_DISTANCE = 3
+const PARENTHESIZED_TEXT = /\(.*\)/
 
 /** Players' nicknames that share no text with the card's name. */
 const NAMES_BY_NICKNAME = new Map([
@@ -71,7 +72,8 @@ export function suggestCards(entry: UnresolvedEntry, catalogue: Catalogue): stri
   const listCardIds = (name: string) => findCardsByName(name, catalogue).map((card) => card.id)
   if (entry.reason === 'name_id_conflict') return [listCardIds(entry.name), [entry.cardId]]
   if (entry.reason !== 'unknown_name') return []
-  return suggestNames(entry.text, catalogue)
-    .map(listCardIds)
-    .filter((cardIds) => cardIds.length > 0)
+  const names = suggestNames(entry.text, catalogue)
+  const textWithoutRemark = entry.text.replace(PARENTHESIZED_TEXT, '')
+  if (names.length === 0 && textWithoutRemark !== entry.text) names.push(...suggestNames(textWithoutRemark, catalogue))
+  return names.map(listCardIds).filter((cardIds) => cardIds.length > 0)
 }

@@ -22,6 +22,11 @@ test.each([
   '2.0;Poké Ball;P-A;5.0;Item',
   '▪️ Poké Ball ✖️2 🔥',
   '２ 精靈球',
+  '(2) Poké Ball',
+  '2 copies of Poké Ball',
+  '2 Poké Ball (Promo-A)',
+  '| 2 | Poké Ball | P-A | 5 |',
+  '[["P-A-005", 2]]',
   'Poké Ball\nPoké Ball',
   '2 https://example.com/cards/promo-a/5/poke-ball/',
   'Pokemon TCG Pocket- P-A 005 Card\nPoke Ball ×2',
@@ -39,8 +44,35 @@ test.each([
   ['Nidoran♀\n2 Nidoran ♂', { 'A1-166': 1, 'A1-169': 2 }],
   ['2 Cyrus A2 150 1 Sabrina A1 225', { 'A2-150': 2, 'A1-225': 1 }],
   ['Trainers: 2 Sabrina, 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
+  ['2 Sabrina and 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
+  ['2 Sabrina / 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
+  ['2 Sabrina | 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
+  ['2\nSabrina\n1\nCyrus', { 'A1-225': 2, 'A2-150': 1 }],
+  ['Sabrina\nx2\nCyrus\nx1', { 'A1-225': 2, 'A2-150': 1 }],
+  ['2. Sabrina\n2. Cyrus', { 'A1-225': 2, 'A2-150': 2 }],
+  ['1. Sabrina\n2. Cyrus', { 'A1-225': 1, 'A2-150': 1 }],
 ])('%j separates counts from names', (text, expectedCounts) => {
   expect(readList(text).cards).toEqual(createEntries(expectedCounts))
+})
+
+test.each([
+  '2 Pikachu ex (A1)',
+  '2 Pikachu ex [A1] 096',
+  'Pikachu ex (Genetic Apex) x2',
+  '2 Pikachu ex - Genetic Apex #96',
+])('%j selects the card of that expansion', (text) => {
+  expect(readList(text).cards).toEqual(createEntries({ 'A1-096': 2 }))
+})
+
+test('a count between two cards is a remark', () => {
+  expect(readList('Sabrina\n2\nCyrus').ignoredLines).toEqual(['2'])
+})
+
+test('comments are remarks', () => {
+  expect(readList('# 1 Cyrus A2 150\n2 Sabrina // flexible')).toMatchObject({
+    cards: createEntries({ 'A1-225': 2 }),
+    ignoredLines: ['# 1 Cyrus A2 150', '// flexible'],
+  })
 })
 
 test.each([
@@ -100,6 +132,7 @@ test.each([
   ['2 Sabrina A1 1', { reason: 'name_id_conflict', cardId: 'A1-001' }],
   ['2 A1 225 or A2 150', { reason: 'unknown_name' }],
   ['2,1,Sabrina,A1,225', { reason: 'unknown_name' }],
+  ['2 Cyrus (Genetic Apex)', { reason: 'unknown_name' }],
   ['2 Sabrinna', { reason: 'unknown_name' }],
 ])('%j is unresolved, not guessed', (text, expectedCause) => {
   expect(readList(text)).toMatchObject({ cards: [], unresolved: [{ count: 2, ...expectedCause }] })
