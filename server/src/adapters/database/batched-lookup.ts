@@ -2,7 +2,7 @@ import DataLoader from 'dataloader'
 import { CompiledQuery } from 'kysely'
 import type { Database } from './schema.ts'
 
-/** At 1,000 requests a second, this delay saves about one statement in three. */
+/** At 1,000 requests a second, about three calls then share each statement. */
 const BATCH_WINDOW_MS = 2
 
 /**

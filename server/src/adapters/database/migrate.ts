@@ -2,6 +2,7 @@ import { Logger, runMigrations } from 'graphile-worker'
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely'
 import pg from 'pg'
 import { MIGRATIONS } from './migrations/index.ts'
+import { DEFAULT_TIMEOUT_MS } from './pool.ts'
 
 function createMigration(statements: string): Migration {
   return {
@@ -14,7 +15,7 @@ function createMigration(statements: string): Migration {
 /** Applies pending migrations. Safe to call from several processes at once. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   // A separate pool, because a migration may exceed the statement timeout of requests.
-  const pool = new pg.Pool({ connectionString: databaseUrl })
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: DEFAULT_TIMEOUT_MS })
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) })
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [name, createMigration(statements)]),

@@ -1,6 +1,6 @@
 import pg from 'pg'
 
-const DEFAULT_TIMEOUT_MS = 8000
+export const DEFAULT_TIMEOUT_MS = 8000
 /** Lets a responsive PostgreSQL cancel a slow statement first, which keeps its connection usable. */
 const CANCELLATION_MARGIN_MS = 250
 /** A new connection has to authenticate and to plan every statement again. */

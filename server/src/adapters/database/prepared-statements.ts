@@ -2,7 +2,7 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely'
 import pg from 'pg'
 import { isStalePlanError } from './outage.ts'
 
-/** Bounds PostgreSQL's memory for each connection. The server has about 150 distinct statements. */
+/** Bounds PostgreSQL's memory for each connection. */
 const MAX_STATEMENT_COUNT = 500
 /** A statement with more parameters is a bulk insert, whose text is unlikely to recur. */
 const MAX_PARAMETER_COUNT = 50
