@@ -7,7 +7,6 @@ import type { Dependencies } from '@deck/server/create-dependencies'
 import { actOnProposal } from '@deck/server/features/trades/change-proposals'
 import { addListing, readListings } from '@deck/server/features/trades/listings'
 import { readProposals } from '@deck/server/features/trades/read-proposals'
-import { loadTradeData } from '@deck/server/features/trades/trade-context'
 import { Refusal } from '@deck/server/http/refusal'
 
 const DEMO_PROFILES = [
@@ -34,7 +33,7 @@ async function ensureListings(deps: Dependencies, userId: string, listings: Omit
 
 /** Resolves to their ids. They share out the cards of the best tier decks, so that Trade Radar finds offers. */
 async function createDemoAccounts(deps: Dependencies): Promise<string[]> {
-  const [data, { archetypes }] = await Promise.all([loadTradeData(deps), deps.getMeta()])
+  const [data, { archetypes }] = await Promise.all([deps.getTradeData(), deps.getMeta()])
   const metaCardIds = new Set(archetypes.flatMap(({ decklist }) => decklist.map(({ cardId }) => cardId)))
   const tradableIds = [...metaCardIds].filter((cardId) => isTradable(cardId, data))
 
