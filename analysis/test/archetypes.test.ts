@@ -35,9 +35,9 @@ function summarizeWinners(...series) {
 }
 
 describe('summarizeFormat', () => {
-  test('merges twins with different labels', () => {
-    const twin = { ...createList(findArchetype('Miraidon ex / Magnezone')), archetype: 'other label' }
-    expect(summarizeWinners({ winner: magnezone }, { winner: twin })).toMatchObject([{ wins: 2, share: 50 }])
+  test('merges near-identical lists with different labels', () => {
+    const similarList = { ...createList(findArchetype('Miraidon ex / Magnezone')), archetype: 'other label' }
+    expect(summarizeWinners({ winner: magnezone }, { winner: similarList })).toMatchObject([{ wins: 2, share: 50 }])
   })
 
   test('merges lists that differ in their Magnezone', () => {

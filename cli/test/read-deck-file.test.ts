@@ -47,7 +47,9 @@ test.each([
   ['"dragon" is not an energy type', `${CARD_LINES}\nEnergy: Dragon`],
   ['exceeds 64 KB', 'a'.repeat(70_000)],
   ['not UTF-8', Buffer.from('2 Poké Ball', 'latin1')],
-  ['contains no deck list', ''],
+  ['the file is empty', '\n'],
+  ['contains no deck list', 'Hello'],
+  ['20 cards required, found 1000000000', `v1:${btoa('{"cards":[["A1-001",1000000000]]}')}`],
   ['truncated or malformed', 'v1:eyJuYW1l'],
 ])('an unusable file fails with: %s', (expectedMessage, text) => {
   expect(() => readDeckFile(writeDeckFile(text))).toThrow(expectedMessage)
@@ -55,4 +57,8 @@ test.each([
 
 test('a missing file is named', () => {
   expect(() => readDeckFile(join(directory, 'missing.txt'))).toThrow('missing.txt: no such file')
+})
+
+test('a directory is refused', () => {
+  expect(() => readDeckFile(directory)).toThrow('expected a file, found a directory')
 })

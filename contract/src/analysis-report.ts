@@ -35,7 +35,7 @@ export const recommendationSchema = z.object({
   reasons: z.array(findingSchema).min(1),
 })
 
-export const matchupSchema = z.object({
+const matchupSchema = z.object({
   archetypeId: z.string(),
   name: z.string(),
   tier: z.enum(['S', 'A', 'B']),

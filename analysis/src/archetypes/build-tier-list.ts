@@ -59,9 +59,9 @@ function selectEarlyArchetypes(
     .filter(({ decklist }) => isLegalList({ cards: decklist }, catalogue))
     .map((previous) => findSummary(previous.decklist) ?? { ...previous, ...noResults })
   const candidates = uniq([...selectListedArchetypes(summaries), ...carriedOver])
-  const hasEarlierTwin = (candidate: ArchetypeSummary, index: number) =>
+  const hasEarlierDuplicate = (candidate: ArchetypeSummary, index: number) =>
     !summaries.includes(candidate) && createArchetypeFinder(candidates.slice(0, index), catalogue)(candidate.decklist)
-  return candidates.filter((candidate, index) => !hasEarlierTwin(candidate, index)).slice(0, MAX_ARCHETYPE_COUNT)
+  return candidates.filter((candidate, index) => !hasEarlierDuplicate(candidate, index)).slice(0, MAX_ARCHETYPE_COUNT)
 }
 
 async function estimateEarlyPrior(archetype: Archetype, field: Archetype[], request: TierListRequest): Promise<number> {

@@ -1,7 +1,7 @@
 import type { Card, Catalogue } from '@deck/domain/cards'
 import type { DeckEntry } from '@deck/domain/decks'
+import { listCopies, listEarlierStageNames } from '@deck/domain/hints'
 import { groupBy, maxBy, sum, sumBy } from 'es-toolkit'
-import { listEarlierStageNames } from '@deck/domain/hints'
 import { getRatio, sortDescending } from '../statistics.ts'
 import { countEntries, type PlayedList } from './played-lists.ts'
 
@@ -28,10 +28,7 @@ function getCardWeight(card: Card): number {
 }
 
 export function createSignature(entries: readonly DeckEntry[], catalogue: Catalogue): Signature {
-  const copies = entries.flatMap(({ cardId, count }) => {
-    const card = catalogue.findCard(cardId)
-    return card?.type === 'pokemon' ? Array<Card>(count).fill(card) : []
-  })
+  const copies = listCopies({ cards: entries }, catalogue).filter(({ type }) => type === 'pokemon')
   const earlierStageNames = new Set(copies.flatMap((card) => listEarlierStageNames(card, catalogue)))
   const signature: Signature = new Map()
   for (const card of copies.filter(({ name }) => !earlierStageNames.has(name))) {

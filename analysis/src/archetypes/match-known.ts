@@ -5,7 +5,7 @@ import { difference, orderBy } from 'es-toolkit'
 import { createSignature, getOverlap, getTitleKey, MIN_OVERLAP } from './group-lists.ts'
 import type { ArchetypeSummary } from './summarize-format.ts'
 
-/** When twins merge, the archetype whose state comes first keeps its id. */
+/** When two known archetypes merge, the one whose state comes first keeps its id. */
 const STATE_PRIORITY = ['edited', 'unedited', 'deleted'] as const
 
 type Guide = Pick<Archetype, 'name' | 'keyCardIds' | 'strategy'>

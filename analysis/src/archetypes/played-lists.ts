@@ -1,5 +1,5 @@
 import type { Catalogue } from '@deck/domain/cards'
-import { findDeckProblems, normalizeEntries } from '@deck/domain/decks'
+import { findCardProblems, normalizeEntries } from '@deck/domain/decks'
 import type { MatchRecord } from '@deck/domain/meta'
 import { groupBy, minBy, sumBy } from 'es-toolkit'
 import type { EvidenceList, FormatResults } from '../evidence/index.ts'
@@ -13,7 +13,7 @@ export interface PlayedList extends Omit<EvidenceList, 'archetype'>, MatchRecord
 }
 
 export function isLegalList({ cards }: Pick<EvidenceList, 'cards'>, catalogue: Catalogue): boolean {
-  return findDeckProblems({ cards, energyTypes: [] }, catalogue).every(({ code }) => code === 'wrong_energy_count')
+  return findCardProblems(cards, catalogue).length === 0
 }
 
 export function countEntries(lists: readonly PlayedList[]): number {

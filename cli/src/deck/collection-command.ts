@@ -1,5 +1,3 @@
-import { statSync } from 'node:fs'
-import { readFile } from 'node:fs/promises'
 import {
   CollectionFileError,
   MAX_COLLECTION_FILE_MEGABYTES,
@@ -10,8 +8,8 @@ import {
   type RejectedRow,
 } from '@deck/domain/collection'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
 import { Command } from 'commander'
+import { openTextFile } from './open-text-file.ts'
 
 const FILE_PROBLEM_MESSAGES: Record<CollectionFileProblem, string> = {
   too_large: `the file exceeds ${MAX_COLLECTION_FILE_MEGABYTES} MB`,
@@ -38,11 +36,9 @@ function describeRejectedRow({ problem, value }: RejectedRow): string {
 }
 
 export async function readCollectionAt(path: string): Promise<CollectionReading> {
-  const stats = statSync(path, { throwIfNoEntry: false })
-  if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
-  const readText = async () => legacyHookDecode(await readFile(path))
+  const { sizeBytes, readText } = openTextFile(path)
   try {
-    return await readCollectionFile({ sizeBytes: stats.size, readText }, bundledCatalogue)
+    return await readCollectionFile({ sizeBytes, readText: async () => readText() }, bundledCatalogue)
   } catch (error) {
     throw error instanceof CollectionFileError ? new Error(`${path}: ${FILE_PROBLEM_MESSAGES[error.problem]}`) : error
   }

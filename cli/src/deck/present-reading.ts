@@ -1,5 +1,5 @@
 import { getNewestExpansion, type Catalogue } from '@deck/domain/cards'
-import { DECK_SIZE, findDeckProblems } from '@deck/domain/decks'
+import { DECK_SIZE, findCardProblems } from '@deck/domain/decks'
 import {
   countStatedCards,
   hasInvalidEnergy,
@@ -30,8 +30,7 @@ function listProblems(reading: DeckReading, catalogue: Catalogue): string[] {
   const { format, cards, ambiguous, unresolved } = reading
   // The candidates of one entry share their name and stage, so any of them serves for these rules.
   const ambiguousCards = ambiguous.map(({ candidates: [cardId = ''], count }) => ({ cardId, count }))
-  const deck = { cards: [...cards, ...ambiguousCards], energyTypes: [] }
-  const ruleCodes = findDeckProblems(deck, catalogue).map(({ code }) => code)
+  const ruleCodes = findCardProblems([...cards, ...ambiguousCards], catalogue).map(({ code }) => code)
   const conditionsByProblem = {
     'bad-energy': hasInvalidEnergy(reading),
     'not-20-cards': countStatedCards(reading) !== DECK_SIZE,
@@ -63,5 +62,3 @@ export function presentReading(reading: DeckReading, catalogue: Catalogue) {
     problems: listProblems(reading, catalogue),
   }
 }
-
-export type PresentedReading = ReturnType<typeof presentReading>

@@ -1,15 +1,14 @@
-import { readFileSync, statSync } from 'node:fs'
 import type { Catalogue } from '@deck/domain/cards'
 import {
   describeDeckProblem,
-  findDeckProblems,
+  findCardProblems,
   MAX_ENERGY_TYPES,
   suggestEnergyTypes,
   type DeckList,
 } from '@deck/domain/decks'
 import { hasInvalidEnergy, MAX_IMPORT_BYTES, readDeck, type DeckReading, type ReadFailure } from '@deck/domain/exchange'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
+import { openTextFile } from './open-text-file.ts'
 import { describeUnresolvedEntry } from './present-reading.ts'
 
 const FAILURE_MESSAGES: Record<ReadFailure, string> = {
@@ -26,11 +25,10 @@ function hasDecodingError(text: string): boolean {
 
 /** Reads the text list, game code or `v1:` payload at `path`, or throws an Error with a one-line message. */
 export function parseDeckFile(path: string, catalogue: Catalogue): DeckReading {
-  const stats = statSync(path, { throwIfNoEntry: false })
-  if (!stats || stats.isDirectory()) throw new Error(`${path}: no such file`)
-  if (stats.size > MAX_IMPORT_BYTES) throw new Error(`${path}: ${FAILURE_MESSAGES.too_large}`)
+  const file = openTextFile(path)
+  if (file.sizeBytes > MAX_IMPORT_BYTES) throw new Error(`${path}: ${FAILURE_MESSAGES.too_large}`)
 
-  const text = legacyHookDecode(readFileSync(path))
+  const text = file.readText()
   const { reading, failure } = readDeck(text, catalogue)
   const unreadTexts = reading ? [...reading.unresolved.map((entry) => entry.text), ...reading.ignoredLines] : [text]
   if (unreadTexts.some(hasDecodingError)) throw new Error(`${path}: the file is not UTF-8 text; save it as UTF-8`)
@@ -53,13 +51,12 @@ function listReadingErrors(reading: DeckReading, catalogue: Catalogue): string[]
  */
 export function readDeckFile(path: string, catalogue: Catalogue = bundledCatalogue): DeckList {
   const reading = parseDeckFile(path, catalogue)
-  const energyTypes = reading.energyTypes ?? suggestEnergyTypes(reading.cards, catalogue)
-  const deck = { cards: reading.cards, energyTypes }
   const [error] = [
     ...listReadingErrors(reading, catalogue),
-    ...findDeckProblems(deck, catalogue).map(describeDeckProblem),
+    ...findCardProblems(reading.cards, catalogue).map(describeDeckProblem),
   ]
   if (error) throw new Error(`${path}: ${error}`)
+  const energyTypes = reading.energyTypes ?? suggestEnergyTypes(reading.cards, catalogue)
   if (!reading.energyTypes) console.error(`${path}: no energy stated, using ${energyTypes.join(', ')}`)
-  return deck
+  return { cards: reading.cards, energyTypes }
 }

@@ -3,7 +3,7 @@ export const PRO_AVATAR_IDS = ['ember', 'void', 'storm', 'prism'] as const
 export const AVATAR_IDS = [...FREE_AVATAR_IDS, ...PRO_AVATAR_IDS] as const
 export type AvatarId = (typeof AVATAR_IDS)[number]
 
-export const DEFAULT_AVATAR_ID: AvatarId = 'novice'
+const DEFAULT_AVATAR_ID: AvatarId = 'novice'
 
 export function isProAvatar(avatarId: string): boolean {
   return PRO_AVATAR_IDS.some((id) => id === avatarId)

@@ -66,7 +66,7 @@ function getActionKey({ changes, energyTypes }: Recommendation): string {
 }
 
 /** Returns a locale that appends the card id to a name that several of `cardIds` share. */
-function distinguishNamesakes(cardIds: string[], locale: FindingLocale): FindingLocale {
+function disambiguateCardNames(cardIds: string[], locale: FindingLocale): FindingLocale {
   function getCardName(cardId: string): string {
     const name = locale.getCardName(cardId)
     const isShared = cardIds.some((otherId) => otherId !== cardId && locale.getCardName(otherId) === name)
@@ -83,7 +83,7 @@ export function describeRecommendation(recommendation: Recommendation, locale: F
     return locale.translate('finding', { title, detail: formatReasons(recommendation, locale) })
   }
 
-  const swapLocale = distinguishNamesakes(
+  const swapLocale = disambiguateCardNames(
     changes.flatMap(({ remove, add }) => [remove, add]),
     locale,
   )

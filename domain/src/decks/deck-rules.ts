@@ -1,5 +1,5 @@
 import { getSetCode, isBasicPokemon, type Catalogue } from '../cards/index.ts'
-import { countCards, type DeckList } from './deck-list.ts'
+import { countCards, type DeckEntry, type DeckList } from './deck-list.ts'
 
 export const DECK_SIZE = 20
 export const MAX_COPIES_PER_NAME = 2
@@ -13,13 +13,13 @@ export type DeckProblem =
   | { code: 'no_basic_pokemon' }
   | { code: 'wrong_energy_count'; energyCount: number }
 
-/** Returns every rule that `deck` breaks. A legal deck yields an empty array. */
-export function findDeckProblems(deck: DeckList, catalogue: Catalogue): DeckProblem[] {
+/** Returns every rule that `entries` break, whatever their energy types. */
+export function findCardProblems(entries: readonly DeckEntry[], catalogue: Catalogue): DeckProblem[] {
   const problems: DeckProblem[] = []
   const copiesByName = new Map<string, number>()
   let hasBasicPokemon = false
 
-  for (const { cardId, count } of deck.cards) {
+  for (const { cardId, count } of entries) {
     const card = catalogue.findCard(cardId)
     if (!card) {
       problems.push({ code: 'unknown_card', cardId, setCode: getSetCode(cardId) })
@@ -29,12 +29,18 @@ export function findDeckProblems(deck: DeckList, catalogue: Catalogue): DeckProb
     if (count > 0 && isBasicPokemon(card)) hasBasicPokemon = true
   }
 
-  const cardCount = countCards(deck.cards)
+  const cardCount = countCards(entries)
   if (cardCount !== DECK_SIZE) problems.push({ code: 'wrong_card_count', cardCount })
   for (const [name, copyCount] of copiesByName) {
     if (copyCount > MAX_COPIES_PER_NAME) problems.push({ code: 'too_many_copies', name, copyCount })
   }
   if (!hasBasicPokemon) problems.push({ code: 'no_basic_pokemon' })
+  return problems
+}
+
+/** Returns every rule that `deck` breaks. A legal deck yields an empty array. */
+export function findDeckProblems(deck: DeckList, catalogue: Catalogue): DeckProblem[] {
+  const problems = findCardProblems(deck.cards, catalogue)
   const energyCount = new Set(deck.energyTypes).size
   if (energyCount < 1 || energyCount > MAX_ENERGY_TYPES) problems.push({ code: 'wrong_energy_count', energyCount })
   return problems

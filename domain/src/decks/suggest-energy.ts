@@ -10,7 +10,7 @@ import {
 import { listCopies } from '../hints/deck-copies.ts'
 import { listEarlierStageNames, listFinalStages } from '../hints/deck-structure.ts'
 import type { DeckEntry } from './deck-list.ts'
-import { MAX_ENERGY_TYPES } from './deck-rules.ts'
+import { MAX_COPIES_PER_NAME, MAX_ENERGY_TYPES } from './deck-rules.ts'
 
 /** The names of the scripts that attach Energy of a fixed type, and of those that do so only to their own Pokémon. */
 const CHARGING_SCRIPT = /^(charge|distribute)/
@@ -98,9 +98,9 @@ function listLegalSelections(energyTypes: EnergyType[]): EnergyType[][] {
  * If every cost is Colorless, any type works: the result is a type of the deck's Pokémon, or else Grass.
  */
 export function suggestEnergyTypes(entries: readonly DeckEntry[], catalogue: Catalogue): EnergyType[] {
-  const copies = listCopies({ cards: [...entries], energyTypes: [] }, catalogue).filter(
-    ({ type }) => type === 'pokemon',
-  )
+  // An imported draft can state any count, and the cost grows with the cube of the number of copies.
+  const cards = entries.map(({ cardId, count }) => ({ cardId, count: Math.min(count, MAX_COPIES_PER_NAME) }))
+  const copies = listCopies({ cards }, catalogue).filter(({ type }) => type === 'pokemon')
   const valuers = copies.map((card) => createCardValuer(card, copies, catalogue))
   const costTypes = new Set(copies.flatMap((card) => card.attacks.flatMap((attack) => attack.cost)))
   const fallbackType = ENERGY_TYPES.find((type) => copies.some((card) => card.energyType === type)) ?? 'grass'

@@ -1,5 +1,11 @@
-import { findCardsByName, formatPrintingId, getTextKey, type Catalogue, type Printing } from '../cards/index.ts'
-import { memoizeByCatalogue } from '../cards/memoize-by-catalogue.ts'
+import {
+  findCardsByName,
+  formatPrintingId,
+  getTextKey,
+  memoizeByCatalogue,
+  type Catalogue,
+  type Printing,
+} from '../cards/index.ts'
 
 interface WrittenId {
   text: string

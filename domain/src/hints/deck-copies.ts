@@ -1,16 +1,12 @@
 import type { Card, Catalogue } from '../cards/index.ts'
-import type { DeckList } from '../decks/index.ts'
+import type { DeckEntry, DeckList } from '../decks/index.ts'
 
 /** Returns the playable card of each copy, in slot order. Omits cards that are not in the catalogue. */
-export function listCopies(deck: DeckList, catalogue: Catalogue): Card[] {
+export function listCopies(deck: DeckList | { cards: readonly DeckEntry[] }, catalogue: Catalogue): Card[] {
   return deck.cards.flatMap(({ cardId, count }) => {
     const card = catalogue.findCard(cardId)
     return card ? Array<Card>(count).fill(card) : []
   })
-}
-
-export function listDistinctCards(deck: DeckList, catalogue: Catalogue): Card[] {
-  return [...new Set(listCopies(deck, catalogue))]
 }
 
 export function countCopiesOf(card: Card, copies: readonly Card[]): number {

@@ -11,7 +11,5 @@ const listFormatExpansions = memoizeByCatalogue(({ cards, expansions }) => {
 
 /** Returns the expansion that started the format in effect at `time`. */
 export function findFormatExpansion(catalogue: Catalogue, time: Date): Expansion | undefined {
-  return listFormatExpansions(catalogue)
-    .filter(({ releasedAt }) => Date.parse(releasedAt) <= time.getTime())
-    .at(-1)
+  return listFormatExpansions(catalogue).findLast(({ releasedAt }) => Date.parse(releasedAt) <= time.getTime())
 }

@@ -2,7 +2,7 @@ const HOUR_MS = 60 * 60_000
 
 export const PROPOSAL_STATES = ['pending', 'accepted', 'declined', 'cancelled', 'completed', 'expired'] as const
 export type ProposalState = (typeof PROPOSAL_STATES)[number]
-export const OPEN_PROPOSAL_STATES: readonly ProposalState[] = ['pending', 'accepted']
+const OPEN_PROPOSAL_STATES: readonly ProposalState[] = ['pending', 'accepted']
 
 export const PROPOSAL_ACTIONS = ['accept', 'decline', 'cancel', 'complete'] as const
 export type ProposalAction = (typeof PROPOSAL_ACTIONS)[number]
@@ -18,7 +18,7 @@ export const STATE_AFTER_ACTION = {
 } as const satisfies Record<ProposalAction, ProposalState>
 
 export const MAX_PENDING_PROPOSALS = 10
-export const CALL_OFF_DELAY_HOURS = 48
+const CALL_OFF_DELAY_HOURS = 48
 export const EXPIRY_DAYS = { pending: 7, accepted: 14 }
 
 export interface ProposalTiming {

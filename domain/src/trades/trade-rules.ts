@@ -44,7 +44,7 @@ export function listTradablePrintings(cardId: string, data: TradeData): Tradable
     .sort((left, right) => left.shinedustCost - right.shinedustCost)
 }
 
-export function hasSameRarity(leftPrintingId: string, rightPrintingId: string, catalogue: Catalogue): boolean {
+function hasSameRarity(leftPrintingId: string, rightPrintingId: string, catalogue: Catalogue): boolean {
   return catalogue.findPrinting(leftPrintingId)?.rarity === catalogue.findPrinting(rightPrintingId)?.rarity
 }
 

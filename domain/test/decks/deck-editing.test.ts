@@ -78,6 +78,7 @@ describe('suggested energy', () => {
       ['metal'],
     ],
     ['a deck that only charges itself still gets its own type', { 'A2b-035': 2 }, ['psychic']],
+    ['copies beyond the limit are ignored', { 'A2b-035': 1e9 }, ['psychic']],
     ['Colorless costs still get one type', { 'A1-211': 2 }, ['grass']],
   ])('%s', (_title, countsByCardId, expectedTypes) => {
     expect(suggestEnergyTypes(createEntries(countsByCardId), catalogue)).toEqual(expectedTypes)
