@@ -1,9 +1,10 @@
+import { DAY_MS } from '@deck/domain/time'
 import type { Clock } from '@deck/server/clock'
 import type { PurchaseVerifier } from '@deck/server/features/billing/purchase-verifier'
 import { Refusal } from '@deck/server/http/refusal'
 import { DEV_STORE } from './dev-purchase.ts'
 
-const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60_000
+const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS
 
 /** Accepts the unsigned tokens of `createDevPurchase`. */
 export function createDevPurchaseVerifier(clock: Clock): PurchaseVerifier {

@@ -1,13 +1,12 @@
 import { COST_TYPES } from '@deck/domain/cards'
 import { getPokemonOwner, type CardIndex, type GameView, type PokemonIndex } from '@deck/sim'
 import { SPECIAL_CONDITIONS } from '@deck/sim/language'
+import { capitalize } from 'es-toolkit'
 
 export const PLAYER_LABELS = ['A', 'B'] as const
 
 const SLOTS_PER_PLAYER = 32
 const POKEMON_PER_PLAYER = 4
-
-export const capitalize = (word: string) => word.charAt(0).toUpperCase() + word.slice(1)
 
 export const getCardName = (view: GameView, card: CardIndex) => view.getCard(card).name
 

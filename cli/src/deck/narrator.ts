@@ -8,7 +8,8 @@ import {
   type GameView,
   type PokemonIndex,
 } from '@deck/sim'
-import { capitalize, describeSide, getCardName, listCardNames, PLAYER_LABELS } from './describe-position.ts'
+import { capitalize } from 'es-toolkit'
+import { describeSide, getCardName, listCardNames, PLAYER_LABELS } from './describe-position.ts'
 
 const ZONE_NAMES = { hand: 'hand', deck: 'deck', discard: 'discard pile' }
 

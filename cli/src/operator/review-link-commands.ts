@@ -1,10 +1,10 @@
+import { DAY_MS } from '@deck/domain/time'
 import { createReviewLinkStore } from '@deck/server/adapters/accounts/review-link-store'
 import { formatMagicLink } from '@deck/server/features/accounts/email-sign-in'
 import { Command, Option } from 'commander'
 import { createIntegerParser } from '../parse-integer.ts'
 import { runWithDatabase } from './run-with-database.ts'
 
-const DAY_MS = 24 * 60 * 60_000
 const DEFAULT_LIFETIME_DAYS = 30
 const MAX_LIFETIME_DAYS = 365
 

@@ -1,7 +1,7 @@
 import type { Card, Catalogue } from '../cards/index.ts'
+import { DAY_MS } from '../time/index.ts'
 import type { Archetype, Meta, MetaResults } from './meta.ts'
 
-const DAY_MS = 24 * 60 * 60 * 1000
 const TITLE_SEPARATOR = ' / '
 
 /** Older results are marked as old. About half of the time between two expansions. */

@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60_000
+import { DAY_MS, HOUR_MS } from '../time/index.ts'
 
 export const PROPOSAL_STATES = ['pending', 'accepted', 'declined', 'cancelled', 'completed', 'expired'] as const
 export type ProposalState = (typeof PROPOSAL_STATES)[number]
@@ -33,7 +33,7 @@ export function isProposalOpen(state: ProposalState): boolean {
 }
 
 export function getExpiryTime(state: keyof typeof EXPIRY_DAYS, now: Date): Date {
-  return new Date(now.getTime() + EXPIRY_DAYS[state] * 24 * HOUR_MS)
+  return new Date(now.getTime() + EXPIRY_DAYS[state] * DAY_MS)
 }
 
 /** An open proposal is expired from `expiresAt` on, whether or not that has been stored yet. */

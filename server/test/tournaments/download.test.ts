@@ -11,7 +11,7 @@ import { useFeed } from './use-feed.ts'
 const SINCE = new Date('2026-12-01')
 
 const feed = useFeed()
-const download = () => downloadTournaments(feed.deps, SINCE)
+const runDownload = () => downloadTournaments(feed.deps, SINCE)
 const countEvents = async () => (await feed.deps.tournaments.listCountedIds(SINCE)).length
 const createEvents = (count) => Array.from({ length: count }, () => createEvent())
 
@@ -22,25 +22,25 @@ test('there is no job until the address is set', () => {
 
 test('reads pages until one is empty', async () => {
   Object.assign(feed.limitless, { events: createEvents(5), maxPageSize: 2 })
-  await download()
+  await runDownload()
   expect(await countEvents()).toBe(5)
 })
 
 test('sends the access key as a header', async () => {
-  await download()
+  await runDownload()
   expect(feed.limitless.requests).toMatchObject([{ headers: { 'x-access-key': 'test-key' } }])
 })
 
 test('simultaneous and repeated runs count an event once', async () => {
   feed.limitless.events = createEvents(2)
-  await Promise.all([download(), download()])
-  await download()
+  await Promise.all([runDownload(), runDownload()])
+  await runDownload()
   expect(await countEvents()).toBe(2)
 })
 
 test('stores no name or handle', async () => {
   feed.limitless.events = createEvents(1)
-  await download()
+  await runDownload()
   const rows = await feed.db.selectFrom('tournaments').selectAll().where('status', '=', 'counted').execute()
   expect(rows).toHaveLength(1)
   expect(JSON.stringify(rows)).not.toMatch(/handle|Real Name/)
@@ -53,7 +53,7 @@ test('skips events with house rules or without lists', async () => {
     { bannedCards: [{ name: 'Misty', set: 'A1', number: '220' }] },
     { decklists: false },
   ].map((details) => createEvent({ details }))
-  await download()
+  await runDownload()
   const rows = await feed.db.selectFrom('tournaments').select('status').orderBy('status').execute()
   expect(rows.map(({ status }) => status)).toEqual(['house_rules', 'house_rules', 'house_rules', 'no_decklists'])
 })
@@ -65,42 +65,42 @@ test.each([
 ])('an event that %s counts only once it is finished', async (_, createFinishedEvent, getEarlierPairings) => {
   const event = createFinishedEvent()
   feed.limitless.events = [{ ...event, pairings: getEarlierPairings(event.pairings) }]
-  await download()
+  await runDownload()
   expect(await countEvents()).toBe(0)
 
   feed.limitless.events = [event]
   feed.clock.advanceBy(DAY_MS)
-  await download()
+  await runDownload()
   expect(await countEvents()).toBe(1)
 })
 
 describe('the rate limit', () => {
   test('a backlog stops at the quota without a 429 and resumes in the next window', async () => {
     feed.limitless.events = createEvents(20)
-    await expect(download()).rejects.toThrow(RateLimitError)
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
     expect(feed.limitless.requests).toHaveLength(50)
 
     feed.clock.advanceBy(5 * MINUTE_MS)
-    await download()
+    await runDownload()
     expect(await countEvents()).toBe(20)
     expect(feed.limitless.requests.filter(({ status }) => status === 429)).toEqual([])
   })
 
   test('holds when the header overstates the remaining requests', async () => {
     Object.assign(feed.limitless, { events: createEvents(20), remainingCount: 999 })
-    await expect(download()).rejects.toThrow(RateLimitError)
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
     expect(feed.limitless.requests).toHaveLength(50)
   })
 
   test('after a 429, no request is sent until the window resets', async () => {
     Object.assign(feed.limitless, { events: createEvents(1), remainingCount: 0 })
-    await expect(download()).rejects.toThrow(RateLimitError)
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
     feed.clock.advanceBy(4 * MINUTE_MS)
-    await expect(download()).rejects.toThrow(RateLimitError)
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
     expect(feed.limitless.requests).toHaveLength(1)
 
     feed.clock.advanceBy(MINUTE_MS)
-    await download()
+    await runDownload()
     expect(await countEvents()).toBe(1)
   })
 })
@@ -110,19 +110,19 @@ describe('failures', () => {
     const failingEvent = createEvent({ date: '2027-01-06T18:00:00.000Z' })
     feed.limitless.events = [failingEvent, createEvent()]
     feed.limitless.getFailureStatus = (url) => (url.endsWith(`${failingEvent.details.id}/pairings`) ? 500 : undefined)
-    await expect(download()).rejects.toThrow('returned status 500')
-    await download()
+    await expect(runDownload()).rejects.toThrow('returned status 500')
+    await runDownload()
     expect(await countEvents()).toBe(1)
 
     feed.limitless.getFailureStatus = () => undefined
     feed.clock.advanceBy(HOUR_MS)
-    await download()
+    await runDownload()
     expect(await countEvents()).toBe(2)
   })
 
   test('a malformed event does not stop the others', async () => {
     feed.limitless.events = [{ ...createEvent({ date: '2027-01-06T18:00:00.000Z' }), standings: {} }, createEvent()]
-    await download()
+    await runDownload()
     expect(await countEvents()).toBe(1)
   })
 })

@@ -3,8 +3,8 @@ import { getSetCode } from '@deck/domain/cards'
 import { bundledCatalogue } from '../../src/bundled/catalogue.ts'
 import { bundledMeta } from '../../src/bundled/meta.ts'
 
-export const ROUND_COUNT = 5
-export const PLAYER_COUNT = 48
+const ROUND_COUNT = 5
+const PLAYER_COUNT = 48
 export const MATCH_COUNT = (ROUND_COUNT * PLAYER_COUNT) / 2
 
 export const findBundledArchetype = (name) => bundledMeta.archetypes.find((archetype) => archetype.name === name)
@@ -17,7 +17,7 @@ export const ARCHETYPES = [
   'Lopunny / Raboot',
 ].map(findBundledArchetype)
 
-export function createDecklist({ decklist, energyTypes }) {
+function createDecklist({ decklist, energyTypes }) {
   const lines = decklist.map(({ cardId, count }) => ({
     count,
     set: getSetCode(cardId),

@@ -81,12 +81,12 @@ test.each([
   expect((await getMeta()).version).toBe(bundledMeta.version)
 })
 
-test('a pinned tier and an edited strategy survive the merging of twins', async () => {
-  const twin = findBundledArchetype('Miraidon ex / Magnezone')
+test('a pinned tier and an edited strategy survive the merging of two archetypes', async () => {
+  const similarArchetype = findBundledArchetype('Miraidon ex / Magnezone')
   const edits = { tier: 'B', strategy: 'Edited.' }
-  await feed.db.updateTable('archetypes').set(edits).where('id', '=', twin.id).execute()
-  await refreshWith(createEvent({ decks: [magnezone, twin, lucario, lopunny] }))
-  expect(await findArchetype(twin)).toMatchObject({ ...edits, share: 50 })
+  await feed.db.updateTable('archetypes').set(edits).where('id', '=', similarArchetype.id).execute()
+  await refreshWith(createEvent({ decks: [magnezone, similarArchetype, lucario, lopunny] }))
+  expect(await findArchetype(similarArchetype)).toMatchObject({ ...edits, share: 50 })
   expect(await findArchetype(magnezone)).toBeUndefined()
 })
 

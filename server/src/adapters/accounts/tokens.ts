@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@deck/domain/time'
 import { createSigner, createVerifier, TokenError } from 'fast-jwt'
 import type { Clock } from '../../clock.ts'
 import type { AccessTokens } from '../../features/accounts/authenticate.ts'
 import type { RefreshTokens } from '../../features/accounts/sessions.ts'
 
 const ISSUER = 'card-deck-analysis'
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS
 
 /**
  * `audience` keeps one kind of token from being accepted as the other. Every request verifies a token, so this uses

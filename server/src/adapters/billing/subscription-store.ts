@@ -1,27 +1,22 @@
+import { DAY_MS, MINUTE_MS } from '@deck/domain/time'
 import { sql } from 'kysely'
 import { z } from 'zod'
 import type { PurchaseSnapshot, SubscriptionStore } from '../../features/billing/subscription-store.ts'
+import { lockUsers } from '../accounts/lock-users.ts'
 import type { Database } from '../database/schema.ts'
 
-const HOUR_MS = 60 * 60_000
-const RECHECK_INTERVAL_MS = 24 * HOUR_MS
+const RECHECK_INTERVAL_MS = DAY_MS
 /** A subscription is rechecked on every run from this long before its expiry until one check has followed it. */
-const RENEWAL_WINDOW_MS = HOUR_MS / 3
+const RENEWAL_WINDOW_MS = 20 * MINUTE_MS
 /** Both stores retry a failed payment for at most this long. */
-const BILLING_RETRY_PERIOD_MS = 60 * 24 * HOUR_MS
+const BILLING_RETRY_PERIOD_MS = 60 * DAY_MS
 
 /** Locks the existing users among `candidateIds`, and resolves to their ids in the given order. */
-async function lockUsers(transaction: Database, candidateIds: (string | undefined)[]): Promise<string[]> {
+async function lockCandidateUsers(transaction: Database, candidateIds: (string | undefined)[]): Promise<string[]> {
   const userIds = candidateIds.flatMap((id) => z.uuid().toLowerCase().safeParse(id).data ?? [])
   if (userIds.length === 0) return []
-  const users = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
-  return userIds.filter((userId) => users.some(({ id }) => id === userId))
+  const lockedIds = await lockUsers(transaction, userIds)
+  return userIds.filter((userId) => lockedIds.includes(userId))
 }
 
 async function updateProExpiry(transaction: Database, userIds: string[]): Promise<void> {
@@ -51,7 +46,7 @@ async function saveSnapshot(transaction: Database, snapshot: PurchaseSnapshot, c
   if (stored && (stored.isReplaced || stored.checkedAt > checkedAt)) return stored.userId
 
   const replaced = replacedPurchaseId ? await findSubscription(replacedPurchaseId) : undefined
-  const userIds = await lockUsers(transaction, [buyerId, stored?.userId, replaced?.userId, claimantId])
+  const userIds = await lockCandidateUsers(transaction, [buyerId, stored?.userId, replaced?.userId, claimantId])
   const [ownerId] = userIds
   if (!ownerId) return undefined
 

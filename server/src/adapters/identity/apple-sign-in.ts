@@ -1,4 +1,5 @@
 import type { KeyObject } from 'node:crypto'
+import { MINUTE_MS } from '@deck/domain/time'
 import { SignJWT } from 'jose'
 import ky from 'ky'
 import type { Logger } from 'pino'
@@ -12,7 +13,7 @@ import { createJwtVerifier } from './jwt-verifier.ts'
 export const APPLE_ID_URL = 'https://appleid.apple.com'
 
 const REQUEST_TIMEOUT_MS = 5000
-const CLIENT_SECRET_LIFETIME_MS = 5 * 60_000
+const CLIENT_SECRET_LIFETIME_MS = 5 * MINUTE_MS
 /** A Unix time below this is in seconds: as milliseconds it would precede 1974. */
 const MIN_MILLISECOND_TIMESTAMP = 1e11
 

@@ -1,4 +1,5 @@
 import { MAX_RADAR_PLAYER_COUNT } from '@deck/contract/trades'
+import { DAY_MS } from '@deck/domain/time'
 import { sql, type RawBuilder } from 'kysely'
 import {
   OFFER_SEARCH_LIMIT,
@@ -13,7 +14,7 @@ import { bindValue, defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 import { PROFILE_COLUMNS } from './trader-store.ts'
 
-const ACTIVITY_WINDOW_MS = 14 * 24 * 60 * 60_000
+const ACTIVITY_WINDOW_MS = 14 * DAY_MS
 const RADAR_TRADER_COUNT = 3
 /** One-way matches follow the last two-way match, so only a client that has paged this far can see one twice. */
 const MAX_EXCLUSIONS_PER_SWAP = 500

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@deck/domain/time'
 import type { Clock } from '../../clock.ts'
 import { parseBearerToken } from '../../http/bearer-token.ts'
 import type { RateLimiter } from '../../http/rate-limiter.ts'
@@ -7,7 +8,7 @@ import type { Authenticator } from '../../http/router.ts'
 import type { UserStore } from './user-store.ts'
 
 /** `lastActiveAt` is written at most this often for each user. */
-const ACTIVITY_WRITE_INTERVAL_MS = 5 * 60_000
+const ACTIVITY_WRITE_INTERVAL_MS = 5 * MINUTE_MS
 
 export interface AccessTokens {
   issueToken(userId: string): Promise<string>

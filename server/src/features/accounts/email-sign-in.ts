@@ -6,6 +6,7 @@ import {
   SIGN_IN_LIFETIME_MINUTES,
   SIGN_IN_RESEND_DELAY_SECONDS,
 } from '@deck/domain/accounts'
+import { MINUTE_MS } from '@deck/domain/time'
 import type { RateLimit } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { createRandomToken } from './random-token.ts'
@@ -55,7 +56,7 @@ function createChallenge(email: string, now: Date): SignInChallenge {
     code: String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'),
     linkToken: createRandomToken(),
     createdAt: now,
-    expiresAt: new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(now.getTime() + SIGN_IN_LIFETIME_MINUTES * MINUTE_MS),
   }
 }
 

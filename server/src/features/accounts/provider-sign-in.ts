@@ -1,5 +1,6 @@
 import type { AppleCredential, SignInReply } from '@deck/contract/accounts'
 import { SIGN_IN_LIFETIME_MINUTES } from '@deck/domain/accounts'
+import { MINUTE_MS } from '@deck/domain/time'
 import { Refusal } from '../../http/refusal.ts'
 import type { AccountDataStore } from './account-data.ts'
 import type { IdentityStore, VerifiedIdentity } from './identity-store.ts'
@@ -38,7 +39,7 @@ export interface ProviderSignInDependencies extends SessionDependencies {
 
 export async function issueNonce({ identities, clock }: ProviderSignInDependencies): Promise<string> {
   const nonce = createRandomToken()
-  await identities.saveNonce(nonce, new Date(clock.now().getTime() + SIGN_IN_LIFETIME_MINUTES * 60_000))
+  await identities.saveNonce(nonce, new Date(clock.now().getTime() + SIGN_IN_LIFETIME_MINUTES * MINUTE_MS))
   return nonce
 }
 

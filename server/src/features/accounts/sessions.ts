@@ -1,4 +1,5 @@
 import type { SignInReply, TokenPair } from '@deck/contract/accounts'
+import { DAY_MS } from '@deck/domain/time'
 import type { Clock } from '../../clock.ts'
 import type { RateLimit, RateLimiter } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
@@ -8,7 +9,7 @@ import { convertToProfile } from './profile.ts'
 import type { User, UserStore } from './user-store.ts'
 
 /** A session ends after this long without a refresh. */
-const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60_000
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS
 /** An app in constant use refreshes four times an hour. */
 export const REFRESHES_PER_SESSION: RateLimit = { name: 'refresh-session', maxCount: 60, windowSeconds: 3600 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@deck/domain/time'
 import { z } from 'zod'
 import type { Clock } from '../../clock.ts'
 import type { Job } from '../../jobs/job.ts'
@@ -6,7 +7,7 @@ import { RUN_ANALYSIS_JOB, type AnalysisQueue, type ReportCache } from './stores
 
 /** Longer than the database timeout, so that one slow heartbeat does not restart an analysis. */
 const HEARTBEAT_TIMEOUT_MS = 10_000
-const CACHE_RETENTION_MS = 14 * 24 * 60 * 60_000
+const CACHE_RETENTION_MS = 14 * DAY_MS
 
 const payloadSchema = z.object({ rowId: z.string() })
 

@@ -1,7 +1,7 @@
-import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { AnalysisEngine, AnalysisProgress, AnalysisRequest } from '@deck/analysis'
 import type { AnalysisReport } from '@deck/domain/analyses'
+import pTimeout from 'p-timeout'
 import type { Logger } from 'pino'
 import type { Clock } from '../../clock.ts'
 import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
@@ -49,8 +49,7 @@ function startHeartbeat({ analysisQueue, clock, logger }: RunAnalysisDependencie
 /** Rejects at the timeout even when the engine ignores the signal. */
 function analyseWithTimeout({ analysisEngine, analysisLimits }: RunAnalysisDependencies, request: AnalysisRequest) {
   const signal = AbortSignal.timeout(analysisLimits.timeoutMs)
-  const timeout = once(signal, 'abort').then(() => Promise.reject(signal.reason))
-  return Promise.race([analysisEngine.analyse({ ...request, signal }), timeout])
+  return pTimeout(analysisEngine.analyse({ ...request, signal }), { milliseconds: analysisLimits.timeoutMs })
 }
 
 async function produceReport(

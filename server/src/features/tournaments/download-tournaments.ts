@@ -1,10 +1,9 @@
+import { DAY_MS, HOUR_MS } from '@deck/domain/time'
 import type { Clock } from '../../clock.ts'
 import { convertEvent, hasAllResults, hasAllRounds, hasHouseRules } from './convert-event.ts'
 import { RateLimitError, UnusableResponseError, type ListedTournament, type TournamentApi } from './tournament-api.ts'
 import type { Tournament, TournamentStore } from './tournament-store.ts'
 
-const HOUR_MS = 60 * 60_000
-const DAY_MS = 24 * HOUR_MS
 /** The API does not say whether an event has ended, so it is first read this long after its start. */
 const MIN_EVENT_AGE_MS = DAY_MS
 /** At this age an event counts even if its organiser omitted a round or the top cut. */

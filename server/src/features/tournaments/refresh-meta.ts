@@ -8,6 +8,7 @@ import {
 import type { GamePool } from '@deck/analysis/pool'
 import type { Catalogue, Expansion } from '@deck/domain/cards'
 import { findFormatExpansion } from '@deck/domain/meta'
+import { DAY_MS } from '@deck/domain/time'
 import { bundledMeta } from '../../bundled/meta.ts'
 import type { CatalogueSource } from '../catalogue/catalogue-source.ts'
 import { computeContentVersion } from '../content/content-version.ts'
@@ -16,7 +17,7 @@ import { downloadTournaments, type DownloadDependencies } from './download-tourn
 import { listUnknownSetCodes, mergeEvents } from './merge-events.ts'
 
 const SOURCE = { sourceName: 'Limitless', sourceUrl: 'https://play.limitlesstcg.com' }
-const PREVIOUS_FORMAT_WINDOW_MS = 14 * 24 * 60 * 60_000
+const PREVIOUS_FORMAT_WINDOW_MS = 14 * DAY_MS
 /** Until a format has this many matches, the tier list of the previous format stays. */
 export const MIN_PUBLISHED_MATCH_COUNT = 100
 

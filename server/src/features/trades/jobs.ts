@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@deck/domain/time'
 import { PROPOSAL_ROLES } from '@deck/domain/trades'
 import { z } from 'zod'
 import type { Job } from '../../jobs/job.ts'
@@ -7,7 +8,7 @@ import { presentProposal } from './read-proposals.ts'
 import { type TradeDependencies } from './trade-context.ts'
 
 const MATCH_CHECKS_PER_RUN = 1000
-const MATCH_NOTIFICATION_INTERVAL_MS = 12 * 60 * 60_000
+const MATCH_NOTIFICATION_INTERVAL_MS = 12 * HOUR_MS
 
 export type TradeJobDependencies = TradeDependencies & NotificationDependencies
 
