@@ -9,6 +9,8 @@ import type { TrainingRow } from './training-set.ts'
 
 const PENALTY = 0.01
 const MIN_VARIANCE = 0.05 ** 2
+/** Even a much-played list gains or loses this much as the field adapts to it. */
+const MIN_STRENGTH_VARIANCE = 0.1 ** 2
 
 interface MatchupError extends TrainingRow {
   error: number
@@ -56,7 +58,7 @@ function fitStrengthVariances(errors: readonly MatchupError[]): [tested: number,
       }
     })
   const [tested = 0, untested = 0] = solveRidge([createNormalEquations(rows, 2)], () => PENALTY)
-  return [Math.max(tested, MIN_VARIANCE), Math.max(untested, tested, MIN_VARIANCE)]
+  return [Math.max(tested, MIN_STRENGTH_VARIANCE), Math.max(untested, tested, MIN_STRENGTH_VARIANCE)]
 }
 
 /** Fits the weights of the terms `names`, then what simulated games add to them, then the size of the remaining error. */

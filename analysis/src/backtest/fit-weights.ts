@@ -51,7 +51,7 @@ export async function prepareTraining(
   return trainingFormats
 }
 
-export function fitStyle(formats: readonly TrainingFormat[]): Omit<EstimatorWeights, 'blends'> {
+function fitStyle(formats: readonly TrainingFormat[]): Omit<EstimatorWeights, 'blends'> {
   return {
     meanStyle: getMeanVector(formats.map(({ meanStyle }) => ({ vector: meanStyle, weight: 1 }))),
     style: solveRidge(

@@ -38,7 +38,7 @@ function addSettledRecords(lists: PlayedList[], current: FormatResults, catalogu
   const firstWeekEnd = getFirstWeekEnd(current)
   const matches = current.matches.filter(({ date }) => Date.parse(date) >= firstWeekEnd)
   const variantRecords = tallyListRecords({ ...current, matches, records: [] }).map(({ cards, wins, losses }) => {
-    const copies = listCopies({ cards, energyTypes: [] }, catalogue)
+    const copies = listCopies({ cards }, catalogue)
     return { list: lists.find((list) => isVariant(copies, list))?.listIndex, wins, losses }
   })
   return lists.map(({ listIndex, weight }) => {

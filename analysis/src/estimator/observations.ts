@@ -1,13 +1,8 @@
 import type { Card, Catalogue } from '@deck/domain/cards'
 import { listCopies } from '@deck/domain/hints'
+import { DAY_MS } from '@deck/domain/time'
 import { countBy, groupBy, sortBy, sumBy } from 'es-toolkit'
-import {
-  DAY_MILLISECONDS,
-  findListProblems,
-  type Evidence,
-  type EvidenceMatch,
-  type FormatResults,
-} from '../evidence/index.ts'
+import { findListProblems, type Evidence, type EvidenceMatch, type FormatResults } from '../evidence/index.ts'
 import { getEdge, MATCH_VARIANCE } from './edge.ts'
 import { getStyle } from './style.ts'
 
@@ -56,7 +51,7 @@ type AgedMatch = EvidenceMatch & { age: number }
 
 function selectLatestMatches(matches: EvidenceMatch[], maxCount: number): AgedMatch[] {
   const latest = sortBy(matches, ['date']).slice(-maxCount)
-  const getAge = (date: string) => (Date.parse(latest.at(-1)!.date) - Date.parse(date)) / DAY_MILLISECONDS
+  const getAge = (date: string) => (Date.parse(latest.at(-1)!.date) - Date.parse(date)) / DAY_MS
   return latest.map((match) => ({ ...match, age: Math.min(getAge(match.date), MAX_AGE_DAYS) }))
 }
 
@@ -114,7 +109,7 @@ export function observeEvidence(evidence: Pick<Evidence, 'current' | 'earlier'>,
     const newIndices = results.lists.map(({ cards, energyTypes, archetype }, listIndex) => {
       const listEntries = entriesByList[listIndex]
       if (!listEntries || findListProblems({ cards, energyTypes }, catalogue).length > 0) return undefined
-      const copies = listCopies({ cards, energyTypes: [] }, catalogue)
+      const copies = listCopies({ cards }, catalogue)
       const weight = (FORMAT_DECAY ** formatIndex * sumWeights(listEntries)) / totalWeight
       lists.push({ copies, style: getStyle(copies), formatIndex, listIndex, archetype, weight, matchCount: 0 })
       return lists.length - 1

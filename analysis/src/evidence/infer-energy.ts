@@ -1,5 +1,6 @@
 import type { Catalogue, EnergyType } from '@deck/domain/cards'
 import {
+  findCardProblems,
   findDeckProblems,
   normalizeEntries,
   suggestEnergyTypes,
@@ -15,7 +16,7 @@ export type PartialDeck = Pick<EvidenceList, 'cards' | 'energyTypes'>
 
 /** Like `findDeckProblems`, except that undeclared energy types are no problem. */
 export function findListProblems({ cards, energyTypes }: PartialDeck, catalogue: Catalogue): DeckProblem[] {
-  return findDeckProblems({ cards, energyTypes: energyTypes ?? ['grass'] }, catalogue)
+  return energyTypes ? findDeckProblems({ cards, energyTypes }, catalogue) : findCardProblems(cards, catalogue)
 }
 
 /**

@@ -1,6 +1,5 @@
+import { DAY_MS } from '@deck/domain/time'
 import type { FormatResults } from './evidence.ts'
-
-export const DAY_MILLISECONDS = 24 * 60 * 60 * 1000
 
 /** Returns the date of each match in epoch milliseconds, earliest first. */
 export function listMatchTimes({ matches }: FormatResults): number[] {
@@ -9,5 +8,5 @@ export function listMatchTimes({ matches }: FormatResults): number[] {
 
 /** Returns the start of the eighth day of results, in epoch milliseconds. */
 export function getFirstWeekEnd(results: FormatResults): number {
-  return (listMatchTimes(results)[0] ?? 0) + 7 * DAY_MILLISECONDS
+  return (listMatchTimes(results)[0] ?? 0) + 7 * DAY_MS
 }

@@ -6,7 +6,7 @@ import type { Simulation } from '@deck/analysis/backtest'
 import { countOutcomes, type GamePool, type Series } from '@deck/analysis/pool'
 import type { Catalogue } from '@deck/domain/cards'
 import type { Outcome } from '@deck/sim'
-import { chunk, sumBy } from 'es-toolkit'
+import { chunk, sortBy, sumBy } from 'es-toolkit'
 
 const CACHE_DIRECTORY = fileURLToPath(new URL('../../../.cache/games/', import.meta.url))
 const SIMULATOR_DIRECTORY = fileURLToPath(new URL('../../../sim/src/', import.meta.url))
@@ -31,9 +31,14 @@ function readSimulatorSources(): string[] {
 export function createCachedSimulation(pool: Pick<GamePool, 'playSeries'>, catalogue: Catalogue): Simulation {
   mkdirSync(CACHE_DIRECTORY, { recursive: true })
   const filePath = path.join(CACHE_DIRECTORY, `${computeHash([catalogue.version, readSimulatorSources()])}.txt`)
-  // Each line has a key and one digit for each game. A later line with the same key extends the series.
-  const lines = existsSync(filePath) ? readFileSync(filePath, 'utf8').split('\n') : []
-  const digitsByKey = new Map(lines.map((line) => line.split(' ') as [string, string]))
+  // Each line has a key and one digit for each game. The longest line for a key counts.
+  const lines = existsSync(filePath) ? readFileSync(filePath, 'utf8').trimEnd().split('\n') : []
+  const digitsByKey = new Map(
+    sortBy(
+      lines.map((line) => line.split(' ') as [string, string]),
+      [([, digits]) => digits.length],
+    ),
+  )
   const getDigits = (key: string) => digitsByKey.get(key) ?? ''
 
   async function play(requestedSeries: Series[]) {
