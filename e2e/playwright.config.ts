@@ -13,6 +13,8 @@ export default defineConfig({
     // Set by the global setup before the workers load this file.
     baseURL: process.env.E2E_APP_URL,
     launchOptions,
+    // On a busy machine, a sliding sheet can move between the press and the release of a click.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -98,7 +98,7 @@ export const CardGrid = memo(function CardGrid({
           keyExtractor={String}
           getFixedItemSize={getFixedRowHeight}
           estimatedItemSize={rowHeight}
-          drawDistance={rowHeight / 2}
+          drawDistance={rowHeight}
           recycleItems
           ListEmptyComponent={
             <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
