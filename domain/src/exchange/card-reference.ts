@@ -51,7 +51,7 @@ export function isPaperSetCode(setCode: string): boolean {
 }
 
 function getSetKey(setCode: string): string {
-  return getTextKey(setCode).replace(/^promo/, 'p')
+  return getTextKey(setCode).replace('promo', 'p')
 }
 
 const getSetCodesByKey = memoizeByCatalogue(
@@ -119,9 +119,16 @@ function parseNameAndId(text: string, catalogue: Catalogue): CardReference {
   return withUnknownSet ?? withoutId
 }
 
+function endsWithExpansion(text: string, catalogue: Catalogue): boolean {
+  const textKey = getSetKey(text)
+  return [...getSetCodesByKey(catalogue).keys()].some((setKey) => textKey.endsWith(setKey))
+}
+
 /** Parses a card name that precedes its expansion, as in `2 Eevee (A1)` or `Eevee - Genetic Apex #206 x2`. */
 function parseNameAndExpansion({ count, name: text }: CardReference, catalogue: Catalogue): CardReference | null {
   const { prefix = '', number } = TRAILING_CARD_NUMBER.exec(text)?.groups ?? {}
+  // This one comparison excludes most remarks, which is cheaper than trying each split.
+  if (!endsWithExpansion(prefix, catalogue)) return null
   const words = prefix.split(' ')
   for (let nameLength = words.length - 1; nameLength > 0; nameLength--) {
     const name = trimName(words.slice(0, nameLength).join(' '))

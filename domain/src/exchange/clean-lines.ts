@@ -6,6 +6,7 @@ const MARKDOWN_EMPHASIS = /```\w*|`|\*\*|__/g
 const PICTOGRAPHS = /(?![♀♂\ufffd])\p{So}|\p{Me}|\ufe0f/gu
 const BULLET = /^[\s>*•·\-–—]+/
 const ORDINAL = /^(\d{1,2})[.)] /
+const MARKDOWN_TABLE_ROW = /^\|.*/gm
 const JSON_ENTRY = /\[\s*"([\w-]{1,16})",\s*(\d{1,2})\s*\]/g
 const CARD_LINK = /https?:\/\/[^\s/]{1,80}\/cards\/([\w-]{1,12})\/(\d{1,4})[^\s,;]*/gi
 const IMAGE_ALT_TEXT = /pok[eé]mon tcg pocket ?- ?([\w-]{1,12} \d{1,4}) card/gi
@@ -38,6 +39,7 @@ export function splitIntoCleanLines(text: string): string[] {
   const lines = removeInvisibleCharacters(text)
     .normalize('NFKC')
     .replace(MARKDOWN_EMPHASIS, '')
+    .replace(MARKDOWN_TABLE_ROW, (row) => row.replaceAll('|', '\t'))
     .replace(CARD_LINK, '$1 $2')
     .replace(IMAGE_ALT_TEXT, '$1')
     .replace(JSON_ENTRY, '\n$2 $1\n')

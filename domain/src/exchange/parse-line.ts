@@ -8,7 +8,7 @@ import { parseTableRow } from './table-row.ts'
 const MAX_ITEM_LENGTH = 120
 const MAX_TABLE_COLUMNS = 20
 /** The last alternative separates `A2 150 2 Sabrina` in a list that has lost its line breaks. */
-const ITEM_SEPARATORS = /[,;|\t、]+| (?:[/+&]|and) (?=[12]x? \p{L})|(?<=\d) (?=[12]x? \p{L}|Energy:)/u
+const ITEM_SEPARATORS = /[,;\t、]+| (?:[/+&|]|and) (?=[12]x? \p{L})|(?<=\d) (?=[12]x? \p{L}|Energy:)/u
 /** Inside a line, `# 96` is a card number. */
 const COMMENT = /(?:^#+ | # (?!\d)|(?:^| )\/\/).*/
 const DECK_NAME_LINE = /^(?:deck ?name|name|deck|title) ?: ?(.*\p{L}.*)$/iu

@@ -10,6 +10,7 @@ test.each([
   '2 P-A 005',
   '2:pa-005',
   '2 Poké Ball | PROMO-A-005',
+  '2 Pokebal | P-A-005',
   '2x POKE BALL',
   'x2 pokeball',
   '- Poke Ball ×2',
@@ -80,6 +81,7 @@ test.each([
   ['Énergie : Obscurité', ['darkness']],
   ['Electric and Steel energy', ['lightning', 'metal']],
   ['2 Sabrina, Energy: Fire, Grass', ['fire', 'grass']],
+  ['Deck energy type(s): Fire', ['fire']],
   ['Energy: 10', null],
 ])('%j states the energy %j', (text, expectedTypes) => {
   expect(readList(text)).toMatchObject({ energyTypes: expectedTypes, invalidEnergyNames: [] })
