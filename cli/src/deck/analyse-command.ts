@@ -9,6 +9,7 @@ import { validateReport } from '@deck/server/features/analyses/validate-report'
 import { Command } from 'commander'
 import { createIntegerParser } from '../parse-integer.ts'
 import { formatAnalysis } from './format-analysis.ts'
+import { presentResult } from './present-result.ts'
 import { readDeckFile } from './read-deck-file.ts'
 
 interface AnalyseOptions {
@@ -38,11 +39,8 @@ export const analyseCommand = new Command('analyse')
       const report = validateReport(await engine.analyse({ ...data, deck, seed }), deck, data.catalogue)
       const timing = { seconds: toSeconds(performance.now() - startTime), startupSeconds: toSeconds(startTime) }
 
-      if (json)
-        console.log(
-          JSON.stringify({ ...presentReport(report, 'pro', data.catalogue), games: report.gameCount, ...timing }),
-        )
-      else console.log(formatAnalysis(report, data.catalogue))
+      const result = presentResult(presentReport(report, 'pro', data.catalogue))
+      console.log(json ? JSON.stringify({ ...result, ...timing }) : formatAnalysis(report, data.catalogue))
     } finally {
       await pool.close()
     }
