@@ -1,8 +1,8 @@
-import type { Card } from '@deck/domain/cards'
+import { memoizeByCard, type Card } from '@deck/domain/cards'
 import { resolveCardEffects } from '@deck/sim'
 import type { Modifier, Step } from '@deck/sim/language'
 import { compact, uniq } from 'es-toolkit'
-import { listModifiers, listSteps, memoizeByCard } from './effect-nodes.ts'
+import { listModifiers, listSteps } from './effect-nodes.ts'
 
 /** What a card does for its deck. `gust` forces the opponent to switch, and `chipDamage` is dealt outside attacks. */
 export type CardRole =

@@ -1,7 +1,7 @@
-import type { Card, EnergyType } from '@deck/domain/cards'
+import { memoizeByCard, type Card, type EnergyType } from '@deck/domain/cards'
 import { resolveCardEffects } from '@deck/sim'
 import type { CardFilter, PokemonFilter, Selector } from '@deck/sim/language'
-import { listCardSteps, listNodes, memoizeByCard } from './effect-nodes.ts'
+import { listCardSteps, listNodes } from './effect-nodes.ts'
 
 /** The part of a script's filter that can be checked against a list. */
 export type TargetFilter = CardFilter & Pick<PokemonFilter, 'energy'>

@@ -1,4 +1,4 @@
-import type { Card } from '@deck/domain/cards'
+import { memoizeByCard } from '@deck/domain/cards'
 import { resolveCardEffects } from '@deck/sim'
 import type { Modifier, Step } from '@deck/sim/language'
 
@@ -17,15 +17,6 @@ export function listSteps(effects: unknown): Step[] {
 
 export function listModifiers(effects: unknown): Modifier[] {
   return listNodes(effects).filter((node): node is Modifier => 'kind' in node && node.kind === 'modifier')
-}
-
-/** The cache is weak, so that the cards of a replaced catalogue can be collected. */
-export function memoizeByCard<Value>(compute: (card: Card) => Value): (card: Card) => Value {
-  const cache = new WeakMap<Card, Value>()
-  return (card) => {
-    if (!cache.has(card)) cache.set(card, compute(card))
-    return cache.get(card) as Value
-  }
 }
 
 export const listCardSteps = memoizeByCard((card) => listSteps(resolveCardEffects(card)))

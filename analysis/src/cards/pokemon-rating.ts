@@ -1,9 +1,9 @@
-import type { Card, EnergyType } from '@deck/domain/cards'
+import { memoizeByCard, type Card, type EnergyType } from '@deck/domain/cards'
 import { listPayableAttacks } from '@deck/domain/hints'
 import { resolveCardEffects } from '@deck/sim'
 import type { Step } from '@deck/sim/language'
 import { sumBy } from 'es-toolkit'
-import { listSteps, memoizeByCard } from './effect-nodes.ts'
+import { listSteps } from './effect-nodes.ts'
 
 /** A damage bonus depends on a coin or a condition, so it applies about this often. */
 const BONUS_FREQUENCY = 0.5

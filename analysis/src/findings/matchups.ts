@@ -32,7 +32,7 @@ function findLargestGroup(knockOuts: readonly KnockOut[], getKey: (knockOut: Kno
   return maxBy(Object.values(groupBy(knockOuts, getKey)), countPoints) ?? []
 }
 
-export function findTopScorer(knockOuts: readonly KnockOut[]): TopScorer | undefined {
+function findTopScorer(knockOuts: readonly KnockOut[]): TopScorer | undefined {
   const attributed = knockOuts.filter(({ sourceId }) => sourceId !== null)
   const scored = findLargestGroup(attributed, ({ sourceId }) => String(sourceId))
   const [typical] = findLargestGroup(scored, ({ cardId }) => cardId)

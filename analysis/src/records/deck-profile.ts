@@ -65,7 +65,7 @@ export function countPoints(knockOuts: readonly KnockOut[]): number {
   return sumBy(knockOuts, (knockOut) => knockOut.points)
 }
 
-export function getPointShare(knockOuts: readonly KnockOut[], predicate: (knockOut: KnockOut) => boolean): number {
+function getPointShare(knockOuts: readonly KnockOut[], predicate: (knockOut: KnockOut) => boolean): number {
   return getRatio(countPoints(knockOuts.filter(predicate)), countPoints(knockOuts))
 }
 

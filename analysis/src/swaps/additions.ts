@@ -1,16 +1,17 @@
-import type { Card } from '@deck/domain/cards'
+import { memoizeByCard, type Card } from '@deck/domain/cards'
 import { MAX_COPIES_PER_NAME } from '@deck/domain/decks'
-import { countCopiesOf } from '@deck/domain/hints'
+import { countCopiesOf, listEvolutions } from '@deck/domain/hints'
 import { isCardSimulated } from '@deck/sim'
 import { range } from 'es-toolkit'
-import { memoizeByCard } from '../cards/effect-nodes.ts'
 import { findRuleDefect } from '../cards/rule-defects.ts'
 import { sortDescending } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { getDeckCopyValue, getSimilarListValue, getTrainerValue } from './card-values.ts'
 
 /** A second copy of a Pokémon is worth this fraction of the first. */
-const SECOND_COPY_FACTOR = 0.3
+const SECOND_COPY_FACTOR = 0.6
+/** For the second copy of an earlier stage that its Evolutions outnumber. */
+const THIN_LINE_VALUE = 0.03
 
 /** Copies that enter the deck together. */
 export interface Addition {
@@ -43,7 +44,9 @@ function getNewCopyValue(study: DeckStudy, card: Card, copyNumber: number): numb
   const similarListValue = getSimilarListValue(study, card, copyNumber)
   if (card.type === 'trainer') return getTrainerValue(study, card, copyNumber) + similarListValue
   const firstCopy = study.profile.cards.find((entry) => entry.card === card)
-  const ownValue = firstCopy ? SECOND_COPY_FACTOR * getDeckCopyValue(study, firstCopy, 1) : 0
+  if (!firstCopy) return similarListValue
+  const isLineThin = listEvolutions(card, study.profile.copies, study.catalogue).length > 1
+  const ownValue = SECOND_COPY_FACTOR * getDeckCopyValue(study, firstCopy, 1) + (isLineThin ? THIN_LINE_VALUE : 0)
   return (1 - study.similarLists.closeness) * ownValue + similarListValue
 }
 

@@ -1,5 +1,6 @@
 import { STAGES, type Card } from '@deck/domain/cards'
 import {
+  countCopiesOf,
   isRareCandy,
   listCardsNamed,
   listEarlierStageNames,
@@ -78,8 +79,13 @@ function listMissingStages(search: PokemonSearch): Addition[] {
     const withRareCandy = stages.map((stage) => (stage?.stage === 'stage1' ? search.rareCandy : stage))
     const value = MISSING_STAGE_VALUE + Math.max(0, getRatingValue(search.getRating(card) - search.mainRating))
     const completesLine = copies.some((copy) => listEvolutions(copy, [card], catalogue).length > 0)
+    // Two copies of an Evolution get two of each earlier stage, unless tournament lists can settle the count.
+    const minCount = search.similarLists.isPlayed(card, 1) ? 1 : countCopiesOf(card, copies)
     return [stages, withRareCandy]
-      .flatMap((option) => addOnceOrTwice(search, option, value, card))
+      .flatMap((option) => {
+        const allowedCount = Math.min(...option.map((stage) => (stage ? getCopyLimit(search, stage) : 1)))
+        return addOnceOrTwice(search, option, value, card).slice(Math.min(minCount, allowedCount) - 1)
+      })
       .map((addition) => ({ ...addition, completesLine }))
   })
 }

@@ -103,9 +103,10 @@ export function listRemovals(study: DeckStudy): Removal[] {
   const deckCopies = listDeckCopies(study)
   const weakCopies = deckCopies.filter((copy) => isRemovable(study, copy)).slice(0, WEAK_COPY_COUNT)
   const pairs = weakCopies.flatMap((first, index) => weakCopies.slice(index + 1).map((second) => [first, second]))
-  const weakTrainers = weakCopies.filter(({ card }) => card.type === 'trainer')
+  const liveCopies = weakCopies.filter(({ defect }) => !defect)
+  const weakTrainers = liveCopies.filter(({ card }) => card.type === 'trainer')
   // Four slots make room for two copies of a new two-card line.
-  const quadruples = [weakCopies.slice(0, 4), weakTrainers.slice(0, 4)]
+  const quadruples = [liveCopies.slice(0, 4), weakTrainers.slice(0, 4)]
   const deadCopies = deckCopies.filter(({ defect }) => defect)
   const deadGroups = range(0, deadCopies.length, 2).flatMap((start) =>
     [2, 4, 6].map((size) => deadCopies.slice(start, start + size)),
