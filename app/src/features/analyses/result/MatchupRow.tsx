@@ -15,6 +15,7 @@ import {
   Text,
   useAnimatedValue,
   useReducedMotion,
+  type ColorName,
 } from '../../../ui/index.ts'
 import { useArchetypeName } from '../../meta/use-archetype-name.ts'
 import { useArchetypeTitle } from '../../meta/use-archetype-title.ts'
@@ -29,6 +30,11 @@ interface MatchupRowProps {
   matchup: Matchup
   scale: WinRateScale
   index: number
+}
+
+function getWinRateColor(winRate: number): ColorName {
+  if (Math.round(winRate) === EVEN_WIN_RATE) return 'text'
+  return winRate > EVEN_WIN_RATE ? 'good' : 'bad'
 }
 
 function MatchupBar({ matchup: { winRate, range }, scale, index }: MatchupRowProps) {
@@ -99,12 +105,7 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
             </Column>
           </Row>
           <MatchupBar matchup={matchup} scale={scale} index={index} />
-          <Text
-            variant="figure18"
-            color={Math.round(matchup.winRate) >= EVEN_WIN_RATE ? 'good' : 'bad'}
-            align="right"
-            style={styles.valueColumn}
-          >
+          <Text variant="figure18" color={getWinRateColor(matchup.winRate)} align="right" style={styles.valueColumn}>
             {winRate}
           </Text>
         </Row>
@@ -149,7 +150,7 @@ export function MatchupAxis({ tier }: { tier: Matchup['tier'] }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  axis: { paddingVertical: 2 },
+  axis: { paddingVertical: spacing.xs },
   plotColumn: { width: '42%' },
   valueColumn: { minWidth: 38 },
   plot: { minHeight: 44, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
