@@ -4,8 +4,8 @@ import type { DeckList } from '@deck/domain/decks'
 import type { Meta } from '@deck/domain/meta'
 import type { Evidence } from './evidence/evidence.ts'
 
-/** Increment when a change to the simulator or the analysis alters reports, so that cached ones expire. */
-export const ENGINE_VERSION = '1'
+/** A digest of reference results, so that cached reports expire with them. engine-version.test.ts computes it. */
+export const ENGINE_VERSION = '4783bace'
 
 export const DEFAULT_SEED = 1
 

@@ -31,17 +31,17 @@ export interface GameBudget {
 }
 
 export const DEFAULT_BUDGET: GameBudget = {
-  totalGameCount: 9000,
+  totalGameCount: 6500,
   calibrationGameCount: 4000,
-  fieldGameCount: 1600,
-  minGamesPerOpponent: 44,
+  fieldGameCount: 1200,
+  minGamesPerOpponent: 32,
   raceRounds: [
-    { candidateCount: 12, totalGameCount: 80 },
-    { candidateCount: 5, totalGameCount: 240 },
+    { candidateCount: 10, totalGameCount: 60 },
+    { candidateCount: 4, totalGameCount: 180 },
   ],
-  directionGameCount: 120,
-  minConfirmationGameCount: 500,
-  tradeOff: { candidateCount: 4, selectionGameCount: 100, matchupGameCount: 320, fieldGameCount: 600 },
+  directionGameCount: 90,
+  minConfirmationGameCount: 400,
+  tradeOff: { candidateCount: 4, selectionGameCount: 80, matchupGameCount: 260, fieldGameCount: 500 },
 }
 
 export function countRaceGames({ raceRounds }: GameBudget): number {

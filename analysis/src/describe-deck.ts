@@ -1,4 +1,11 @@
-import { createFinding, getGrade, getScore, type AnalysisReport, type EstimateBasis } from '@deck/domain/analyses'
+import {
+  createFinding,
+  getGrade,
+  getScore,
+  type AnalysisReport,
+  type EstimateBasis,
+  type Recommendation,
+} from '@deck/domain/analyses'
 import { isCardSimulated } from '@deck/sim'
 import type { DeckEstimate } from './estimator/index.ts'
 import { describeMatchup } from './findings/matchups.ts'
@@ -7,8 +14,9 @@ import { findSynergies } from './findings/synergies.ts'
 import { findWeaknesses } from './findings/weaknesses.ts'
 import { toPercentage, toPercentageRange } from './statistics.ts'
 import type { DeckStudy } from './study-deck.ts'
+import { combineEdits } from './swaps/edit-deck.ts'
 
-type DeckDescription = Omit<AnalysisReport, 'recommendations' | 'seed' | 'engineVersion' | 'dataVersion'>
+type DeckDescription = Omit<AnalysisReport, 'seed' | 'engineVersion' | 'dataVersion'>
 
 function describeBasis({ evidence }: DeckEstimate, gameCount: number): EstimateBasis {
   if (!evidence)
@@ -23,8 +31,11 @@ function describeBasis({ evidence }: DeckEstimate, gameCount: number): EstimateB
 
 export function describeDeck(
   { estimate, profile, matchups, catalogue }: DeckStudy,
+  recommendations: Recommendation[],
   gameCount: number,
 ): DeckDescription {
+  const improvements = recommendations.filter(({ kind }) => kind === 'improvement')
+  const removedIds = combineEdits(improvements).changes.map(({ remove }) => remove)
   const winRate = toPercentage(estimate.winRate.value, 1)
   const score = getScore(winRate)
 
@@ -34,8 +45,9 @@ export function describeDeck(
     winRate,
     range: toPercentageRange(estimate.winRate.range),
     basis: describeBasis(estimate, gameCount),
-    synergies: findSynergies(profile),
+    synergies: findSynergies(profile, removedIds),
     weaknesses: findWeaknesses(profile, matchups),
+    recommendations,
     matchups: matchups.map((matchup) => describeMatchup(matchup, catalogue)),
     setup: measureSetupCurve(profile),
     featuredCardIds: selectFeaturedCardIds(profile),

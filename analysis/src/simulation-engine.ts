@@ -83,8 +83,7 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     onProgress?.({ stage, gameCount, fraction: 1 })
 
     return {
-      ...describeDeck(study, gameCount),
-      recommendations,
+      ...describeDeck(study, recommendations, gameCount),
       seed,
       engineVersion: ENGINE_VERSION,
       dataVersion: getDataVersion(request),

@@ -56,22 +56,15 @@ export function splitGames(sample: RatedGames, predicate: (game: GameRecord) => 
   return compareGames(sample, games, otherGames)
 }
 
-/** Among the games that reach `turn`, compares those in which the readiness of the attack equals `isReady` with the rest. */
+/** Splits the games by whether `attack` was ready by `turn`. The effect is 0 for a deck that often wins without it. */
 export function splitByReadiness(
   sample: RatedGames,
   attack: MainAttack,
   turn: number,
   isReady: boolean,
 ): GameComparison {
-  const longGames = sample.games.filter(({ turnCount }) => turnCount >= turn)
-  const [games, otherGames] = partition(longGames, (game) => isReadyByTurn(game, attack, turn) === isReady)
-  const { effect, parameters } = compareGames(sample, games, otherGames)
-  const frequency = getRatio(games.length, longGames.length)
+  const comparison = splitGames(sample, (game) => isReadyByTurn(game, attack, turn) === isReady)
   const wins = sample.games.filter(({ result }) => result === 'win')
   const isReliedOn = getFraction(wins, (game) => attack.key in game.readyTurns) >= MIN_RELIANCE
-  return {
-    frequency,
-    effect: isReliedOn ? effect : 0,
-    parameters: { ...parameters, frequency: toPercentage(frequency) },
-  }
+  return isReliedOn ? comparison : { ...comparison, effect: 0 }
 }

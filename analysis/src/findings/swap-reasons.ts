@@ -10,7 +10,7 @@ import { describeDeadCard, describeDefect } from './defects.ts'
 
 const MAX_DEAD_CARD_PLAY_RATE = 0.7
 /** The smallest change of a frequency that is given as a reason, in percentage points. */
-const MIN_RATE_CHANGE = 4
+const MIN_RATE_CHANGE = 5
 const MIN_ATTACKER_POINT_SHARE = 0.12
 const MAX_DEFECT_COUNT = 2
 const SETUP_ROLES: CardRole[] = ['draw', 'search', 'evolution', 'energy']

@@ -124,10 +124,12 @@ function findChipDamageSynergies({ cards, games, mainAttack }: RatedProfile): Sy
   })
 }
 
-/** Returns the pairs of cards that work together, with what that is worth. */
-export function findSynergies(profile: RatedProfile): Finding[] {
+/** Returns the pairs of cards that work together, with what that is worth. Omits the help of `removedIds`. */
+export function findSynergies(profile: RatedProfile, removedIds: readonly string[]): Finding[] {
   const finders = [findAssistSynergies, findSupportSynergies, findChipDamageSynergies, findEvolutionLines]
-  const synergies = finders.flatMap((findSome) => findSome(profile)).filter(({ importance }) => importance > 0)
+  const synergies = finders
+    .flatMap((findSome) => findSome(profile))
+    .filter(({ importance, sourceId }) => importance > 0 && !removedIds.includes(sourceId))
   const ranked = sortDescending(synergies, ({ importance }) => importance)
   return uniqBy(ranked, ({ sourceId }) => sourceId)
     .map(({ finding }) => finding)
