@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 const createProject = (name, overrides = {}) => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
@@ -9,6 +11,10 @@ const createProject = (name, overrides = {}) => ({
 
 export default {
   testTimeout: 120_000,
+  // Each server suite opens up to 20 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // Node never frees the ES modules of a finished suite.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     ...['domain', 'sim', 'analysis', 'cli'].map((name) => createProject(name)),
     createProject('server', {
