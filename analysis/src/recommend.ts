@@ -6,14 +6,13 @@ import {
 } from '@deck/domain/analyses'
 import { clamp, partition, sumBy } from 'es-toolkit'
 import { findPlayTips } from './findings/play-tips.ts'
-import { studyDeck, type DeckStudy } from './study-deck.ts'
+import { isWeakDeck, studyDeck, type DeckStudy } from './study-deck.ts'
 import { findEnergyChange } from './swaps/energy-change.ts'
 import { findImprovements } from './swaps/improvements.ts'
 import { findTradeOffs } from './swaps/trade-offs.ts'
 
 /** In percentage points. */
 const REBUILD_GAIN = 10
-const MIN_PLAYABLE_WIN_RATE = 0.25
 
 async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Promise<Recommendation[]> {
   const [minCount, maxCount] = [MIN_RECOMMENDATION_COUNT - earlierCount, RECOMMENDATION_LIMIT.pro - earlierCount]
@@ -23,7 +22,7 @@ async function recommendSwapsAndPlay(study: DeckStudy, earlierCount: number): Pr
 
   // Advice on playing a list that needs rebuilding is given only to reach the minimum count.
   const totalGain = sumBy(improvements, ({ gain }) => gain ?? 0)
-  const needsRebuilding = earlierCount > 0 || totalGain >= REBUILD_GAIN || study.profile.winRate < MIN_PLAYABLE_WIN_RATE
+  const needsRebuilding = earlierCount > 0 || totalGain >= REBUILD_GAIN || isWeakDeck(study)
   const { tips, spareTips } = findPlayTips(study, improvements)
   const recommendations = [...swaps, ...tips, ...spareTips]
   return recommendations.slice(0, clamp(swaps.length + (needsRebuilding ? 0 : tips.length), minCount, maxCount))

@@ -1,5 +1,5 @@
 import type { Interval } from '@deck/domain/analyses'
-import { round, sumBy } from 'es-toolkit'
+import { clamp, round, sumBy } from 'es-toolkit'
 
 /** The half-width of an 80% interval, in standard deviations. */
 export const Z_80 = 1.2816
@@ -16,6 +16,11 @@ export function toProbability(logit: number): number {
 export function toPercentage(fraction: number, decimalCount = 0): number {
   // Adding 0 turns -0 into 0, which survives a round trip through JSON.
   return round(100 * fraction, decimalCount) + 0
+}
+
+/** Rounds to a whole percentage from 1 to 99, because no result is certain. */
+export function toWinPercentage(probability: number): number {
+  return clamp(toPercentage(probability), 1, 99)
 }
 
 export function toPercentageRange([low, high]: Interval): Interval {

@@ -33,6 +33,12 @@ export interface DeckStudy extends AnalysisContext {
   similarLists: SimilarLists
 }
 
+const MIN_COMPETITIVE_WIN_RATE = 0.25
+
+export function isWeakDeck({ profile }: DeckStudy): boolean {
+  return profile.winRate < MIN_COMPETITIVE_WIN_RATE
+}
+
 export async function studyDeck(context: AnalysisContext, deck: DeckList): Promise<DeckStudy> {
   const { catalogue, field, usage, estimator, budget, seed, play } = context
   const { fieldGameCount: gameCount, minGamesPerOpponent } = budget

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit'
 import { isReadyByTurn, type DeckProfile, type MainAttack } from '../records/deck-profile.ts'
 import type { GameRecord } from '../records/game-record.ts'
-import { getFraction, getRatio, toLogit, toPercentage, toProbability } from '../statistics.ts'
+import { getFraction, getRatio, toLogit, toPercentage, toProbability, toWinPercentage } from '../statistics.ts'
 
 /** Stricter than usual, because an analysis makes dozens of comparisons. */
 const MIN_Z_SCORE = 2.5
@@ -44,8 +44,8 @@ export function compareGames(sample: RatedGames, games: GameRecord[], otherGames
     effect: Math.abs(zScore) >= MIN_Z_SCORE ? winRate - otherWinRate : 0,
     parameters: {
       frequency: toPercentage(frequency),
-      winRate: toPercentage(winRate),
-      otherWinRate: toPercentage(otherWinRate),
+      winRate: toWinPercentage(winRate),
+      otherWinRate: toWinPercentage(otherWinRate),
     },
   }
 }

@@ -9,7 +9,7 @@ import {
 import { isBasicPokemon } from '@deck/domain/cards'
 import { compact, groupBy, maxBy, medianBy, union, uniqBy } from 'es-toolkit'
 import { getMedianTurn } from '../records/deck-profile.ts'
-import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
+import { getFraction, sortDescending, toPercentage, toWinPercentage } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { compareGames, splitByReadiness, type RatedProfile } from './compare-games.ts'
 import { findThreat, getFirstAttackTurn, rankWorstMatchups, type RatedMatchup } from './matchups.ts'
@@ -81,7 +81,7 @@ function listThreatTips(matchups: RatedMatchup[]): Finding[] {
       threat: referToCards(threat.cardId),
       victim: referToCards(threat.victimId),
       archetype: archetype.name,
-      winRate: toPercentage(estimate.value),
+      winRate: toWinPercentage(estimate.value),
       turn: getMedianTurn(attackTurns),
     })
   })

@@ -3,7 +3,7 @@ import { isBasicPokemon } from '@deck/domain/cards'
 import { groupBy, maxBy, minBy, sumBy } from 'es-toolkit'
 import { getCard } from '../deck-cards.ts'
 import { isLostWithEmptyBoard, isReadyByTurn } from '../records/deck-profile.ts'
-import { getFraction, getWeightedMean, toPercentage } from '../statistics.ts'
+import { getFraction, getWeightedMean, toPercentage, toWinPercentage } from '../statistics.ts'
 import { splitByReadiness, splitGames, type RatedProfile } from './compare-games.ts'
 import { describeDeadCard, describeDefect } from './defects.ts'
 import { findThreat, type RatedMatchup } from './matchups.ts'
@@ -35,7 +35,7 @@ function rateMatchupGroup(group: RatedMatchup[], matchups: RatedMatchup[]) {
   const gap = getWeightedMean(matchups, ({ estimate }) => estimate.value) - winRate
   return {
     importance: gap < MIN_MATCHUP_GAP ? 0 : fieldShare * gap,
-    parameters: { fieldShare: toPercentage(fieldShare), winRate: toPercentage(winRate) },
+    parameters: { fieldShare: toPercentage(fieldShare), winRate: toWinPercentage(winRate) },
   }
 }
 

@@ -69,6 +69,11 @@ function getPointShare(knockOuts: readonly KnockOut[], predicate: (knockOut: Kno
   return getRatio(countPoints(knockOuts.filter(predicate)), countPoints(knockOuts))
 }
 
+/** A win counts as all points, also when the opponent ran out of Pokémon. */
+export function countPointsTaken(game: GameRecord): number {
+  return game.result === 'win' ? POINTS_TO_WIN : Math.min(countPoints(game.knockOutsTaken), POINTS_TO_WIN)
+}
+
 export function isLostWithEmptyBoard(game: GameRecord): boolean {
   return game.result === 'loss' && countPoints(game.knockOutsConceded) < POINTS_TO_WIN
 }

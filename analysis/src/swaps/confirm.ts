@@ -6,11 +6,12 @@ import {
   type Recommendation,
   type RecommendationKind,
 } from '@deck/domain/analyses'
+import { mean, meanBy, zipWith } from 'es-toolkit'
 import { countRaceGames } from '../budget.ts'
 import { deriveSeed, playField, takeGames, type FieldGames } from '../field.ts'
 import { explainEdit } from '../findings/swap-reasons.ts'
-import { createDeckProfile, type DeckProfile } from '../records/deck-profile.ts'
-import { toPercentage, toPercentageRange } from '../statistics.ts'
+import { countPointsTaken, createDeckProfile, type DeckProfile } from '../records/deck-profile.ts'
+import { toPercentage, toPercentageRange, Z_80 } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { alignDeck, editInPlace, invertEdit, isValidEdit } from './edit-deck.ts'
 
@@ -25,10 +26,11 @@ export interface MeasuredEdit extends DeckEdit {
   /** The games of the edited deck. */
   games: FieldGames
   profile: DeckProfile
+  takesMorePoints: boolean
 }
 
 export function toRecommendation(
-  { games, profile, ...measured }: MeasuredEdit,
+  { games, profile, takesMorePoints, ...measured }: MeasuredEdit,
   kind: RecommendationKind,
 ): Recommendation {
   return { kind, ...measured }
@@ -50,6 +52,13 @@ export async function passesDirectionCheck(study: DeckStudy, edit: DeckEdit): Pr
     playField(play, alignDeck(edited, deck, catalogue), schedule),
   ])
   return estimator.estimateGain(before, after).value > 0
+}
+
+/** Whether the whole 80% range of the change in points taken a game is above 0. */
+function takesMorePoints(before: FieldGames, after: FieldGames): boolean {
+  const listPoints = ({ opponents }: FieldGames) => opponents.flatMap(({ records }) => records.map(countPointsTaken))
+  const differences = zipWith(listPoints(after), listPoints(before), (left, right) => left - right)
+  return mean(differences) > Z_80 * Math.sqrt(meanBy(differences, (difference) => difference ** 2) / differences.length)
 }
 
 /**
@@ -85,5 +94,6 @@ export async function measureEdit(
     reasons: previous ? [...reasons, createFinding('edit_after_repairs', {})] : reasons,
     games: after,
     profile: editedProfile,
+    takesMorePoints: takesMorePoints(before, after),
   }
 }

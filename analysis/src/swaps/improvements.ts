@@ -1,7 +1,7 @@
 import type { DeckEdit, Recommendation } from '@deck/domain/analyses'
 import { clamp, compact, partition, sumBy } from 'es-toolkit'
 import { sortDescending, toPercentage } from '../statistics.ts'
-import type { DeckStudy } from '../study-deck.ts'
+import { isWeakDeck, type DeckStudy } from '../study-deck.ts'
 import { measureEdit, passesDirectionCheck, toRecommendation, type MeasuredEdit } from './confirm.ts'
 import { createEditPlanner } from './edit-planner.ts'
 import { selectFinalists } from './finalists.ts'
@@ -29,10 +29,13 @@ async function confirmSwaps(
   swaps: DeckEdit[],
   gameCount: number,
   previous?: MeasuredEdit,
-): Promise<MeasuredEdit[]> {
+): Promise<Recommendation[]> {
   const measured = compact(await Promise.all(swaps.map((swap) => measureEdit(study, swap, gameCount, previous))))
-  const confirmed = measured.filter(({ gainRange }) => gainRange[0] > 0)
-  return sortDescending(confirmed, ({ gain }) => gain)
+  const gainers = sortDescending(measured, ({ gain }) => gain).filter(({ gain }) => gain > 0)
+  // A weak deck wins too few games to show a gain, so the points that it takes count as evidence too.
+  const confirmed = gainers.filter((swap) => swap.gainRange[0] > 0 || (isWeakDeck(study) && swap.takesMorePoints))
+  if (confirmed.length > 0 || !isWeakDeck(study)) return confirmed.map((swap) => toRecommendation(swap, 'improvement'))
+  return gainers.slice(0, 1).map((swap) => toRecommendation(swap, 'trade_off'))
 }
 
 /** Returns card swaps with a confirmed gain: those that repair a dead card first, then the others by gain. */
@@ -58,5 +61,5 @@ export async function findImprovements(study: DeckStudy, maxCount: number): Prom
   // A deck that hardly wins before its repairs shows no other gain without them.
   const isBroken = sumBy(confirmedRepairs, ({ gain }) => gain) > toPercentage(study.profile.winRate)
   const confirmedSwaps = await confirmSwaps(study, swaps, gameCount, isBroken ? confirmedRepairs.at(-1) : undefined)
-  return [...confirmedRepairs, ...confirmedSwaps].map((measured) => toRecommendation(measured, 'improvement'))
+  return [...confirmedRepairs.map((repair) => toRecommendation(repair, 'improvement')), ...confirmedSwaps]
 }

@@ -5,7 +5,7 @@ import { getArchetypeDeck } from '@deck/domain/meta'
 import { maxBy, minBy } from 'es-toolkit'
 import { deriveSeed, playField } from '../field.ts'
 import { rankWorstMatchups, type RatedMatchup } from '../findings/matchups.ts'
-import { sortDescending, toPercentage } from '../statistics.ts'
+import { sortDescending, toPercentage, toWinPercentage } from '../statistics.ts'
 import type { DeckStudy } from '../study-deck.ts'
 import { listNewCopies } from './additions.ts'
 import { getDeckCopyValue } from './card-values.ts'
@@ -91,7 +91,7 @@ async function findTradeOff(
   const reason = createFinding('edit_matchup_gain', {
     archetype: matchup.archetype.name,
     gain,
-    winRate: toPercentage(matchup.estimate.value),
+    winRate: toWinPercentage(matchup.estimate.value),
   })
   const kind = overall.gainRange[0] > 0 ? 'improvement' : 'trade_off'
   return { ...toRecommendation(overall, kind), reasons: [reason, ...overall.reasons.slice(-1)] }
