@@ -10,7 +10,7 @@ import { createIntegerParser } from './parse-integer.ts'
 import { runProgram } from './run-program.ts'
 import { runWithGamePool } from './run-with-game-pool.ts'
 
-const DEFAULT_GAMES_PER_SAMPLED_MATCH = 24
+const DEFAULT_GAMES_PER_SAMPLED_MATCH = 12
 
 interface BacktestOptions {
   formats?: string[]

@@ -11,6 +11,8 @@ const PENALTY = 0.01
 const MIN_VARIANCE = 0.05 ** 2
 /** Even a much-played list gains or loses this much as the field adapts to it. */
 const MIN_STRENGTH_VARIANCE = 0.1 ** 2
+/** Unplayed lists have too few later matches to measure their error well, so it exceeds the above by at least this. */
+const MIN_UNTESTED_EXTRA_VARIANCE = 0.15 ** 2
 
 interface MatchupError extends TrainingRow {
   error: number
@@ -58,7 +60,8 @@ function fitStrengthVariances(errors: readonly MatchupError[]): [tested: number,
       }
     })
   const [tested = 0, untested = 0] = solveRidge([createNormalEquations(rows, 2)], () => PENALTY)
-  return [Math.max(tested, MIN_STRENGTH_VARIANCE), Math.max(untested, tested, MIN_STRENGTH_VARIANCE)]
+  const testedVariance = Math.max(tested, MIN_STRENGTH_VARIANCE)
+  return [testedVariance, Math.max(untested, testedVariance + MIN_UNTESTED_EXTRA_VARIANCE)]
 }
 
 /** Fits the weights of the terms `names`, then what simulated games add to them, then the size of the remaining error. */
