@@ -25,6 +25,7 @@ export interface SeriesRequest {
 }
 
 export interface GamePool {
+  threadCount: number
   /** Returns one result for each series, in order. The results do not depend on the thread count. */
   playSeries(request: SeriesRequest): Promise<SeriesResult[]>
   close(): Promise<void>
@@ -96,5 +97,5 @@ export function createGamePool({ threadCount = availableParallelism() }: { threa
     return series.map((_, seriesIndex) => mergeGames((partsBySeries[seriesIndex] ?? []).map(([, games]) => games)))
   }
 
-  return { playSeries, close: () => piscina.destroy() }
+  return { threadCount, playSeries, close: () => piscina.destroy() }
 }

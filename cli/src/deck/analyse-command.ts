@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os'
-import { createSimulationEngine, DEFAULT_SEED } from '@deck/analysis'
+import { createSimulationEngine, DEFAULT_SEED, warmUpThreads } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { bundledEvidence } from '@deck/server/bundled/evidence'
@@ -34,7 +34,7 @@ export const analyseCommand = new Command('analyse')
     const pool = createGamePool({ threadCount: threads })
     try {
       const engine = createSimulationEngine(pool)
-      await engine.prepare(data)
+      await Promise.all([warmUpThreads(pool, data), engine.prepare(data)])
       const startTime = performance.now()
       const report = validateReport(await engine.analyse({ ...data, deck, seed }), deck, data.catalogue)
       const timing = { seconds: toSeconds(performance.now() - startTime), startupSeconds: toSeconds(startTime) }

@@ -1,4 +1,10 @@
-import { createSimulationEngine, getDataVersion, type AnalysisData, type AnalysisEngine } from '@deck/analysis'
+import {
+  createSimulationEngine,
+  getDataVersion,
+  warmUpThreads,
+  type AnalysisData,
+  type AnalysisEngine,
+} from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { loadAnalysisData } from '../features/analyses/analysis-data.ts'
 import { createFeedJobs, type FeedDependencies } from '../features/tournaments/jobs.ts'
@@ -31,7 +37,9 @@ export async function startSimulationWorker(
     if (!isStopped) deps.logger.warn({ err: error }, 'Engine preparation failed')
   }
 
-  void prepareEngine(await loadAnalysisData(deps))
+  const initialData = await loadAnalysisData(deps)
+  warmUpThreads(pool, initialData).catch(logFailure)
+  void prepareEngine(initialData)
   const dataCheckTimer = setInterval(
     () => loadAnalysisData(deps).then(prepareEngine, logFailure),
     DATA_CHECK_INTERVAL_MS,
