@@ -1,37 +1,42 @@
 import { MINUTE_MS } from '@deck/domain/time'
-import { createSigner, createVerifier, TokenError } from 'fast-jwt'
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose'
+import { LRUCache } from 'lru-cache'
 import type { Clock } from '../../clock.ts'
 import type { AccessTokens } from '../../features/accounts/authenticate.ts'
 import type { RefreshTokens } from '../../features/accounts/sessions.ts'
 
 const ISSUER = 'card-deck-analysis'
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS
+const MAX_CACHED_TOKEN_COUNT = 10_000
 
-/**
- * `audience` keeps one kind of token from being accepted as the other. Every request verifies a token, so this uses
- * fast-jwt, which is synchronous, rather than jose, which dispatches each signature to a thread.
- */
-function createJwtCodec<Claims extends object>(audience: 'access' | 'refresh', key: string, clock: Clock) {
-  const signToken = createSigner({ key, algorithm: 'HS256', iss: ISSUER, aud: audience, noTimestamp: true })
-  const verifyToken = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    allowedIss: ISSUER,
-    allowedAud: audience,
-    requiredClaims: ['iss', 'aud', 'exp'],
-    // `exp` is compared with `clock` below.
-    ignoreExpiration: true,
-  })
+/** `audience` keeps one kind of token from being accepted as the other. */
+function createJwtCodec<Claims extends JWTPayload>(audience: 'access' | 'refresh', signingKey: string, clock: Clock) {
+  // Given bytes, jose would import the key again for every token.
+  const key = crypto.subtle.importKey('raw', Buffer.from(signingKey), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ])
   return {
     signClaims: async (claims: Claims, expiresAt: Date) =>
-      signToken({ ...claims, exp: Math.floor(expiresAt.getTime() / 1000) }),
+      new SignJWT(claims)
+        .setProtectedHeader({ alg: 'HS256' })
+        .setIssuer(ISSUER)
+        .setAudience(audience)
+        .setExpirationTime(expiresAt)
+        .sign(await key),
 
-    async verifyClaims(token: string): Promise<Claims | null> {
+    async verifyClaims(token: string): Promise<(Claims & { exp: number }) | null> {
       try {
-        const claims: Claims & { exp: number } = verifyToken(token)
-        return claims.exp * 1000 > clock.now().getTime() ? claims : null
+        const options = {
+          algorithms: ['HS256'],
+          issuer: ISSUER,
+          audience,
+          requiredClaims: ['exp'],
+          currentDate: clock.now(),
+        }
+        return (await jwtVerify<Claims & { exp: number }>(token, await key, options)).payload
       } catch (error) {
-        if (error instanceof TokenError) return null
+        if (error instanceof errors.JOSEError) return null
         throw error
       }
     },
@@ -40,9 +45,16 @@ function createJwtCodec<Claims extends object>(audience: 'access' | 'refresh', k
 
 export function createAccessTokens(signingKey: string, clock: Clock): AccessTokens {
   const { signClaims, verifyClaims } = createJwtCodec<{ sub: string }>('access', signingKey, clock)
+  // A player sends the same token with every request, so its signature is checked once.
+  const verifiedClaims = new LRUCache<string, { sub: string; exp: number }>({ max: MAX_CACHED_TOKEN_COUNT })
   return {
     issueToken: (userId) => signClaims({ sub: userId }, new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS)),
-    verifyToken: async (token) => (await verifyClaims(token))?.sub ?? null,
+    async verifyToken(token) {
+      const claims = verifiedClaims.get(token) ?? (await verifyClaims(token))
+      if (!claims || claims.exp * 1000 <= clock.now().getTime()) return null
+      verifiedClaims.set(token, claims)
+      return claims.sub
+    },
   }
 }
 
