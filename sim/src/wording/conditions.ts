@@ -138,7 +138,7 @@ function describeStatement(condition: Condition, context: WordingContext): Fragm
   }
 }
 
-export function describeCondition(condition: Condition, context: WordingContext): string {
+function describeCondition(condition: Condition, context: WordingContext): string {
   return mergeFragments([describeStatement(condition, context)]).join()
 }
 

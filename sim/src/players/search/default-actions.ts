@@ -11,7 +11,7 @@ import { Role } from '../profiles/card-profile.ts'
 import type { DeckCardProfile } from '../profiles/deck-profile.ts'
 
 /** Whether up to `count` more Energy can change which attacks `pokemon` has, or their damage. */
-export function gainsFromEnergy(game: Game, profile: DeckCardProfile, pokemon: PokemonIndex, count: number): boolean {
+function gainsFromEnergy(game: Game, profile: DeckCardProfile, pokemon: PokemonIndex, count: number): boolean {
   const { attacks } = profile.card
   for (let index = 0; index < attacks.length; index++) {
     const { cost, countsEnergy } = attacks[index]!
