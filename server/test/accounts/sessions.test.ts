@@ -16,6 +16,13 @@ test('an access token expires after 15 minutes', async () => {
   expect((await getProfile(accessToken)).status).toBe(401)
 })
 
+test('an access token that is cached as verified still expires', async () => {
+  const { accessToken } = await signIn()
+  expect((await getProfile(accessToken)).status).toBe(200)
+  server.clock.advanceBy(15 * MINUTE_MS)
+  expect((await getProfile(accessToken)).status).toBe(401)
+})
+
 test('a refresh returns a working access token and a different refresh token', async () => {
   const session = await signIn()
   const { body } = await refreshTokens(session)
