@@ -1,4 +1,5 @@
 import path from 'node:path'
+import { addMissingTranslations } from '@deck/server/features/catalogue/add-missing-translations'
 import {
   convertExpansions,
   isBasePrinting,
@@ -8,10 +9,14 @@ import type { SourcePrinting } from '@deck/server/features/catalogue/expansion-f
 import { createEffectMatcher, createTemplateParser, getEffectKind, type PrintedEffect } from '@deck/sim/cards'
 import { Command } from 'commander'
 import { readExpansionList, readSetFiles } from '../read-expansion-files.ts'
+import japaneseNames from './japanese-names.json' with { type: 'json' }
 import { deriveFingerprints, writeFingerprints, type PrintedCard } from './script-fingerprints.ts'
 import { writeDataFile } from './write-data-file.ts'
 
-function toPrintedCard(source: SourcePrinting): PrintedCard {
+/** Model-written, for the cards whose set files have no Japanese name. */
+const FALLBACK_TRANSLATIONS = Object.entries(japaneseNames).map(([name, ja]) => ({ name, names: { ja } }))
+
+function convertToPrintedCard(source: SourcePrinting): PrintedCard {
   const effects: PrintedEffect[] = source.attacks.flatMap(({ name, text }) =>
     text ? { kind: 'attack', text, attackName: name } : [],
   )
@@ -42,7 +47,7 @@ export const catalogueCommand = new Command('catalogue')
   .action(async (directory: string, options: { listUnscripted?: boolean }) => {
     const expansions = await readExpansionList(path.join(directory, 'expansions.json'))
     const printings = await readSetFiles(expansions.map(({ code }) => path.join(directory, 'sets', `${code}.json`)))
-    const printedCards = printings.filter(isBasePrinting).map(toPrintedCard)
+    const printedCards = printings.filter(isBasePrinting).map(convertToPrintedCard)
     const fingerprints = deriveFingerprints(printedCards)
     const matchEffect = createEffectMatcher(
       printedCards.map(({ name }) => name),
@@ -50,5 +55,6 @@ export const catalogueCommand = new Command('catalogue')
     )
     if (options.listUnscripted) printUnscriptedEffects(printedCards, matchEffect)
     await writeFingerprints(fingerprints)
-    await writeDataFile('catalogue.json', convertExpansions({ expansions, printings }, matchEffect))
+    const rows = convertExpansions({ expansions, printings }, matchEffect)
+    await writeDataFile('catalogue.json', { ...rows, cards: addMissingTranslations(rows.cards, FALLBACK_TRANSLATIONS) })
   })

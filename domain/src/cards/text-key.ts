@@ -16,3 +16,14 @@ export function splitIntoWords(text: string): string[] {
 export function getTextKey(text: string): string {
   return splitIntoWords(text).join('')
 }
+
+/** Converts typographic quotes, dashes and spaces to ASCII, as the catalogue writes them. */
+export function normalizeTypography(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[−–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+}

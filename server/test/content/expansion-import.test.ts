@@ -56,6 +56,27 @@ test('a printing with the name and deck code number of a stored card becomes its
   expect((await findCard('Z1-006')).id).toBe('A1-001')
 })
 
+test.each([
+  ['Farfetch’d', "Farfetch'd"],
+  ['Mr.\u00a0Mime', 'Mr. Mime'],
+  ['Flabe\u0301be\u0301', 'Flabébé'],
+])('the name %j is imported as %j', (name, expected) => {
+  expect(createPrinting(7, { name }).name).toBe(expected)
+})
+
+test('a translation that repeats its region is corrected', () => {
+  expect(createPrinting(7, { names: { ja: 'ガラル ガラル ニャース' } }).names).toEqual({ ja: 'ガラル ニャース' })
+})
+
+test('a new card takes its missing translations from a stored card with the same name', async () => {
+  await importPrintings(createPrinting(7, { name: 'Bulbasaur', names: { de: 'Testsam' } }))
+  expect((await findCard('Z1-007')).names).toMatchObject({ de: 'Testsam', fr: 'Bulbizarre', ja: 'フシギダネ' })
+})
+
+test('a misspelled key of an expansion is refused', () => {
+  expect(() => createExpansionSource([], { ispromo: true })).toThrow('ispromo')
+})
+
 describe('nothing is imported when', () => {
   test.each([
     [{ hp: null }, 'Z1-011 violates pokemon_has_battle_columns'],

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import type { CardEffect, PokemonType } from '@deck/domain/cards'
+import { normalizeTypography, type CardEffect, type PokemonType } from '@deck/domain/cards'
 import type { EffectKind } from '../language/index.ts'
 
 /** One rules text as it is printed in English, with symbols such as `[G]` for types. */
@@ -40,14 +40,7 @@ const COUNTING_ARTICLE = /(?<=\b(?:discard|take|put|attach|move|draw) )an?(?= (?
 const createListPattern = (element: string) => `${element}(?:${SEPARATOR}${element})*`
 
 function normalizeText({ text, attackName }: PrintedEffect): string {
-  const plainText = text
-    .normalize('NFC')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[−–]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
-  const countedText = plainText.replace(COUNTING_ARTICLE, '1')
+  const countedText = normalizeTypography(text).replace(COUNTING_ARTICLE, '1')
   if (!attackName) return countedText
   // Only after these words is it a reference: an attack can also be named like a word of its text.
   return ["'s", 'use', 'used', 'have the'].reduce(

@@ -3,6 +3,7 @@ import {
   CARD_LANGUAGES,
   COST_TYPES,
   formatPrintingId,
+  normalizeTypography,
   POKEMON_TYPES,
   RARITIES,
   STAGES,
@@ -10,7 +11,12 @@ import {
 } from '@deck/domain/cards'
 import { z } from 'zod'
 
-const nameSchema = singleLineTextSchema.trim().min(1).max(80)
+/** Fan datasets repeat the region of some Japanese and Korean names, as in "ガラル ガラル ジグザグマ". */
+const REPEATED_FIRST_WORD = /^(\S+) (?=\1 )/
+
+/** The copy limit, evolution and effects compare names exactly, so `Farfetch’d` must become `Farfetch'd`. */
+const nameSchema = singleLineTextSchema.overwrite(normalizeTypography).min(1).max(80)
+const translatedNameSchema = nameSchema.overwrite((name) => name.replace(REPEATED_FIRST_WORD, ''))
 const printedTextSchema = z.string().trim().min(1).max(1000)
 
 /** A key that does not apply may be null or absent. */
@@ -19,7 +25,7 @@ function allowNull<Schema extends z.ZodType>(schema: Schema) {
 }
 
 /** One element of expansions.json. */
-export const sourceExpansionSchema = z.object({
+export const sourceExpansionSchema = z.strictObject({
   code: z.string().regex(/^[A-Za-z0-9-]{1,12}$/),
   name: nameSchema,
   releasedAt: z.iso.date(),
@@ -64,7 +70,7 @@ export const sourcePrintingSchema = z
     packs: z.array(nameSchema).default([]),
     deckBuilderNr: z.int().positive(),
     baseId: cardIdSchema,
-    names: z.partialRecord(z.enum(CARD_LANGUAGES), nameSchema).default({}),
+    names: z.partialRecord(z.enum(CARD_LANGUAGES), translatedNameSchema).default({}),
   })
   .refine(({ id, setCode, number }) => id === formatPrintingId(setCode, number), {
     path: ['id'],

@@ -1,5 +1,6 @@
 import type { Catalogue } from '@deck/domain/cards'
 import { createEffectMatcher } from '@deck/sim/cards'
+import { addMissingTranslations } from './add-missing-translations.ts'
 import type { CatalogueRows } from './catalogue-diff.ts'
 import { convertExpansions, isBasePrinting } from './convert-expansions.ts'
 import type { ExpansionSource, SourcePrinting } from './expansion-file.ts'
@@ -63,8 +64,9 @@ export function prepareImport({ expansions, printings }: ExpansionSource, catalo
   if (problems.length > 0) throw new ImportError(problems)
 
   const matchEffect = createEffectMatcher([...catalogue.cards, ...printings].map(({ name }) => name))
-  return convertExpansions(source, (printedEffect) => {
+  const rows = convertExpansions(source, (printedEffect) => {
     const effect = matchEffect(printedEffect)
     return effect.script ? effect : { ...effect, description: printedEffect.text }
   })
+  return { ...rows, cards: addMissingTranslations(rows.cards, catalogue.cards) }
 }
