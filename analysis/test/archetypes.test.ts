@@ -36,7 +36,7 @@ function summarizeWinners(...series) {
 
 describe('summarizeFormat', () => {
   test('merges near-identical lists with different labels', () => {
-    const similarList = { ...createList(findArchetype('Miraidon ex / Magnezone')), archetype: 'other label' }
+    const similarList = { ...createList(findArchetype('Miraidon ex / Zeraora')), archetype: 'other label' }
     expect(summarizeWinners({ winner: magnezone }, { winner: similarList })).toMatchObject([{ wins: 2, share: 50 }])
   })
 

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-import { getArchetypeDeck } from '@deck/domain/meta'
+import { getArchetypeDeck, splitTitleName } from '@deck/domain/meta'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { bundledMeta } from '@deck/server/bundled/meta'
 import { createArchetypeId } from '@deck/server/features/meta/archetype-id'
@@ -50,7 +50,7 @@ test('merges an archetype with its list and guide', async () => {
 test.each([
   { overrides: { archetype: { id: 'other' } }, expected: 'other has no entry in meta-guides.ts' },
   { overrides: { archetype: { list: 8 } }, expected: 'missing list 8' },
-  { overrides: { archetype: { wins: -1 } }, expected: 'archetypes.jsonl:1' },
+  { overrides: { archetype: { wins: -1 } }, expected: 'archetypes.jsonl: Line 1' },
   { overrides: { list: { cards: [['A1-001', 2]] } }, expected: '20 cards required' },
   { overrides: { guide: { keyCards: ['Missing card'] } }, expected: 'Missing card is not in the list' },
 ])('rejects with "$expected"', async ({ overrides, expected }) => {
@@ -60,4 +60,9 @@ test.each([
 test('data/meta.json contains the current strategy texts', () => {
   const expected = Object.entries(ARCHETYPE_GUIDES).map(([key, { strategy }]) => [createArchetypeId(key), strategy])
   expect(new Map(bundledMeta.archetypes.map(({ id, strategy }) => [id, strategy]))).toEqual(new Map(expected))
+})
+
+test('no two bundled archetypes are named after the same Pokémon', () => {
+  const titleKeys = bundledMeta.archetypes.map(({ name }) => splitTitleName(name).sort().join())
+  expect(new Set(titleKeys).size).toBe(titleKeys.length)
 })

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
+import { parseJsonLines } from '@deck/analysis/evidence'
 import { ENERGY_TYPES, type Catalogue } from '@deck/domain/cards'
 import { countCards, describeDeckProblem, findDeckProblems } from '@deck/domain/decks'
 import {
@@ -42,12 +43,11 @@ interface ImportContext {
 }
 
 async function readRows<Row>(filePath: string, rowSchema: z.ZodType<Row>): Promise<Row[]> {
-  const lines = (await readFile(filePath, 'utf8')).trim().split('\n')
-  return lines.map((line, index) => {
-    const row = rowSchema.safeParse(JSON.parse(line))
-    if (!row.success) throw new Error(`${filePath}:${index + 1}: ${z.prettifyError(row.error)}`)
-    return row.data
-  })
+  try {
+    return parseJsonLines(await readFile(filePath, 'utf8'), rowSchema)
+  } catch (error) {
+    throw new Error(`${filePath}: ${(error as Error).message}`, { cause: error })
+  }
 }
 
 function convertArchetype(
@@ -74,7 +74,7 @@ function convertArchetype(
   const titleNames = guide.keyCards.slice(0, 2)
   return {
     id: createArchetypeId(id),
-    name: titleNames.join(' ') === name ? joinTitleNames(titleNames) : name,
+    name: guide.name ?? (titleNames.join(' ') === name ? joinTitleNames(titleNames) : name),
     ...summarizeRecord(source),
     priorWinRate: DEFAULT_PRIOR_WIN_RATE,
     share: Math.round(share * 10_000) / 100,

@@ -13,6 +13,8 @@ export const BUNDLED_RESULTS: MetaResults = {
 }
 
 export interface ArchetypeGuide {
+  /** Replaces a source label that has the Pokémon of another label in reverse order. */
+  name?: string
   /** Names of cards in the list. The cards in the archetype's name come first. */
   keyCards: string[]
   strategy: string
@@ -56,7 +58,8 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
       'Put Oricorio in front, where attacks from Pokémon ex cannot damage it, while Magneton charges itself on the Bench. Use Volt Charge before you evolve, because Magnezone does not have it. Mirror Shot deals 90 and makes the reply depend on a coin flip. Keep Miraidon ex in hand as the finisher: it takes all your Energy as it enters and deals 20 more for each. Professor Turo returns it to the deck if you had to open with it.',
   },
   'mega-greninja-ex-c1-greninja-ex-b1': {
-    keyCards: ['Mega Greninja ex', 'Greninja ex', 'Greninja', 'Frogadier', 'Suicune ex'],
+    name: 'Mega Greninja ex / Greninja',
+    keyCards: ['Mega Greninja ex', 'Greninja', 'Greninja ex', 'Frogadier', 'Suicune ex'],
     strategy:
       'Open with Suicune ex, which draws cards and takes about half of your points. Leave a Bench space open: evolving into Frogadier fetches the second one from your deck. Make one a Greninja for 20 damage a turn anywhere, and the other your attacker. Mega Greninja ex deals 100 for two Energy and stops its target from retreating, which pairs well with Cyrus. Greninja ex swaps out a damaged Active Pokémon for free. Every Pokémon here is weak to Lightning.',
   },
@@ -156,7 +159,8 @@ export const ARCHETYPE_GUIDES: Record<string, ArchetypeGuide> = {
       'Fill your Bench and give every Pokémon a Tool: Dede-Circuit deals 40 for each, so four Tools make 160 on two Energy. Put Eviolite or Giant Cape on your attacker and Small Balloon on the support. Each Indeedee ex heals your Active Pokémon 20 a turn. Against decks that attack only with Pokémon ex, lead with Oricorio, which their attacks cannot damage.',
   },
   'miraidon-ex-b3a-magnezone-b1a': {
-    keyCards: ['Miraidon ex', 'Magnezone', 'Magneton', 'Zeraora', 'Professor Turo'],
+    name: 'Miraidon ex / Zeraora',
+    keyCards: ['Miraidon ex', 'Zeraora', 'Magnezone', 'Magneton', 'Professor Turo'],
     strategy:
       'Open with Zeraora, never Miraidon ex if you can help it. Zeraora gains an Energy after your first turn, and each Magneton gains one every turn. Keep Miraidon ex in hand and a Bench space free until it can take a knockout. It enters the Active Spot with all your Energy and deals 160 with seven. The second copy can take that Energy over, and Professor Turo then removes the damaged one. Every Pokémon here is weak to Fighting.',
   },

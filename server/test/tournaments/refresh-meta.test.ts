@@ -82,7 +82,7 @@ test.each([
 })
 
 test('a pinned tier and an edited strategy survive the merging of two archetypes', async () => {
-  const similarArchetype = findBundledArchetype('Miraidon ex / Magnezone')
+  const similarArchetype = findBundledArchetype('Miraidon ex / Zeraora')
   const edits = { tier: 'B', strategy: 'Edited.' }
   await feed.db.updateTable('archetypes').set(edits).where('id', '=', similarArchetype.id).execute()
   await refreshWith(createEvent({ decks: [magnezone, similarArchetype, lucario, lopunny] }))
