@@ -20,7 +20,7 @@ export function isSameDeckContent(left: DeckContent, right: DeckContent): boolea
 
 /** Returns `name` as one line of at most `maxLength` UTF-16 code units, without a split surrogate pair. */
 export function cleanDeckName(name: string, maxLength = MAX_DECK_NAME_LENGTH): string {
-  const singleLine = name.replace(/[\s\p{Cc}]+/gu, ' ').trim()
+  const singleLine = name.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim()
   return singleLine
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, '')

@@ -36,6 +36,7 @@ const EXPLICIT_COUNT_PATTERNS = [
   /^(?<count>\d{1,3})(?:[ :]|$)(?<name>.*)$/,
   /^x ?(?<count>\d{1,3})(?: |$)(?<name>.*)$/i,
   /^(?<name>.*)[ (][x*] ?(?<count>\d{1,3})\)?$/i,
+  /^\((?<count>\d)\)$/,
 ]
 /** These also match ordinary sentences, so they apply only if the remainder is a card name. */
 const LOOSE_COUNT_PATTERNS = [

@@ -1,4 +1,5 @@
 import { splitIntoWords } from '../cards/index.ts'
+import { replaceEnergySymbols } from './energy-clause.ts'
 
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu
 const MARKDOWN_EMPHASIS = /```\w*|`|\*\*|__/g
@@ -7,8 +8,12 @@ const PICTOGRAPHS = /(?![♀♂\ufffd])\p{So}|\p{Me}|\ufe0f/gu
 const BULLET = /^[\s>*•·\-–—]+/
 const ORDINAL = /^(\d{1,2})[.)] /
 const MARKDOWN_TABLE_ROW = /^\|.*/gm
+const LABELLED_LINE = /^[^:\r\n]{1,40}:.*/gm
 const JSON_ENTRY = /\[\s*"([\w-]{1,16})",\s*(\d{1,2})\s*\]/g
 const CARD_LINK = /https?:\/\/[^\s/]{1,80}\/cards\/([\w-]{1,12})\/(\d{1,4})[^\s,;]*/gi
+/** Keyboards have no gender signs. */
+const FEMALE_NIDORAN = /(nidoran)[ (-]*f(?:emale)?\b\)?/gi
+const MALE_NIDORAN = /(nidoran)[ (-]*m(?:ale)?\b\)?/gi
 const IMAGE_ALT_TEXT = /pok[eé]mon tcg pocket ?- ?([\w-]{1,12} \d{1,4}) card/gi
 
 const SECTION_WORDS = new Set(
@@ -44,6 +49,9 @@ export function splitIntoCleanLines(text: string): string[] {
     .replace(IMAGE_ALT_TEXT, '$1')
     .replace(JSON_ENTRY, '\n$2 $1\n')
     .replace(/[×✕✖]/g, 'x')
+    .replace(FEMALE_NIDORAN, '$1♀')
+    .replace(MALE_NIDORAN, '$1♂')
+    .replace(LABELLED_LINE, replaceEnergySymbols)
     .replace(PICTOGRAPHS, '')
     .replace(/ +/g, ' ')
     .split(/[\r\n\u2028\u2029]+/)

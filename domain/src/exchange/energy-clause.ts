@@ -15,6 +15,18 @@ const ENERGY_NAMES: Record<EnergyType, string> = {
 const TYPES_BY_WORD = new Map(
   ENERGY_TYPES.flatMap((type) => splitIntoWords(ENERGY_NAMES[type]).map((word) => [word, type] as const)),
 )
+/** The letter that card texts put in brackets, then the emoji that players use. */
+const ENERGY_SYMBOLS: Record<EnergyType, string> = {
+  grass: 'G🌿🍃🌱',
+  fire: 'R🔥',
+  water: 'W💧💦🌊',
+  lightning: 'L⚡',
+  psychic: 'P🔮👁',
+  fighting: 'F👊✊🥊',
+  darkness: 'D🌑🌙',
+  metal: 'M⚙🔩',
+}
+const SYMBOL = /[[{]([A-Z])[\]}]|\p{So}/gu
 const ENERGY_LABELS = new Set(
   splitIntoWords('energy energies énergie energien energía energías エネルギー 에너지 能量'),
 )
@@ -31,15 +43,30 @@ function listValueWords(text: string): string[] {
   return splitIntoWords(text).filter((word) => !ENERGY_LABELS.has(word) && !FILLER_WORDS.has(word))
 }
 
+function hasEnergyLabel(text: string): boolean {
+  const [label = ''] = text.replace(LABEL_AFFIXES, '').split(/[:=(]/)
+  return splitIntoWords(label).some((word) => ENERGY_LABELS.has(word)) && listValueWords(label).length === 0
+}
+
+/** Rewrites `Energy: 🔥 [W]` as `Energy: fire water`. A line without an energy label is returned unchanged. */
+export function replaceEnergySymbols(line: string): string {
+  // Beside a type's name, an emoji is decoration.
+  if (!hasEnergyLabel(line) || splitIntoWords(line).some((word) => TYPES_BY_WORD.has(word))) return line
+  const valueIndex = line.indexOf(':') + 1
+  const value = line.slice(valueIndex).replace(SYMBOL, (symbol, letter?: string) => {
+    const energyType = ENERGY_TYPES.find((type) => ENERGY_SYMBOLS[type].includes(letter ?? symbol))
+    return energyType ? ` ${energyType} ` : symbol
+  })
+  return line.slice(0, valueIndex) + value
+}
+
 /** Parses `Energy: Fire, Water`, `Fire Energy` or a bare type name. Returns null for any other text. */
 export function parseEnergyClause(itemText: string): EnergyClause | null {
   const text = itemText.replace(LABEL_AFFIXES, '')
   if (!splitIntoWords(text).some((word) => ENERGY_LABELS.has(word) || TYPES_BY_WORD.has(word))) return null
-  const [label = ''] = text.split(/[:=(]/)
-  const hasLabel = splitIntoWords(label).some((word) => ENERGY_LABELS.has(word)) && listValueWords(label).length === 0
   const words = listValueWords(text)
   const hasOnlyTypeNames = words.length > 0 && words.every((word) => TYPES_BY_WORD.has(word))
-  if (!hasLabel && !hasOnlyTypeNames) return null
+  if (!hasEnergyLabel(text) && !hasOnlyTypeNames) return null
   return {
     energyTypes: words.flatMap((word) => TYPES_BY_WORD.get(word) ?? []),
     // A number is the size of a section, as in `Energy: 10`.

@@ -24,6 +24,7 @@ test.each([
   '▪️ Poké Ball ✖️2 🔥',
   '２ 精靈球',
   '(2) Poké Ball',
+  'P-A 5 (2)',
   '2 copies of Poké Ball',
   '2 Poké Ball (Promo-A)',
   '| 2 | Poké Ball | P-A | 5 |',
@@ -43,6 +44,7 @@ test.each([
   ['2 Type: Null A3A 60', { 'A3a-060': 2 }],
   ['red, 2 red card', { 'A2b-071': 1, 'P-A-006': 2 }],
   ['Nidoran♀\n2 Nidoran ♂', { 'A1-166': 1, 'A1-169': 2 }],
+  ['Nidoran F\n2 Nidoran (male)', { 'A1-166': 1, 'A1-169': 2 }],
   ['2 Cyrus A2 150 1 Sabrina A1 225', { 'A2-150': 2, 'A1-225': 1 }],
   ['Trainers: 2 Sabrina, 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
   ['2 Sabrina and 1 Cyrus', { 'A1-225': 2, 'A2-150': 1 }],
@@ -82,6 +84,11 @@ test.each([
   ['Electric and Steel energy', ['lightning', 'metal']],
   ['2 Sabrina, Energy: Fire, Grass', ['fire', 'grass']],
   ['Deck energy type(s): Fire', ['fire']],
+  ['Energy: ⚡️💧', ['lightning', 'water']],
+  ['**Energy:** [R] {F}', ['fire', 'fighting']],
+  ['⚡ Energy: 💧', ['water']],
+  ['Energy: Water 🔥🔥', ['water']],
+  ['Verdict: 🔥', null],
   ['Energy: 10', null],
 ])('%j states the energy %j', (text, expectedTypes) => {
   expect(readList(text)).toMatchObject({ energyTypes: expectedTypes, invalidEnergyNames: [] })
