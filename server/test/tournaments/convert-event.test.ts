@@ -40,3 +40,9 @@ test('converts card lines to ids and drops a line with no copies', () => {
   })
   expect(lists).toEqual([{ cards: [{ cardId: 'P-A-007', count: 2 }], energyTypes: null }])
 })
+
+test('keeps a repeated energy type once', () => {
+  const decklist = { pokemon: [], trainer: [], energy: ['Fire', 'Fire'] }
+  const event = { details, standings: [standingSchema.parse({ player: 'handle', decklist })], pairings: [] }
+  expect(convertEvent(event).lists[0].energyTypes).toEqual(['fire'])
+})

@@ -120,6 +120,12 @@ describe('failures', () => {
     expect(await countEvents()).toBe(2)
   })
 
+  test('a malformed row of the tournament list does not stop the others', async () => {
+    feed.limitless.events = [createEvent({ date: 'to be announced' }), createEvent()]
+    await runDownload()
+    expect(await countEvents()).toBe(1)
+  })
+
   test('a malformed event does not stop the others', async () => {
     feed.limitless.events = [{ ...createEvent({ date: '2027-01-06T18:00:00.000Z' }), standings: {} }, createEvent()]
     await runDownload()

@@ -2,10 +2,10 @@ import ky from 'ky'
 import { z } from 'zod'
 import {
   detailsSchema,
-  listedTournamentSchema,
   pairingSchema,
   RateLimitError,
   standingSchema,
+  tournamentPageSchema,
   UnusableResponseError,
   type TournamentApi,
 } from '../../features/tournaments/tournament-api.ts'
@@ -60,7 +60,7 @@ export function createLimitlessApi(apiUrl: string, accessKey: string | undefined
 
   return {
     listTournaments: (page) =>
-      fetchJson(`tournaments?game=POCKET&limit=${PAGE_SIZE}&page=${page}`, listedTournamentSchema.array()),
+      fetchJson(`tournaments?game=POCKET&limit=${PAGE_SIZE}&page=${page}`, tournamentPageSchema),
     getDetails: (id) => fetchJson(`tournaments/${id}/details`, detailsSchema),
     getStandings: (id) => fetchJson(`tournaments/${id}/standings`, standingSchema.array()),
     getPairings: (id) => fetchJson(`tournaments/${id}/pairings`, pairingSchema.array()),

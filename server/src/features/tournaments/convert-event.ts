@@ -37,7 +37,7 @@ function convertDecklist({
     cards: [...pokemon, ...trainer]
       .filter(({ count }) => count > 0)
       .map(({ set, number, count }) => ({ cardId: formatPrintingId(set, number), count })),
-    energyTypes: energy.length > 0 ? energy : null,
+    energyTypes: energy.length > 0 ? [...new Set(energy)] : null,
   }
 }
 

@@ -3,12 +3,17 @@ import { z } from 'zod'
 
 // The schemas omit the names of players, organisers and events, so parsing discards them.
 
-export const listedTournamentSchema = z.object({
+const listedTournamentSchema = z.object({
   id: z.string().regex(/^[\w-]{1,64}$/),
   date: z.iso.datetime({ offset: true }),
   /** Null for the standard rules. */
   format: z.string().nullish(),
 })
+
+/** Omits a malformed row, which would otherwise stop the download of every other event. */
+export const tournamentPageSchema = z
+  .array(z.unknown())
+  .transform((rows) => rows.flatMap((row) => listedTournamentSchema.safeParse(row).data ?? []))
 
 export const detailsSchema = z.object({
   format: z.string().nullish(),
