@@ -1,9 +1,10 @@
 import { retry } from 'es-toolkit'
-import { Logger as QueueLogger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker'
+import { Logger as QueueLogger, parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker'
 import type pg from 'pg'
 import type { Logger } from 'pino'
 import { isDatabaseOutage } from '../adapters/database/outage.ts'
 import { createPool } from '../adapters/database/pool.ts'
+import { startLockMaintenance } from './job-locks.ts'
 import type { Job } from './job.ts'
 
 const OUTAGE_RETRY_DELAY_MS = 1000
@@ -53,12 +54,26 @@ export async function startJobRunner(
   { jobs, concurrency, logger }: JobRunnerOptions,
 ): Promise<JobRunner> {
   const pgPool = createQueuePool(databaseUrl, concurrency + AUXILIARY_CONNECTION_COUNT)
+  const busyWorkerIds = new Set<string>()
+
+  function createTask(job: Job): Task {
+    return async (payload, helpers) => {
+      const workerId = String(helpers.job.locked_by)
+      busyWorkerIds.add(workerId)
+      try {
+        await job.run(payload)
+      } finally {
+        busyWorkerIds.delete(workerId)
+      }
+    }
+  }
+
   const options: RunnerOptions = {
     pgPool,
     concurrency,
     noHandleSignals: true,
     logger: createQueueLogger(logger),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload: unknown) => job.run(payload)])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job)])),
     parsedCronItems: parseCronItems(listCronItems(jobs)),
   }
   let isStopped = false
@@ -75,10 +90,12 @@ export async function startJobRunner(
 
   let currentRunner = startRunner()
   await currentRunner
+  const stopLockMaintenance = startLockMaintenance(pgPool, busyWorkerIds, logger)
   return {
     async stop() {
       isStopped = true
       await (await currentRunner).stop()
+      stopLockMaintenance()
       await pgPool.end()
     },
   }

@@ -29,7 +29,7 @@ export function createAnalysisMaintenanceJobs({
   const getCutoff = (ageMs: number) => new Date(clock.now().getTime() - ageMs)
   return [
     {
-      // graphile-worker would keep the job of a killed process locked for four hours.
+      // Unlocking the job of a killed worker is not enough, because its analysis still has the status `running`.
       name: 'recover_analyses',
       schedule: '* * * * *',
       run: () => analysisQueue.recoverStalled(getCutoff(HEARTBEAT_TIMEOUT_MS)),

@@ -6,6 +6,7 @@ import { analysesMigration } from './005-analyses.ts'
 import { collectionMigration } from './006-collection.ts'
 import { tradesMigration } from './007-trades.ts'
 import { tournamentsMigration } from './008-tournaments.ts'
+import { workerHeartbeatsMigration } from './009-worker-heartbeats.ts'
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '006-collection': collectionMigration,
   '007-trades': tradesMigration,
   '008-tournaments': tournamentsMigration,
+  '009-worker-heartbeats': workerHeartbeatsMigration,
 }
