@@ -52,7 +52,7 @@ export function createDependencies({ db, signingKey, ...services }: ExternalServ
     ...services,
     ...createAccountAdapters(db, signingKey, services.clock),
     ...catalogueSource,
-    ...createTradeAdapters(db, catalogueSource),
+    ...createTradeAdapters(db, services.clock, catalogueSource),
     ...createMetaSource(db),
     ...createTournamentAdapters(db, services.clock, services.feedSettings),
     subscriptions: createSubscriptionStore(db),

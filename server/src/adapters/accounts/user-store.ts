@@ -1,21 +1,21 @@
-import type { UserStatus, UserStore } from '../../features/accounts/user-store.ts'
+import type { UserStore } from '../../features/accounts/user-store.ts'
 import { createBatchedLookup } from '../database/batched-lookup.ts'
-import { defineQuery } from '../database/define-query.ts'
+import { defineQuery, isAnyUuid } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 export const selectUser = defineQuery((db, { userId }: { userId: string }) =>
   db.selectFrom('users').selectAll().where('id', '=', userId),
 )
 
+const selectStatuses = defineQuery((db, { userIds }: { userIds: readonly string[] }) =>
+  db.selectFrom('users').select(['id', 'bannedAt', 'lastActiveAt']).where(isAnyUuid('id', userIds)),
+)
+
 export function createUserStore(db: Database): UserStore {
   return {
     findUser: async (userId) => (await selectUser(db, { userId }))[0],
 
-    // The subquery hides the array's length from the planner, which would otherwise plan every run again.
-    findUserStatus: createBatchedLookup<UserStatus>(
-      db,
-      'SELECT id AS key, banned_at, last_active_at FROM users WHERE id = ANY ((SELECT $1::uuid[])::uuid[])',
-    ),
+    findUserStatus: createBatchedLookup((userIds) => selectStatuses(db, { userIds })),
 
     findUserByEmail: (email) => db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst(),
 

@@ -1,9 +1,15 @@
 import { PENDING_STATUSES } from '@deck/contract/analyses'
 import { sql } from 'kysely'
-import type { AdmissionOptions, AdmissionOutcome, AnalysisStore, NewAnalysis } from '../../features/analyses/stores.ts'
+import type {
+  AdmissionOptions,
+  AdmissionOutcome,
+  AnalysisStore,
+  NewAnalysis,
+  Usage,
+} from '../../features/analyses/stores.ts'
 import { lockUsers } from '../accounts/lock-users.ts'
 import { selectUser } from '../accounts/user-store.ts'
-import { defineQuery } from '../database/define-query.ts'
+import { bindValue, defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 import { completeAndCharge, enqueueAnalysis } from './analysis-queue.ts'
 
@@ -30,36 +36,34 @@ function selectSummaries(db: Database, userId: string) {
 /** Literals, because a prepared statement's plan can use the partial index only for known values. */
 const IS_PENDING = sql<boolean>`status IN (${sql.join(PENDING_STATUSES.map(sql.lit))})`
 
-const selectPending = defineQuery((db, { userId }: { userId: string }) => selectSummaries(db, userId).where(IS_PENDING))
+const selectAnalysis = defineQuery((db, { userId, id }: { userId: string; id: string }) =>
+  selectSummaries(db, userId).select(['progress', 'report']).where('id', '=', id),
+)
 
-const selectLatestPerDeck = defineQuery((db, { userId, limit }: { userId: string; limit: number }) => {
+const selectCurrentAnalyses = defineQuery((db, { userId, maxDeckCount }: { userId: string; maxDeckCount: number }) => {
   const latestRowIds = selectAnalyses(db, userId)
     .select((row) => row.fn.max('rowId').as('rowId'))
     .where('status', '=', 'done')
     .groupBy('deckId')
-  return selectSummaries(db, userId).where('rowId', 'in', latestRowIds).limit(limit)
+    .orderBy('rowId', 'desc')
+    .limit(bindValue(maxDeckCount, 'integer').$castTo<number>())
+  const pendingRowIds = selectAnalyses(db, userId).select('rowId').where(IS_PENDING)
+  return selectSummaries(db, userId).where(sql<boolean>`row_id = ANY (ARRAY${latestRowIds} || ARRAY${pendingRowIds})`)
 })
 
 /** One statement reads one snapshot, so an analysis that finishes concurrently is counted exactly once. */
-const selectUsage = defineQuery((db, { userId, usageDate }: { userId: string; usageDate: string }) =>
-  db.selectNoFrom([
-    db
-      .selectFrom('usageDays')
-      .select('count')
-      .where('userId', '=', userId)
-      .where('date', '=', usageDate)
-      .as('chargedCount'),
-    selectAnalyses(db, userId)
-      .select(db.fn.countAll().as('count'))
-      .where('usageDate', '=', usageDate)
-      .where(IS_PENDING)
-      .as('pendingCount'),
-  ]),
+const selectUsage = defineQuery(
+  (_db, { userId, usageDate }: { userId: string; usageDate: string }) => sql<Usage>`
+    SELECT pro_expires_at,
+      coalesce((SELECT count FROM usage_days WHERE user_id = users.id AND date = ${usageDate}), 0) +
+      (SELECT count(*)::integer FROM analyses WHERE user_id = users.id AND usage_date = ${usageDate} AND ${IS_PENDING})
+      AS used_count
+    FROM users WHERE id = ${userId}`,
 )
 
-async function countUsage(db: Database, userId: string, usageDate: string): Promise<number> {
+async function readUsage(db: Database, userId: string, usageDate: string): Promise<Usage> {
   const [usage] = await selectUsage(db, { userId, usageDate })
-  return (usage?.chargedCount ?? 0) + Number(usage?.pendingCount)
+  return usage ?? { proExpiresAt: null, usedCount: 0 }
 }
 
 async function countQueued(db: Database): Promise<number> {
@@ -81,9 +85,9 @@ async function admitAnalysis(
   const [lockedId] = await lockUsers(transaction, [userId])
   if (!lockedId) return 'unknown_user'
 
-  const existing = await selectAnalyses(transaction, userId).select('id').where('id', '=', id).executeTakeFirst()
+  const [existing] = await selectAnalysis(transaction, { userId, id })
   if (existing) return 'admitted'
-  if ((await countUsage(transaction, userId, usageDate)) >= dailyLimit) return 'quota_exceeded'
+  if ((await readUsage(transaction, userId, usageDate)).usedCount >= dailyLimit) return 'quota_exceeded'
   if (!cachedReport && (await countQueued(transaction)) >= maxQueuedCount) return 'queue_full'
 
   const { rowId } = await transaction
@@ -106,10 +110,9 @@ export function createAnalysisStore(db: Database): AnalysisStore {
     admitAnalysis: (analysis, options) =>
       db.transaction().execute((transaction) => admitAnalysis(transaction, analysis, options)),
 
-    countUsage: (userId, usageDate) => countUsage(db, userId, usageDate),
+    readUsage: (userId, usageDate) => readUsage(db, userId, usageDate),
 
-    findAnalysis: (userId, id) =>
-      selectSummaries(db, userId).select(['progress', 'report']).where('id', '=', id).executeTakeFirst(),
+    findAnalysis: async (userId, id) => (await selectAnalysis(db, { userId, id }))[0],
 
     listForDeck(userId, { deckId, cursor, limit }) {
       const query = selectSummaries(db, userId).where('deckId', '=', deckId).limit(limit)
@@ -118,8 +121,6 @@ export function createAnalysisStore(db: Database): AnalysisStore {
       return query.where('rowId', '<', cursorRowId).execute()
     },
 
-    listLatestPerDeck: (userId, limit) => selectLatestPerDeck(db, { userId, limit }),
-
-    listPending: (userId) => selectPending(db, { userId }),
+    listCurrentAnalyses: (userId, maxDeckCount) => selectCurrentAnalyses(db, { userId, maxDeckCount }),
   }
 }

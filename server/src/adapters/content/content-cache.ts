@@ -1,13 +1,17 @@
 import { memoize } from 'es-toolkit'
+import { sql } from 'kysely'
 import { createBatchedLookup } from '../database/batched-lookup.ts'
+import { defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 import type { ContentName } from './tables.ts'
 
+const selectRevisions = defineQuery(
+  (_db, { names }: { names: readonly ContentName[] }) => sql<{ id: ContentName; revision: string }>`
+    SELECT name AS id, revision FROM content_revisions WHERE name = ANY (${names})`,
+)
+
 const getRevisionLookup = memoize((db: Database) =>
-  createBatchedLookup<{ revision: string }>(
-    db,
-    'SELECT name AS key, revision FROM content_revisions WHERE name = ANY ($1)',
-  ),
+  createBatchedLookup((names: readonly ContentName[]) => selectRevisions(db, { names })),
 )
 
 /**

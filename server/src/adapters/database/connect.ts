@@ -1,5 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely'
+import { Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
+import { SnakeCaseQueryPlugin } from './column-names.ts'
 import { createPool, type PoolOptions } from './pool.ts'
 import { enablePreparedStatements } from './prepared-statements.ts'
 import type { Database, Tables } from './schema.ts'
@@ -10,6 +11,6 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value)
 export function connectDatabase(databaseUrl: string, options?: PoolOptions): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(createPool(databaseUrl, options)) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new SnakeCaseQueryPlugin()],
   })
 }

@@ -16,6 +16,10 @@ export function bindValue(value: unknown, type = 'text[]') {
   return sql`(SELECT ${value}::${sql.raw(type)})`
 }
 
+export function isAnyUuid(column: string, uuids: readonly string[]) {
+  return sql<boolean>`${sql.ref(column)} = ANY (${bindValue(uuids, 'uuid[]')}::uuid[])`
+}
+
 /**
  * Builds and compiles a frequent query once instead of for every request. `buildQuery` receives placeholders, so it
  * may bind its `parameters` but not inspect them.

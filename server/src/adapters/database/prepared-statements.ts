@@ -1,5 +1,6 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely'
 import pg from 'pg'
+import { mapResultRows } from './column-names.ts'
 import { isStalePlanError } from './outage.ts'
 
 /** Bounds PostgreSQL's memory for each connection. */
@@ -23,7 +24,8 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     let isBroken = false
     async function sendQuery(text: string, values: unknown[]) {
       try {
-        return await client.query({ name: getStatementName(text, values.length), text, values })
+        const name = getStatementName(text, values.length)
+        return mapResultRows(await client.query({ name, text, values, rowMode: 'array' }))
       } catch (error) {
         // New names make every connection prepare its statements against the migrated schema.
         if (isStalePlanError(error)) namesByText.clear()

@@ -1,48 +1,57 @@
+import type { Insertable } from 'kysely'
 import type { DeckStore, DeckTransaction } from '../../features/decks/deck-store.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { lockUsers } from '../accounts/lock-users.ts'
 import { defineQuery } from '../database/define-query.ts'
-import type { Database } from '../database/schema.ts'
+import type { Database, Tables } from '../database/schema.ts'
 
 const VERSION_COLUMNS = ['id', 'content', 'revision', 'updatedAt'] as const
 
+function selectOwnedDecks(db: Database, ownerId: string) {
+  return db.selectFrom('decks').where('ownerId', '=', ownerId)
+}
+
 const selectChanges = defineQuery((db, { ownerId, afterRevision }: { ownerId: string; afterRevision: number }) =>
-  db
-    .selectFrom('decks')
-    .select(VERSION_COLUMNS)
-    .where('ownerId', '=', ownerId)
-    .where('revision', '>', afterRevision)
-    .orderBy('revision'),
+  selectOwnedDecks(db, ownerId).select(VERSION_COLUMNS).where('revision', '>', afterRevision).orderBy('revision'),
 )
 
+const selectDeck = defineQuery((db, { ownerId, id }: { ownerId: string; id: string }) =>
+  selectOwnedDecks(db, ownerId).select(VERSION_COLUMNS).select('recentMutations').where('id', '=', id),
+)
+
+const selectLatestRevision = defineQuery((db, { ownerId }: { ownerId: string }) =>
+  selectOwnedDecks(db, ownerId).select((row) => row.fn.max<number | null>('revision').as('revision')),
+)
+
+const upsertDeck = defineQuery((db, row: Insertable<Tables['decks']>) => {
+  const { ownerId, id, content, recentMutations, revision, updatedAt } = row
+  const columns = { content, recentMutations, revision, updatedAt }
+  return db
+    .insertInto('decks')
+    .values({ ownerId, id, ...columns })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
+})
+
 function createDeckTransaction(db: Database, ownerId: string): DeckTransaction {
-  const ownedDecks = db.selectFrom('decks').where('ownerId', '=', ownerId)
   return {
-    findDeck: (id) =>
-      ownedDecks.select(VERSION_COLUMNS).select('recentMutations').where('id', '=', id).executeTakeFirst(),
+    findDeck: async (id) => (await selectDeck(db, { ownerId, id }))[0],
 
     async countDecks() {
-      const row = await ownedDecks.select((eb) => eb.fn.count('content').as('deckCount')).executeTakeFirstOrThrow()
-      return Number(row.deckCount)
+      const { deckCount } = await selectOwnedDecks(db, ownerId)
+        .select((row) => row.fn.count('content').as('deckCount'))
+        .executeTakeFirstOrThrow()
+      return Number(deckCount)
     },
 
-    async getLatestRevision() {
-      const row = await ownedDecks.select('revision').orderBy('revision', 'desc').limit(1).executeTakeFirst()
-      return row?.revision ?? 0
-    },
+    getLatestRevision: async () => (await selectLatestRevision(db, { ownerId }))[0]?.revision ?? 0,
 
-    async writeDeck({ id, content, recentMutations, revision, updatedAt }) {
-      const columns = {
-        content: content && JSON.stringify(content),
-        recentMutations: JSON.stringify(recentMutations),
-        revision,
-        updatedAt,
-      }
-      await db
-        .insertInto('decks')
-        .values({ ownerId, id, ...columns })
-        .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
-        .execute()
+    async writeDeck(deck) {
+      await upsertDeck(db, {
+        ...deck,
+        ownerId,
+        content: deck.content && JSON.stringify(deck.content),
+        recentMutations: JSON.stringify(deck.recentMutations),
+      })
     },
   }
 }

@@ -1,5 +1,6 @@
 import type { TradeRules } from '@deck/domain/trades'
 import { sql } from 'kysely'
+import type { Clock } from '../../clock.ts'
 import type { CatalogueSource } from '../../features/catalogue/catalogue-source.ts'
 import type { TradeAdapters, TradeStores } from '../../features/trades/stores.ts'
 import { lockUsers } from '../accounts/lock-users.ts'
@@ -12,9 +13,9 @@ import { createProposalStore } from './proposal-store.ts'
 import { createSafetyStore } from './safety-store.ts'
 import { createTraderStore } from './trader-store.ts'
 
-function createTradeStores(db: Database): TradeStores {
+function createTradeStores(db: Database, clock: Clock): TradeStores {
   return {
-    traders: createTraderStore(db),
+    traders: createTraderStore(db, clock),
     listings: createListingStore(db),
     proposals: createProposalStore(db),
     playerSafety: createSafetyStore(db),
@@ -30,9 +31,9 @@ function readTradeRules(db: Database): Promise<TradeRules> {
     .executeTakeFirstOrThrow()
 }
 
-export function createTradeAdapters(db: Database, { getCatalogue }: CatalogueSource): TradeAdapters {
+export function createTradeAdapters(db: Database, clock: Clock, { getCatalogue }: CatalogueSource): TradeAdapters {
   return {
-    ...createTradeStores(db),
+    ...createTradeStores(db, clock),
     matchIndex: createMatchIndex(db),
     getTradeData: createRevisionCache(db, 'catalogue', async () => ({
       catalogue: await getCatalogue(),
@@ -43,7 +44,7 @@ export function createTradeAdapters(db: Database, { getCatalogue }: CatalogueSou
     runTradeTransaction: (userIds, operation) =>
       db.transaction().execute(async (transaction) => {
         const lockedIds = await lockUsers(transaction, userIds)
-        const result = await operation(createTradeStores(transaction))
+        const result = await operation(createTradeStores(transaction, clock))
         await sql`SELECT refresh_match_index(id) FROM unnest(${lockedIds}::uuid[]) AS id`.execute(transaction)
         return result
       }),

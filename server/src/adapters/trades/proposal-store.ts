@@ -1,7 +1,7 @@
 import type { ProposalRole } from '@deck/domain/trades'
 import { sql, type RawBuilder } from 'kysely'
 import type { ProposalCounts, ProposalStore } from '../../features/trades/stores.ts'
-import { defineQuery } from '../database/define-query.ts'
+import { bindValue, defineQuery } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 /** Keeps one run of the expiry job well within the statement timeout. */
@@ -28,6 +28,28 @@ const selectProposalCounts = defineQuery((db, { userId, now }: { userId: string;
     ])
 })
 
+interface PageParameters {
+  userId: string
+  isOpenPage: boolean
+  cursor: string | null
+  limit: number
+  now: Date
+}
+
+const selectProposalPage = defineQuery((db, { userId, isOpenPage, cursor, limit, now }: PageParameters) => {
+  const cursorId = bindValue(cursor, 'uuid')
+  const cursorRow = sql`(SELECT created_at, id FROM trade_proposals WHERE id = ${cursorId})`
+  return db
+    .selectFrom('tradeProposals')
+    .selectAll()
+    .where(hasParty(userId))
+    .where(isOpen(now), '=', isOpenPage)
+    .where(sql<boolean>`(${cursorId} IS NULL OR (created_at, id) < ${cursorRow})`)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+})
+
 export function createProposalStore(db: Database): ProposalStore {
   const allProposals = db.selectFrom('tradeProposals').selectAll()
 
@@ -48,18 +70,8 @@ export function createProposalStore(db: Database): ProposalStore {
         .where((row) => row.and([hasParty(userId), isOpen(now), hasListing(giveListingId), hasListing(getListingId)]))
         .executeTakeFirst(),
 
-    listProposals(userId, { status, cursor, limit }, now) {
-      const query = allProposals
-        .where(hasParty(userId))
-        .where(isOpen(now), '=', status === 'open')
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit)
-      if (!cursor) return query.execute()
-      return query
-        .where(sql<boolean>`(created_at, id) < (SELECT created_at, id FROM trade_proposals WHERE id = ${cursor})`)
-        .execute()
-    },
+    listProposals: (userId, { status, cursor = null, limit }, now) =>
+      selectProposalPage(db, { userId, isOpenPage: status === 'open', cursor, limit, now }),
 
     // An aggregate without GROUP BY has exactly one row.
     countProposals: async (userId, now) => (await selectProposalCounts(db, { userId, now }))[0] as ProposalCounts,

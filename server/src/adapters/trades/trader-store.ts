@@ -1,6 +1,8 @@
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
+import type { Clock } from '../../clock.ts'
 import type { TraderContact, TraderRecord, TraderStore } from '../../features/trades/stores.ts'
-import { bindValue, defineQuery } from '../database/define-query.ts'
+import { createBatchedLookup } from '../database/batched-lookup.ts'
+import { defineQuery, isAnyUuid } from '../database/define-query.ts'
 import type { Database } from '../database/schema.ts'
 
 /** The columns of a TraderProfile, except for `completedCount`. */
@@ -9,44 +11,48 @@ export const PROFILE_COLUMNS = sql`
 export const COMPLETED_COUNT_COLUMN = sql`
   coalesce((SELECT completed_count FROM traders WHERE user_id = users.id), 0) AS completed_count`
 
-function selectBlockedIds(userId: string) {
+function selectBlockedIds(userId: string | RawBuilder<unknown>) {
   return sql`
     SELECT blocked_id FROM player_blocks WHERE blocker_id = ${userId}
     UNION ALL
     SELECT blocker_id FROM player_blocks WHERE blocked_id = ${userId}`
 }
 
-const selectTrader = defineQuery(
-  (_db, { userId, now }: { userId: string; now: Date }) => sql<TraderRecord>`
+const selectTraders = defineQuery(
+  (_db, { userIds, now }: { userIds: readonly string[]; now: Date }) => sql<TraderRecord>`
     SELECT ${PROFILE_COLUMNS}, users.friend_id,
       coalesce(traders.completed_count, 0) AS completed_count,
       coalesce(traders.matches_seen_at, 'epoch') AS matches_seen_at,
       coalesce(traders.matches_notified_at, 'epoch') AS matches_notified_at,
-      ARRAY(${selectBlockedIds(userId)}) AS blocked_ids,
+      ARRAY(${selectBlockedIds(sql`users.id`)}) AS blocked_ids,
       (
         SELECT coalesce(json_agg(listing), '[]') FROM (
           SELECT id, kind, card_id AS "cardId", language, quantity,
             to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
             cardinality(array_positions(
-              ARRAY(SELECT listing_id FROM trade_reservations WHERE user_id = ${userId} AND expires_at > ${now}), id
+              ARRAY(SELECT listing_id FROM trade_reservations WHERE user_id = users.id AND expires_at > ${now}), id
             )) AS "reservedCount"
-          FROM trade_listings WHERE user_id = ${userId} ORDER BY created_at DESC, id
+          FROM trade_listings WHERE user_id = users.id ORDER BY created_at DESC, id
         ) AS listing
       ) AS listings
     FROM users LEFT JOIN traders ON traders.user_id = users.id
-    WHERE users.id = ${userId} AND users.banned_at IS NULL`,
+    WHERE ${isAnyUuid('users.id', userIds)} AND users.banned_at IS NULL`,
 )
 
 const selectVisibleContacts = defineQuery(
   (_db, { viewerId, userIds }: { viewerId: string; userIds: string[] }) => sql<TraderContact>`
     SELECT ${PROFILE_COLUMNS}, ${COMPLETED_COUNT_COLUMN}, friend_id FROM users
-    WHERE id = ANY (${bindValue(userIds, 'uuid[]')}::uuid[])
+    WHERE ${isAnyUuid('id', userIds)}
       AND banned_at IS NULL AND id NOT IN (${selectBlockedIds(viewerId)})`,
 )
 
-export function createTraderStore(db: Database): TraderStore {
+export function createTraderStore(db: Database, clock: Clock): TraderStore {
+  const listTraders = (userIds: readonly string[]) => selectTraders(db, { userIds, now: clock.now() })
+  const findTraderNow = async (userId: string) => (await listTraders([userId]))[0]
+
   return {
-    findTrader: async (userId, now) => (await selectTrader(db, { userId, now }))[0],
+    // A transaction holds locks, so it does not wait for a batch.
+    findTrader: db.isTransaction ? findTraderNow : createBatchedLookup(listTraders),
 
     listVisibleContacts: async (viewerId, userIds) =>
       userIds.length === 0 ? [] : selectVisibleContacts(db, { viewerId, userIds }),

@@ -32,7 +32,7 @@ import { endSession, rotateTokens } from './sessions.ts'
 
 // High, because a mobile carrier puts many players behind one IP address.
 export const SIGN_INS_PER_IP_ADDRESS: RateLimit = { name: 'redeem-ip', maxCount: 120, windowSeconds: 60 }
-const REFRESHES_PER_IP_ADDRESS: RateLimit = { name: 'refresh-ip', maxCount: 1200, windowSeconds: 60 }
+const REFRESHES_PER_IP_ADDRESS: RateLimit = { name: 'refresh-ip', maxCount: 1200, windowSeconds: 60, batchSize: 50 }
 const EXPORTS_PER_USER: RateLimit = { name: 'export-account', maxCount: 10, windowSeconds: 3600 }
 
 export type AccountDependencies = EmailSignInDependencies &

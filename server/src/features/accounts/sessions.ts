@@ -82,7 +82,7 @@ export async function startSession(
 export async function rotateTokens(deps: SessionDependencies, refreshToken: string): Promise<TokenPair> {
   const claims = await deps.refreshTokens.verifyToken(refreshToken)
   if (!claims) throw new Refusal('session_ended')
-  const user = await deps.users.findUser(claims.userId)
+  const user = await deps.users.findUserStatus(claims.userId)
   if (!user) throw new Refusal('account_deleted')
   if (user.bannedAt) throw new Refusal('account_banned')
 

@@ -2,6 +2,7 @@ import { ENGINE_VERSION, getDataVersion } from '@deck/analysis'
 import type { Analysis, AnalysisOverview } from '@deck/contract/analyses'
 import { isProActive } from '@deck/domain/accounts'
 import { DAILY_ANALYSIS_LIMIT, getQuotaResetTime, getUsageDate, type Plan } from '@deck/domain/analyses'
+import { partition } from 'es-toolkit'
 import type { Clock } from '../../clock.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
@@ -16,8 +17,12 @@ export interface ReadAnalysisDependencies extends AnalysisDataSource {
   clock: Clock
 }
 
+function resolvePlan(proExpiresAt: Date | null, now: Date): Plan {
+  return isProActive(proExpiresAt, now) ? 'pro' : 'free'
+}
+
 export async function getPlan({ analyses, clock }: ReadAnalysisDependencies, userId: string): Promise<Plan> {
-  return isProActive(await analyses.findProExpiry(userId), clock.now()) ? 'pro' : 'free'
+  return resolvePlan(await analyses.findProExpiry(userId), clock.now())
 }
 
 export async function readAnalysis(deps: ReadAnalysisDependencies, userId: string, id: string): Promise<Analysis> {
@@ -38,14 +43,13 @@ export async function readDeckHistory(
 export async function readOverview(deps: ReadAnalysisDependencies, userId: string): Promise<AnalysisOverview> {
   const { analyses, clock } = deps
   const now = clock.now()
-  // Read first, so that an analysis that finishes meanwhile is in both lists rather than in neither.
-  const pending = await analyses.listPending(userId)
-  const [plan, usedCount, latest, data] = await Promise.all([
-    getPlan(deps, userId),
-    analyses.countUsage(userId, getUsageDate(now)),
-    analyses.listLatestPerDeck(userId, MAX_OVERVIEW_DECK_COUNT),
+  const [{ proExpiresAt, usedCount }, current, data] = await Promise.all([
+    analyses.readUsage(userId, getUsageDate(now)),
+    analyses.listCurrentAnalyses(userId, MAX_OVERVIEW_DECK_COUNT),
     loadAnalysisData(deps),
   ])
+  const plan = resolvePlan(proExpiresAt, now)
+  const [latest, pending] = partition(current, ({ status }) => status === 'done')
   return {
     quota: { limit: DAILY_ANALYSIS_LIMIT[plan], usedCount, resetsAt: getQuotaResetTime(now).toISOString() },
     latest: latest.map(presentSummary),

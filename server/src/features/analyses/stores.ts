@@ -42,17 +42,22 @@ export interface DeckHistoryQuery {
   limit: number
 }
 
+export interface Usage {
+  proExpiresAt: Date | null
+  /** The analyses of one day that are charged or pending. */
+  usedCount: number
+}
+
 /** The operations of the API. Lists are newest first. */
 export interface AnalysisStore {
   findProExpiry(userId: string): Promise<Date | null>
   /** Checks the limits and stores `analysis` atomically. */
   admitAnalysis(analysis: NewAnalysis, options: AdmissionOptions): Promise<AdmissionOutcome>
-  /** Counts the analyses of `usageDate` that are charged or pending. */
-  countUsage(userId: string, usageDate: string): Promise<number>
+  readUsage(userId: string, usageDate: string): Promise<Usage>
   findAnalysis(userId: string, id: string): Promise<AnalysisRecord | undefined>
   listForDeck(userId: string, query: DeckHistoryQuery): Promise<AnalysisSummaryRecord[]>
-  listLatestPerDeck(userId: string, limit: number): Promise<AnalysisSummaryRecord[]>
-  listPending(userId: string): Promise<AnalysisSummaryRecord[]>
+  /** Lists the pending analyses and each deck's latest finished one, from one snapshot. */
+  listCurrentAnalyses(userId: string, maxDeckCount: number): Promise<AnalysisSummaryRecord[]>
 }
 
 export interface Attempt extends AnalysisInput {

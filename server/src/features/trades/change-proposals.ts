@@ -55,8 +55,8 @@ export async function proposeTrade(
 
   return deps.runTradeTransaction([userId, partnerId], async (stores) => {
     const now = deps.clock.now()
-    const sender = getOfferingParty(await loadCaller(stores, userId, now), request.giveListingId)
-    const recipient = getOfferingParty(await stores.traders.findTrader(partnerId, now), request.getListingId)
+    const sender = getOfferingParty(await loadCaller(stores, userId), request.giveListingId)
+    const recipient = getOfferingParty(await stores.traders.findTrader(partnerId), request.getListingId)
     if (sender.trader.blockedIds.includes(partnerId)) throw new Refusal('listing_not_found')
     const existing = await stores.proposals.findOpenProposal(userId, request, now)
     if (existing) return existing
@@ -108,11 +108,11 @@ export async function actOnProposal(
     const now = deps.clock.now()
     // The partner may have acted before the locks were acquired.
     const proposal = await loadOwnProposal(stores, userId, id)
-    const partnerTrader = await stores.traders.findTrader(partnerId, now)
+    const partnerTrader = await stores.traders.findTrader(partnerId)
     if (!partnerTrader || !listAllowedActions(proposal, role, now).includes(action)) {
       throw new Refusal('action_not_allowed')
     }
-    const caller = { trader: await loadCaller(stores, userId, now), card: give }
+    const caller = { trader: await loadCaller(stores, userId), card: give }
     const partner = { trader: partnerTrader, card: get }
     if (action === 'accept') assertValidTrade(caller, partner, data)
 

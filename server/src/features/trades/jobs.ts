@@ -42,7 +42,7 @@ async function announceNewMatches(deps: TradeJobDependencies): Promise<void> {
   const notifiedBefore = new Date(now.getTime() - MATCH_NOTIFICATION_INTERVAL_MS)
 
   for (const userId of await traders.claimMatchChecks({ now, notifiedBefore, limit: MATCH_CHECKS_PER_RUN })) {
-    const trader = await traders.findTrader(userId, now)
+    const trader = await traders.findTrader(userId)
     if (!trader) continue
     const matchesSeenAt = new Date(Math.max(trader.matchesSeenAt.getTime(), trader.matchesNotifiedAt.getTime()))
     const { matches } = await readMatches({ data, now, matchIndex, viewer: { ...trader, matchesSeenAt } })

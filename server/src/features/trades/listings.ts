@@ -22,7 +22,7 @@ function assertListingCount(listingCount: number): void {
 }
 
 export async function readListings(deps: TradeDependencies, userId: string): Promise<Listing[]> {
-  const [data, trader] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId, deps.clock.now())])
+  const [data, trader] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId)])
   return trader.listings.map((listing) => presentListing(listing, data))
 }
 
@@ -30,7 +30,7 @@ export async function addListing(deps: TradeDependencies, userId: string, reques
   const data = await deps.getTradeData()
   return deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
-    const trader = await loadCaller(stores, userId, now)
+    const trader = await loadCaller(stores, userId)
     const duplicate = trader.listings.find(
       ({ cardId, kind, language }) =>
         cardId === request.cardId && kind === request.kind && language === request.language,
@@ -53,7 +53,7 @@ export async function addMissingWants(
   const data = await deps.getTradeData()
   await deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
-    const trader = await loadCaller(stores, userId, now)
+    const trader = await loadCaller(stores, userId)
     const [defaultLanguage = 'en'] = trader.languages
     for (const { cardId, quantity } of wants) {
       const existing = trader.listings.find(
@@ -65,7 +65,7 @@ export async function addMissingWants(
       assertCanList(trader, want, data)
       await stores.listings.saveListing(userId, want, now)
     }
-    assertListingCount((await loadCaller(stores, userId, now)).listings.length)
+    assertListingCount((await loadCaller(stores, userId)).listings.length)
   })
 }
 
@@ -87,7 +87,7 @@ export async function changeQuantity(
   const data = await deps.getTradeData()
   return deps.runTradeTransaction([userId], async (stores) => {
     const now = deps.clock.now()
-    const listing = (await loadCaller(stores, userId, now)).listings.find((candidate) => candidate.id === id)
+    const listing = (await loadCaller(stores, userId)).listings.find((candidate) => candidate.id === id)
     if (!listing) throw new Refusal('listing_not_found')
     if (quantity < listing.reservedCount) throw new Refusal('copies_reserved')
     await saveQuantity(stores, userId, { ...listing, quantity }, now)

@@ -8,7 +8,7 @@ const TOP_MATCH_COUNT = 2
 
 export async function loadMatchContext(deps: TradeDependencies, userId: string): Promise<MatchContext> {
   const now = deps.clock.now()
-  const [data, viewer] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId, now)])
+  const [data, viewer] = await Promise.all([deps.getTradeData(), loadCaller(deps, userId)])
   return { data, viewer, now, matchIndex: deps.matchIndex }
 }
 
@@ -61,7 +61,7 @@ export async function readTradeSummary(deps: TradeDependencies, userId: string):
 export async function readOffer(deps: TradeDependencies, userId: string, listingId: string): Promise<OfferDetail> {
   const now = deps.clock.now()
   const [data, ownerId] = await Promise.all([deps.getTradeData(), deps.listings.findOwnerId(listingId)])
-  const owner = ownerId && ownerId !== userId ? await deps.traders.findTrader(ownerId, now) : undefined
+  const owner = ownerId && ownerId !== userId ? await deps.traders.findTrader(ownerId) : undefined
   const offer = owner && findOffer(owner, listingId)
   if (!offer || owner.blockedIds.includes(userId)) throw new Refusal('listing_not_found')
 

@@ -16,8 +16,8 @@ export function addSafetyRoutes(router: Router, deps: TradeDependencies): void {
     await deps.rateLimiter.consume(SAFETY_RATE_LIMIT, userId)
     await deps.runTradeTransaction([userId, playerId], async (stores) => {
       const now = deps.clock.now()
-      const caller = await loadCaller(stores, userId, now)
-      const player = await stores.traders.findTrader(playerId, now)
+      const caller = await loadCaller(stores, userId)
+      const player = await stores.traders.findTrader(playerId)
       if (!player || player.id === caller.id) throw new Refusal('player_not_found')
       await operation(stores, player, now)
     })

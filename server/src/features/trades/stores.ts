@@ -29,8 +29,8 @@ export interface TraderRecord extends TraderContact {
 }
 
 export interface TraderStore {
-  /** Resolves to undefined for a deleted or banned player. `now` decides which reservations have expired. */
-  findTrader(userId: string, now: Date): Promise<TraderRecord | undefined>
+  /** Resolves to undefined for a deleted or banned player. */
+  findTrader(userId: string): Promise<TraderRecord | undefined>
   /** Omits the players who are banned, or hidden from `viewerId` by a block. */
   listVisibleContacts(viewerId: string, userIds: string[]): Promise<TraderContact[]>
   updateTrader(

@@ -10,8 +10,8 @@ export interface TradeDependencies extends TradeAdapters {
   rateLimiter: RateLimiter
 }
 
-export async function loadCaller({ traders }: TradeStores, userId: string, now: Date): Promise<TraderRecord> {
-  const trader = await traders.findTrader(userId, now)
+export async function loadCaller({ traders }: TradeStores, userId: string): Promise<TraderRecord> {
+  const trader = await traders.findTrader(userId)
   if (!trader) throw new Refusal('unauthorized')
   return trader
 }
