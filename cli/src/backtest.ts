@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os'
 import { backtestFormat } from '@deck/analysis/backtest'
 import { GAMES_PER_PAIR } from '@deck/analysis/estimator'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
@@ -6,7 +5,7 @@ import { Command } from 'commander'
 import { createCachedSimulation } from './backtest/game-cache.ts'
 import { readFormats } from './backtest/read-formats.ts'
 import { summarizeScores, type ScoredFormat } from './backtest/summarize-scores.ts'
-import { createIntegerParser } from './parse-integer.ts'
+import { createIntegerParser, createThreadsOption } from './options.ts'
 import { runProgram } from './run-program.ts'
 import { runWithGamePool } from './run-with-game-pool.ts'
 
@@ -35,7 +34,7 @@ const program = new Command('backtest')
     parseGameCount,
     DEFAULT_GAMES_PER_SAMPLED_MATCH,
   )
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .addOption(createThreadsOption())
   .option('--json', 'print JSON')
   .action(async (directory: string, options: BacktestOptions) => {
     const formats = (await readFormats(directory, options.formats)).filter(({ results }) => results.matches.length > 0)

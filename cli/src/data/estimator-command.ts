@@ -1,11 +1,10 @@
 import { writeFile } from 'node:fs/promises'
-import { availableParallelism } from 'node:os'
 import { fitWeights, prepareTraining } from '@deck/analysis/backtest'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { Command } from 'commander'
 import { createCachedSimulation } from '../backtest/game-cache.ts'
 import { readFormats } from '../backtest/read-formats.ts'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createThreadsOption } from '../options.ts'
 import { runWithGamePool } from '../run-with-game-pool.ts'
 
 const ANALYSIS_DIRECTORY = new URL('../../../analysis/src/', import.meta.url)
@@ -21,7 +20,7 @@ async function writeWeights(filePath: string, weights: object, indent?: number):
 export const estimatorCommand = new Command('estimator')
   .description("Fit the estimator's general weights, and the held-out weights of the backtest")
   .argument('<directory>', 'directory with one subdirectory of tournament results for each format')
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .addOption(createThreadsOption())
   .action(async (directory: string, { threads }: { threads: number }) => {
     const formats = await readFormats(directory)
     const scorableNames = formats.filter(({ results }) => results.matches.length > 0).map(({ name }) => name)

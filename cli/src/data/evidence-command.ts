@@ -1,10 +1,9 @@
-import { availableParallelism } from 'node:os'
 import { calibrateEvidence } from '@deck/analysis/estimator'
 import { NO_EVIDENCE, readResults, summarizeResults } from '@deck/analysis/evidence'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { Command } from 'commander'
 import { createCachedSimulation } from '../backtest/game-cache.ts'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createThreadsOption } from '../options.ts'
 import { runWithGamePool } from '../run-with-game-pool.ts'
 import { writeDataFile } from './write-data-file.ts'
 
@@ -18,7 +17,7 @@ export const evidenceCommand = new Command('evidence')
   .description('Write data/evidence.json')
   .argument('<current>', "directory with the current format's archetype totals")
   .argument('[earlier...]', 'directories with the totals of earlier formats, newest first')
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .addOption(createThreadsOption())
   .action(async (currentDirectory: string, earlierDirectories: string[], { threads }: { threads: number }) => {
     const formats = {
       current: await readTotals(currentDirectory),

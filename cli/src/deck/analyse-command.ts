@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os'
 import { createSimulationEngine, DEFAULT_SEED, warmUpThreads } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
@@ -7,7 +6,7 @@ import { bundledMeta } from '@deck/server/bundled/meta'
 import { presentReport } from '@deck/server/features/analyses/present-analysis'
 import { validateReport } from '@deck/server/features/analyses/validate-report'
 import { Command } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createSeedOption, createThreadsOption } from '../options.ts'
 import { formatAnalysis } from './format-analysis.ts'
 import { presentResult } from './present-result.ts'
 import { readDeckFile } from './read-deck-file.ts'
@@ -26,8 +25,8 @@ export const analyseCommand = new Command('analyse')
   .description('Print the Pro analysis of a deck')
   .argument('<file>', 'deck list')
   .option('--json', 'print JSON')
-  .option('--seed <number>', 'seed of the simulated games', createIntegerParser(0, 2 ** 32 - 1), DEFAULT_SEED)
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .addOption(createSeedOption(DEFAULT_SEED))
+  .addOption(createThreadsOption())
   .action(async (file: string, { json, seed, threads }: AnalyseOptions) => {
     const deck = readDeckFile(file)
     const data = { catalogue: bundledCatalogue, meta: bundledMeta, evidence: bundledEvidence }

@@ -3,7 +3,7 @@ import { measureTiers, type TierOutcome } from '@deck/analysis/archetypes'
 import { readResults } from '@deck/analysis/evidence'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { Command } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser } from '../options.ts'
 import { runWithGamePool } from '../run-with-game-pool.ts'
 
 function formatOutcomes(outcomes: TierOutcome[]) {

@@ -1,11 +1,10 @@
-import { availableParallelism } from 'node:os'
 import { text } from 'node:stream/consumers'
 import { GAMES_PER_PAIR, preparePairPredictor } from '@deck/analysis/estimator'
 import { NO_EVIDENCE, readResults, type Evidence } from '@deck/analysis/evidence'
 import { bundledCatalogue as catalogue } from '@deck/server/bundled/catalogue'
 import { bundledEvidence } from '@deck/server/bundled/evidence'
 import { Command } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser, createThreadsOption } from '../options.ts'
 import { runWithGamePool } from '../run-with-game-pool.ts'
 import { formatPrediction, parsePairs } from './prediction-lines.ts'
 
@@ -38,7 +37,7 @@ export const predictCommand = new Command('predict')
   .option('--evidence <directory>', 'use lists.jsonl.gz and matches.jsonl.gz instead of the bundled results')
   .option('--no-evidence', 'use no tournament results')
   .option('--games <count>', 'simulated games for each line', createIntegerParser(0, 100_000), GAMES_PER_PAIR)
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), availableParallelism())
+  .addOption(createThreadsOption())
   .action(async (options: PredictOptions) => {
     const evidence = await loadEvidence(options.evidence)
     const pairs = parsePairs(await text(process.stdin), catalogue)

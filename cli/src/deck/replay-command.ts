@@ -1,7 +1,7 @@
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { compileDeck, createMatch, PLAYER_NAMES, type PlayerName } from '@deck/sim'
 import { Command } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser, createSeedOption } from '../options.ts'
 import { createNarrator } from './narrator.ts'
 import { readDeckFile } from './read-deck-file.ts'
 import { parsePlayers } from './simulate-command.ts'
@@ -19,7 +19,7 @@ export const replayCommand = new Command('replay')
   .argument('<first>', 'deck list of player A')
   .argument('<second>', 'deck list of player B')
   .option('--players <first,second>', `two of ${PLAYER_NAMES.join(', ')}`, parsePlayers, ['standard', 'standard'])
-  .option('--seed <number>', 'seed of the games', createIntegerParser(0, 2 ** 32 - 1), 1)
+  .addOption(createSeedOption())
   .option('--game <index>', 'index of the game; A goes first in even ones', createIntegerParser(0, 2 ** 31 - 1), 0)
   .action((firstFile: string, secondFile: string, { players, seed, game }: ReplayOptions) => {
     const match = createMatch([compileDeckFile(firstFile), compileDeckFile(secondFile)], players)

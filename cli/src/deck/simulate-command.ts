@@ -4,7 +4,7 @@ import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { compileDeck, PLAYER_NAMES, type PlayerName } from '@deck/sim'
 import { Command, InvalidArgumentError } from 'commander'
 import { clamp } from 'es-toolkit'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser, createSeedOption, createThreadsOption } from '../options.ts'
 import { readDeckFile } from './read-deck-file.ts'
 
 /** Enough for every thread to load its code and for the JIT compiler to optimise it before the clock starts. */
@@ -59,8 +59,8 @@ export const simulateCommand = new Command('simulate')
   .argument('<second>', 'deck list')
   .option('--games <count>', 'number of games', createIntegerParser(1, 10_000_000), 1000)
   .option('--players <first,second>', `two of ${PLAYER_NAMES.join(', ')}`, parsePlayers, ['standard', 'standard'])
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), 1)
-  .option('--seed <number>', 'seed of the games', createIntegerParser(0, 2 ** 32 - 1), 1)
+  .addOption(createThreadsOption(1))
+  .addOption(createSeedOption())
   .option('--json', 'print JSON')
   .action(async (firstFile: string, secondFile: string, options: SimulateOptions) => {
     const decks: [DeckList, DeckList] = [readDeckFile(firstFile), readDeckFile(secondFile)]

@@ -2,7 +2,7 @@ import { DAY_MS } from '@deck/domain/time'
 import { createReviewLinkStore } from '@deck/server/adapters/accounts/review-link-store'
 import { formatMagicLink } from '@deck/server/features/accounts/email-sign-in'
 import { Command, Option } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser } from '../options.ts'
 import { runWithDatabase } from './run-with-database.ts'
 
 const DEFAULT_LIFETIME_DAYS = 30

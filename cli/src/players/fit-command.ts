@@ -4,7 +4,7 @@ import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { compileDeck, type CompiledDeck } from '@deck/sim'
 import { createEmptyWeights, fitWeights, type NetworkWeights } from '@deck/sim/fitting'
 import { Command } from 'commander'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser, createSeedOption } from '../options.ts'
 import { readArchetypeLists } from './read-archetype-lists.ts'
 
 const WEIGHTS_PATH = fileURLToPath(new URL('../../../sim/src/players/evaluation/weights.json', import.meta.url))
@@ -36,7 +36,7 @@ export const fitCommand = new Command('fit')
   .argument('<directories...>', 'formats whose lists are played')
   .option('--rounds <count>', 'rounds of play and learning', createIntegerParser(1, 100_000), 1000)
   .option('--games <count>', 'games in each round', createIntegerParser(1, 10_000), 500)
-  .option('--seed <number>', 'seed of the games', createIntegerParser(0, 2 ** 32 - 1), 1)
+  .addOption(createSeedOption())
   .option('--weights <file>', 'file to continue from and to overwrite', WEIGHTS_PATH)
   .option('--fresh', 'start from random weights')
   .action(async (directories: string[], options: FitOptions) => {

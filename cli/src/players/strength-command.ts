@@ -1,10 +1,11 @@
-import { createGamePool } from '@deck/analysis/pool'
+import { countOutcomes, type Series } from '@deck/analysis/pool'
 import { bundledCatalogue } from '@deck/server/bundled/catalogue'
 import { PLAYER_NAMES, type PlayerName } from '@deck/sim'
 import { Command } from 'commander'
-import { round, sumBy } from 'es-toolkit'
+import { round } from 'es-toolkit'
 import { parsePlayers } from '../deck/simulate-command.ts'
-import { createIntegerParser } from '../parse-integer.ts'
+import { createIntegerParser, createThreadsOption } from '../options.ts'
+import { runWithGamePool } from '../run-with-game-pool.ts'
 import { readArchetypeLists } from './read-archetype-lists.ts'
 
 interface StrengthOptions {
@@ -20,24 +21,15 @@ export const strengthCommand = new Command('strength')
   .option('--players <first,second>', `two of ${PLAYER_NAMES.join(', ')}`, parsePlayers, ['standard', 'random'])
   .option('--lists <count>', 'archetypes of each format, the most common first', createIntegerParser(1, 10_000), 25)
   .option('--games <count>', 'games with each list', createIntegerParser(1, 1_000_000), 100)
-  .option('--threads <count>', 'worker threads', createIntegerParser(1, 256), 1)
+  .addOption(createThreadsOption(1))
   .action(async (directories: string[], { players, lists, games, threads }: StrengthOptions) => {
     const formats = await Promise.all(directories.map(readArchetypeLists))
     const decks = formats.flatMap((archetypes) => archetypes.slice(0, lists).map(([deck]) => deck!))
-    const pool = createGamePool({ threadCount: threads })
-    try {
-      const startUsage = process.cpuUsage()
-      const results = await pool.playSeries({
-        catalogue: bundledCatalogue,
-        series: decks.map((deck, seed) => ({ decks: [deck, deck], players, seed, gameCount: games })),
-      })
-      const { user, system } = process.cpuUsage(startUsage)
-      const [wins, losses, ties] = (['wins', 'losses', 'ties'] as const).map((key) =>
-        sumBy(results, (result) => result[key]),
-      )
-      const score = round((100 * (wins! + ties! / 2)) / (decks.length * games), 2)
-      console.log(JSON.stringify({ lists: decks.length, wins, losses, ties, score, cpuSeconds: (user + system) / 1e6 }))
-    } finally {
-      await pool.close()
-    }
+    const series = decks.map((deck, seed): Series => ({ decks: [deck, deck], players, seed, gameCount: games }))
+    const startUsage = process.cpuUsage()
+    const results = await runWithGamePool((pool) => pool.playSeries({ catalogue: bundledCatalogue, series }), threads)
+    const { user, system } = process.cpuUsage(startUsage)
+    const { wins, losses, ties } = countOutcomes(results.flatMap(({ outcomes }) => outcomes))
+    const score = round((100 * (wins + ties / 2)) / (decks.length * games), 2)
+    console.log(JSON.stringify({ lists: decks.length, wins, losses, ties, score, cpuSeconds: (user + system) / 1e6 }))
   })
