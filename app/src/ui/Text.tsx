@@ -1,12 +1,12 @@
+import { use } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
+import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from './font-scale.tsx'
 import { useTheme } from './theme/ThemeProvider.tsx'
 import type { ColorName } from './theme/tokens.ts'
 import { textStyles, type TextVariant } from './theme/typography.ts'
 
 /** Titles and figures are already large, so they follow the system text size less far than running text. */
 const DISPLAY_FONT_SIZE = 24
-const MAX_DISPLAY_FONT_SCALE = 1.3
-export const MAX_FONT_SCALE = 2
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -16,10 +16,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
   const { colors } = useTheme()
+  const maxFontScale = use(MaxFontScaleContext)
   const variantStyle = textStyles[variant]
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= DISPLAY_FONT_SIZE ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variantStyle.fontSize >= DISPLAY_FONT_SIZE ? MAX_COMPACT_FONT_SCALE : maxFontScale}
       style={[variantStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

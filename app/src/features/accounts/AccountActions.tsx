@@ -44,7 +44,7 @@ export function AccountActions() {
         <ListRow
           icon={Download}
           title={t('exportData')}
-          value={accountExport.isPending ? t('exporting') : undefined}
+          subtitle={accountExport.isPending ? t('exporting') : undefined}
           onPress={startExport}
         />
         <ListRow icon={LogOut} title={t('signOut')} onPress={() => setOpenDialog('signOut')} />

@@ -14,6 +14,7 @@ import {
   Skeleton,
   spacing,
   Spinner,
+  SplitRow,
   Text,
 } from '../../ui/index.ts'
 import { useOpenSignIn } from '../accounts/use-open-sign-in.ts'
@@ -75,13 +76,10 @@ function PlayerContent() {
         />
       ))}
       <Divider />
-      <Row>
-        <Column grow>
-          {overview && <QuotaMeter quota={overview.quota} />}
-          {!overview && error && <Text color="text2">{t('home.unreachable')}</Text>}
-        </Column>
-        <AnalyseButton />
-      </Row>
+      <SplitRow trailing={<AnalyseButton />}>
+        {overview && <QuotaMeter quota={overview.quota} />}
+        {!overview && error && <Text color="text2">{t('home.unreachable')}</Text>}
+      </SplitRow>
     </>
   )
 }
@@ -93,12 +91,9 @@ function GuestContent() {
     <>
       <Introduction />
       <Divider />
-      <Row>
-        <Column grow>
-          <Text variant="row">{t('home.freeAnalyses', { count: DAILY_ANALYSIS_LIMIT.free })}</Text>
-        </Column>
-        <Button label={t('home.signIn')} onPress={openSignIn} />
-      </Row>
+      <SplitRow trailing={<Button label={t('home.signIn')} onPress={openSignIn} />}>
+        <Text variant="row">{t('home.freeAnalyses', { count: DAILY_ANALYSIS_LIMIT.free })}</Text>
+      </SplitRow>
     </>
   )
 }

@@ -12,6 +12,7 @@ import {
   ConfirmDialog,
   EmptyState,
   ErrorPanel,
+  FontScaleLimit,
   ListPanel,
   ListRow,
   Row,
@@ -23,6 +24,7 @@ import {
   TitleHeader,
   UnreachableState,
 } from '../../ui/index.ts'
+import { openTierList } from '../meta/archetype-route.ts'
 import { NEW_DECK_ID, openBuilder } from './builder-route.ts'
 import { DeckRow } from './DeckRow.tsx'
 import { DeckSyncBanner } from './DeckSyncBanner.tsx'
@@ -43,14 +45,16 @@ function ImportButton() {
 
 function DeckListActions() {
   return (
-    <Row>
-      <Column grow>
-        <NewDeckButton />
-      </Column>
-      <Column grow>
-        <ImportButton />
-      </Column>
-    </Row>
+    <FontScaleLimit>
+      <Row>
+        <Column grow>
+          <NewDeckButton />
+        </Column>
+        <Column grow>
+          <ImportButton />
+        </Column>
+      </Row>
+    </FontScaleLimit>
   )
 }
 
@@ -153,6 +157,7 @@ export function DeckArenaScreen() {
       <EmptyState title={t('arena.emptyTitle')} message={t('arena.emptyMessage')}>
         <NewDeckButton />
         <ImportButton />
+        <Button variant="text" label={t('arena.openTierList')} onPress={openTierList} />
       </EmptyState>
     )
   }

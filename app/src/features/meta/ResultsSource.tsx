@@ -95,6 +95,6 @@ export function AboutResults() {
 }
 
 const styles = StyleSheet.create({
-  summary: { maxWidth: '68%' },
+  summary: { maxWidth: '72%' },
   warning: { flexShrink: 1 },
 })

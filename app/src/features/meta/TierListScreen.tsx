@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../i18n/index.ts'
 import { useIsOnline } from '../../services/connectivity.ts'
-import { Column, RetryBanner, Screen, SegmentedTabs, spacing, TitleHeader } from '../../ui/index.ts'
+import { Column, FontScaleLimit, RetryBanner, Screen, SegmentedTabs, spacing, TitleHeader } from '../../ui/index.ts'
 import { useContentStatus } from '../content/use-content-status.ts'
 import { ArchetypeList, type TierListTab } from './ArchetypeList.tsx'
 import { ResultsSummary, ResultsWarning } from './ResultsSource.tsx'
@@ -57,7 +57,9 @@ export function TierListScreen() {
           value={selectedTab}
           onChange={setSelectedTab}
         />
-        <ResultsWarning />
+        <FontScaleLimit>
+          <ResultsWarning />
+        </FontScaleLimit>
       </Column>
       <ArchetypeList tab={listedTab} />
     </Screen>

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
@@ -27,6 +28,7 @@ export function PushSwitch() {
   return (
     <>
       <SwitchRow
+        icon={Bell}
         title={t('settings.push')}
         subtitle={t('settings.pushHint')}
         value={setEnabled.isPending ? setEnabled.variables : isEnabled}

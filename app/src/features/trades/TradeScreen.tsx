@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { useSession } from '../../services/session.ts'
-import { Button, IconButton, Screen, SegmentedTabs, spacing, TitleHeader } from '../../ui/index.ts'
+import { Button, FontScaleLimit, IconButton, Screen, SegmentedTabs, spacing, TitleHeader } from '../../ui/index.ts'
 import { SignInPrompt } from '../accounts/SignInPrompt.tsx'
 import { ListingList } from './listings/ListingList.tsx'
 import { MatchesTab } from './matches/MatchesTab.tsx'
@@ -43,7 +43,11 @@ export function TradeScreen({ tab }: { tab: TradeTab }) {
         value={tab}
         onChange={(value) => router.setParams({ tab: value })}
       />
-      {tab !== 'radar' && <ProposalAlert />}
+      {tab !== 'radar' && (
+        <FontScaleLimit>
+          <ProposalAlert />
+        </FontScaleLimit>
+      )}
       {tab === 'offers' && <ListingList kind="offer" />}
       {tab === 'wants' && <ListingList kind="want" />}
       {tab === 'matches' && <MatchesTab />}

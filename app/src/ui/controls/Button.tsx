@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

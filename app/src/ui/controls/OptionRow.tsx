@@ -20,7 +20,7 @@ export function OptionRow({ checked, onPress, ...rowProps }: OptionRowProps) {
 
   return (
     <PressableScale role="radio" aria-checked={checked} onPress={selectOption}>
-      <ListRow {...rowProps} trailing={<CheckIndicator round checked={checked} />} />
+      <ListRow {...rowProps} indicator={<CheckIndicator round checked={checked} />} />
     </PressableScale>
   )
 }

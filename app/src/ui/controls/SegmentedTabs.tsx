@@ -1,4 +1,5 @@
 import { Animated, View } from 'react-native'
+import { FontScaleLimit } from '../font-scale.tsx'
 import { playHaptic } from '../motion/haptics.ts'
 import { useFade } from '../motion/hooks.ts'
 import { Text } from '../Text.tsx'
@@ -22,14 +23,16 @@ function Segment({ label, count, isSelected, onPress }: SegmentProps) {
   return (
     <PressableScale role="tab" aria-selected={isSelected} style={styles.segment} onPress={onPress}>
       <Animated.View style={[styles.indicator, { opacity: indicatorOpacity }]} />
-      <Text variant="bodyStrong" color={color} align="center" style={styles.label}>
-        {label}
-      </Text>
-      {count !== undefined && (
-        <Text variant="bodyMedium" color={color}>
-          {count}
+      <FontScaleLimit>
+        <Text variant="bodyStrong" color={color} align="center" style={styles.label}>
+          {label}
         </Text>
-      )}
+        {count !== undefined && (
+          <Text variant="bodyMedium" color={color}>
+            {count}
+          </Text>
+        )}
+      </FontScaleLimit>
     </PressableScale>
   )
 }
@@ -74,7 +77,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
   },
   indicator: {
     position: 'absolute',

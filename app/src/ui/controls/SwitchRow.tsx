@@ -1,4 +1,5 @@
 import { Animated, StyleSheet, View } from 'react-native'
+import type { IconComponent } from '../Icon.tsx'
 import { ListRow } from '../layout/ListRow.tsx'
 import { playHaptic } from '../motion/haptics.ts'
 import { useFade } from '../motion/hooks.ts'
@@ -9,6 +10,7 @@ const THUMB_SIZE = 20
 const TRACK_PADDING = 4
 
 interface SwitchRowProps {
+  icon: IconComponent
   title: string
   subtitle?: string
   value: boolean
@@ -16,7 +18,7 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the control, because the platform's Switch is smaller than a touch target. */
-export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ icon, title, subtitle, value, onChange }: SwitchRowProps) {
   const styles = useStyles()
   const progress = useFade(value)
   const translateX = Animated.multiply(progress, THUMB_SIZE)
@@ -40,7 +42,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       accessibilityHint={subtitle}
       onPress={toggleValue}
     >
-      <ListRow title={title} subtitle={subtitle} trailing={indicator} />
+      <ListRow icon={icon} title={title} subtitle={subtitle} indicator={indicator} />
     </PressableScale>
   )
 }

@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import Pencil from 'lucide-react-native/icons/pencil'
 import X from 'lucide-react-native/icons/x'
 import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '../controls/IconButton.tsx'
 import { PressableScale } from '../controls/PressableScale.tsx'
+import { Icon } from '../Icon.tsx'
 import { Text } from '../Text.tsx'
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens.ts'
 import { Column, Row } from './Flex.tsx'
@@ -46,6 +48,7 @@ interface BackHeaderProps {
   subtitle?: string
   icon?: 'back' | 'close'
   onBack?: () => void
+  /** Marks the title as editable. */
   onTitlePress?: () => void
   /** Tells a screen reader what `onTitlePress` does. */
   titleHint?: string
@@ -66,9 +69,12 @@ export function BackHeader({
   const titles = (
     <>
       {title ? (
-        <Text variant="section" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
+        <Row gap={6}>
+          <Text variant="section" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {onTitlePress && <Icon icon={Pencil} color="text3" size={14} />}
+        </Row>
       ) : null}
       {subtitle ? (
         <Text variant="caption" color="text3" numberOfLines={1}>
@@ -95,5 +101,6 @@ export function BackHeader({
 const styles = StyleSheet.create({
   titleHeader: { minHeight: 56, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   backHeader: { minHeight: 52, padding: spacing.xs },
-  titles: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  titles: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingRight: spacing.xs },
+  title: { flexShrink: 1 },
 })

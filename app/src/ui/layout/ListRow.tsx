@@ -6,20 +6,21 @@ import { Icon, type IconComponent } from '../Icon.tsx'
 import { Text } from '../Text.tsx'
 import { spacing } from '../theme/tokens.ts'
 import { Column } from './Flex.tsx'
+import { SplitRow } from './SplitRow.tsx'
 
 interface ListRowProps {
   title: string
   subtitle?: ReactNode
   icon?: IconComponent
   leading?: ReactNode
-  /** The current value of a setting, shown at the end of the row. */
-  value?: string
+  /** Moves below the title at large system text sizes. */
   trailing?: ReactNode
+  /** A small mark that always stays at the end of the row. */
+  indicator?: ReactNode
   chevron?: boolean
   destructive?: boolean
   accessibilityLabel?: string
   onPress?: () => void
-  onLongPress?: () => void
 }
 
 export function ListRow({
@@ -27,36 +28,33 @@ export function ListRow({
   subtitle,
   icon,
   leading,
-  value,
   trailing,
+  indicator,
   chevron,
   destructive,
   accessibilityLabel,
   onPress,
-  onLongPress,
 }: ListRowProps) {
+  const texts = (
+    <>
+      <Text variant="row" color={destructive ? 'bad' : 'text'}>
+        {title}
+      </Text>
+      {typeof subtitle === 'string' ? <Text color="text2">{subtitle}</Text> : subtitle}
+    </>
+  )
   const content = (
     <>
       {icon && <Icon icon={icon} color={destructive ? 'bad' : 'text2'} size={20} />}
       {leading}
-      <Column grow>
-        <Text variant="row" color={destructive ? 'bad' : 'text'}>
-          {title}
-        </Text>
-        {typeof subtitle === 'string' ? <Text color="text2">{subtitle}</Text> : subtitle}
-      </Column>
-      {value ? (
-        <Text color="text2" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      <Column grow>{trailing ? <SplitRow trailing={trailing}>{texts}</SplitRow> : texts}</Column>
+      {indicator}
       {chevron && <Icon icon={ChevronRight} color="text3" size={18} />}
     </>
   )
-  if (!onPress && !onLongPress) return <View style={styles.row}>{content}</View>
+  if (!onPress) return <View style={styles.row}>{content}</View>
   return (
-    <PressableScale aria-label={accessibilityLabel} style={styles.row} onPress={onPress} onLongPress={onLongPress}>
+    <PressableScale aria-label={accessibilityLabel} style={styles.row} onPress={onPress}>
       {content}
     </PressableScale>
   )
@@ -64,5 +62,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingVertical: spacing.sm },
-  value: { maxWidth: '55%' },
 })

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from 'expo-router/js-tabs'
 import { use, useDeferredValue, type ReactNode } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { FontScaleLimit } from '../font-scale.tsx'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 import { spacing } from '../theme/tokens.ts'
 import { FormScrollView } from './FormScrollView.tsx'
@@ -38,15 +39,20 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isAboveTabBar ? 0 : insets.bottom
   const bodyInset = footer ? 0 : bottomInset
+  const footerPadding = Math.max(bottomInset, spacing.md)
+  // The keyboard covers the home indicator, so the footer's inset moves behind it.
+  const keyboardOffset = footer ? spacing.md - footerPadding : 0
   // Navigation shows the header at once, and the body follows in an interruptible render.
   const body = useDeferredValue(true, false) && children
   const bodyStyle = { gap, paddingHorizontal: padded ? spacing.lg : 0 }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
       {background && <View style={StyleSheet.absoluteFill}>{background}</View>}
-      <View style={{ paddingTop: Math.max(insets.top, spacing.sm) }}>{header}</View>
-      {banner}
+      <FontScaleLimit>
+        <View style={{ paddingTop: Math.max(insets.top, spacing.sm) }}>{header}</View>
+        {banner}
+      </FontScaleLimit>
       {scroll ? (
         <FormScrollView
           onScroll={onScroll}
@@ -57,7 +63,11 @@ export function Screen({
       ) : (
         <View style={[styles.fixedContent, bodyStyle, { paddingBottom: bodyInset }]}>{body}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      )}
     </KeyboardAvoidingView>
   )
 }

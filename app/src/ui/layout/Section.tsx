@@ -17,12 +17,12 @@ interface SectionProps {
 export function Section({ title, caption, action, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <Row justify="space-between" style={styles.header}>
-        <Text variant="section" role="heading" style={styles.title}>
+      <Row wrap justify="space-between" style={styles.header}>
+        <Text variant="section" role="heading" style={styles.text}>
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="text3" align="right" style={styles.caption}>
+          <Text variant="caption" color="text3" style={styles.text}>
             {caption}
           </Text>
         ) : null}
@@ -43,8 +43,13 @@ export function Section({ title, caption, action, children }: SectionProps) {
 const styles = StyleSheet.create({
   // The header is as tall as a touch target, which already supplies most of the space above the title.
   section: { marginTop: -spacing.sm },
-  header: { minHeight: MIN_TARGET_SIZE },
-  title: { flexShrink: 1 },
-  caption: { flexShrink: 2 },
-  action: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TARGET_SIZE, paddingLeft: spacing.sm },
+  header: { minHeight: MIN_TARGET_SIZE, alignContent: 'center', rowGap: 0, paddingVertical: spacing.sm },
+  text: { flexShrink: 1 },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -spacing.sm,
+  },
 })

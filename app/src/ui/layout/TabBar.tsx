@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, StyleSheet, View } from 'react-native'
 import { PressableScale } from '../controls/PressableScale.tsx'
+import { MAX_COMPACT_FONT_SCALE } from '../font-scale.tsx'
 import { playHaptic } from '../motion/haptics.ts'
 import { useFade } from '../motion/hooks.ts'
 import { Text } from '../Text.tsx'
@@ -43,7 +44,7 @@ const Tab = memo(function Tab({ title, tabBarIcon, tabBarBadge, route, navigatio
           </Text>
         ) : null}
       </View>
-      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {title}
       </Text>
     </PressableScale>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Animated, PanResponder, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../controls/IconButton.tsx'
+import { FontScaleLimit, MAX_COMPACT_FONT_SCALE } from '../font-scale.tsx'
 import { Row } from '../layout/Flex.tsx'
 import { FormScrollView } from '../layout/FormScrollView.tsx'
 import { createSpring, useReducedMotion } from '../motion/animation.ts'
@@ -58,28 +59,36 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
       <View {...dragResponder.panHandlers}>
         <View style={styles.handle} />
         <Row style={styles.header}>
-          <Text variant="section" role="heading" style={styles.title}>
+          <Text variant="section" role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} color="text2" label={t('actions.close')} onPress={onClose} />
         </Row>
       </View>
       {scroll ? (
-        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}>
+          {children}
+        </FormScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      )}
     </Animated.View>
   )
 }
 
 export function BottomSheet({ visible, onShow, ...sheetProps }: BottomSheetProps) {
+  const insets = useSafeAreaInsets()
   return (
     <ModalLayer
       visible={visible}
       label={sheetProps.title}
       justify="flex-end"
+      keyboardOverlap={Math.max(0, insets.bottom - spacing.lg)}
       onDismiss={sheetProps.onClose}
       onShow={onShow}
     >
@@ -102,5 +111,12 @@ const useStyles = createStyles(({ colors }) => ({
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   fixedContent: { flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
 }))

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native'
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '../font-scale.tsx'
 import { ThemeProvider } from '../theme/ThemeProvider.tsx'
 import { SCRIM_COLOR } from '../theme/tokens.ts'
 import { ToastHost } from './Toast.tsx'
@@ -11,10 +12,20 @@ interface ModalLayerProps {
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void
   onShow?: () => void
+  /** The height at the bottom of `children` that the keyboard may cover. */
+  keyboardOverlap?: number
   children: ReactNode
 }
 
-export function ModalLayer({ visible, label, justify, onDismiss, onShow, children }: ModalLayerProps) {
+export function ModalLayer({
+  visible,
+  label,
+  justify,
+  onDismiss,
+  onShow,
+  keyboardOverlap = 0,
+  children,
+}: ModalLayerProps) {
   return (
     <Modal
       transparent
@@ -30,6 +41,7 @@ export function ModalLayer({ visible, label, justify, onDismiss, onShow, childre
       <ThemeProvider>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-keyboardOverlap}
           style={[styles.layer, { justifyContent: justify }]}
           onAccessibilityEscape={onDismiss}
         >
@@ -40,7 +52,8 @@ export function ModalLayer({ visible, label, justify, onDismiss, onShow, childre
             style={[StyleSheet.absoluteFill, styles.scrim]}
             onPress={onDismiss}
           />
-          {children}
+          {/* Lifts the limit of a pinned bar that opened the modal. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
           {visible && <ToastHost />}
         </KeyboardAvoidingView>
       </ThemeProvider>

@@ -7,7 +7,7 @@ import {
 } from '@deck/domain/analyses'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import { StyleSheet, View } from 'react-native'
-import { CardToken, Column, EnergyPip, Icon, ListPanel, Row, Section, Text } from '../../../ui/index.ts'
+import { CardToken, Column, EnergyPip, Icon, ListPanel, Row, Section, Text, useIsLargeText } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
 
@@ -35,10 +35,11 @@ function FindingThumbnails({ finding }: { finding: Finding }) {
 /** `fallbackText` is the server's English text, shown when this release has no wording for `finding`. */
 export function FindingRow({ finding, fallbackText }: { finding: Finding; fallbackText: string | undefined }) {
   const locale = useFindingLocale()
+  const isLargeText = useIsLargeText()
   const text = isKnownFinding(finding) ? formatFinding(finding, locale) : null
   return (
     <Row gap={10}>
-      <FindingThumbnails finding={finding} />
+      {!isLargeText && <FindingThumbnails finding={finding} />}
       <Column grow gap={2}>
         {text && <Text variant="row">{text.title}</Text>}
         <Text color="text2">{text?.detail ?? fallbackText}</Text>

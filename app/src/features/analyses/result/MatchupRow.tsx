@@ -9,11 +9,14 @@ import {
   createStyles,
   createTiming,
   EnergyPip,
+  FontScaleLimit,
+  MAX_COMPACT_FONT_SCALE,
   PressableScale,
   Row,
   spacing,
   Text,
   useAnimatedValue,
+  useIsLargeText,
   useReducedMotion,
   type ColorName,
 } from '../../../ui/index.ts'
@@ -25,6 +28,9 @@ import { EVEN_WIN_RATE, type WinRateScale } from './win-rate-scale.ts'
 
 const GROWTH_DURATION_MS = 400
 const GROWTH_STAGGER_MS = 40
+/** Column widths, as percentages of a row. */
+const PLOT_WIDTH = 36
+const VALUE_WIDTH = 15
 
 interface MatchupRowProps {
   matchup: Matchup
@@ -46,7 +52,7 @@ function MatchupBar({ matchup: { winRate, range }, scale, index }: MatchupRowPro
   }, [growth, index])
 
   return (
-    <View style={[styles.plotColumn, styles.plot]}>
+    <View style={styles.plot}>
       <View style={styles.evenLine} />
       <Animated.View
         style={[
@@ -69,7 +75,7 @@ function ArchetypeName({ archetype }: { archetype: Archetype }) {
     <>
       <Text variant="bodyStrong">{title}</Text>
       {subtitle ? (
-        <Text variant="caption" color="text2" numberOfLines={1}>
+        <Text variant="caption" color="text2">
           {subtitle}
         </Text>
       ) : null}
@@ -82,6 +88,7 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
   const { formatNumber, formatPercent } = useFormat()
   const locale = useFindingLocale()
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   const [isExpanded, setIsExpanded] = useState(false)
   const getArchetypeName = useArchetypeName()
   const { energyTypes, range, summary } = matchup
@@ -97,15 +104,21 @@ export function MatchupRow({ matchup, scale, index }: MatchupRowProps) {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Row gap={spacing.xs}>
-          <Row grow>
+        <Row wrap gap={0} justify="flex-end">
+          <Row style={[styles.name, isLargeText && styles.fullWidthName]}>
             <EnergyPip type={energyTypes[0] ?? 'colorless'} size={22} decorative />
             <Column grow>
               {archetype ? <ArchetypeName archetype={archetype} /> : <Text variant="bodyStrong">{name}</Text>}
             </Column>
           </Row>
           <MatchupBar matchup={matchup} scale={scale} index={index} />
-          <Text variant="figure18" color={getWinRateColor(matchup.winRate)} align="right" style={styles.valueColumn}>
+          <Text
+            variant="figure18"
+            color={getWinRateColor(matchup.winRate)}
+            align="right"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.value}
+          >
             {winRate}
           </Text>
         </Row>
@@ -125,35 +138,39 @@ export function MatchupAxis({ tier }: { tier: Matchup['tier'] }) {
   const { formatPercent } = useFormat()
   const styles = useStyles()
   return (
-    <Row gap={spacing.xs} style={styles.axis}>
-      <Column grow>
-        <Text variant="overline" color="text3">
-          {t('matchups.tier', { tier })}
-        </Text>
-      </Column>
-      <Row style={styles.plotColumn}>
+    <FontScaleLimit>
+      <Row gap={0} style={styles.axis}>
         <Column grow>
-          <Text variant="caption" color="text3" align="right" numberOfLines={1}>
-            {t('matchups.behind')}
+          <Text variant="overline" color="text3">
+            {t('matchups.tier', { tier })}
           </Text>
         </Column>
-        <Text variant="caption">{formatPercent(EVEN_WIN_RATE, 0)}</Text>
-        <Column grow>
-          <Text variant="caption" color="text3" numberOfLines={1}>
-            {t('matchups.ahead')}
-          </Text>
-        </Column>
+        <Row style={styles.axisLabels}>
+          <Column grow>
+            <Text variant="caption" color="text3" align="right" numberOfLines={1}>
+              {t('matchups.behind')}
+            </Text>
+          </Column>
+          <Text variant="caption">{formatPercent(EVEN_WIN_RATE, 0)}</Text>
+          <Column grow>
+            <Text variant="caption" color="text3" numberOfLines={1}>
+              {t('matchups.ahead')}
+            </Text>
+          </Column>
+        </Row>
       </Row>
-      <View style={styles.valueColumn} />
-    </Row>
+    </FontScaleLimit>
   )
 }
 
 const useStyles = createStyles(({ colors }) => ({
   axis: { paddingVertical: spacing.xs },
-  plotColumn: { width: '42%' },
-  valueColumn: { minWidth: 38 },
-  plot: { minHeight: 44, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
+  // Centred on the plot, and wider than it.
+  axisLabels: { width: `${PLOT_WIDTH + 2 * VALUE_WIDTH}%` },
+  name: { flex: 1, paddingVertical: spacing.xs },
+  fullWidthName: { minWidth: '100%' },
+  value: { width: `${VALUE_WIDTH}%` },
+  plot: { width: `${PLOT_WIDTH}%`, minHeight: 44, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
   evenLine: { position: 'absolute', left: '50%', top: 0, bottom: 0, width: 1, backgroundColor: colors.text3 },
   bar: { height: 14 },
   aheadBar: {

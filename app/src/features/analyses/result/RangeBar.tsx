@@ -15,7 +15,7 @@ export function RangeBar({ winRate, range: [low, high] }: { winRate: number; ran
   const styles = useStyles()
   const scale = createWinRateScale([[low - SCALE_MARGIN, high + SCALE_MARGIN]], MIN_SCALE_RADIUS)
   return (
-    <Column grow align="center">
+    <Column align="center" style={styles.container}>
       <Text variant="caption">{t('result.likelyRange', { low: formatNumber(low), high: formatPercent(high, 0) })}</Text>
       <View style={styles.plot}>
         <View style={styles.track} />
@@ -31,6 +31,7 @@ export function RangeBar({ winRate, range: [low, high] }: { winRate: number; ran
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { flexGrow: 1, flexShrink: 1 },
   plot: { alignSelf: 'stretch', height: 22, marginTop: 2, justifyContent: 'center' },
   track: { height: 6, borderRadius: 3, backgroundColor: HERO_COLORS.border },
   range: { position: 'absolute', height: 12, borderRadius: 6, backgroundColor: colors.accent },

@@ -13,6 +13,7 @@ import {
   GradeBadge,
   HeroPanel,
   Icon,
+  MAX_COMPACT_FONT_SCALE,
   playHaptic,
   Row,
   spacing,
@@ -74,7 +75,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
             <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={{ color }}>
               {t(`grades.${grade}`)}
             </Text>
-            <Text color="text2">
+            <Text color="text2" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {nextGrade
                 ? t('result.shortOf', { count: MIN_SCORE_BY_GRADE[nextGrade] - score, grade: t(`grades.${nextGrade}`) })
                 : t('result.topGrade')}
@@ -83,7 +84,7 @@ export function ResultHero({ result: { grade, score, winRate, range, basis } }: 
           <AnimatedScoreRing score={score} color={color} size={isCompact ? 90 : 96} />
         </Row>
         <Divider />
-        <Row gap={spacing.xl} align="flex-start">
+        <Row wrap gap={spacing.xl} align="flex-start" style={{ rowGap: spacing.sm }}>
           <Column>
             <Text color="text2">{t('result.estimatedWinRate')}</Text>
             <Text variant="figure40" testID="analysis-win-rate">

@@ -3,7 +3,16 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { BackHeader, Button, CardFace, EmptyState, Screen, spacing, Spinner } from '../../../ui/index.ts'
+import {
+  BackHeader,
+  Button,
+  CardFace,
+  EmptyState,
+  FontScaleLimit,
+  Screen,
+  spacing,
+  Spinner,
+} from '../../../ui/index.ts'
 import type { CatalogueCellProps } from '../../cards/CardGrid.tsx'
 import { CatalogueBrowser } from '../../cards/CatalogueBrowser.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -51,7 +60,9 @@ function Builder() {
       <View style={styles.browser}>
         <CatalogueBrowser Cell={BuilderCell} />
       </View>
-      <DeckTray onSave={saveDeck} />
+      <FontScaleLimit>
+        <DeckTray onSave={saveDeck} />
+      </FontScaleLimit>
       <BuilderCardDetail />
       <UnsavedChangesGuard onSave={saveDeck} />
     </Screen>

@@ -1,7 +1,17 @@
 import type { Match } from '@deck/contract/trades'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Avatar, Column, Panel, PressableScale, Row, Section, spacing, Text } from '../../../ui/index.ts'
+import {
+  Avatar,
+  Column,
+  Panel,
+  PressableScale,
+  Row,
+  Section,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { PlayerMenu } from '../players/PlayerMenu.tsx'
 import { TraderActivity } from '../players/TraderRow.tsx'
@@ -10,8 +20,9 @@ import { useTradeSummary } from '../trade-queries.ts'
 
 function MatchTile({ match }: { match: Match }) {
   const { trader, get } = match
+  const isLargeText = useIsLargeText()
   return (
-    <Panel padded={false} style={styles.tile}>
+    <Panel padded={false} style={[styles.tile, isLargeText && styles.fullWidthTile]}>
       <PressableScale style={styles.content} onPress={() => openPropose(match)}>
         <PrintingFace cardId={get.cardId} size="small" width={60} />
         <Column grow gap={2}>
@@ -42,7 +53,7 @@ export function HomeMatches() {
         onPress: () => openTradeTab('matches'),
       }}
     >
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {topMatches.map((match) => (
           <MatchTile key={match.get.listingId} match={match} />
         ))}
@@ -53,6 +64,7 @@ export function HomeMatches() {
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
+  fullWidthTile: { minWidth: '100%' },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
   menu: { position: 'absolute', top: 0, right: 0 },
 })

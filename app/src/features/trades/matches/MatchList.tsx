@@ -6,7 +6,18 @@ import Layers from 'lucide-react-native/icons/layers'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useIsOnline } from '../../../services/connectivity.ts'
-import { Button, Column, createStyles, Panel, radii, RarityMark, Row, spacing } from '../../../ui/index.ts'
+import {
+  Button,
+  Column,
+  createStyles,
+  Panel,
+  radii,
+  RarityMark,
+  Row,
+  spacing,
+  SplitRow,
+  useIsLargeText,
+} from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useDecks } from '../../decks/use-decks.ts'
 import { CardSwap } from '../CardSwap.tsx'
@@ -21,10 +32,11 @@ function MatchFacts({ cardId, language }: Match['get']) {
   const { t } = useTranslation(['trades', 'cards'])
   const styles = useStyles()
   const catalogue = useCatalogue()
+  const isLargeText = useIsLargeText()
   const rarity = catalogue.findPrinting(cardId)?.rarity
   const isInDeck = useDecks().some((deck) => countCopies(deck.cards, cardId, catalogue) > 0)
   return (
-    <Column gap={spacing.xs} justify="center" style={styles.facts}>
+    <Column gap={spacing.xs} justify="center" style={[styles.facts, isLargeText && styles.fullWidthFacts]}>
       <IconLabel icon={Languages} label={t(`cards:languages.${language}`)} />
       {rarity && (
         <IconLabel icon={Equal} label={t('matches.both')}>
@@ -43,14 +55,18 @@ function MatchPanel({ match, isPrimary }: { match: Match; isPrimary: boolean }) 
   return (
     <Panel testID="match">
       <Column gap={spacing.sm}>
-        <TraderRow trader={match.trader}>
-          <Button
-            variant={isPrimary ? 'primary' : 'tonal'}
-            label={t('matches.propose')}
-            disabled={!isOnline}
-            onPress={() => openPropose(match)}
-          />
-        </TraderRow>
+        <SplitRow
+          trailing={
+            <Button
+              variant={isPrimary ? 'primary' : 'tonal'}
+              label={t('matches.propose')}
+              disabled={!isOnline}
+              onPress={() => openPropose(match)}
+            />
+          }
+        >
+          <TraderRow trader={match.trader} />
+        </SplitRow>
         <Row align="flex-end" wrap>
           <CardSwap give={match.give} get={match.get} size="small" />
           <MatchFacts {...match.get} />
@@ -86,4 +102,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.bg,
   },
+  fullWidthFacts: { minWidth: '100%' },
 }))

@@ -1,5 +1,4 @@
 import type { Trader } from '@deck/contract/trades'
-import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n/index.ts'
 import { Avatar, Column, Row, Text } from '../../../ui/index.ts'
@@ -19,7 +18,7 @@ export function TraderActivity({ trader: { lastActiveAt } }: { trader: Trader })
   )
 }
 
-export function TraderRow({ trader, children }: PropsWithChildren<{ trader: Trader }>) {
+export function TraderRow({ trader }: { trader: Trader }) {
   const { t } = useTranslation('trades')
   return (
     <Row gap={10}>
@@ -35,10 +34,7 @@ export function TraderRow({ trader, children }: PropsWithChildren<{ trader: Trad
           </Text>
         )}
       </Column>
-      <Row gap={0}>
-        <PlayerMenu player={trader} />
-        {children}
-      </Row>
+      <PlayerMenu player={trader} />
     </Row>
   )
 }

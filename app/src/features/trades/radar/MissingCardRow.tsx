@@ -7,7 +7,18 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { Avatar, Button, Column, MIN_TARGET_SIZE, Row, spacing, Tag, Text, useIsCompact } from '../../../ui/index.ts'
+import {
+  Avatar,
+  Button,
+  Column,
+  MIN_TARGET_SIZE,
+  Row,
+  spacing,
+  SplitRow,
+  Tag,
+  Text,
+  useIsCompact,
+} from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -109,14 +120,17 @@ export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProp
   return (
     <Row gap={10} style={styles.row} testID="missing-card">
       <PrintingFace cardId={cheapestPrintingId ?? cardId} size="small" onPress={onCardPress} />
-      <Column grow gap={2}>
-        <Text variant="row">
-          {getPrintingName(cardId)} <Text color="text3">{t('radar.need', { copies: count })}</Text>
-        </Text>
-        {isUntradable ? <PackHint cardId={cardId} /> : offers && <OfferingTraders {...offers} />}
-        {cheapestPrintingId && <ShinedustCost printingId={cheapestPrintingId} />}
+      <Column grow>
+        <SplitRow trailing={<MissingCardAction card={card} onWant={onWant} />}>
+          <Column gap={2}>
+            <Text variant="row">
+              {getPrintingName(cardId)} <Text color="text3">{t('radar.need', { copies: count })}</Text>
+            </Text>
+            {isUntradable ? <PackHint cardId={cardId} /> : offers && <OfferingTraders {...offers} />}
+            {cheapestPrintingId && <ShinedustCost printingId={cheapestPrintingId} />}
+          </Column>
+        </SplitRow>
       </Column>
-      <MissingCardAction card={card} onWant={onWant} />
     </Row>
   )
 }

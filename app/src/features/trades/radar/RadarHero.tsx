@@ -4,7 +4,18 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import RadarIcon from 'lucide-react-native/icons/radar'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Column, HeroPanel, Icon, MIN_TARGET_SIZE, PressableScale, Row, spacing, Tag, Text } from '../../../ui/index.ts'
+import {
+  Column,
+  HeroPanel,
+  Icon,
+  MIN_TARGET_SIZE,
+  PressableScale,
+  Row,
+  spacing,
+  Tag,
+  Text,
+  useIsLargeText,
+} from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import type { Deck } from '../../decks/use-decks.ts'
 import type { useRadar } from '../trade-queries.ts'
@@ -21,6 +32,7 @@ interface RadarHeroProps {
 export function RadarHero({ deck, missingCards, radarQuery, onChooseDeck }: RadarHeroProps) {
   const { t } = useTranslation('trades')
   const catalogue = useCatalogue()
+  const isLargeText = useIsLargeText()
   const cardCount = countCards(deck.cards)
   const missingCount = countCards(missingCards ?? [])
   const offeredCards = radarQuery.data?.filter(({ playerCount }) => playerCount > 0) ?? []
@@ -56,11 +68,13 @@ export function RadarHero({ deck, missingCards, radarQuery, onChooseDeck }: Rada
             />
           )}
         </Column>
-        <RadarDial
-          centerCard={deckCards.find((card) => card?.isEx) ?? deckCards[0]}
-          traders={offeredCards.flatMap(({ traders }) => traders)}
-          refreshedAt={radarQuery.dataUpdatedAt}
-        />
+        {!isLargeText && (
+          <RadarDial
+            centerCard={deckCards.find((card) => card?.isEx) ?? deckCards[0]}
+            traders={offeredCards.flatMap(({ traders }) => traders)}
+            refreshedAt={radarQuery.dataUpdatedAt}
+          />
+        )}
       </Row>
     </HeroPanel>
   )
