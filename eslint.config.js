@@ -17,16 +17,49 @@ const ALLOWED_IMPORTS = {
   cli: ['analysis', 'contract', 'data', 'domain', 'server', 'sim'],
 }
 
-function restrictImports(workspace, { directory = '.', forbiddenLayers = [] } = {}) {
+/** For each directory of a workspace's source, the sibling directories that it must not import. */
+const FORBIDDEN_LAYERS = {
+  sim: {
+    language: ['cards', 'engine', 'fitting', 'players', 'wording'],
+    wording: ['cards', 'engine', 'fitting', 'players'],
+    cards: ['engine', 'fitting', 'players'],
+    engine: ['cards', 'fitting', 'players', 'wording'],
+    players: ['cards', 'fitting', 'wording'],
+  },
+  server: {
+    http: ['adapters', 'features', 'jobs'],
+    features: ['adapters'],
+  },
+  app: {
+    i18n: ['adapters', 'app', 'features', 'ui'],
+    ui: ['adapters', 'app', 'features', 'services'],
+    services: ['adapters', 'app', 'features', 'ui'],
+    features: ['adapters', 'app'],
+    app: ['adapters'],
+  },
+}
+
+/** The Node modules that a workspace may import, where it runs on a phone or must do no I/O. */
+const ALLOWED_NODE_MODULES = { app: [], contract: [], domain: [], sim: ['crypto', 'util'] }
+
+function restrictImports(workspace, directory = '.') {
   const forbiddenWorkspaces = WORKSPACES.filter((name) => !ALLOWED_IMPORTS[workspace].includes(name))
+  const nodeModules = ALLOWED_NODE_MODULES[workspace]
   const patterns = [
     { regex: `^@deck/(${forbiddenWorkspaces.join('|')})(/|$)`, message: 'See the layout in docs/architecture.md.' },
-    { regex: '^\\..*/(dev|test)/', message: 'Source must not import stand-ins.' },
-    ...forbiddenLayers.map((layer) => ({
+    { regex: `^\\..*/(${WORKSPACES.join('|')})/src/`, message: 'Import another workspace by its package name.' },
+    { regex: '^\\..*/(bench|dev|e2e|test)/', message: 'Source must not import stand-ins.' },
+    ...(FORBIDDEN_LAYERS[workspace]?.[directory] ?? []).map((layer) => ({
       regex: `^\\..*/${layer}/`,
       message: `${directory} must not import ${layer}.`,
     })),
   ]
+  if (nodeModules) {
+    patterns.push({
+      regex: `^node:(?!(${nodeModules.join('|')})$)`,
+      message: `${workspace} must not use this Node module.`,
+    })
+  }
   return {
     basePath: `${workspace}/src/${directory}`,
     files: ['**/*.{ts,tsx}'],
@@ -68,13 +101,18 @@ export default defineConfig(
       'no-restricted-syntax': ['error', { selector: MISSING_IN_HERMES.join(), message: 'Hermes lacks this API.' }],
     },
   },
+  {
+    files: ['{analysis,domain,sim}/src/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take the time as a parameter.' },
+        { object: 'Math', property: 'random', message: 'Results must depend only on the seed.' },
+      ],
+    },
+  },
   Object.keys(ALLOWED_IMPORTS).map((workspace) => restrictImports(workspace)),
-  restrictImports('sim', { directory: 'language', forbiddenLayers: ['cards', 'engine', 'players'] }),
-  restrictImports('sim', { directory: 'wording', forbiddenLayers: ['cards', 'engine', 'players'] }),
-  restrictImports('sim', { directory: 'cards', forbiddenLayers: ['engine', 'players'] }),
-  restrictImports('sim', { directory: 'engine', forbiddenLayers: ['cards', 'players'] }),
-  restrictImports('server', { directory: 'features', forbiddenLayers: ['adapters'] }),
-  restrictImports('app', { directory: 'features', forbiddenLayers: ['adapters'] }),
-  restrictImports('app', { directory: 'services', forbiddenLayers: ['adapters', 'features'] }),
-  restrictImports('app', { directory: 'ui', forbiddenLayers: ['adapters', 'features'] }),
+  Object.entries(FORBIDDEN_LAYERS).map(([workspace, layers]) =>
+    Object.keys(layers).map((directory) => restrictImports(workspace, directory)),
+  ),
 )
