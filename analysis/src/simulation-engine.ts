@@ -13,6 +13,7 @@ import { DEFAULT_BUDGET, type GameBudget } from './budget.ts'
 import { createCardUsage, type CardUsage } from './cards/card-usage.ts'
 import { describeDeck } from './describe-deck.ts'
 import { createEstimator, prepareBlend, type Estimator } from './estimator/index.ts'
+import type { Yielder } from './estimator/linear-algebra.ts'
 import { createTierEvidence } from './evidence/index.ts'
 import { createField, type Opponent, type SeriesPlayer } from './field.ts'
 import type { GamePool } from './pool/index.ts'
@@ -21,7 +22,7 @@ import { studyDeck } from './study-deck.ts'
 
 export interface SimulationEngine extends AnalysisEngine {
   /** Fits the estimator and the card statistics to `data`. Otherwise the first analysis of each data version does. */
-  prepare(data: AnalysisData): Promise<void>
+  prepare(data: AnalysisData, yieldControl?: Yielder): Promise<void>
 }
 
 interface PreparedData {
@@ -41,12 +42,21 @@ function normalizeDeck({ deck, catalogue }: AnalysisRequest): DeckList {
 export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFAULT_BUDGET): SimulationEngine {
   let prepared: PreparedData | undefined
 
-  async function getPreparedData(data: AnalysisData, signal?: AbortSignal): Promise<PreparedData> {
+  async function getPreparedData(
+    data: AnalysisData,
+    { signal, yieldControl }: { signal?: AbortSignal; yieldControl?: Yielder },
+  ): Promise<PreparedData> {
     const dataVersion = getDataVersion(data)
     if (prepared?.dataVersion === dataVersion) return prepared
     const { catalogue, meta, evidence = createTierEvidence(meta) } = data
     const play: SeriesPlayer = (series) => pool.playSeries({ catalogue, series, signal })
-    const blend = await prepareBlend({ catalogue, evidence, play, calibrationGameCount: budget.calibrationGameCount })
+    const blend = await prepareBlend({
+      catalogue,
+      evidence,
+      play,
+      calibrationGameCount: budget.calibrationGameCount,
+      yieldControl,
+    })
     const field = createField(data)
     prepared = { dataVersion, field, estimator: createEstimator(blend, field, catalogue), usage: createCardUsage(data) }
     return prepared
@@ -55,7 +65,7 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
   async function analyse(request: AnalysisRequest): Promise<AnalysisReport> {
     const { catalogue, allowedCopies, seed = DEFAULT_SEED, signal, onProgress } = request
     const deck = normalizeDeck(request)
-    const { field, estimator, usage } = await getPreparedData(request, signal)
+    const { field, estimator, usage } = await getPreparedData(request, { signal })
 
     let stage: AnalysisStage = 'matchups'
     let gameCount = 0
@@ -90,8 +100,8 @@ export function createSimulationEngine(pool: GamePool, budget: GameBudget = DEFA
     }
   }
 
-  async function prepare(data: AnalysisData): Promise<void> {
-    await getPreparedData(data)
+  async function prepare(data: AnalysisData, yieldControl?: Yielder): Promise<void> {
+    await getPreparedData(data, { yieldControl })
   }
 
   return { analyse, prepare }

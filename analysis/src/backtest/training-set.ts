@@ -46,7 +46,7 @@ export type Simulation = Pick<EstimatorInputs, 'catalogue' | 'play'>
 
 async function createTrainingSet(simulation: Simulation, cases: FormatCases, evidence: Evidence): Promise<TrainingSet> {
   const { catalogue, play } = simulation
-  const model = createEvidenceModel(evidence, catalogue)
+  const model = await createEvidenceModel(evidence, catalogue)
   const completeDeck = memoizeByIdentity(createDeckCompleter(evidence, catalogue))
   const rateDeck = memoizeByIdentity(model.rateDeck)
 

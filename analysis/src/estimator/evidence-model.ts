@@ -5,7 +5,7 @@ import { mapValues } from 'es-toolkit'
 import { findRuleDefect } from '../cards/rule-defects.ts'
 import type { Evidence } from '../evidence/index.ts'
 import { getDefectSeverity } from './defect-severity.ts'
-import { getMeanVector } from './linear-algebra.ts'
+import { getMeanVector, type Yielder } from './linear-algebra.ts'
 import { createListIndex, sumBySimilarity } from './list-index.ts'
 import type { MatchupFeatures } from './matchup-effects.ts'
 import { observeEvidence } from './observations.ts'
@@ -44,9 +44,15 @@ function countSinglePokemon(copies: readonly Card[]): number {
   return copies.filter((card) => card.type === 'pokemon' && countCopiesOf(card, copies) === 1).length
 }
 
-export function createEvidenceModel(evidence: Evidence, catalogue: Catalogue): EvidenceModel {
+export async function createEvidenceModel(
+  evidence: Evidence,
+  catalogue: Catalogue,
+  yieldControl?: Yielder,
+): Promise<EvidenceModel> {
   const { lists, observations } = observeEvidence(evidence, catalogue)
+  await yieldControl?.()
   const index = createListIndex(lists)
+  await yieldControl?.()
   const measurePopularity = createPopularityMeter(index)
   const hasMatches = evidence.current.matches.length > 0
   // Totals cover usual lists only, whose players do not differ in this way.
@@ -55,7 +61,7 @@ export function createEvidenceModel(evidence: Evidence, catalogue: Catalogue): E
       ? [countSinglePokemon(copies), ...Object.values(measurePopularity(copies, index.locations[listIndex]!))]
       : []
   })
-  const results = fitResultsModel(index, observations, covariates)
+  const results = await fitResultsModel(index, observations, covariates, yieldControl)
 
   const matchCounts = Float64Array.from(lists, ({ formatIndex, matchCount }) => (formatIndex === 0 ? matchCount : 0))
 

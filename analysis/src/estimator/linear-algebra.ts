@@ -22,13 +22,13 @@ export function getMeanVector(items: readonly { vector: Vector; weight: number }
 
 /**
  * Solves `multiply(x) = target` by conjugate gradients, to a relative residual of `tolerance`. `multiply` applies a
- * symmetric positive definite matrix, which therefore never has to be stored.
+ * symmetric positive definite matrix, which therefore never has to be stored. Yields after each iteration.
  */
-export function solveLinearSystem(
+function* iterateConjugateGradients(
   multiply: (vector: Vector) => Vector,
   target: Vector,
   tolerance = 1e-6,
-): Float64Array {
+): Generator<void, Float64Array> {
   const solution = new Float64Array(target.length)
   const residual = Float64Array.from(target)
   let direction = Float64Array.from(target)
@@ -42,6 +42,28 @@ export function solveLinearSystem(
     const normRatio = getDotProduct(residual, residual) / squaredNorm
     direction = direction.map((value, index) => residual[index]! + normRatio * value)
     squaredNorm *= normRatio
+    yield
   }
   return solution
+}
+
+type LinearSystem = Parameters<typeof iterateConjugateGradients>
+
+export function solveLinearSystem(...system: LinearSystem): Float64Array {
+  const iterator = iterateConjugateGradients(...system)
+  let step = iterator.next()
+  while (!step.done) step = iterator.next()
+  return step.value
+}
+
+/** Awaited between the steps of a long computation, so that its caller can let other work run. */
+export type Yielder = () => Promise<unknown>
+
+export async function solveLinearSystemAsync(system: LinearSystem, yieldControl?: Yielder): Promise<Float64Array> {
+  const iterator = iterateConjugateGradients(...system)
+  for (;;) {
+    await yieldControl?.()
+    const step = iterator.next()
+    if (step.done) return step.value
+  }
 }

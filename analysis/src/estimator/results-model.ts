@@ -1,4 +1,4 @@
-import { solveLinearSystem, type Vector } from './linear-algebra.ts'
+import { solveLinearSystemAsync, type Vector, type Yielder } from './linear-algebra.ts'
 import type { ListIndex } from './list-index.ts'
 import { createMatchupModel } from './matchup-effects.ts'
 import type { Observation } from './observations.ts'
@@ -10,7 +10,12 @@ const TOLERANCE = 0.01
  * Fits a Gaussian process in which the edge of a over b is strength(a) − strength(b) + matchup(a, b). Solves
  * (K + noise) × dualWeights = edges, where multiplying by K evaluates the effects that the weights imply.
  */
-export function fitResultsModel(index: ListIndex, observations: readonly Observation[], covariates: number[][]) {
+export async function fitResultsModel(
+  index: ListIndex,
+  observations: readonly Observation[],
+  covariates: number[][],
+  yieldControl?: Yielder,
+) {
   const matchupModel = createMatchupModel(index.lists, observations)
   const getConfounders = createConfounderModel(index, covariates)
 
@@ -38,6 +43,7 @@ export function fitResultsModel(index: ListIndex, observations: readonly Observa
   }
 
   const edges = observations.map(({ edge }) => edge)
-  const { getStrength, getMatchupEffect } = createEffects(solveLinearSystem(multiplyByCovariance, edges, TOLERANCE))
+  const dualWeights = await solveLinearSystemAsync([multiplyByCovariance, edges, TOLERANCE], yieldControl)
+  const { getStrength, getMatchupEffect } = createEffects(dualWeights)
   return { getStrength, getMatchupEffect, getMatchupFeatures: matchupModel.getFeatures }
 }

@@ -1,14 +1,9 @@
-import {
-  createSimulationEngine,
-  getDataVersion,
-  warmUpThreads,
-  type AnalysisData,
-  type AnalysisEngine,
-} from '@deck/analysis'
+import { createSimulationEngine, warmUpThreads } from '@deck/analysis'
 import { createGamePool } from '@deck/analysis/pool'
 import { loadAnalysisData } from '../features/analyses/analysis-data.ts'
 import { createFeedJobs, type FeedDependencies } from '../features/tournaments/jobs.ts'
 import type { JobRunner } from './job-runner.ts'
+import { createPreparedEngine } from './prepared-engine.ts'
 import { startWorker, type WorkerDependencies } from './start-worker.ts'
 
 const DATA_CHECK_INTERVAL_MS = 30_000
@@ -20,18 +15,9 @@ export async function startSimulationWorker(
   threadCount?: number,
 ): Promise<JobRunner> {
   const pool = createGamePool({ threadCount })
-  const engine = createSimulationEngine(pool)
+  const analysisEngine = createPreparedEngine(() => createSimulationEngine(pool), logFailure)
+  const { prepareData, findFallbackEngine } = analysisEngine
   let isStopped = false
-  let preparation: { dataVersion: string; done: Promise<void> } | undefined
-
-  /** Runs once for each data version and outlives an analysis timeout. After a failure, the analysis prepares instead. */
-  function prepareEngine({ catalogue, meta, evidence }: AnalysisData): Promise<void> {
-    const data = { catalogue, meta, evidence }
-    const dataVersion = getDataVersion(data)
-    if (preparation?.dataVersion !== dataVersion)
-      preparation = { dataVersion, done: engine.prepare(data).catch(logFailure) }
-    return preparation.done
-  }
 
   function logFailure(error: unknown): void {
     if (!isStopped) deps.logger.warn({ err: error }, 'Engine preparation failed')
@@ -39,19 +25,14 @@ export async function startSimulationWorker(
 
   const initialData = await loadAnalysisData(deps)
   warmUpThreads(pool, initialData).catch(logFailure)
-  void prepareEngine(initialData)
-  const dataCheckTimer = setInterval(
-    () => loadAnalysisData(deps).then(prepareEngine, logFailure),
-    DATA_CHECK_INTERVAL_MS,
-  )
-  const analysisEngine: AnalysisEngine = {
-    async analyse(request) {
-      await prepareEngine(request)
-      return engine.analyse(request)
-    },
-  }
+  prepareData(initialData)
+  const dataCheckTimer = setInterval(() => loadAnalysisData(deps).then(prepareData, logFailure), DATA_CHECK_INTERVAL_MS)
 
-  const worker = await startWorker(databaseUrl, { ...deps, analysisEngine }, createFeedJobs(deps, pool))
+  const worker = await startWorker(
+    databaseUrl,
+    { ...deps, analysisEngine, findFallbackEngine },
+    createFeedJobs(deps, pool),
+  )
   return {
     async stop() {
       isStopped = true

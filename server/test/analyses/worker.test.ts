@@ -141,3 +141,11 @@ test('a new data version bypasses the cached report', async () => {
   await runQueuedAnalyses(server, fixedEngine, { getMeta: async () => previousMeta })
   expect((await postAnalysis(player)).body.status).toBe('queued')
 })
+
+test("a fallback engine's report is not cached for the current data version", async () => {
+  const player = await server.createPlayer()
+  const findFallbackEngine = (data) => ({ data: { ...data, evidence: { version: 'previous' } }, engine: fixedEngine })
+  await postAnalysis(player)
+  await runQueuedAnalyses(server, fixedEngine, { findFallbackEngine })
+  expect((await postAnalysis(player)).body.status).toBe('queued')
+})

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { AnalysisEngine, AnalysisProgress, AnalysisRequest } from '@deck/analysis'
+import type { AnalysisData, AnalysisEngine, AnalysisProgress, AnalysisRequest } from '@deck/analysis'
 import type { AnalysisReport } from '@deck/domain/analyses'
 import pTimeout from 'p-timeout'
 import type { Logger } from 'pino'
@@ -14,6 +14,8 @@ const HEARTBEAT_INTERVAL_MS = 400
 
 export interface RunAnalysisDependencies extends AnalysisDataSource {
   analysisEngine: AnalysisEngine
+  /** Returns earlier data with its engine while `analysisEngine` is still fitting the tournament results of `data`. */
+  findFallbackEngine?(data: AnalysisData): { data: AnalysisData; engine: AnalysisEngine } | undefined
   analysisLimits: AnalysisLimits
   analysisQueue: AnalysisQueue
   reportCache: ReportCache
@@ -47,9 +49,9 @@ function startHeartbeat({ analysisQueue, clock, logger }: RunAnalysisDependencie
 }
 
 /** Rejects at the timeout even when the engine ignores the signal. */
-function analyseWithTimeout({ analysisEngine, analysisLimits }: RunAnalysisDependencies, request: AnalysisRequest) {
-  const signal = AbortSignal.timeout(analysisLimits.timeoutMs)
-  return pTimeout(analysisEngine.analyse({ ...request, signal }), { milliseconds: analysisLimits.timeoutMs })
+function analyseWithTimeout(engine: AnalysisEngine, request: AnalysisRequest, { timeoutMs }: AnalysisLimits) {
+  const signal = AbortSignal.timeout(timeoutMs)
+  return pTimeout(engine.analyse({ ...request, signal }), { milliseconds: timeoutMs })
 }
 
 async function produceReport(
@@ -57,13 +59,14 @@ async function produceReport(
   { deck, allowedCopies }: AnalysisInput,
   onProgress: AnalysisRequest['onProgress'],
 ): Promise<AnalysisReport> {
-  const data = await loadAnalysisData(deps)
+  const latest = { data: await loadAnalysisData(deps), engine: deps.analysisEngine }
+  const { data, engine } = deps.findFallbackEngine?.(latest.data) ?? latest
   const cacheKey = getCacheKey({ deck, allowedCopies }, data)
   // The same deck may have been ahead of this one in the queue.
   const cachedReport = await deps.reportCache.findReport(cacheKey)
   if (cachedReport) return cachedReport
 
-  const output = await analyseWithTimeout(deps, { ...data, deck, allowedCopies, onProgress })
+  const output = await analyseWithTimeout(engine, { ...data, deck, allowedCopies, onProgress }, deps.analysisLimits)
   const report = validateReport(output, deck, data.catalogue)
   await deps.reportCache.saveReport(cacheKey, report, deps.clock.now())
   return report
