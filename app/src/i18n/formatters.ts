@@ -78,9 +78,9 @@ export function createFormatters(locale: string, t: TFunction<'common'>) {
     return t('time.days', { count: Math.round(durationMs / DAY_MS) })
   }
 
-  function formatList(items: readonly string[]): string {
+  function formatList(items: readonly string[], type: 'conjunction' | 'disjunction' = 'conjunction'): string {
     if (items.length < 2) return items.join('')
-    return t('list.conjunction', { leading: items.slice(0, -1).join(t('list.separator')), last: items.at(-1) })
+    return t(`list.${type}`, { leading: items.slice(0, -1).join(t('list.separator')), last: items.at(-1) })
   }
 
   return {

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants'
-import { openURL } from 'expo-linking'
 import { useTranslation } from 'react-i18next'
 import {
   BackHeader,
@@ -13,6 +12,7 @@ import {
   spacing,
   Text,
 } from '../../ui/index.ts'
+import { useOpenUrl } from './use-open-web-page.ts'
 
 const DATA_SOURCES = [
   { name: 'Limitless', contribution: 'tournaments', url: 'https://play.limitlesstcg.com' },
@@ -30,6 +30,7 @@ const DATA_SOURCES = [
 
 export function AboutScreen() {
   const { t } = useTranslation(['accounts', 'common'])
+  const openUrl = useOpenUrl()
   return (
     <Screen header={<BackHeader title={t('about.title')} />}>
       <HeroPanel>
@@ -55,7 +56,7 @@ export function AboutScreen() {
               title={name}
               subtitle={t(`about.contributions.${contribution}`)}
               chevron
-              onPress={() => openURL(url)}
+              onPress={() => openUrl(url)}
             />
           ))}
         </ListPanel>

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react'
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form'
 import { TextField } from '../../ui/index.ts'
 
-interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
+export interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
   control: Control<Values>
   name: FieldPathByValue<Values, string>
 }

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Chip, Column, Row, spacing, Text } from '../../ui/index.ts'
 import { FormTextField } from './FormTextField.tsx'
+import { FriendIdField } from './FriendIdField.tsx'
 import type { ProfileFormValues } from './use-profile-form.ts'
 
 interface ProfileFieldsProps {
@@ -52,15 +53,7 @@ export function ProfileFields({ control }: ProfileFieldsProps) {
         autoComplete="nickname"
         autoCorrect={false}
       />
-      <FormTextField
-        control={control}
-        name="friendId"
-        label={t('form.friendIdOptional')}
-        hint={t('form.friendIdHint')}
-        placeholder="0000-0000-0000-0000"
-        inputMode="numeric"
-        autoComplete="off"
-      />
+      <FriendIdField control={control} name="friendId" label={t('form.friendIdOptional')} />
       <LanguagesField control={control} />
     </Column>
   )

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useProfile, useSession } from '../../services/session.ts'
-import { radii, RetryBanner, Screen, Skeleton, TitleHeader } from '../../ui/index.ts'
+import { radii, Screen, Skeleton, TitleHeader } from '../../ui/index.ts'
 import { PlanSection } from '../billing/PlanSection.tsx'
+import { RequestErrorBanner } from '../errors/RequestErrorBanner.tsx'
 import { LanguagePicker } from '../language/LanguagePicker.tsx'
 import { TradeSettings } from '../trades/TradeSettings.tsx'
 import { AccountActions } from './AccountActions.tsx'
@@ -19,7 +20,9 @@ export function ProfileScreen() {
   return (
     <Screen
       header={<TitleHeader title={t('profile.title')} />}
-      banner={profileQuery.isError && <RetryBanner onRetry={() => profileQuery.refetch()} />}
+      banner={
+        profileQuery.isError && <RequestErrorBanner error={profileQuery.error} onRetry={() => profileQuery.refetch()} />
+      }
     >
       {!isSignedIn && <SignInPrompt message={t('profile.guestMessage')} />}
       {!profile && profileQuery.isFetching && <Skeleton height={96} radius={radii.hero} />}

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { CardFace, Column, GradeBadge, spacing, Text, useIsKeyboardVisible } from '../../ui/index.ts'
-import { useCatalogue } from '../catalogue/use-catalogue.ts'
+import { Column, GradeBadge, spacing, Text, useIsKeyboardVisible } from '../../ui/index.ts'
+import { PrintingFace } from '../cards/PrintingFace.tsx'
 
 const styles = StyleSheet.create({
-  fan: { height: 212, alignItems: 'center', transform: [{ scale: 0.92 }] },
+  fan: { height: 216, alignItems: 'center', transform: [{ scale: 0.92 }] },
   hidden: { display: 'none' },
   leftCard: { position: 'absolute', transform: [{ translateX: -115 }, { translateY: 16 }, { rotate: '-5deg' }] },
   rightCard: { position: 'absolute', transform: [{ translateX: 115 }, { translateY: 16 }, { rotate: '5deg' }] },
   centerCard: { position: 'absolute' },
-  badge: { position: 'absolute', transform: [{ translateY: 138 }] },
+  badge: { position: 'absolute', transform: [{ translateY: 148 }] },
 })
 
 const FANNED_CARDS = [
@@ -20,7 +20,6 @@ const FANNED_CARDS = [
 
 export function SignInHero() {
   const { t } = useTranslation(['accounts', 'common'])
-  const catalogue = useCatalogue()
   // Without the cards, the e-mail field and its button fit above the keyboard of a small phone.
   const isKeyboardVisible = useIsKeyboardVisible()
   return (
@@ -28,11 +27,11 @@ export function SignInHero() {
       <View aria-hidden style={isKeyboardVisible ? styles.hidden : styles.fan}>
         {FANNED_CARDS.map(({ cardId, style }) => (
           <View key={cardId} style={style}>
-            <CardFace card={catalogue.findCard(cardId)} size="medium" />
+            <PrintingFace cardId={cardId} size="medium" />
           </View>
         ))}
         <View style={styles.badge}>
-          <GradeBadge grade="Diamond" size={72} />
+          <GradeBadge grade="Diamond" size={68} />
         </View>
       </View>
       <Text variant="overline" color="accent" align="center">

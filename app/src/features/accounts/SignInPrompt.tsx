@@ -3,11 +3,11 @@ import { Button, EmptyState } from '../../ui/index.ts'
 import { useOpenSignIn } from './use-open-sign-in.ts'
 
 /** Replaces content that needs an account. `message` says what signing in unlocks. */
-export function SignInPrompt({ title, message }: { title?: string; message: string }) {
+export function SignInPrompt({ message }: { message: string }) {
   const { t } = useTranslation('accounts')
   const openSignIn = useOpenSignIn()
   return (
-    <EmptyState title={title ?? t('signIn.promptTitle')} message={message}>
+    <EmptyState title={t('signIn.promptTitle')} message={message}>
       <Button label={t('signIn.action')} onPress={openSignIn} />
     </EmptyState>
   )

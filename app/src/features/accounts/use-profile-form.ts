@@ -20,6 +20,17 @@ import { useErrorMessage } from '../../i18n/index.ts'
 import { hasRefusalCode } from '../../services/api-error.ts'
 import { useUpdateProfile } from './profile-queries.ts'
 
+export function createFriendIdSchema(t: TFunction<'accounts'>, { isOptional }: { isOptional: boolean }) {
+  return string()
+    .defined()
+    .transform(normalizeDigits)
+    .test(
+      'format',
+      t('form.problems.friend_id_format', { length: FRIEND_ID_LENGTH }),
+      (friendId) => (isOptional && friendId === '') || isValidFriendId(friendId),
+    )
+}
+
 function createProfileFormSchema(t: TFunction<'accounts'>) {
   return object({
     displayName: string()
@@ -29,14 +40,7 @@ function createProfileFormSchema(t: TFunction<'accounts'>) {
         const problem = findDisplayNameProblem(displayName)
         return problem ? createError({ message: t(`form.problems.${problem}`, DISPLAY_NAME_LENGTH) }) : true
       }),
-    friendId: string()
-      .defined()
-      .transform(normalizeDigits)
-      .test(
-        'format',
-        t('form.problems.friend_id_format', { length: FRIEND_ID_LENGTH }),
-        (friendId) => friendId === '' || isValidFriendId(friendId),
-      ),
+    friendId: createFriendIdSchema(t, { isOptional: true }),
     languages: array(string().defined().oneOf(CARD_LANGUAGES)).defined().min(1, t('form.problems.languages_required')),
     acceptsTerms: boolean()
       .defined()

@@ -12,7 +12,6 @@ import {
   ListPanel,
   ListRow,
   radii,
-  RetryBanner,
   Screen,
   Skeleton,
   Tag,
@@ -20,6 +19,7 @@ import {
 } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { useDeck } from '../decks/use-decks.ts'
+import { RequestErrorBanner } from '../errors/RequestErrorBanner.tsx'
 import { getAnalysisPath } from './routes.ts'
 import { useAnalysisHistory } from './use-analysis.ts'
 import { isSameDeck } from './use-last-analysis.ts'
@@ -58,7 +58,7 @@ export function AnalysisHistoryScreen({ deckId }: { deckId: string }) {
   return (
     <Screen
       header={<BackHeader title={t('history.title')} subtitle={deck?.name} />}
-      banner={history.isError && <RetryBanner onRetry={history.refetch} />}
+      banner={history.isError && <RequestErrorBanner error={history.error} onRetry={history.refetch} />}
     >
       {history.isPending && <Skeleton height={190} radius={radii.panel} />}
       {history.isError && analyses.length === 0 && <UnreachableState />}

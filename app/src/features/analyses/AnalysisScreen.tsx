@@ -2,7 +2,8 @@ import { isAnalysisPending } from '@deck/contract/analyses'
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { isTransientError } from '../../services/api-error.ts'
-import { BackHeader, ErrorPanel, RetryBanner, Screen, UnreachableState } from '../../ui/index.ts'
+import { BackHeader, ErrorPanel, Screen, UnreachableState } from '../../ui/index.ts'
+import { RequestErrorBanner } from '../errors/RequestErrorBanner.tsx'
 import { AnalysisSkeleton } from './AnalysisSkeleton.tsx'
 import { ResultScreen } from './result/ResultScreen.tsx'
 import { FailedAnalysis } from './run/FailedAnalysis.tsx'
@@ -20,7 +21,7 @@ export function AnalysisScreen({ id }: { id: string }) {
   return (
     <Screen
       header={<BackHeader title={analysis?.deckName ?? t('title')} />}
-      banner={canRetry && <RetryBanner onRetry={refetch} />}
+      banner={canRetry && <RequestErrorBanner error={error} onRetry={refetch} />}
     >
       {!analysis && !error && <AnalysisSkeleton />}
       {!analysis && canRetry && <UnreachableState />}

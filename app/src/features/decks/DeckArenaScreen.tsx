@@ -28,7 +28,14 @@ import { openTierList } from '../meta/archetype-route.ts'
 import { NEW_DECK_ID, openBuilder } from './builder-route.ts'
 import { DeckRow } from './DeckRow.tsx'
 import { DeckSyncBanner } from './DeckSyncBanner.tsx'
-import { useDeckActions, useDecks, useDeckState, useIsFirstSyncPending, type Deck } from './use-decks.ts'
+import {
+  useDeckActions,
+  useDecks,
+  useDeckState,
+  useHasFirstSyncFailed,
+  useIsFirstSyncPending,
+  type Deck,
+} from './use-decks.ts'
 
 const ESTIMATED_ROW_HEIGHT = 78
 const SKELETON_ROW_COUNT = 3
@@ -137,7 +144,7 @@ export function DeckArenaScreen() {
   const isUnreadable = useDeckState((state) => state.status === 'unreadable')
   const { loadData, syncData } = useDeckActions()
   const isFirstSyncPending = useIsFirstSyncPending()
-  const hasDownloadFailed = useDeckState((state) => !state.hasSynced && state.syncError !== null)
+  const hasFirstSyncFailed = useHasFirstSyncFailed()
   const hasDecks = decks.length > 0
   useFocusEffect(useCallback(() => void syncData(), [syncData]))
 
@@ -145,7 +152,7 @@ export function DeckArenaScreen() {
     if (isUnreadable) return <ErrorPanel message={t('arena.unreadable')} onRetry={() => loadData().then(syncData)} />
     if (hasDecks) return <DeckList decks={decks} />
     if (isFirstSyncPending) return <DeckListSkeleton />
-    if (hasDownloadFailed) {
+    if (hasFirstSyncFailed) {
       return (
         <UnreachableState>
           <NewDeckButton />

@@ -1,27 +1,27 @@
-import { countCards, DECK_SIZE, findDeckProblems, sortEntriesForDisplay } from '@deck/domain/decks'
+import { countCards, DECK_SIZE, findDeckProblems } from '@deck/domain/decks'
 import Trash from 'lucide-react-native/icons/trash'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../i18n/index.ts'
-import { CardToken, Column, EnergyPip, IconButton, Panel, PressableScale, Row, spacing, Text } from '../../ui/index.ts'
+import { Column, EnergyPip, IconButton, Panel, PressableScale, Row, spacing, Text } from '../../ui/index.ts'
 import { DeckGrade } from '../analyses/DeckGrade.tsx'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { openBuilder } from './builder-route.ts'
+import { DeckToken } from './DeckToken.tsx'
 import type { Deck } from './use-decks.ts'
 
 export const DeckRow = memo(function DeckRow({ deck, onDelete }: { deck: Deck; onDelete(deck: Deck): void }) {
   const { t } = useTranslation('decks')
   const { formatRelativeTime } = useFormat()
   const catalogue = useCatalogue()
-  const [featuredEntry] = sortEntriesForDisplay(deck.cards, catalogue)
   const isDraft = findDeckProblems(deck, catalogue).length > 0
 
   return (
     <Panel padded={false} style={styles.row}>
       <Column grow>
         <PressableScale onPress={() => openBuilder(deck.id)} style={styles.link}>
-          <CardToken card={featuredEntry && catalogue.findCard(featuredEntry.cardId)} />
+          <DeckToken entries={deck.cards} />
           <Column grow gap={spacing.xs}>
             <Text variant="row" numberOfLines={2}>
               {deck.name}

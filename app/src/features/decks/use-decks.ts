@@ -31,6 +31,11 @@ export function useIsFirstSyncPending(): boolean {
   )
 }
 
+/** Returns whether the account may have decks that could not be downloaded to this device. */
+export function useHasFirstSyncFailed(): boolean {
+  return useDeckState((state) => !state.hasSynced && state.syncError !== null)
+}
+
 function convertToDeck(record: DeckRecord | undefined): Deck | undefined {
   return record?.content ? { ...record.content, id: record.id, updatedAt: record.updatedAt } : undefined
 }

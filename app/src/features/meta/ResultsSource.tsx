@@ -8,9 +8,10 @@ import {
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useFormat } from '../../i18n/index.ts'
-import { Button, Column, Icon, Row, Section, showToast, Text } from '../../ui/index.ts'
+import { Button, Column, Icon, Row, Section, Text } from '../../ui/index.ts'
+import { useOpenUrl } from '../accounts/use-open-web-page.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { useContentStatus } from '../content/use-content-status.ts'
 import { useMeta } from './use-meta.ts'
@@ -66,10 +67,7 @@ export function AboutResults() {
   const { formatName, eventCount, isEarly, sourceName, sourceUrl } = useMeta()
   const { checkedAt } = useContentStatus()
   const dates = useResultDates()
-
-  function openSource() {
-    Linking.openURL(sourceUrl).catch(() => showToast(t('source.openFailed', { url: sourceUrl }), 'bad'))
-  }
+  const openUrl = useOpenUrl()
 
   return (
     <Section title={t('source.title')}>
@@ -88,7 +86,7 @@ export function AboutResults() {
         variant="neutral"
         icon={ExternalLink}
         label={t('source.open', { source: sourceName })}
-        onPress={openSource}
+        onPress={() => openUrl(sourceUrl)}
       />
     </Section>
   )

@@ -1,8 +1,10 @@
 import type { TradedCard } from '@deck/contract/trades'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CARD_WIDTHS, Column, createStyles, getCardHeight, Icon, radii, Row, spacing, Text } from '../../ui/index.ts'
+import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
 import { PrintingFace } from '../cards/PrintingFace.tsx'
 
 type SwapSize = 'small' | 'medium'
@@ -10,6 +12,7 @@ type SwapSize = 'small' | 'medium'
 function SwapSide({ side, card, size }: { side: 'give' | 'get'; card: TradedCard | null; size: SwapSize }) {
   const { t } = useTranslation(['trades', 'cards'])
   const styles = useStyles()
+  const [detailCardId, setDetailCardId] = useState<string | null>(null)
   const width = CARD_WIDTHS[size]
   return (
     <Column gap={spacing.xs}>
@@ -17,7 +20,7 @@ function SwapSide({ side, card, size }: { side: 'give' | 'get'; card: TradedCard
         {t(`swap.${side}`)}
       </Text>
       {card ? (
-        <PrintingFace cardId={card.cardId} size={size} />
+        <PrintingFace cardId={card.cardId} size={size} onPress={setDetailCardId} />
       ) : (
         <View style={[styles.emptySlot, { width, minHeight: getCardHeight(width) }]}>
           <Text variant="caption" color="text3" align="center">
@@ -30,6 +33,7 @@ function SwapSide({ side, card, size }: { side: 'give' | 'get'; card: TradedCard
           {t(`cards:languages.${card.language}`)}
         </Text>
       )}
+      <CardDetailSheet cardId={detailCardId} onClose={() => setDetailCardId(null)} />
     </Column>
   )
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Icon, Row, Text, type ColorName, type IconComponent } from '../../ui/index.ts'
+import { Icon, Row, spacing, Text, useIsCompact, type ColorName, type IconComponent } from '../../ui/index.ts'
 
 interface IconLabelProps {
   icon: IconComponent
@@ -10,10 +10,11 @@ interface IconLabelProps {
 }
 
 export function IconLabel({ icon, label, color = 'text2', children }: IconLabelProps) {
+  const isCompact = useIsCompact()
   return (
-    <Row gap={6}>
+    <Row gap={isCompact ? spacing.xs : 6}>
       <Icon icon={icon} color={color} size={15} />
-      <Text color={color} style={styles.label}>
+      <Text variant={isCompact ? 'caption' : 'body'} color={color} style={styles.label}>
         {label}
       </Text>
       {children}

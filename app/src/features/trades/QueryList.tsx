@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { spacing, Spinner } from '../../ui/index.ts'
 import { QueryStatus, type QueryState } from './QueryStatus.tsx'
 
@@ -45,7 +45,14 @@ export function QueryList<Item>({
   return (
     <>
       <QueryStatus query={query} />
-      {items?.length === 0 && <ScrollView contentContainerStyle={styles.emptyContent}>{emptyState}</ScrollView>}
+      {items?.length === 0 && (
+        <ScrollView
+          contentContainerStyle={styles.emptyContent}
+          refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshItems} />}
+        >
+          {emptyState}
+        </ScrollView>
+      )}
       {items && items.length > 0 && (
         <LegendList
           data={items}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../i18n/index.ts'
 import { isTransientError } from '../../services/api-error.ts'
 import { useIsOnline } from '../../services/connectivity.ts'
-import { Column, ErrorPanel, RetryBanner, Skeleton, spacing, UnreachableState } from '../../ui/index.ts'
+import { Column, ErrorPanel, Skeleton, spacing, UnreachableState } from '../../ui/index.ts'
+import { RequestErrorBanner } from '../errors/RequestErrorBanner.tsx'
 
 const SKELETON_HEIGHT = 140
 
@@ -24,7 +25,8 @@ export function QueryStatus({ query: { error, isPending, dataUpdatedAt, refetch 
   if (!isOnline || isTransientError(error)) {
     return (
       <>
-        <RetryBanner
+        <RequestErrorBanner
+          error={error}
           inline
           message={dataUpdatedAt ? undefined : t('needsConnection')}
           lastUpdatedAt={dataUpdatedAt}

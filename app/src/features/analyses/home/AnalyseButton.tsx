@@ -3,8 +3,9 @@ import { router } from 'expo-router'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, OptionSheet } from '../../../ui/index.ts'
+import { Button } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
+import { DeckPickerSheet } from '../../decks/DeckPickerSheet.tsx'
 import { useDecks } from '../../decks/use-decks.ts'
 import { useStartAnalysis } from '../use-start-analysis.ts'
 
@@ -29,14 +30,14 @@ export function AnalyseButton() {
         label={t('analyse')}
         onPress={() => (legalDecks.length === 1 ? startAnalysis(firstDeck.id) : setIsChoosing(true))}
       />
-      <OptionSheet
-        visible={isChoosing}
-        title={t('home.chooseDeck')}
-        options={legalDecks.map(({ id, name }) => ({ value: id, label: name }))}
-
-        onSelect={startAnalysis}
-        onClose={() => setIsChoosing(false)}
-      />
+      {isChoosing && (
+        <DeckPickerSheet
+          title={t('home.chooseDeck')}
+          decks={legalDecks}
+          onSelect={startAnalysis}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </>
   )
 }

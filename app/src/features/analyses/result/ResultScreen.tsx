@@ -12,6 +12,7 @@ import { useMeta } from '../../meta/use-meta.ts'
 import { openAnalysisHistory, startAnalysis } from '../routes.ts'
 import { useFindingLocale } from '../use-finding-locale.ts'
 import { isSameDeck } from '../use-last-analysis.ts'
+import { DeckLinks } from './DeckLinks.tsx'
 import { FindingList } from './FindingList.tsx'
 import { MatchupSection } from './MatchupSection.tsx'
 import { RecommendationList } from './RecommendationList.tsx'
@@ -65,6 +66,7 @@ const ResultContent = memo(function ResultContent({ analysis, result }: ResultPr
         fallbackTexts={result.weaknesses}
         emptyMessage={t('result.noWeaknesses')}
       />
+      <DeckLinks analysis={analysis} />
       <Text variant="caption" color="text3" align="center">
         {t('result.credit', { count: result.gameCount, sourceName })}
       </Text>

@@ -1,16 +1,26 @@
 import type { Recommendation } from '@deck/domain/analyses'
-import { countCopies, type DeckEntry } from '@deck/domain/decks'
+import { type DeckEntry } from '@deck/domain/decks'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
-import { Trans, useTranslation } from 'react-i18next'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../../i18n/index.ts'
-import { Button, Column, EnergyPip, Icon, Row, spacing, Tag, Text, useIsCompact } from '../../../ui/index.ts'
+import {
+  Button,
+  Column,
+  EnergyPip,
+  Icon,
+  Row,
+  spacing,
+  SplitRow,
+  Tag,
+  Text,
+  useIsCompact,
+  useIsLargeText,
+} from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
-import { useCatalogue } from '../../catalogue/use-catalogue.ts'
-import { CardAvailability } from '../../trades/radar/CardAvailability.tsx'
-import { useFindingLocale } from '../use-finding-locale.ts'
+import { SwapSummary } from './SwapSummary.tsx'
 
-/** About four lines beside the cards. */
+/** About four lines beside one pair of cards. */
 const MAX_SHORT_REASON_LENGTH = 100
 
 interface SwapDetailsProps {
@@ -37,10 +47,6 @@ function SwapCardFace({ cardId, count, onPress }: { cardId: string; count: numbe
   return <PrintingFace size="small" cardId={cardId} copies={count > 1 ? count : undefined} onPress={onPress} />
 }
 
-function CardName({ name }: { name: string }) {
-  return <Text variant="bodyStrong">{name}</Text>
-}
-
 function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation }) {
   const { t } = useTranslation('analyses')
   const { formatSigned } = useFormat()
@@ -49,7 +55,7 @@ function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation })
   return (
     <Column>
       <Row gap={spacing.xs} wrap justify="space-between">
-        <Row gap={spacing.xs} align="baseline">
+        <Row wrap gap={spacing.xs} align="baseline" style={styles.gain}>
           <Text variant="figure24" color={color}>
             {formatSigned(gain)}
           </Text>
@@ -67,15 +73,22 @@ function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation })
 }
 
 export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, onCardPress }: SwapDetailsProps) {
-  const { t } = useTranslation(['analyses', 'cards'])
-  const { formatList } = useFormat()
-  const { getCardName } = useFindingLocale()
-  const catalogue = useCatalogue()
-  const isReasonBesideCards = !useIsCompact() && reason.length <= MAX_SHORT_REASON_LENGTH
-  const reasonText = <Text color="text2">{reason}</Text>
+  const { t } = useTranslation('analyses')
+  const isCompact = useIsCompact()
+  const isLargeText = useIsLargeText()
   const changeGroups = groupChanges(swap)
-  const countAfterSwap = (cardId: string) =>
-    countCopies(analysedCards, cardId, catalogue) + swap.changes.filter(({ add }) => add === cardId).length
+  const hasRoomForReason = changeGroups.length > 1 || (!isCompact && reason.length <= MAX_SHORT_REASON_LENGTH)
+  const isReasonBesideCards = hasRoomForReason && !isLargeText
+  const reasonText = <Text color="text2">{reason}</Text>
+  const applyButton = onApply && (
+    <Button
+      variant={isPrimary ? 'primary' : 'tonal'}
+      label={t('swaps.apply')}
+      accessibilityLabel={t('swaps.applyLabel')}
+      onPress={onApply}
+      style={styles.applyButton}
+    />
+  )
 
   return (
     <Column gap={spacing.md}>
@@ -102,47 +115,16 @@ export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, o
         </Column>
       </Row>
       {!isReasonBesideCards && reasonText}
-      <Row>
-        <Column grow gap={2}>
-          {changeGroups.map(({ key, remove, add, count }) => (
-            <Column key={key} gap={2}>
-              <Text color="text3">
-                <Trans
-                  t={t}
-                  i18nKey="swaps.change"
-                  count={count}
-                  components={{
-                    removed: <CardName name={getCardName(remove)} />,
-                    added: <CardName name={getCardName(add)} />,
-                  }}
-                />
-              </Text>
-              <CardAvailability cardId={add} count={countAfterSwap(add)} />
-            </Column>
-          ))}
-          {swap.energyTypes && (
-            <Text variant="bodyStrong">
-              {t('swaps.energy', { types: formatList(swap.energyTypes.map((type) => t(`cards:types.${type}`))) })}
-            </Text>
-          )}
-          {!onApply && (
-            <Text variant="caption" color="text3">
-              {t('swaps.notApplicable')}
-            </Text>
-          )}
-        </Column>
-        {onApply && (
-          <Button
-            variant={isPrimary ? 'primary' : 'tonal'}
-            label={t('swaps.apply')}
-            accessibilityLabel={t('swaps.applyLabel')}
-            onPress={onApply}
-            style={styles.applyButton}
-          />
+      <SplitRow trailing={applyButton}>
+        <SwapSummary swap={swap} analysedCards={analysedCards} />
+        {!onApply && (
+          <Text variant="caption" color="text3">
+            {t('swaps.notApplicable')}
+          </Text>
         )}
-      </Row>
+      </SplitRow>
     </Column>
   )
 }
 
-const styles = StyleSheet.create({ applyButton: { minWidth: 92 } })
+const styles = StyleSheet.create({ gain: { flexShrink: 1 }, applyButton: { minWidth: 92 } })

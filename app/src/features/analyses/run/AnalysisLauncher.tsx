@@ -4,13 +4,14 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useErrorMessage } from '../../../i18n/index.ts'
 import { hasRefusalCode, isTransientError } from '../../../services/api-error.ts'
-import { BackHeader, ErrorPanel, RetryBanner, Screen } from '../../../ui/index.ts'
+import { BackHeader, ErrorPanel, Screen } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { getAnalysisPath } from '../routes.ts'
 import { useAnalysis } from '../use-analysis.ts'
 import type { IdentifiedDeck } from '../use-last-analysis.ts'
 import { useQuotaStatus } from '../use-quota.ts'
 import { findExistingAnalyses } from './find-existing-analyses.ts'
+import { NotStartedScreen } from './NotStartedScreen.tsx'
 import { RunOptions } from './RunOptions.tsx'
 import { RunProgress } from './RunProgress.tsx'
 import { useAllowedCopies } from './use-allowed-copies.ts'
@@ -52,11 +53,7 @@ export function AnalysisLauncher({ deck, overview, isOwnedOnly }: AnalysisLaunch
     return <Screen header={header}>{run.analysis ? <PolledProgress id={run.analysis.id} /> : <RunProgress />}</Screen>
   }
   if (isTransientError(run.error) && !hasRefusalCode(run.error, 'analysis_queue_full')) {
-    return (
-      <Screen header={header} banner={<RetryBanner onRetry={run.submitRequest} />}>
-        <ErrorPanel title={t('start.notStartedTitle')} message={t('start.unreachable')} />
-      </Screen>
-    )
+    return <NotStartedScreen deckName={deckName} error={run.error} onRetry={run.submitRequest} />
   }
   if (run.error && quota.remainingCount > 0) {
     return (

@@ -2,13 +2,14 @@ import { findDeckProblems } from '@deck/domain/decks'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useSession } from '../../../services/session.ts'
-import { BackHeader, Button, EmptyState, ErrorPanel, RetryBanner, Screen } from '../../../ui/index.ts'
+import { BackHeader, Button, EmptyState, Screen } from '../../../ui/index.ts'
 import { SignInPrompt } from '../../accounts/SignInPrompt.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useDeck } from '../../decks/use-decks.ts'
 import { AnalysisSkeleton } from '../AnalysisSkeleton.tsx'
 import { useAnalysisOverview } from '../use-analysis-overview.ts'
 import { AnalysisLauncher } from './AnalysisLauncher.tsx'
+import { NotStartedScreen } from './NotStartedScreen.tsx'
 
 /** Checks that an analysis has an account, a legal deck and a known quota. */
 export function NewAnalysisScreen({ deckId, isOwnedOnly }: { deckId: string; isOwnedOnly: boolean }) {
@@ -36,13 +37,10 @@ export function NewAnalysisScreen({ deckId, isOwnedOnly }: { deckId: string; isO
     )
   }
   if (!overview || !isFromServer) {
+    if (error) return <NotStartedScreen deckName={deck.name} error={error} onRetry={refetch} />
     return (
-      <Screen header={header} banner={error && <RetryBanner onRetry={refetch} />}>
-        {error ? (
-          <ErrorPanel title={t('start.notStartedTitle')} message={t('start.unreachable')} />
-        ) : (
-          <AnalysisSkeleton />
-        )}
+      <Screen header={header}>
+        <AnalysisSkeleton />
       </Screen>
     )
   }

@@ -7,7 +7,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useIsOnline } from '../../../services/connectivity.ts'
-import { useServices } from '../../../services/services.ts'
 import {
   BottomSheet,
   Button,
@@ -15,7 +14,6 @@ import {
   radii,
   Row,
   SegmentedTabs,
-  showToast,
   spacing,
   Text,
   useContentWidth,
@@ -25,28 +23,29 @@ import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import type { CodeFormat } from './qr-symbol.ts'
 import { QrCode } from './QrCode.tsx'
 import { ShareOfflineBanner } from './ShareOfflineBanner.tsx'
+import { useCopyText } from './use-copy-text.ts'
 import { useShareImage } from './use-share-image.ts'
 
 const CODE_FORMATS: CodeFormat[] = ['app_code', 'game_code']
 const MAX_CODE_SIZE = 305
 const IMAGE_SIZE = { width: 900, height: 900 }
 
-export function ShareDeckSheet({ deck, onClose }: { deck: DeckContent; onClose(): void }) {
+interface ShareDeckSheetProps {
+  deck: DeckContent
+  initialFormat?: CodeFormat
+  onClose(): void
+}
+
+export function ShareDeckSheet({ deck, initialFormat = 'app_code', onClose }: ShareDeckSheetProps) {
   const { t } = useTranslation('exchange')
-  const { clipboard } = useServices()
+  const copyText = useCopyText()
   const catalogue = useCatalogue()
   const isOnline = useIsOnline()
   const codeSize = Math.min(MAX_CODE_SIZE, useContentWidth() - 2 * spacing.lg)
-  const [format, setFormat] = useState<CodeFormat>('app_code')
+  const [format, setFormat] = useState(initialFormat)
   const { viewRef, shareImage, isSharing } = useShareImage('deck-code.png', IMAGE_SIZE)
   const code = format === 'app_code' ? encodeAppCode(deck) : encodeGameCode(deck, catalogue)
 
-  function copyText(text: string, confirmation: string) {
-    clipboard.writeText(text).then(
-      () => showToast(confirmation),
-      () => showToast(t('share.copyFailed'), 'bad'),
-    )
-  }
   const copyList = () => copyText(formatTextList(deck, catalogue), t('share.listCopied'))
   const copyLink = () => copyText(createImportLink(encodeAppCode(deck)), t('share.linkCopied'))
 

@@ -6,7 +6,6 @@ import { BackHeader, CardFace, Screen, useGoBack } from '../../../ui/index.ts'
 import type { CatalogueCellProps } from '../../cards/CardGrid.tsx'
 import { CatalogueBrowser } from '../../cards/CatalogueBrowser.tsx'
 import { useOwnedCopies } from '../../collection/use-collection.ts'
-import { FriendIdNotice } from '../FriendIdNotice.tsx'
 import { QueryStatus } from '../QueryStatus.tsx'
 import { useTradeData } from '../trade-queries.ts'
 import { ListingSheet } from './ListingSheet.tsx'
@@ -52,7 +51,6 @@ export function AddListingScreen({ kind, rarity }: AddListingScreenProps) {
         <BackHeader title={t('listings.add')} subtitle={t(rarity ? 'listings.pickSameRarity' : 'listings.pickCard')} />
       }
     >
-      <FriendIdNotice />
       <QueryStatus query={tradeData} />
       {data && (
         <SelectPrintingContext value={setCardId}>

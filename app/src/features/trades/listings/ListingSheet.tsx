@@ -1,5 +1,5 @@
 import { createListing } from '@deck/contract/trades'
-import { CARD_LANGUAGES, type CardLanguage } from '@deck/domain/cards'
+import { CARD_LANGUAGES, getSetCode, type CardLanguage } from '@deck/domain/cards'
 import { LISTING_KINDS, MAX_LISTING_QUANTITY, type ListingKind } from '@deck/domain/trades'
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { TFunction } from 'i18next'
@@ -20,8 +20,10 @@ import {
   Stepper,
   Text,
 } from '../../../ui/index.ts'
+import { FriendIdForm } from '../../accounts/FriendIdForm.tsx'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
+import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { useOwnedCopies } from '../../collection/use-collection.ts'
 import { usePush } from '../../notifications/use-push.ts'
 import { ShinedustCost } from '../ShinedustCost.tsx'
@@ -55,7 +57,9 @@ export function ListingSheet({ cardId, kind: initialKind, onClose, onAdded }: Li
   const getPrintingName = usePrintingName()
   const ownedCopies = useOwnedCopies(cardId)
   const { offerPush } = usePush()
-  const profileLanguages = useProfile()?.languages ?? []
+  const expansion = useCatalogue().findExpansion(getSetCode(cardId))
+  const profile = useProfile()
+  const profileLanguages = profile?.languages ?? []
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { kind: initialKind, language: profileLanguages[0] ?? 'en', quantity: 1 },
     resolver: yupResolver(createListingFormSchema(profileLanguages, t)),
@@ -74,6 +78,15 @@ export function ListingSheet({ cardId, kind: initialKind, onClose, onAdded }: Li
     creation.mutate({ body: { ...values, cardId } }, { onSuccess: finishListing }),
   )
 
+  // The same sheet then shows the listing, because iOS cannot present one modal while another is closing.
+  if (profile?.friendId === null) {
+    return (
+      <BottomSheet visible title={t('addFriendId')} onClose={onClose}>
+        <FriendIdForm />
+      </BottomSheet>
+    )
+  }
+
   return (
     <BottomSheet
       visible
@@ -84,7 +97,8 @@ export function ListingSheet({ cardId, kind: initialKind, onClose, onAdded }: Li
       <Row gap={spacing.md}>
         <PrintingFace cardId={cardId} size="small" />
         <Column grow gap={spacing.xs}>
-          <Text variant="row">{cardId}</Text>
+          {expansion && <Text variant="row">{expansion.name}</Text>}
+          <Text color="text2">{cardId}</Text>
           <ShinedustCost printingId={cardId} />
           {ownedCopies > 0 && <Text color="text2">{t('listings.owned', { copies: ownedCopies })}</Text>}
         </Column>

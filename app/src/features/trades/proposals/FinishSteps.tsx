@@ -2,22 +2,16 @@ import type { Proposal } from '@deck/contract/trades'
 import { formatFriendId } from '@deck/domain/accounts'
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
-import { useServices } from '../../../services/services.ts'
-import { Button, Column, Panel, Row, Section, showToast, spacing, Tag, Text } from '../../../ui/index.ts'
+import { Button, Column, Panel, Row, Section, spacing, Tag, Text } from '../../../ui/index.ts'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
+import { useCopyText } from '../../exchange/share/use-copy-text.ts'
 
 const STEPS = ['addFriend', 'trade', 'markDone'] as const
 
 export function PartnerFriendId({ friendId }: { friendId: string }) {
   const { t } = useTranslation(['trades', 'common'])
-  const { clipboard } = useServices()
-
-  function copyFriendId() {
-    clipboard.writeText(friendId).then(
-      () => showToast(t('proposal.friendIdCopied'), 'good'),
-      () => showToast(t('common:errors.unexpected'), 'bad'),
-    )
-  }
+  const copyText = useCopyText()
+  const copyFriendId = () => copyText(friendId, t('proposal.friendIdCopied'))
 
   return (
     <Row justify="space-between" wrap>
@@ -49,7 +43,7 @@ export function FinishSteps({ proposal: { give, get } }: { proposal: Proposal })
         <Column gap={spacing.sm}>
           {STEPS.map((step, index) => (
             <Row key={step} gap={spacing.md}>
-              <Tag tone="accent" label={String(index + 1)} />
+              <Tag tone="accent" label={String(index + 1)} style={{ minWidth: spacing.xl }} />
               <Column grow>
                 <Text color="text2">{t(`proposal.steps.${step}`, cards)}</Text>
               </Column>

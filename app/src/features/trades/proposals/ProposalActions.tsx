@@ -6,6 +6,7 @@ import { useFormat } from '../../../i18n/index.ts'
 import { useIsOnline } from '../../../services/connectivity.ts'
 import { Button, Column, ConfirmDialog, Row, Text } from '../../../ui/index.ts'
 import { useTradeMutation } from '../trade-mutations.ts'
+import { useFriendIdPrompt } from '../use-friend-id-prompt.tsx'
 
 /** The actions that end a proposal, and therefore ask for confirmation. */
 type FinalAction = Exclude<ProposalAction, 'accept'>
@@ -15,11 +16,17 @@ export function ProposalActions({ proposal: { id, state, actions, problem, updat
   const { formatDateTime } = useFormat()
   const isOnline = useIsOnline()
   const update = useTradeMutation(updateProposal)
+  const { runWithFriendId, friendIdSheet } = useFriendIdPrompt()
   const [unconfirmedAction, setUnconfirmedAction] = useState<FinalAction | null>(null)
 
   function sendAction(action: ProposalAction) {
     setUnconfirmedAction(null)
     update.mutate({ params: { id }, body: { action } })
+  }
+
+  function startAction(action: ProposalAction) {
+    if (action === 'accept') runWithFriendId(() => sendAction(action))
+    else setUnconfirmedAction(action)
   }
 
   return (
@@ -32,7 +39,7 @@ export function ProposalActions({ proposal: { id, state, actions, problem, updat
               label={t(`proposal.actions.${action}`)}
               disabled={!isOnline || (action === 'accept' && problem !== null)}
               loading={update.isPending && update.variables.body.action === action}
-              onPress={() => (action === 'accept' ? sendAction(action) : setUnconfirmedAction(action))}
+              onPress={() => startAction(action)}
             />
           </Column>
         ))}
@@ -42,6 +49,7 @@ export function ProposalActions({ proposal: { id, state, actions, problem, updat
           {t('proposal.callOffHint', { time: formatDateTime(getCallOffTime(new Date(updatedAt))) })}
         </Text>
       )}
+      {friendIdSheet}
       {unconfirmedAction && (
         <ConfirmDialog
           visible

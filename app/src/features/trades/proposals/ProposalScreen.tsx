@@ -18,7 +18,6 @@ import {
 import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { OwnedStepper } from '../../collection/OwnedStepper.tsx'
 import { CardSwap } from '../CardSwap.tsx'
-import { FriendIdNotice } from '../FriendIdNotice.tsx'
 import { TraderRow } from '../players/TraderRow.tsx'
 import { QueryStatus } from '../QueryStatus.tsx'
 import { ShinedustCost } from '../ShinedustCost.tsx'
@@ -54,7 +53,6 @@ function ProposalDetail({ proposal }: { proposal: Proposal }) {
   const summaryKey = state === 'pending' ? role : state
   return (
     <>
-      {state === 'pending' && <FriendIdNotice />}
       {problem && <Notice tone="warn" message={t('proposal.noLongerValid', { reason: t(`refusals.${problem}`) })} />}
       <HeroPanel>
         <Column gap={spacing.md}>

@@ -8,13 +8,13 @@ import { useProfile } from '../../../services/session.ts'
 import { BackHeader, Button, Column, HeroPanel, Row, Screen, spacing } from '../../../ui/index.ts'
 import { usePush } from '../../notifications/use-push.ts'
 import { CardSwap } from '../CardSwap.tsx'
-import { FriendIdNotice } from '../FriendIdNotice.tsx'
 import { TraderRow } from '../players/TraderRow.tsx'
 import { QueryStatus } from '../QueryStatus.tsx'
 import { getProposalPath } from '../routes.ts'
 import { ShinedustCost } from '../ShinedustCost.tsx'
 import { useTradeMutation } from '../trade-mutations.ts'
 import { useListings, useOffer, useTradeData } from '../trade-queries.ts'
+import { useFriendIdPrompt } from '../use-friend-id-prompt.tsx'
 import { listGiveOptions } from './give-options.ts'
 import { GiveChooser } from './GiveChooser.tsx'
 
@@ -27,6 +27,7 @@ export function ProposeScreen({ offerId }: { offerId: string }) {
   const listingsQuery = useListings()
   const tradeDataQuery = useTradeData()
   const creation = useTradeMutation(createProposal)
+  const { runWithFriendId, friendIdSheet } = useFriendIdPrompt()
   const [selectedId, setSelectedId] = useState<string | null>(null)
   const header = <BackHeader title={t('propose.title')} />
 
@@ -65,12 +66,12 @@ export function ProposeScreen({ offerId }: { offerId: string }) {
           label={t('propose.send')}
           disabled={!selectedOption || !isOnline}
           loading={creation.isPending}
-          onPress={sendProposal}
+          onPress={() => runWithFriendId(sendProposal)}
         />
       }
     >
       <QueryStatus query={offerQuery} />
-      <FriendIdNotice />
+      {friendIdSheet}
       <HeroPanel>
         <Column gap={spacing.md}>
           <TraderRow trader={offer.trader} />

@@ -1,4 +1,5 @@
 import type { DeckEntry } from '@deck/domain/decks'
+import { listTradablePrintings } from '@deck/domain/trades'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleDashed from 'lucide-react-native/icons/circle-dashed'
 import { useTranslation } from 'react-i18next'
@@ -7,18 +8,24 @@ import { MIN_TARGET_SIZE, PressableScale, spacing } from '../../../ui/index.ts'
 import { useMissingCards } from '../../collection/use-collection.ts'
 import { IconLabel } from '../IconLabel.tsx'
 import { openCardOffers } from '../routes.ts'
-import { useRadar } from '../trade-queries.ts'
+import { useRadar, useTradeData } from '../trade-queries.ts'
 import { useOfferCountText } from './use-offer-count-text.ts'
 
 function MissingLabel({ cardId }: { cardId: string }) {
   const { t } = useTranslation('trades')
   const getOfferCountText = useOfferCountText()
   const playerCount = useRadar([cardId]).data?.[0]?.playerCount
-  const text =
-    playerCount === undefined
-      ? t('availability.missing')
-      : t('availability.missingWithOffers', { offers: getOfferCountText(playerCount) })
-  const label = <IconLabel icon={CircleDashed} color="warn" label={text} />
+  const { data: tradeData } = useTradeData()
+
+  function describeAvailability(): string {
+    if (!tradeData || playerCount === undefined) return t('availability.missing')
+    const isTradable = listTradablePrintings(cardId, tradeData).length > 0
+    return t('availability.missingWithOffers', {
+      offers: isTradable ? getOfferCountText(playerCount) : t('radar.untradable'),
+    })
+  }
+
+  const label = <IconLabel icon={CircleDashed} color="warn" label={describeAvailability()} />
   if (!playerCount) return label
   return (
     <PressableScale style={styles.link} onPress={() => openCardOffers(cardId)}>

@@ -1,6 +1,7 @@
 import type { RadarCard } from '@deck/contract/trades'
 import type { DeckEntry } from '@deck/domain/decks'
 import Check from 'lucide-react-native/icons/check'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Gift from 'lucide-react-native/icons/gift'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Plus from 'lucide-react-native/icons/plus'
@@ -11,6 +12,7 @@ import {
   Avatar,
   Button,
   Column,
+  Icon,
   MIN_TARGET_SIZE,
   Row,
   spacing,
@@ -76,6 +78,7 @@ function OfferingTraders({ playerCount, traders }: RadarCard) {
               time: formatRelativeTime(firstTrader.lastActiveAt),
             })}
           </Text>
+          <Icon icon={Ellipsis} color="text3" size={14} />
         </Row>
       </Column>
     </PlayerMenu>
@@ -139,5 +142,5 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   action: { paddingHorizontal: spacing.md },
   traders: { minHeight: MIN_TARGET_SIZE },
-  traderName: { flex: 1, marginLeft: spacing.xs },
+  traderName: { flexShrink: 1, marginLeft: spacing.xs },
 })

@@ -9,10 +9,10 @@ import { useProfile } from '../../../services/session.ts'
 import { Button, ListPanel, Section } from '../../../ui/index.ts'
 import { CardDetailSheet } from '../../cards/CardDetailSheet.tsx'
 import { usePush } from '../../notifications/use-push.ts'
-import { FriendIdNotice } from '../FriendIdNotice.tsx'
 import { QueryStatus } from '../QueryStatus.tsx'
 import { useTradeMutation } from '../trade-mutations.ts'
 import { useListings, useTradeData, type useRadar } from '../trade-queries.ts'
+import { useFriendIdPrompt } from '../use-friend-id-prompt.tsx'
 import { MissingCardRow, type MissingCard } from './MissingCardRow.tsx'
 
 interface MissingCardsProps {
@@ -34,6 +34,7 @@ export function MissingCards({ missingCards, radarQuery }: MissingCardsProps) {
   const tradeDataQuery = useTradeData()
   const { data: listings = [] } = useListings()
   const addition = useTradeMutation(ensureWants, t('radar.wantsAdded'))
+  const { runWithFriendId, friendIdSheet } = useFriendIdPrompt()
   const [detailCardId, setDetailCardId] = useState<string | null>(null)
 
   const rows = missingCards
@@ -54,18 +55,21 @@ export function MissingCards({ missingCards, radarQuery }: MissingCardsProps) {
     const wants = cards.flatMap(({ cheapestPrintingId: cardId, count }) =>
       cardId ? [{ cardId, quantity: Math.min(count, MAX_LISTING_QUANTITY) }] : [],
     )
-    addition.mutate({ body: { wants } }, { onSuccess: offerPush })
+    runWithFriendId(() => addition.mutate({ body: { wants } }, { onSuccess: offerPush }))
   }
 
   return (
-    <Section title={t('radar.missingCards')} caption={t('radar.languages', { languages: formatList(languageNames) })}>
+    <Section
+      title={t('radar.missingCards')}
+      caption={t('radar.languages', { languages: formatList(languageNames, 'disjunction') })}
+    >
       <QueryStatus hasOwnContent query={tradeDataQuery.error ? tradeDataQuery : radarQuery} />
       <ListPanel>
         {rows.map((row) => (
           <MissingCardRow key={row.cardId} card={row} onWant={() => addWants([row])} onCardPress={setDetailCardId} />
         ))}
       </ListPanel>
-      <FriendIdNotice />
+      {friendIdSheet}
       {rowsWithoutWant.length > 0 && (
         <Button
           icon={Plus}

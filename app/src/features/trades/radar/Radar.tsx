@@ -2,11 +2,27 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { BackHeader, Button, EmptyState, OptionSheet, Screen, spacing } from '../../../ui/index.ts'
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  radii,
+  Screen,
+  Skeleton,
+  spacing,
+  UnreachableState,
+} from '../../../ui/index.ts'
 import { CollectionPrompt } from '../../collection/CollectionPrompt.tsx'
 import { DeckOwnershipSheet } from '../../collection/DeckOwnershipSheet.tsx'
 import { useMissingCards } from '../../collection/use-collection.ts'
-import { useDecks, type Deck } from '../../decks/use-decks.ts'
+import { DeckPickerSheet } from '../../decks/DeckPickerSheet.tsx'
+import {
+  useDeckActions,
+  useDecks,
+  useHasFirstSyncFailed,
+  useIsFirstSyncPending,
+  type Deck,
+} from '../../decks/use-decks.ts'
 import { useRadar } from '../trade-queries.ts'
 import { MissingCards } from './MissingCards.tsx'
 import { RadarHero } from './RadarHero.tsx'
@@ -35,6 +51,27 @@ function DeckRadar({ deck, onChooseDeck }: { deck: Deck; onChooseDeck(): void })
   )
 }
 
+function NoDeckState() {
+  const { t } = useTranslation(['trades', 'common'])
+  const { syncData } = useDeckActions()
+  const isFirstSyncPending = useIsFirstSyncPending()
+  const hasFirstSyncFailed = useHasFirstSyncFailed()
+
+  if (isFirstSyncPending) return <Skeleton height={174} radius={radii.hero} />
+  if (hasFirstSyncFailed) {
+    return (
+      <UnreachableState>
+        <Button label={t('common:actions.retry')} onPress={syncData} />
+      </UnreachableState>
+    )
+  }
+  return (
+    <EmptyState title={t('radar.noDeckTitle')} message={t('radar.noDeckMessage')}>
+      <Button label={t('radar.openDecks')} onPress={() => router.navigate('/decks')} />
+    </EmptyState>
+  )
+}
+
 /** Starts on `initialDeckId`, or on the most recently changed deck. */
 export function Radar({ initialDeckId }: { initialDeckId?: string }) {
   const { t } = useTranslation('trades')
@@ -45,21 +82,16 @@ export function Radar({ initialDeckId }: { initialDeckId?: string }) {
 
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {deck ? (
-        <DeckRadar deck={deck} onChooseDeck={() => setIsChoosingDeck(true)} />
-      ) : (
-        <EmptyState title={t('radar.noDeckTitle')} message={t('radar.noDeckMessage')}>
-          <Button label={t('radar.openDecks')} onPress={() => router.navigate('/decks')} />
-        </EmptyState>
+      {deck ? <DeckRadar deck={deck} onChooseDeck={() => setIsChoosingDeck(true)} /> : <NoDeckState />}
+      {isChoosingDeck && (
+        <DeckPickerSheet
+          title={t('radar.chooseDeck')}
+          decks={decks}
+          selectedId={deck?.id}
+          onSelect={setDeckId}
+          onClose={() => setIsChoosingDeck(false)}
+        />
       )}
-      <OptionSheet
-        visible={isChoosingDeck}
-        title={t('radar.chooseDeck')}
-        options={decks.map(({ id, name }) => ({ value: id, label: name }))}
-        selectedValue={deck?.id}
-        onSelect={setDeckId}
-        onClose={() => setIsChoosingDeck(false)}
-      />
     </ScrollView>
   )
 }
