@@ -30,7 +30,7 @@ export function listEarlierStageNames({ evolvesFrom }: Card, catalogue: Catalogu
   return basicName ? [basicName, evolvesFrom] : [evolvesFrom]
 }
 
-/** Returns the earlier stages that `deckCards` lacks for `card`. Rare Candy stands in for a Stage 1. */
+/** Returns the earlier stages that `deckCards` lacks for `card`. Rare Candy replaces a Stage 1. */
 export function listMissingStageNames(card: Card, deckCards: readonly Card[], catalogue: Catalogue): string[] {
   const stageNames = listEarlierStageNames(card, catalogue)
   const requiredNames = stageNames.length > 1 && deckCards.some(isRareCandy) ? stageNames.slice(0, 1) : stageNames

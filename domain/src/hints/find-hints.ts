@@ -21,7 +21,7 @@ export interface DeckHints {
   notes: Finding[]
 }
 
-const toPercentage = (probability: number) => Math.round(100 * probability)
+const convertToPercentage = (probability: number) => Math.round(100 * probability)
 const referToCopies = (copies: Card[]) => referToCards(...copies.map(({ id }) => id))
 
 /** Returns null when `deckCards` has every earlier stage that `card` needs. */
@@ -81,9 +81,9 @@ function describeOpeningHand(copies: Card[], catalogue: Catalogue): Finding | nu
   if (!mainBasic) return null
   return createFinding('opening_odds', {
     basicCount: basics.length,
-    loneRate: toPercentage(getLoneBasicProbability(basics.length)),
+    loneRate: convertToPercentage(getLoneBasicProbability(basics.length)),
     card: referToCards(mainBasic.id),
-    openingRate: toPercentage(getOpeningProbability(countCopiesOf(mainBasic, basics), basics.length)),
+    openingRate: convertToPercentage(getOpeningProbability(countCopiesOf(mainBasic, basics), basics.length)),
   })
 }
 

@@ -65,6 +65,10 @@ describe('editing', () => {
   test('truncating a name does not split a surrogate pair', () => {
     expect(cleanDeckName('abc🔥', 4)).toBe('abc')
   })
+
+  test('an unpaired surrogate is removed from a name', () => {
+    expect(cleanDeckName('\udc00abc🔥')).toBe('abc🔥')
+  })
 })
 
 describe('suggested energy', () => {

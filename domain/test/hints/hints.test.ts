@@ -37,11 +37,11 @@ describe('warnings', () => {
     expect(listCodes(findHints(cards).warnings)).toEqual([expectedCode])
   })
 
-  test('Rare Candy stands in for the Stage 1', () => {
+  test('Rare Candy replaces the Stage 1', () => {
     expect(findHints({ [CHARMANDER]: 2, [CHARIZARD_EX]: 2, [RARE_CANDY]: 2 }).warnings).toEqual([])
   })
 
-  test('Eevee ex stands in for Eevee', () => {
+  test('Eevee ex counts as Eevee', () => {
     expect(findHints({ [EEVEE_EX]: 2, [VAPOREON]: 2 }, ['water']).warnings).toEqual([])
   })
 

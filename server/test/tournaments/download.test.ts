@@ -75,15 +75,18 @@ test.each([
 })
 
 describe('the rate limit', () => {
-  test('a backlog stops at the quota without a 429 and resumes in the next window', async () => {
+  test('a backlog stops at the quota without a 429', async () => {
     feed.limitless.events = createEvents(20)
     await expect(runDownload()).rejects.toThrow(RateLimitError)
-    expect(feed.limitless.requests).toHaveLength(50)
+    expect(feed.limitless.requests.map(({ status }) => status)).toEqual(Array(50).fill(200))
+  })
 
+  test('a backlog resumes in the next window', async () => {
+    feed.limitless.events = createEvents(20)
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
     feed.clock.advanceBy(5 * MINUTE_MS)
     await runDownload()
     expect(await countEvents()).toBe(20)
-    expect(feed.limitless.requests.filter(({ status }) => status === 429)).toEqual([])
   })
 
   test('holds when the header overstates the remaining requests', async () => {
@@ -98,8 +101,12 @@ describe('the rate limit', () => {
     feed.clock.advanceBy(4 * MINUTE_MS)
     await expect(runDownload()).rejects.toThrow(RateLimitError)
     expect(feed.limitless.requests).toHaveLength(1)
+  })
 
-    feed.clock.advanceBy(MINUTE_MS)
+  test('after a 429, the download resumes once the window has reset', async () => {
+    Object.assign(feed.limitless, { events: createEvents(1), remainingCount: 0 })
+    await expect(runDownload()).rejects.toThrow(RateLimitError)
+    feed.clock.advanceBy(5 * MINUTE_MS)
     await runDownload()
     expect(await countEvents()).toBe(1)
   })

@@ -12,7 +12,7 @@ import { readCatalogue, writeCatalogue } from './catalogue-store.ts'
 
 export interface ImportReport {
   changes: RowChange[]
-  /** Where an operator's edit (`after`) stands in place of the imported value (`before`). */
+  /** Where an operator's edit (`after`) overrides the imported value (`before`). */
   preservedEdits: RowChange[]
   skippedRows: SkippedRow[]
   /** The imported playable cards, as stored. */
