@@ -45,7 +45,10 @@ function listMisspeltNames(queryKey: string, catalogue: Catalogue): string[] {
     if (editCount <= maxDistance) matches.push(...cards.map(({ name }) => ({ name, editCount })))
   })
   const minEditCount = Math.min(...matches.map(({ editCount }) => editCount))
-  return matches.filter(({ editCount }) => editCount === minEditCount).map(({ name }) => name)
+  const closestNames = matches.filter(({ editCount }) => editCount === minEditCount).map(({ name }) => name)
+  // Most lists are in English, so `Blitzel` is Blitzle before it is Jolteon, whose German name is Blitza.
+  const getEnglishDistance = (name: string) => distance(getTextKey(name), queryKey)
+  return closestNames.sort((left, right) => getEnglishDistance(left) - getEnglishDistance(right))
 }
 
 /** Matches initials, such as `pcl`, and shortened names, such as `prof research`. */

@@ -39,3 +39,8 @@ test('the card of the most similar reference list is preselected', () => {
 test('without a reference list, the card from the expansion of the other Pokémon is preselected', () => {
   expect(selectFirstAmbiguousCard('2 Sandshrew\n2 Sandslash A1 138')).toBe('A1-137')
 })
+
+test('an English name precedes an equally close translation', () => {
+  const [[cardId]] = suggestCards({ text: 'Blitzel', count: 2, reason: 'unknown_name' }, catalogue)
+  expect(catalogue.findCard(cardId).name).toBe('Blitzle')
+})
