@@ -22,3 +22,12 @@ test('the back button asks before it leaves an unsaved deck', async () => {
   await pressBackButton()
   expect(screen.getByText('Save your changes?')).toBeOnTheScreen()
 })
+
+test('the back button asks before it discards a typed deck list', async () => {
+  await renderApp({ initialUrl: '/decks', services: createSignedInStorage() })
+  await layOutLists()
+  await pressControl('button', 'Import QR')
+  fireEvent.changeText(await screen.findByLabelText('Deck list or code'), '2 Potion')
+  await pressBackButton()
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+})

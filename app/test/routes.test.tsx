@@ -3,6 +3,7 @@ import path from 'node:path'
 import meta from '@deck/data/meta.json'
 import { expect, jest, test } from '@jest/globals'
 import { screen } from 'expo-router/testing-library'
+import { setFontScale } from './support/font-scale.ts'
 import { layOutLists, renderApp, ROUTES_DIRECTORY } from './support/render-app.tsx'
 import { createSignedInStorage, TEST_PROFILE } from './support/test-account.ts'
 import { ANALYSIS_ID, createOverview, DECK_ID, DECKS_REPLY, doneAnalysis } from './support/test-analyses.ts'
@@ -65,6 +66,8 @@ function listUnwrappedStrings(node) {
   if (typeof node === 'string') return [node]
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listUnwrappedStrings)
 }
+
+setFontScale(1)
 
 test('every route file is listed in ROUTES', () => {
   const routeNames = readdirSync(ROUTES_DIRECTORY, { recursive: true })

@@ -42,7 +42,7 @@ test('check 4: a used-up quota shows the reset time and a Pro prompt without a s
 
   await pressButton(page, 'Analyse')
 
-  await expect(page.getByText("You've used today's 2 analyses")).toBeVisible()
+  await expect(page.getByText('You’ve used today’s 2 analyses')).toBeVisible()
   // Midnight UTC in Tokyo.
   await expect(page.getByText('Resets at 09:00')).toBeVisible()
   await expect(page.getByRole('button', { name: 'Go Pro' })).toBeVisible()

@@ -14,7 +14,10 @@ test('the empty prompt appears only after the first sync has found no decks', as
   expect(await screen.findByText('Build your first deck')).toBeOnTheScreen()
 })
 
-test('a failed first sync does not claim that the account has no decks', async () => {
-  await renderApp({ initialUrl: '/decks', services: createSignedInStorage() })
-  expect(await screen.findByText("Can't reach the server")).toBeOnTheScreen()
-})
+test.each(['/decks', '/trade?tab=radar'])(
+  '%s reports a failed first sync, not an empty account',
+  async (initialUrl) => {
+    await renderApp({ initialUrl, services: createSignedInStorage() })
+    expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen()
+  },
+)

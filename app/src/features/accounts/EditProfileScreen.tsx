@@ -1,20 +1,14 @@
 import type { Profile } from '@deck/contract/accounts'
-import { useNavigation } from 'expo-router'
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHeader, Button, ConfirmDialog, ErrorPanel, Screen, showToast, useGoBack } from '../../ui/index.ts'
+import { BackHeader, Button, DiscardGuard, ErrorPanel, Screen, showToast, useGoBack } from '../../ui/index.ts'
 import { ProfileFields } from './ProfileFields.tsx'
 import { useProfileForm } from './use-profile-form.ts'
 
 export function EditProfileScreen({ profile }: { profile: Profile }) {
   const { t } = useTranslation(['accounts', 'common'])
-  const navigation = useNavigation()
   const goBack = useGoBack()
   const { control, submitForm, update, isDirty, errorMessage } = useProfileForm(profile)
-
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
-  usePreventRemove(isDirty && !update.isSuccess, ({ data }) => setBlockedAction(data.action))
 
   // An effect, because navigation is blocked until the render that follows the save.
   const closeAfterSave = useEffectEvent(() => {
@@ -24,11 +18,6 @@ export function EditProfileScreen({ profile }: { profile: Profile }) {
   useEffect(() => {
     if (update.isSuccess) closeAfterSave()
   }, [update.isSuccess])
-
-  function discardChanges(action: NavigationAction) {
-    setBlockedAction(null)
-    navigation.dispatch(action)
-  }
 
   return (
     <Screen
@@ -41,18 +30,7 @@ export function EditProfileScreen({ profile }: { profile: Profile }) {
       }
     >
       <ProfileFields control={control} />
-      {blockedAction && (
-        <ConfirmDialog
-          visible
-          destructive
-          title={t('editProfile.discardTitle')}
-          message={t('editProfile.discardMessage')}
-          confirmLabel={t('editProfile.discard')}
-          cancelLabel={t('editProfile.keepEditing')}
-          onConfirm={() => discardChanges(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isDirty={isDirty && !update.isSuccess} message={t('editProfile.discardMessage')} />
     </Screen>
   )
 }

@@ -17,6 +17,7 @@ import {
   Screen,
   showToast,
   Text,
+  useIsKeyboardVisible,
 } from '../../ui/index.ts'
 import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
 import type { CatalogueCellProps } from '../cards/CardGrid.tsx'
@@ -80,6 +81,7 @@ function CollectionHeader() {
 
 export function CollectionScreen() {
   const { t } = useTranslation('collection')
+  const isKeyboardVisible = useIsKeyboardVisible()
   const [detailCardId, setDetailCardId] = useState<string | null>(null)
   const [isMarkingExpansion, setIsMarkingExpansion] = useState(false)
 
@@ -109,7 +111,12 @@ export function CollectionScreen() {
     </>
   )
   return (
-    <Screen scroll={false} header={<CollectionHeader />} banner={<CollectionSyncBanner />} footer={footer}>
+    <Screen
+      scroll={false}
+      header={<CollectionHeader />}
+      banner={<CollectionSyncBanner />}
+      footer={!isKeyboardVisible && footer}
+    >
       <OpenDetailContext value={setDetailCardId}>
         <CatalogueBrowser Cell={CollectionCell} groupBy="printing" />
       </OpenDetailContext>

@@ -1,7 +1,7 @@
 import { createEmptyReading } from '@deck/domain/exchange'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHeader, Button, Screen } from '../../../ui/index.ts'
+import { BackHeader, Button, DiscardGuard, Screen } from '../../../ui/index.ts'
 import { useCardIndexing } from '../../catalogue/use-card-indexing.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { ImportPreview } from './ImportPreview.tsx'
@@ -16,10 +16,16 @@ function ImportForm({ initialText, onReset }: { initialText: string; onReset(): 
   const { t } = useTranslation('exchange')
   const catalogue = useCatalogue()
   const [text, setText] = useState(initialText)
+  const [isTextEdited, setIsTextEdited] = useState(false)
   const { reading, failure } = useMemo(() => readPreview(text, catalogue), [text, catalogue])
   const deckImport = useDeckImport(reading ?? EMPTY_READING)
   const fieldText = failure === 'too_large' ? '' : text
   const isCode = reading !== undefined && reading.format !== 'text_list'
+
+  function editText(newText: string) {
+    setText(newText)
+    setIsTextEdited(true)
+  }
 
   const header = (
     <BackHeader title={t('import.title')} subtitle={reading && t(`import.formats.${reading.format}`)}>
@@ -37,8 +43,12 @@ function ImportForm({ initialText, onReset }: { initialText: string; onReset(): 
   return (
     <Screen header={header} footer={reading && saveButton}>
       {fieldText === '' && <ImportSources onRead={setText} />}
-      {!isCode && <ImportTextField text={fieldText} failure={failure} onChangeText={setText} />}
+      {!isCode && <ImportTextField text={fieldText} failure={failure} onChangeText={editText} />}
       {reading && <ImportPreview reading={reading} deckImport={deckImport} />}
+      <DiscardGuard
+        isDirty={isTextEdited && fieldText !== '' && !deckImport.isSaving}
+        message={t('import.discardMessage')}
+      />
     </Screen>
   )
 }

@@ -10,7 +10,7 @@ import {
 import type { DeckReading } from '@deck/domain/exchange'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useCardName } from '../../../i18n/index.ts'
 import { showToast } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -38,9 +38,13 @@ export function useDeckImport(reading: DeckReading) {
 
   const save = useMutation({
     mutationFn: () => createDeck(content),
-    onSuccess: (id) => router.replace({ pathname: '/decks/[id]', params: { id } }),
     onError: (error) => showToast(getErrorMessage(error), 'bad'),
   })
+
+  // An effect, because the screen's DiscardGuard blocks navigation until the render that follows the save.
+  useEffect(() => {
+    if (save.data) router.replace({ pathname: '/decks/[id]', params: { id: save.data } })
+  }, [save.data])
 
   return {
     ...cardChoices,
