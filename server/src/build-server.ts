@@ -2,7 +2,6 @@ import { DEFAULT_BODY_LIMIT_BYTES } from '@deck/contract/endpoint'
 import swagger from '@fastify/swagger'
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
-import helmet from 'helmet'
 import { createAuthenticator } from './features/accounts/authenticate.ts'
 import { addFeatureRoutes, type FeatureDependencies } from './features/index.ts'
 import { createErrorHandler, type OutageDetector } from './http/error-handler.ts'
@@ -11,6 +10,7 @@ import { compileReplySerializer } from './http/reply-serializer.ts'
 import { limitPublicRequests } from './http/request-limits.ts'
 import { logRequest } from './http/request-log.ts'
 import { createRouter } from './http/router.ts'
+import { setDataHeaders } from './http/security-headers.ts'
 
 /** Limit on receiving a whole request. */
 const REQUEST_TIMEOUT_MS = 60_000
@@ -35,9 +35,7 @@ export async function buildServer(deps: ServerDependencies, options: ServerOptio
   })
 
   fastify.addHook('onResponse', logRequest)
-  // Not @fastify/helmet, which rebuilds this middleware for every request.
-  const setSecurityHeaders = helmet()
-  fastify.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()))
+  fastify.addHook('onRequest', setDataHeaders)
   limitPublicRequests(fastify, deps.rateLimiter)
   await fastify.register(swagger, {
     openapi: {

@@ -10,7 +10,7 @@ import type { Settings } from './settings.ts'
 export function createProductionServices(settings: Settings): ExternalServices {
   const logger = createLogger(settings.LOG_LEVEL)
   return {
-    db: connectDatabase(settings.DATABASE_URL),
+    db: connectDatabase(settings.DATABASE_URL, { maxConnections: settings.DATABASE_POOL_SIZE }),
     clock: systemClock,
     logger,
     signingKey: settings.SIGNING_KEY,

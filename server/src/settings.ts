@@ -7,6 +7,8 @@ const MIN_SIGNING_KEY_LENGTH = 32
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string('Expected a postgres:// URL').regex(/^postgres(ql)?:\/\//),
+  /** With fewer, requests queue behind those that wait for the database's disk. */
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
   SIGNING_KEY: z
     .string(`Expected a secret of at least ${MIN_SIGNING_KEY_LENGTH} characters`)
     .min(MIN_SIGNING_KEY_LENGTH),

@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html'
 import type { FastifyReply } from 'fastify'
 import type { TFunction } from 'i18next'
 import { getRequestLanguage, getTranslator } from '../i18n/i18n.ts'
+import { setPageHeaders } from './security-headers.ts'
 
 export interface Html {
   markup: string
@@ -46,5 +47,6 @@ export function sendPage(reply: FastifyReply, renderPage: PageRenderer): Fastify
         ${content}
       </main>
     </html>`
+  setPageHeaders(reply)
   return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page.markup)
 }

@@ -45,7 +45,8 @@ export function createRouter(fastify: FastifyInstance, authenticate: Authenticat
           const input = { params, query, body, request, userId: request.getDecorator<string>('userId') }
           // Fastify has validated each part against the schemas of `endpoint`.
           const result = await handler(input as unknown as Parameters<typeof handler>[0])
-          return reply.status(successStatus).send(result)
+          reply.status(successStatus)
+          return result
         },
       })
     },

@@ -1,5 +1,6 @@
 import type { Match, MatchPage } from '@deck/contract/trades'
 import { countAvailableCopies, findCardPairProblem, type TradeData } from '@deck/domain/trades'
+import { groupBy } from 'es-toolkit'
 import { z } from 'zod'
 import { Refusal } from '../../http/refusal.ts'
 import {
@@ -9,12 +10,18 @@ import {
   type OfferRecord,
   type OfferScope,
   type OfferSearch,
+  type TraderRecord,
 } from './stores.ts'
 import { findOffer, presentTradedCard, presentTrader } from './trade-context.ts'
 
 export interface MatchContext extends OfferScope {
   data: TradeData
   matchIndex: MatchIndex
+}
+
+export interface OfferPage {
+  offers: OfferRecord[]
+  nextCursor: string | null
 }
 
 interface Cursor {
@@ -38,32 +45,42 @@ function parseCursor(text: string | undefined): Cursor {
 }
 
 function listSwaps({ viewer, data }: MatchContext, printingIds: string[]): OfferSearch['swaps'] {
+  const getRarity = (printingId: string) => data.catalogue.findPrinting(printingId)?.rarity ?? ''
   const offers = viewer.listings.filter((listing) => listing.kind === 'offer' && countAvailableCopies(listing) > 0)
+  const offersByRarity = groupBy(offers, ({ cardId }) => getRarity(cardId))
   return printingIds.flatMap((printingId) =>
-    offers
+    (offersByRarity[getRarity(printingId)] ?? [])
       .filter(({ cardId }) => !findCardPairProblem(cardId, printingId, data))
       .map((offer) => ({ printingId, offer })),
   )
 }
 
-function presentMatch({ viewer, now }: MatchContext, offer: OfferRecord): Match {
-  const { listingId, cardId, language, giveListingId, listedAt } = offer
-  const ownOffer = giveListingId ? findOffer(viewer, giveListingId) : undefined
+export function isNewMatch(viewer: TraderRecord, { cardId, listedAt }: OfferRecord): boolean {
   const want = viewer.listings.find((listing) => listing.kind === 'want' && listing.cardId === cardId)
+  return want !== undefined && (listedAt > viewer.matchesSeenAt || new Date(want.createdAt) > viewer.matchesSeenAt)
+}
+
+export function presentMatch({ viewer, now }: MatchContext, offer: OfferRecord): Match {
+  const { listingId, cardId, language, giveListingId } = offer
+  const ownOffer = giveListingId ? findOffer(viewer, giveListingId) : undefined
   return {
     trader: presentTrader(offer, now),
     get: { listingId, cardId, language },
     give: ownOffer ? presentTradedCard(ownOffer) : null,
-    isNew: want !== undefined && (listedAt > viewer.matchesSeenAt || new Date(want.createdAt) > viewer.matchesSeenAt),
+    isNew: isNewMatch(viewer, offer),
   }
 }
 
+export function presentMatchPage(context: MatchContext, { offers, nextCursor }: OfferPage): MatchPage {
+  return { matches: offers.map((offer) => presentMatch(context, offer)), nextCursor }
+}
+
 /** Returns one page of the offers of `printingGroups`: group by group, and within a group two-way matches first. */
-export async function readMatchPage(
+export async function findOfferPage(
   context: MatchContext,
   printingGroups: string[][],
   cursorText?: string,
-): Promise<MatchPage> {
+): Promise<OfferPage> {
   const { viewer, now, matchIndex } = context
   const cursor = parseCursor(cursorText)
   const searches = printingGroups.flatMap((printingIds) => {
@@ -82,7 +99,7 @@ export async function readMatchPage(
   const page = results.slice(0, MATCH_PAGE_SIZE)
   const last = page.at(-1)
   return {
-    matches: page.map(({ offer }) => presentMatch(context, offer)),
+    offers: page.map(({ offer }) => offer),
     nextCursor: last && results.length > MATCH_PAGE_SIZE ? formatCursor(last.searchIndex, last.offer) : null,
   }
 }

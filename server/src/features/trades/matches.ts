@@ -1,7 +1,15 @@
 import type { MatchPage, OfferDetail, RadarCard, TradeSummary } from '@deck/contract/trades'
 import { countAvailableCopies, findCardPairProblem, isTradable, listTradablePrintings } from '@deck/domain/trades'
+import { partition } from 'es-toolkit'
 import { Refusal } from '../../http/refusal.ts'
-import { readMatchPage, type MatchContext } from './match-pages.ts'
+import {
+  findOfferPage,
+  isNewMatch,
+  presentMatch,
+  presentMatchPage,
+  type MatchContext,
+  type OfferPage,
+} from './match-pages.ts'
 import { findOffer, loadCaller, presentTradedCard, presentTrader, type TradeDependencies } from './trade-context.ts'
 
 const TOP_MATCH_COUNT = 2
@@ -12,20 +20,24 @@ export async function loadMatchContext(deps: TradeDependencies, userId: string):
   return { data, viewer, now, matchIndex: deps.matchIndex }
 }
 
-export function readMatches(context: MatchContext, cursor?: string): Promise<MatchPage> {
+function findWantedOffers(context: MatchContext, cursor?: string): Promise<OfferPage> {
   const wants = context.viewer.listings.filter(
     ({ kind, cardId }) => kind === 'want' && isTradable(cardId, context.data),
   )
-  return readMatchPage(context, [[...new Set(wants.map(({ cardId }) => cardId))]], cursor)
+  return findOfferPage(context, [[...new Set(wants.map(({ cardId }) => cardId))]], cursor)
 }
 
-export function readCardOffers(context: MatchContext, cardId: string, cursor?: string): Promise<MatchPage> {
+export async function readMatches(context: MatchContext, cursor?: string): Promise<MatchPage> {
+  return presentMatchPage(context, await findWantedOffers(context, cursor))
+}
+
+export async function readCardOffers(context: MatchContext, cardId: string, cursor?: string): Promise<MatchPage> {
   const printings = listTradablePrintings(cardId, context.data)
   const costs = new Set(printings.map(({ shinedustCost }) => shinedustCost))
   const printingGroups = [...costs].map((cost) =>
     printings.filter(({ shinedustCost }) => shinedustCost === cost).map(({ id }) => id),
   )
-  return readMatchPage(context, printingGroups, cursor)
+  return presentMatchPage(context, await findOfferPage(context, printingGroups, cursor))
 }
 
 export async function readRadar(context: MatchContext, cardIds: string[]): Promise<RadarCard[]> {
@@ -45,16 +57,15 @@ export async function readRadar(context: MatchContext, cardIds: string[]): Promi
 
 export async function readTradeSummary(deps: TradeDependencies, userId: string): Promise<TradeSummary> {
   const context = await loadMatchContext(deps, userId)
-  const [{ matches }, { pendingSentCount, ...counts }] = await Promise.all([
-    readMatches(context),
+  const [{ offers }, { pendingSentCount, ...counts }] = await Promise.all([
+    findWantedOffers(context),
     deps.proposals.countProposals(userId, context.now),
   ])
-  const newMatches = matches.filter(({ isNew }) => isNew)
-  const seenMatches = matches.filter(({ isNew }) => !isNew)
+  const [newOffers, seenOffers] = partition(offers, (offer) => isNewMatch(context.viewer, offer))
   return {
     ...counts,
-    newMatchCount: newMatches.length,
-    topMatches: [...newMatches, ...seenMatches].slice(0, TOP_MATCH_COUNT),
+    newMatchCount: newOffers.length,
+    topMatches: [...newOffers, ...seenOffers].slice(0, TOP_MATCH_COUNT).map((offer) => presentMatch(context, offer)),
   }
 }
 
