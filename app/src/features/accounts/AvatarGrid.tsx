@@ -3,7 +3,18 @@ import Check from 'lucide-react-native/icons/check'
 import Lock from 'lucide-react-native/icons/lock'
 import { Trans, useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Avatar, Column, createStyles, Icon, PressableScale, Row, spacing, Text, useCardWidth } from '../../ui/index.ts'
+import {
+  Avatar,
+  Column,
+  createStyles,
+  FontScaleLimit,
+  Icon,
+  PressableScale,
+  Row,
+  spacing,
+  Text,
+  useCardWidth,
+} from '../../ui/index.ts'
 
 const RING_WIDTH = 2
 const MAX_TILE_SIZE = 96
@@ -42,18 +53,20 @@ function AvatarTile({
           </View>
         )}
       </View>
-      <Text variant="caption" color="text2" align="center">
-        {isProAvatar(avatarId) ? (
-          <Trans
-            t={t}
-            i18nKey="avatar.proName"
-            values={{ name }}
-            components={{ pro: <Text variant="caption" color="warn" /> }}
-          />
-        ) : (
-          name
-        )}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="caption" color="text2" align="center">
+          {isProAvatar(avatarId) ? (
+            <Trans
+              t={t}
+              i18nKey="avatar.proName"
+              values={{ name }}
+              components={{ pro: <Text variant="caption" color="warn" /> }}
+            />
+          ) : (
+            name
+          )}
+        </Text>
+      </FontScaleLimit>
     </>
   )
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Column, GradeBadge, Row, spacing, Text } from '../../ui/index.ts'
+import { Column, GradeBadge, MAX_COMPACT_FONT_SCALE, Row, spacing, Text } from '../../ui/index.ts'
 import { useLastAnalysis, type IdentifiedDeck } from './use-last-analysis.ts'
 
 /** The last grade of `deck`. Renders nothing for a deck that has never been analysed. */
@@ -17,7 +17,11 @@ export function DeckGrade({ deck }: { deck: IdentifiedDeck }) {
         </Text>
         <GradeBadge grade={grade} size={28} />
       </Row>
-      <Text variant="caption" color={last.isOutOfDate ? 'warn' : 'text2'}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        color={last.isOutOfDate ? 'warn' : 'text2'}
+      >
         {last.isOutOfDate ? t('outOfDate') : t(`grades.${grade}`)}
       </Text>
     </Column>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useServices } from '../../services/services.ts'
 import { useProfile, useSession } from '../../services/session.ts'
-import { BackHeader, Button, Column, Notice, Screen, spacing, Text, useGoBack } from '../../ui/index.ts'
+import { BackHeader, Button, Column, FontScaleLimit, Notice, Screen, spacing, Text, useGoBack } from '../../ui/index.ts'
 import { AvatarGrid } from '../accounts/AvatarGrid.tsx'
 import { LegalLinks } from '../accounts/LegalLinks.tsx'
 import { TopGlow } from '../accounts/TopGlow.tsx'
@@ -56,7 +56,9 @@ export function PaywallScreen({ highlightedAvatarId }: { highlightedAvatarId?: s
         </Text>
       </Column>
       <AvatarGrid isPro={isPro} selectedId={profile?.avatarId} highlightedId={highlightedAvatarId} />
-      <PlanComparison />
+      <FontScaleLimit>
+        <PlanComparison />
+      </FontScaleLimit>
       <Column gap={spacing.md} justify="flex-end" style={{ flexGrow: 1 }}>
         <PaywallAction isPro={isPro} />
         <Column>

@@ -3,7 +3,18 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { CARD_WIDTHS, Column, createStyles, getCardHeight, Icon, radii, Row, spacing, Text } from '../../ui/index.ts'
+import {
+  CARD_WIDTHS,
+  Column,
+  createStyles,
+  getCardHeight,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  Row,
+  spacing,
+  Text,
+} from '../../ui/index.ts'
 import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
 import { PrintingFace } from '../cards/PrintingFace.tsx'
 
@@ -16,7 +27,12 @@ function SwapSide({ side, card, size }: { side: 'give' | 'get'; card: TradedCard
   const width = CARD_WIDTHS[size]
   return (
     <Column gap={spacing.xs}>
-      <Text variant="overline" color={side === 'get' ? 'good' : 'text2'} style={size === 'small' && styles.smallLabel}>
+      <Text
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="overline"
+        color={side === 'get' ? 'good' : 'text2'}
+        style={size === 'small' && styles.smallLabel}
+      >
         {t(`swap.${side}`)}
       </Text>
       {card ? (

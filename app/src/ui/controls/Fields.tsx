@@ -5,7 +5,7 @@ import { useState, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { useAnnouncement } from '../feedback/use-announcement.ts'
-import { MAX_FONT_SCALE } from '../font-scale.tsx'
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../font-scale.tsx'
 import { Icon } from '../Icon.tsx'
 import { Column, Row } from '../layout/Flex.tsx'
 import { Text } from '../Text.tsx'
@@ -99,6 +99,7 @@ export function SearchField(props: SearchFieldProps) {
     <View style={styles.search}>
       <Input
         role="searchbox"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}

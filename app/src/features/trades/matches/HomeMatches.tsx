@@ -30,7 +30,7 @@ function MatchTile({ match }: { match: Match }) {
           <Text variant="row" numberOfLines={1}>
             {trader.displayName}
           </Text>
-          <TraderActivity trader={trader} />
+          <TraderActivity trader={trader} isShort />
         </Column>
       </PressableScale>
       <View style={styles.menu}>

@@ -7,13 +7,20 @@ import { PlayerMenu } from './PlayerMenu.tsx'
 /** Twice the interval at which the server records activity. */
 const ACTIVE_NOW_MS = 10 * 60_000
 
-export function TraderActivity({ trader: { lastActiveAt } }: { trader: Trader }) {
+export function getIdleTimeMs({ lastActiveAt }: Trader): number {
+  return Date.now() - Date.parse(lastActiveAt)
+}
+
+/** With `isShort`, a past time has no label. */
+export function TraderActivity({ trader, isShort }: { trader: Trader; isShort?: boolean }) {
   const { t } = useTranslation('trades')
   const { formatRelativeTime } = useFormat()
-  const isActiveNow = Date.now() - Date.parse(lastActiveAt) < ACTIVE_NOW_MS
+  const isActiveNow = getIdleTimeMs(trader) < ACTIVE_NOW_MS
+  const time = formatRelativeTime(trader.lastActiveAt)
+  const pastText = isShort ? time : t('player.activeAt', { time })
   return (
     <Text variant="caption" color={isActiveNow ? 'good' : 'text3'}>
-      {isActiveNow ? t('player.activeNow') : t('player.activeAt', { time: formatRelativeTime(lastActiveAt) })}
+      {isActiveNow ? t('player.activeNow') : pastText}
     </Text>
   )
 }

@@ -2,7 +2,7 @@ import type { Proposal } from '@deck/contract/trades'
 import { formatFriendId } from '@deck/domain/accounts'
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
-import { Button, Column, Panel, Row, Section, spacing, Tag, Text } from '../../../ui/index.ts'
+import { Button, Column, MAX_COMPACT_FONT_SCALE, Panel, Row, Section, spacing, Tag, Text } from '../../../ui/index.ts'
 import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCopyText } from '../../exchange/share/use-copy-text.ts'
 
@@ -19,7 +19,7 @@ export function PartnerFriendId({ friendId }: { friendId: string }) {
         <Text variant="overline" color="text3">
           {t('proposal.friendId')}
         </Text>
-        <Text variant="figure18" selectable>
+        <Text variant="figure18" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} selectable>
           {formatFriendId(friendId)}
         </Text>
       </Column>

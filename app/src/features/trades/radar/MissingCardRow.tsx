@@ -1,7 +1,7 @@
 import type { RadarCard } from '@deck/contract/trades'
 import type { DeckEntry } from '@deck/domain/decks'
 import Check from 'lucide-react-native/icons/check'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Gift from 'lucide-react-native/icons/gift'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Plus from 'lucide-react-native/icons/plus'
@@ -26,6 +26,7 @@ import { usePrintingName } from '../../cards/use-printing-name.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { IconLabel } from '../IconLabel.tsx'
 import { PlayerMenu } from '../players/PlayerMenu.tsx'
+import { getIdleTimeMs } from '../players/TraderRow.tsx'
 import { openCardOffers } from '../routes.ts'
 import { ShinedustCost } from '../ShinedustCost.tsx'
 import { useOfferCountText } from './use-offer-count-text.ts'
@@ -58,7 +59,7 @@ function PackHint({ cardId }: { cardId: string }) {
 
 function OfferingTraders({ playerCount, traders }: RadarCard) {
   const { t } = useTranslation('trades')
-  const { formatRelativeTime } = useFormat()
+  const { formatDuration } = useFormat()
   const getOfferCountText = useOfferCountText()
   const [firstTrader] = traders
   if (!firstTrader) return <Text color="text3">{getOfferCountText(playerCount)}</Text>
@@ -75,10 +76,10 @@ function OfferingTraders({ playerCount, traders }: RadarCard) {
           <Text variant="caption" color="text3" numberOfLines={1} style={styles.traderName}>
             {t('radar.firstTrader', {
               name: firstTrader.displayName,
-              time: formatRelativeTime(firstTrader.lastActiveAt),
+              time: formatDuration(getIdleTimeMs(firstTrader)),
             })}
           </Text>
-          <Icon icon={Ellipsis} color="text3" size={14} />
+          <Icon icon={EllipsisVertical} color="text3" size={14} />
         </Row>
       </Column>
     </PlayerMenu>
