@@ -11,6 +11,8 @@ export const THREAD_BUILD_OPTIONS = {
   globalName: 'bundle',
   // Inlines constants.
   minifySyntax: true,
+  // A class field that is first defined as `undefined` makes V8 check its type on every read.
+  tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
   // This format loads Node's own modules with `require`.
   banner: { js: 'const require = process.getBuiltinModule;' },
   // `sourceURL` replaces the data URL in stack traces.

@@ -1,10 +1,12 @@
 import type { Card } from '@deck/domain/cards'
 import type { Clause, Step } from '../language/index.ts'
 import type { Context } from './context.ts'
+import type { PokemonIndex } from './observer.ts'
 import type { Game } from './state/game.ts'
 
 export type Query = (game: Game, context: Context) => number
 export type Predicate = (game: Game, context: Context) => boolean
+export type PokemonTest = (game: Game, pokemon: PokemonIndex, context: Context) => boolean
 
 /**
  * Returns the distance to the next instruction, or `STOP`. After `WAIT` it runs again with a player's answer, so
@@ -21,6 +23,22 @@ export const CardKind = { Basic: 0, Evolution: 1, Fossil: 2, Item: 3, Supporter:
 
 /** The groups of a `Selector`. */
 export const Group = { self: 0, own: 1, opponent: 2, all: 3, counterpart: 4, chosen: 5 } as const
+
+/** A `Selector` whose most common keys are masks, so that they cost no call. */
+export interface Criteria {
+  group: number
+  /** Each keeps or drops all Pokémon of its kind. */
+  active: number
+  benched: number
+  damaged: number
+  undamaged: number
+  /** Whether any of the fields below can rule a Pokémon out. */
+  testsEachPokemon: boolean
+  /** 0 matches every Pokémon. */
+  stageMask: number
+  typeMask: number
+  test: PokemonTest | null
+}
 
 export interface CompiledCost {
   /** Parallel arrays of Energy indices and counts, without colorless. */
@@ -56,10 +74,10 @@ export interface CompiledPassive {
   /** The attack name, type, condition or Pokémon name that it is limited to, or `NONE`. */
   detail: number
   doesNotStack: boolean
-  /** The `Group` of its scope. */
-  group: number
-  /** If it reaches a Pokémon in `subjects`, a modifier returns its amount and a trigger queues its effect. */
-  apply(game: Game, context: Context, subjects: number): number
+  scope: Criteria
+  /** Returns the amount of a modifier, or queues the effect of a trigger. Null when it is always `fixedAmount`. */
+  takeEffect: Query | null
+  fixedAmount: number
 }
 
 /** A card in the form that the engine plays. For a Fossil, the Pokémon fields describe it while it is in play. */

@@ -51,6 +51,39 @@ export const Stat = enumerate([...NUMERIC_STATS, ...FLAG_STATS], 0)
 export const GameEvent = enumerate(TRIGGER_EVENTS, Object.keys(Stat).length)
 export const HOOK_COUNT = Object.keys(Stat).length + TRIGGER_EVENTS.length
 
+/** Stats that are looked up together, so that one test can rule all of them out. Each value is a bit offset. */
+export const StatGroup = { Offence: 0, Defence: 8, AttackCost: 16, TrainerLock: 24 } as const
+
+const STATS_BY_GROUP: Record<keyof typeof StatGroup, readonly number[]> = {
+  Offence: [
+    Stat.cannotAttack,
+    Stat.attackDisabled,
+    Stat.attackNeedsHeads,
+    Stat.damageDealt,
+    Stat.doubleWeakness,
+    Stat.extraType,
+  ],
+  Defence: [
+    Stat.damageTaken,
+    Stat.damageTakenOnHeads,
+    Stat.damagePreventedUpTo,
+    Stat.damagePrevented,
+    Stat.damagePreventedOnHeads,
+    Stat.firstDamagePrevented,
+    Stat.noWeakness,
+    Stat.survives,
+    Stat.survivesOnHeads,
+  ],
+  AttackCost: [Stat.attackCost, Stat.doubleEnergy],
+  TrainerLock: [Stat.cannotPlayTrainers, Stat.cannotPlayItems, Stat.cannotPlaySupporters, Stat.cannotPlayStadiums],
+}
+
+/** Indexed by hook: its `StatGroup`, or `NONE`. */
+export const STAT_GROUPS_BY_HOOK = new Int8Array(HOOK_COUNT).fill(NONE)
+for (const [name, group] of Object.entries(StatGroup)) {
+  for (const stat of STATS_BY_GROUP[name as keyof typeof StatGroup]) STAT_GROUPS_BY_HOOK[stat] = group
+}
+
 const nameIds = new Map<string, number>()
 
 /** Returns an integer that is equal for equal card or attack names. */

@@ -3,7 +3,7 @@ import { ActionKind } from './actions.ts'
 import { countBits, getLowestBit } from './bits.ts'
 import { CardKind, type CompiledCard } from './compiled-card.ts'
 import { createContext } from './context.ts'
-import { getCardBit, getSideMask, NONE, Stat, toCardIndex } from './indices.ts'
+import { getCardBit, getSideMask, NONE, Stat, StatGroup, toCardIndex } from './indices.ts'
 import type { CardIndex, PokemonIndex } from './observer.ts'
 import { canPayForAttack } from './rules/attacks.ts'
 import { findFreeBenchSpot } from './rules/board.ts'
@@ -58,15 +58,6 @@ function findLockedTrainers(game: Game, active: PokemonIndex, slots: KindSlots):
   )
 }
 
-function mayLockTrainers(game: Game): boolean {
-  const reach =
-    game.getReach(Stat.cannotPlayTrainers) |
-    game.getReach(Stat.cannotPlayItems) |
-    game.getReach(Stat.cannotPlaySupporters) |
-    game.getReach(Stat.cannotPlayStadiums)
-  return reach !== 0
-}
-
 /** Returns those of the slots `evolutions` whose earlier Stage the turn's player does not have in play. */
 function findUnmatchedEvolutions(game: Game, evolutions: number): number {
   let unmatched = game.getReach(Stat.evolvesAs) === 0 ? evolutions : 0
@@ -83,7 +74,7 @@ function findCandidateCards(game: Game, active: PokemonIndex): number {
   let candidates = game.getHand(player)
   if (game.hasTurnFlag(TurnFlag.PlayedSupporter)) candidates &= ~slots.supporters
   if (game.hasTurnFlag(TurnFlag.PlayedStadium)) candidates &= ~slots.stadiums
-  if (mayLockTrainers(game)) candidates &= ~findLockedTrainers(game, active, slots)
+  if (game.mayHaveStatIn(active, StatGroup.TrainerLock)) candidates &= ~findLockedTrainers(game, active, slots)
   if (game.getPokemonMask(player) === getSideMask(player)) candidates &= ~slots.benchable
   const evolutions = candidates & slots.evolutions
   return evolutions === 0 ? candidates : candidates & ~findUnmatchedEvolutions(game, evolutions)
@@ -141,6 +132,11 @@ function listStadiumUse(game: Game, actions: ActionList, active: PokemonIndex): 
   }
 }
 
+function isAttackLocked(game: Game, active: PokemonIndex, card: CardIndex, attackIndex: number): boolean {
+  if (hasStat(game, active, Stat.cannotAttack, active, game.cards[card]!.attacks[attackIndex]!.nameId)) return true
+  return hasStat(game, active, Stat.attackDisabled, active, attackIndex) && card === game.getTopCardIndex(active)
+}
+
 /** Appends the legal attacks of the turn's player to `actions`. */
 export function listAttacks(game: Game, actions: ActionList): void {
   const active = game.getActive(game.turnPlayer)
@@ -154,9 +150,8 @@ export function listAttacks(game: Game, actions: ActionList): void {
     for (let index = 0; index < attacks.length; index++) {
       const attack = attacks[index]!
       const context = createContext(card, active, active)
-      if (!canPayForAttack(game, attack, context) || hasStat(game, active, Stat.cannotAttack, active, attack.nameId))
-        continue
-      if (hasStat(game, active, Stat.attackDisabled, active, index) && card === game.getTopCardIndex(active)) continue
+      if (!canPayForAttack(game, attack, context)) continue
+      if (game.mayHaveStatIn(active, StatGroup.Offence) && isAttackLocked(game, active, card, index)) continue
       if (attack.isAllowed === null || attack.isAllowed(game, context)) actions.add(ActionKind.Attack, card, index)
     }
   }

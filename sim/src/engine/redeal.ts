@@ -1,8 +1,7 @@
 import { countBits, getLowestBit } from './bits.ts'
 import { vacateSpot } from './rules/board.ts'
-import { unpinUnseenCards } from './rules/deck-order.ts'
+import { peekDeck, unpinUnseenCards } from './rules/deck-order.ts'
 import { dealOpeningHand } from './rules/set-up.ts'
-import { peekDeck } from './rules/zones.ts'
 import { Phase } from './state/flags.ts'
 import type { Game } from './state/game.ts'
 

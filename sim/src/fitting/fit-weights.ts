@@ -1,11 +1,10 @@
 import type { CompiledDeck } from '../engine/compiled-card.ts'
 import { RandomSource } from '../engine/random.ts'
-import { compileWeights, UNIT_BLOCK_SIZE, type NetworkWeights } from '../players/evaluation/network.ts'
+import { compileWeights, UNIT_COUNT, type NetworkWeights } from '../players/evaluation/network.ts'
 import { PositionBuffer } from './position-buffer.ts'
 import { playTrainingGames } from './self-play.ts'
 import { Trainer } from './trainer.ts'
 
-const UNIT_COUNT = 3 * UNIT_BLOCK_SIZE
 /** Of the first round. It falls linearly over the rounds. */
 const LEARNING_RATE = 0.001
 const GAMES_PER_PAIR = 2

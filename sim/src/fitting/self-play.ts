@@ -8,7 +8,7 @@ import { createCardTable } from '../engine/state/card-table.ts'
 import { Phase } from '../engine/state/flags.ts'
 import { Game } from '../engine/state/game.ts'
 import { Evaluator, WIN } from '../players/evaluation/evaluator.ts'
-import type { CompiledWeights } from '../players/evaluation/network.ts'
+import { copyFeatures, type CompiledWeights } from '../players/evaluation/network.ts'
 import { StandardPlayer } from '../players/standard-player.ts'
 import type { PositionBuffer } from './position-buffer.ts'
 
@@ -60,7 +60,7 @@ export function playTrainingGames(
       if (game.turn > positions.length + 1 && game.questionOptions === 0) {
         lastPlayer = game.turnPlayer ^ 1
         const value = evaluator.evaluateWithOwnHand(game, lastPlayer) / WIN
-        positions.push({ features: evaluator.network.features.slice(), value, precedesExploration: false })
+        positions.push({ features: copyFeatures(), value, precedesExploration: false })
       }
       listActions(game, actions)
       if (actions.count === 1) applyAction(game, actions.get(0))

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import { countBits, getLowestBit } from '../../src/engine/bits.ts'
 import { toCardIndex } from '../../src/engine/indices.ts'
 import { redealHiddenCards } from '../../src/engine/redeal.ts'
-import { peekDeck } from '../../src/engine/rules/zones.ts'
+import { peekDeck } from '../../src/engine/rules/deck-order.ts'
 import { attackWith, BULBASAUR, collectOutcomes, listNames, SQUIRTLE } from '../support/card-scenarios.ts'
 import { active, scenario } from '../support/scenario.ts'
 

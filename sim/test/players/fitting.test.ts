@@ -5,13 +5,12 @@ import { PositionBuffer } from '../../src/fitting/position-buffer.ts'
 import { Trainer } from '../../src/fitting/trainer.ts'
 import { compileDeck } from '../../src/index.ts'
 import { FEATURE_NAMES } from '../../src/players/evaluation/feature-names.ts'
-import { compileWeights, Network, WEIGHT_SCALE } from '../../src/players/evaluation/network.ts'
+import { compileWeights, computeLogit, setFeature, WEIGHT_SCALE } from '../../src/players/evaluation/network.ts'
 import { catalogue, tournamentLists } from '../support/catalogue.ts'
 
 function predictScore(weights, featureName, value) {
-  const network = new Network(compileWeights(weights))
-  network.features[FEATURE_NAMES.indexOf(featureName)] = value
-  return 1 / (1 + Math.exp(-network.computeLogit() / WEIGHT_SCALE))
+  FEATURE_NAMES.forEach((name, index) => setFeature(index, name === featureName ? value : 0))
+  return 1 / (1 + Math.exp(-computeLogit(compileWeights(weights)) / WEIGHT_SCALE))
 }
 
 function fitBriefly(seed) {

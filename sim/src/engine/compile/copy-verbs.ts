@@ -1,6 +1,6 @@
 import type { CopyStep } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
-import { STOP, WAIT, type Instruction } from '../compiled-card.ts'
+import { STOP, WAIT, type Instruction, type PokemonTest } from '../compiled-card.ts'
 import { createContext, createFrame, getController, getSelf, type Context } from '../context.ts'
 import { NONE, toCardIndex } from '../indices.ts'
 import type { CardIndex } from '../observer.ts'
@@ -12,7 +12,6 @@ import { QuestionKind, TurnFlag } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { compileZoneQuery } from './amounts.ts'
 import { compileSimpleStep, type VerbCompilers } from './scope.ts'
-import type { PokemonTest } from './selectors.ts'
 import { compileTarget, withSingleTarget } from './targets.ts'
 
 /** Returns the indices of the attacks of `card` that the `self` of `context` can copy, as a mask. */

@@ -1,7 +1,7 @@
 import { COST_TYPES } from '@deck/domain/cards'
 import type { EnergyMove, EnergyStep } from '../../language/index.ts'
 import { getLowestBit, hasBit } from '../bits.ts'
-import { NEXT, WAIT, type Instruction, type Query } from '../compiled-card.ts'
+import { NEXT, WAIT, type Instruction, type PokemonTest, type Query } from '../compiled-card.ts'
 import { getController, getSourceCard } from '../context.ts'
 import { getPokemonOwner, NONE, toEnergyIndex, toEnergyMask } from '../indices.ts'
 import {
@@ -20,7 +20,6 @@ import type { Game } from '../state/game.ts'
 import { compileAmount, compileCount } from './amounts.ts'
 import { requireBoth } from './conditions.ts'
 import { ALWAYS, compileSimpleStep, type CompiledStep, type CompileScope, type VerbCompilers } from './scope.ts'
-import type { PokemonTest } from './selectors.ts'
 import { compileEffectTarget, compileTarget, forEachTarget, type CompiledTarget } from './targets.ts'
 
 /** One attached Energy, packed as `holder * 16 + type`. */

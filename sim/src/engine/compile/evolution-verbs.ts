@@ -1,6 +1,6 @@
 import type { EvolutionStep } from '../../language/index.ts'
 import { countBits, getLowestBit } from '../bits.ts'
-import { NEXT, WAIT } from '../compiled-card.ts'
+import { NEXT, WAIT, type PokemonTest } from '../compiled-card.ts'
 import { getSourceCard, type Context } from '../context.ts'
 import { GameEvent, getPokemonOwner, NONE, Stat, toCardIndex } from '../indices.ts'
 import type { PokemonIndex } from '../observer.ts'
@@ -12,7 +12,6 @@ import { shuffleSearchedDeck, takeCard } from '../rules/zones.ts'
 import type { Game } from '../state/game.ts'
 import { compileCardFilter } from './card-filters.ts'
 import type { VerbCompilers } from './scope.ts'
-import type { PokemonTest } from './selectors.ts'
 import { compileEffectTarget, compileTarget, forEachTarget, withSingleTarget } from './targets.ts'
 
 /** Returns those of `slots` whose `nameKey` is the name of `pokemon`. */

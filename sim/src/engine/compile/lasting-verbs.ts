@@ -1,5 +1,5 @@
 import { grant, self, type Duration, type LastingStep, type Passive } from '../../language/index.ts'
-import { NEXT, type Instruction } from '../compiled-card.ts'
+import { NEXT, type Instruction, type PokemonTest } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard, type Context } from '../context.ts'
 import type { PokemonIndex } from '../observer.ts'
 import { addLastingEffect } from '../rules/lasting-effects.ts'
@@ -8,7 +8,6 @@ import { TURN_LIMIT } from '../rules/turns.ts'
 import type { Game } from '../state/game.ts'
 import { Anchor, createLastingEffect } from '../state/lasting-effect.ts'
 import { ALWAYS, type CompileScope, type VerbCompilers } from './scope.ts'
-import type { PokemonTest } from './selectors.ts'
 import { compileEffectTarget, compileTarget, forEachTarget } from './targets.ts'
 
 /** The first and last turn of each duration, counted from the turn in which the effect is created. */

@@ -13,10 +13,11 @@ import { createFrame, getController, getCounterpart, getSelf, getSourceCard } fr
 import { GameEvent, internName, Stat, toEnergyIndex } from '../indices.ts'
 import { hasLastingEffect } from '../rules/lasting-effects.ts'
 import { hasAbility } from '../rules/pokemon-stats.ts'
+import { selectPokemon } from '../rules/selection.ts'
 import { compileAmount } from './amounts.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
-import { compileCriteria, selectPokemon } from './selectors.ts'
+import { compileCriteria } from './selectors.ts'
 
 function compileDetail({ attackName, attackIndex, pokemonName, type, condition }: ModifierOptions): number {
   if (type) return toEnergyIndex(type)
@@ -89,16 +90,22 @@ function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Q
   }
 }
 
+/** Returns null unless `passive` is a modifier with a constant amount and no condition. */
+function findFixedAmount(passive: Passive): number | null {
+  if (passive.kind !== 'modifier' || passive.when || passive.against || passive.doesNotStack) return null
+  return typeof passive.amount === 'number' ? passive.amount : null
+}
+
 export function compilePassive(passive: Passive, scope: CompileScope): CompiledPassive {
   const isModifier = passive.kind === 'modifier'
-  const criteria = compileCriteria(passive.scope)
   const takeEffect = isModifier ? compileModifier(passive, scope) : compileTrigger(passive, scope)
+  const fixedAmount = findFixedAmount(passive)
   return {
     hook: isModifier ? Stat[passive.stat] : GameEvent[passive.event],
     detail: compileDetail(passive),
     doesNotStack: isModifier && passive.doesNotStack === true,
-    group: criteria.group,
-    apply: (game, context, subjects) =>
-      selectPokemon(game, context, criteria, subjects) === 0 ? 0 : takeEffect(game, context),
+    scope: compileCriteria(passive.scope),
+    takeEffect: fixedAmount === null ? takeEffect : null,
+    fixedAmount: fixedAmount ?? 0,
   }
 }

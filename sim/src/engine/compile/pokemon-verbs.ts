@@ -1,6 +1,6 @@
 import type { PokemonStep } from '../../language/index.ts'
 import { getLowestBit, hasBit } from '../bits.ts'
-import { NEXT, WAIT } from '../compiled-card.ts'
+import { NEXT, WAIT, type PokemonTest } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard } from '../context.ts'
 import { getPokemonOwner, NONE, Stat } from '../indices.ts'
 import type { DamageCause } from '../observer.ts'
@@ -12,7 +12,7 @@ import { ask, askForCard } from '../rules/questions.ts'
 import { PokemonFlag, QuestionKind } from '../state/flags.ts'
 import { compileAmount, compileCount } from './amounts.ts'
 import type { CompileScope, VerbCompilers } from './scope.ts'
-import { compileSelector, isActive, type PokemonTest } from './selectors.ts'
+import { compileSelector, isActive } from './selectors.ts'
 import { compileEffectTarget, compileTarget, forEachTarget, withSingleTarget } from './targets.ts'
 
 const isBenched: PokemonTest = (game, pokemon) => !hasBit(game.activeMask, pokemon)

@@ -1,25 +1,14 @@
 import { STAGES } from '@deck/domain/cards'
 import type { PokemonFilter, PokemonHistory, Selector } from '../../language/index.ts'
 import { getLowestBit, hasBit } from '../bits.ts'
-import { Group, type Predicate, type Query } from '../compiled-card.ts'
-import { getController, getCounterpart, getSelf, type Context } from '../context.ts'
-import {
-  ALL_POKEMON,
-  getCardBit,
-  getPokemonOwner,
-  getSideMask,
-  toConditionMask,
-  toEnergyIndex,
-  toTypeMask,
-} from '../indices.ts'
-import type { PokemonIndex } from '../observer.ts'
+import { Group, type Criteria, type PokemonTest, type Predicate, type Query } from '../compiled-card.ts'
+import { getSelf } from '../context.ts'
+import { ALL_POKEMON, getCardBit, getPokemonOwner, toConditionMask, toEnergyIndex, toTypeMask } from '../indices.ts'
 import { countAllProvidedEnergy, countProvidedEnergy } from '../rules/energy.ts'
-import { getMaxHp, getRetreatCost, getTypeMask, hasAbility } from '../rules/pokemon-stats.ts'
-import { ALL_CONDITIONS, PokemonFlag, Register } from '../state/flags.ts'
-import type { Game } from '../state/game.ts'
+import { getMaxHp, getRetreatCost, hasAbility } from '../rules/pokemon-stats.ts'
+import { selectPokemon } from '../rules/selection.ts'
+import { ALL_CONDITIONS, PokemonFlag } from '../state/flags.ts'
 import { compileCardFilter } from './card-filters.ts'
-
-export type PokemonTest = (game: Game, pokemon: PokemonIndex, context: Context) => boolean
 
 export const isActive: PokemonTest = (game, pokemon) => hasBit(game.activeMask, pokemon)
 
@@ -88,22 +77,6 @@ function requireAll(tests: readonly PokemonTest[]): PokemonTest | null {
   )
 }
 
-/** A `Selector` whose most common keys are masks, so that they cost no call. */
-interface Criteria {
-  group: number
-  /** Each keeps or drops all Pokémon of its kind. */
-  active: number
-  benched: number
-  damaged: number
-  undamaged: number
-  /** Whether any of the fields below can rule a Pokémon out. */
-  testsEachPokemon: boolean
-  /** 0 matches every Pokémon. */
-  stageMask: number
-  typeMask: number
-  test: PokemonTest | null
-}
-
 function toStageMask(stage: PokemonFilter['stage']): number {
   if (!stage) return 0
   return stage === 'evolution' ? 0b110 : 1 << STAGES.indexOf(stage)
@@ -123,42 +96,6 @@ export function compileCriteria(selector: Selector, isEligible?: PokemonTest): C
     typeMask: toTypeMask(types ?? []),
     test,
   }
-}
-
-function getGroupMask(game: Game, context: Context, group: number): number {
-  if (group === Group.self) return 1 << getSelf(context)
-  if (group === Group.own) return getSideMask(getController(context))
-  if (group === Group.opponent) return getSideMask(getController(context) ^ 1)
-  if (group === Group.all) return ALL_POKEMON
-  return group === Group.counterpart ? 1 << getCounterpart(context) : game.getRegister(Register.Chosen)
-}
-
-function testEachPokemon(
-  game: Game,
-  context: Context,
-  { stageMask, typeMask, test }: Criteria,
-  candidates: number,
-): number {
-  let selected = 0
-  for (let rest = candidates; rest !== 0; rest &= rest - 1) {
-    const pokemon = getLowestBit(rest)
-    if (stageMask !== 0 && !hasBit(stageMask, game.getTopCard(pokemon).stage)) continue
-    if (typeMask !== 0 && (getTypeMask(game, pokemon) & typeMask) === 0) continue
-    if (test === null || test(game, pokemon, context)) selected |= 1 << pokemon
-  }
-  return selected
-}
-
-/** Returns those of the Pokémon in the mask `candidates` that meet `criteria`. */
-export function selectPokemon(game: Game, context: Context, criteria: Criteria, candidates: number): number {
-  const { activeMask, damagedMask } = game
-  const selected =
-    candidates &
-    game.inPlayMask &
-    getGroupMask(game, context, criteria.group) &
-    ((activeMask & criteria.active) | (~activeMask & criteria.benched)) &
-    ((damagedMask & criteria.damaged) | (~damagedMask & criteria.undamaged))
-  return criteria.testsEachPokemon && selected !== 0 ? testEachPokemon(game, context, criteria, selected) : selected
 }
 
 export function narrowSelection(select: Query, test: PokemonTest): Query {

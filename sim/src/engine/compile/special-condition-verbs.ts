@@ -1,11 +1,12 @@
 import type { SpecialConditionStep } from '../../language/index.ts'
+import type { PokemonTest } from '../compiled-card.ts'
 import { getController, getSourceCard } from '../context.ts'
 import { toConditionMask } from '../indices.ts'
 import { pickRandomBit } from '../rules/luck.ts'
 import { cureConditions, DEFAULT_POISON_DAMAGE, inflictConditions } from '../rules/special-conditions.ts'
 import { ALL_CONDITIONS, PokemonFlag } from '../state/flags.ts'
 import type { VerbCompilers } from './scope.ts'
-import { compileFlagTest, isActive, type PokemonTest } from './selectors.ts'
+import { compileFlagTest, isActive } from './selectors.ts'
 import { compileEffectTarget, compileTarget, forEachTarget } from './targets.ts'
 
 export const SPECIAL_CONDITION_VERBS: VerbCompilers<SpecialConditionStep> = {

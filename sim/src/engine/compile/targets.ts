@@ -1,6 +1,6 @@
 import type { Target } from '../../language/index.ts'
 import { countBits, getLowestBit } from '../bits.ts'
-import { NEXT, WAIT, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
+import { NEXT, WAIT, type Instruction, type PokemonTest, type Predicate, type Query } from '../compiled-card.ts'
 import { getController, getSelf, type Context } from '../context.ts'
 import { getPokemonOwner, NONE, Stat } from '../indices.ts'
 import type { PokemonIndex } from '../observer.ts'
@@ -10,7 +10,7 @@ import { ask } from '../rules/questions.ts'
 import { QuestionKind, Register } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { getPlayer, toPlayerOffset, type CompiledStep, type CompileScope } from './scope.ts'
-import { compileExistenceTest, compileSelector, narrowSelection, type PokemonTest } from './selectors.ts'
+import { compileExistenceTest, compileSelector, narrowSelection } from './selectors.ts'
 
 export interface CompiledTarget {
   /** Makes the pick, if the target has one. */

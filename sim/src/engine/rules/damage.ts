@@ -1,5 +1,5 @@
 import { getLowestBit } from '../bits.ts'
-import { GameEvent, getPokemonOwner, Stat } from '../indices.ts'
+import { GameEvent, getPokemonOwner, Stat, StatGroup } from '../indices.ts'
 import type { CardIndex, DamageCause, PokemonIndex } from '../observer.ts'
 import { DamageDetail } from '../state/board-state.ts'
 import { PokemonFlag, Register, TurnFlag } from '../state/flags.ts'
@@ -8,7 +8,7 @@ import { flipEffectCoin } from './luck.ts'
 import { hasStat, raiseEvent, sumStat } from './passives.ts'
 import { getMaxHp, getRemainingHp, getTypeMask } from './pokemon-stats.ts'
 
-const WEAKNESS_BONUS = 20
+export const WEAKNESS_BONUS = 20
 const SURVIVOR_HP = 10
 
 export function addDamage(
@@ -60,6 +60,7 @@ export function applyWeakness(
 
 /** Applies the effects on `target`, flipping its coins and using up its one-time protection. */
 function applyDefence(game: Game, attacker: PokemonIndex, target: PokemonIndex, incomingDamage: number): number {
+  if (!game.mayHaveStatIn(target, StatGroup.Defence)) return incomingDamage
   const owner = getPokemonOwner(target)
   if (hasStat(game, target, Stat.damagePrevented, attacker)) return 0
   let damage = incomingDamage + sumStat(game, target, Stat.damageTaken, attacker)

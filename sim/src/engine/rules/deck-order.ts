@@ -1,4 +1,5 @@
 import { hasBit } from '../bits.ts'
+import { hashSeed } from '../random.ts'
 import type { Game } from '../state/game.ts'
 import {
   appendSlot,
@@ -11,6 +12,38 @@ import {
   toSlotMask,
 } from '../state/slot-sequence.ts'
 import { findFirstInOrder } from './luck.ts'
+
+const TOP_CACHE_SIZE = 64
+
+/** A search repeats the same draws and deals in every line of a turn, so `peekDeck` caches its recent results. */
+const topCache = {
+  seeds: new Int32Array(TOP_CACHE_SIZE),
+  decks: new Int32Array(TOP_CACHE_SIZE),
+  counts: new Int32Array(TOP_CACHE_SIZE),
+  results: new Int32Array(TOP_CACHE_SIZE),
+}
+
+/** Returns the `count` cards of the deck of `player` that are nearest to the top. */
+export function peekDeck(game: Game, player: number, count: number): number {
+  if (game.hasPinnedCards(player)) return findTopSlots(game, player, count)
+  const seed = game.getDeckOrder(player)
+  const deck = game.getDeck(player)
+  const entry = hashSeed(seed ^ deck, count) & (TOP_CACHE_SIZE - 1)
+  if (topCache.seeds[entry] !== seed || topCache.decks[entry] !== deck || topCache.counts[entry] !== count) {
+    topCache.seeds[entry] = seed
+    topCache.decks[entry] = deck
+    topCache.counts[entry] = count
+    topCache.results[entry] = findTopSlots(game, player, count)
+  }
+  return topCache.results[entry]!
+}
+
+function findTopSlots(game: Game, player: number, count: number): number {
+  const deck = game.getDeck(player)
+  let top = 0
+  for (let index = 0; index < count && top !== deck; index++) top |= 1 << findTopSlot(game, player, deck & ~top)
+  return top
+}
 
 /** Returns the one of `slots`, which are in the deck of `player`, that is nearest to the top. */
 export function findTopSlot(game: Game, player: number, slots: number): number {

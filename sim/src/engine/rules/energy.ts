@@ -1,7 +1,7 @@
 import { COST_TYPES } from '@deck/domain/cards'
-import { getLowestBit, hasBit } from '../bits.ts'
+import { getLowestBit } from '../bits.ts'
 import type { CompiledCost } from '../compiled-card.ts'
-import { COLORLESS, GameEvent, NONE, POKEMON_COUNT, Stat } from '../indices.ts'
+import { COLORLESS, GameEvent, NONE, POKEMON_COUNT, Stat, StatGroup } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder, type EnergyHolder } from '../state/board-state.ts'
 import type { Game } from '../state/game.ts'
@@ -30,17 +30,13 @@ function getCurrentCost(game: Game, pokemon: PokemonIndex, type: number, printed
   return Math.max(0, printedCount + sumStat(game, pokemon, Stat.attackCost, pokemon, type))
 }
 
-function mayHaveCostModifier(game: Game, pokemon: PokemonIndex): boolean {
-  return hasBit(game.getReach(Stat.attackCost) | game.getReach(Stat.doubleEnergy), pokemon)
-}
-
 export function canPayCost(game: Game, pokemon: PokemonIndex, cost: CompiledCost): boolean {
-  if (game.getEnergyTotal(pokemon) < cost.totalCount && !mayHaveCostModifier(game, pokemon)) return false
+  if (game.getEnergyTotal(pokemon) < cost.totalCount && !game.mayHaveStatIn(pokemon, StatGroup.AttackCost)) return false
   return countMissingEnergy(game, pokemon, cost) === 0
 }
 
 export function countMissingEnergy(game: Game, pokemon: PokemonIndex, cost: CompiledCost): number {
-  const isModified = mayHaveCostModifier(game, pokemon)
+  const isModified = game.mayHaveStatIn(pokemon, StatGroup.AttackCost)
   const { types, counts } = cost
   let missingCount = 0
   let spareCount = isModified ? countAllProvidedEnergy(game, pokemon) : game.getEnergyTotal(pokemon)

@@ -1,6 +1,6 @@
 import { getLowestBit, hasBit } from '../bits.ts'
 import { Group, type CompiledPassive } from '../compiled-card.ts'
-import { createContext } from '../context.ts'
+import { createContext, type Context } from '../context.ts'
 import { ALL_POKEMON, getPokemonOwner, getSideMask, NONE, Stat, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import type { Game } from '../state/game.ts'
@@ -25,6 +25,7 @@ import {
   PassiveSource,
   type PassiveEntry,
 } from '../state/passive-entry.ts'
+import { selectPokemon } from './selection.ts'
 
 export function getLastingPassive(game: Game, effect: LastingEffect): CompiledPassive {
   return game.cards[getLastingCard(effect)]!.lastingPassives[getLastingPassiveIndex(effect)]!
@@ -32,6 +33,11 @@ export function getLastingPassive(game: Game, effect: LastingEffect): CompiledPa
 
 function matchesDetail(passive: CompiledPassive, detail: number): boolean {
   return passive.detail === NONE || passive.detail === detail
+}
+
+function applyInScope(game: Game, passive: CompiledPassive, context: Context, subjects: number): number {
+  if (selectPokemon(game, context, passive.scope, subjects) === 0) return 0
+  return passive.takeEffect === null ? passive.fixedAmount : passive.takeEffect(game, context)
 }
 
 function applyCardPassive(
@@ -47,7 +53,9 @@ function applyCardPassive(
   if (source === PassiveSource.Ability && hasBit(game.withoutAbilityMask, holder)) return 0
   const card = getEntryCard(entry)
   const passive = game.cards[card]!.passives[getEntryIndex(entry)]!
-  return matchesDetail(passive, detail) ? passive.apply(game, createContext(card, holder, counterpart), subjects) : 0
+  return matchesDetail(passive, detail)
+    ? applyInScope(game, passive, createContext(card, holder, counterpart), subjects)
+    : 0
 }
 
 function applyLastingEffect(
@@ -62,7 +70,10 @@ function applyLastingEffect(
   const holder = getLastingHolder(effect)
   if (getLastingAnchor(effect) === Anchor.Spot && hasStat(game, holder, Stat.attackEffectsPrevented)) return 0
   const self = getLastingAnchor(effect) === Anchor.Player ? game.getActive(getPokemonOwner(holder)) : holder
-  return getCopyCount(effect) * passive.apply(game, createContext(getLastingCard(effect), self, counterpart), subjects)
+  return (
+    getCopyCount(effect) *
+    applyInScope(game, passive, createContext(getLastingCard(effect), self, counterpart), subjects)
+  )
 }
 
 /** Applies every passive on `hook` to `subjects`, which are Pokémon of one player, and sums the amounts. */
@@ -127,7 +138,7 @@ export function raiseEvent(
 }
 
 /** The Pokémon that a passive of `holder` may reach. `followsSwitches` means that its `self` can change. */
-function findReach({ group }: CompiledPassive, holder: PokemonIndex, followsSwitches: boolean): number {
+function findReach({ scope: { group } }: CompiledPassive, holder: PokemonIndex, followsSwitches: boolean): number {
   const ownSide = getSideMask(getPokemonOwner(holder))
   if (group === Group.self) return followsSwitches ? ownSide : 1 << holder
   if (group === Group.own) return ownSide

@@ -2,8 +2,9 @@ import { NONE } from '../indices.ts'
 import { ALL_DECK_SLOTS } from '../state/card-table.ts'
 import { Phase } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
+import { peekDeck } from './deck-order.ts'
 import { pickRandomBit, rollEnergy } from './luck.ts'
-import { peekDeck, shuffleDeck } from './zones.ts'
+import { shuffleDeck } from './zones.ts'
 
 const OPENING_HAND_SIZE = 5
 

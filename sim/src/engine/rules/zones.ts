@@ -4,7 +4,7 @@ import { getCardBit, getCardOwner, getCardSlot, toCardIndex } from '../indices.t
 import type { CardIndex } from '../observer.ts'
 import { RandomStream } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
-import { clearPins, findTopSlot } from './deck-order.ts'
+import { clearPins, peekDeck } from './deck-order.ts'
 
 const MAX_HAND_SIZE = 10
 
@@ -27,23 +27,13 @@ export function shuffleSearchedDeck(game: Game, player: number): void {
   if (game.hasPinnedCards(player)) shuffleDeck(game, player)
 }
 
-/** Returns the slots of the top `count` cards of the deck. */
-export function peekDeck(game: Game, player: number, count: number): number {
-  const deck = game.getDeck(player)
-  let top = 0
-  for (let index = 0; index < count && top !== deck; index++) {
-    top |= 1 << findTopSlot(game, player, deck & ~top)
-  }
-  return top
-}
-
 export function revealInHand(game: Game, player: number, slots: number): void {
   game.setRevealedHand(player, game.getRevealedHand(player) | slots)
 }
 
 export function drawCards(game: Game, player: number, count: number, source: CardIndex): void {
   for (let index = 0; index < count && game.getDeck(player) !== 0 && !isHandFull(game, player); index++) {
-    const slot = findTopSlot(game, player, game.getDeck(player))
+    const slot = getLowestBit(peekDeck(game, player, 1))
     game.setDeck(player, game.getDeck(player) & ~(1 << slot))
     game.setHand(player, game.getHand(player) | (1 << slot))
     if (hasBit(game.getSeenInDeck(player, player ^ 1), slot)) revealInHand(game, player, 1 << slot)

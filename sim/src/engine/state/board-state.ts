@@ -28,10 +28,9 @@ export const getDiscardHolder = (player: number): EnergyHolder => 8 + player
 
 /** Accessors for the Pokémon in play, their Energy and the Stadium. */
 export class BoardState {
-  // Without `declare`, a field starts as `undefined`, and V8 then checks its type on every access.
-  declare readonly table: CardTable
-  declare readonly cards: readonly CompiledCard[]
-  declare protected readonly words: Int32Array
+  readonly table: CardTable
+  readonly cards: readonly CompiledCard[]
+  protected readonly words: Int32Array
 
   inPlayMask = 0
   stadium: CardIndex = 0

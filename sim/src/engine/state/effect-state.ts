@@ -1,5 +1,5 @@
 import type { Frame } from '../context.ts'
-import { HOOK_COUNT } from '../indices.ts'
+import { HOOK_COUNT, NONE, STAT_GROUPS_BY_HOOK } from '../indices.ts'
 import type { PokemonIndex } from '../observer.ts'
 import type { CardTable } from './card-table.ts'
 import { Register } from './flags.ts'
@@ -26,8 +26,10 @@ export class EffectState extends PlayerState {
   /** The Pokémon whose Ability an effect has removed. */
   withoutAbilityMask = 0
   private queueLength = 0
+  /** One byte for each `StatGroup`: the Pokémon that a modifier of one of its stats may reach. */
+  private groupReach = 0
   /** A view of `words`: for each hook, the Pokémon that a passive on it may reach. */
-  declare private readonly hookReach: Uint8Array
+  private readonly hookReach: Uint8Array
 
   constructor(table: CardTable) {
     super(table, PASSIVES + table.passiveCount + LASTING_CAPACITY)
@@ -40,10 +42,11 @@ export class EffectState extends PlayerState {
     this.passiveCount = source.passiveCount
     this.withoutAbilityMask = source.withoutAbilityMask
     this.queueLength = source.queueLength
+    this.groupReach = source.groupReach
   }
   protected clearEffects(): void {
     this.deferredFrame = this.lastingCount = this.passiveCount = this.queueLength = 0
-    this.withoutAbilityMask = 0
+    this.withoutAbilityMask = this.groupReach = 0
   }
 
   getRegister(register: number): number {
@@ -97,6 +100,10 @@ export class EffectState extends PlayerState {
   mayHaveStat(pokemon: PokemonIndex, stat: number): boolean {
     return ((this.hookReach[stat]! >> pokemon) & 1) !== 0
   }
+  /** Like `mayHaveStat`, for all stats of a `StatGroup`. */
+  mayHaveStatIn(pokemon: PokemonIndex, group: number): boolean {
+    return ((this.groupReach >> (group | pokemon)) & 1) !== 0
+  }
   mayHaveTrigger(event: number): boolean {
     return this.hookReach[event] !== 0
   }
@@ -107,9 +114,11 @@ export class EffectState extends PlayerState {
   appendPassive(entry: PassiveEntry): void {
     this.words[PASSIVES + this.passiveCount++] = entry
     this.hookReach[getEntryHook(entry)]! |= getEntryReach(entry)
+    const group = STAT_GROUPS_BY_HOOK[getEntryHook(entry)]!
+    if (group !== NONE) this.groupReach |= getEntryReach(entry) << group
   }
   clearPassiveIndex(): void {
     while (this.passiveCount > 0) this.hookReach[getEntryHook(this.getPassive(--this.passiveCount))] = 0
-    this.withoutAbilityMask = 0
+    this.withoutAbilityMask = this.groupReach = 0
   }
 }

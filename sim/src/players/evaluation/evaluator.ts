@@ -1,4 +1,3 @@
-import { NONE } from '../../engine/indices.ts'
 import { Outcome } from '../../engine/observer.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
 import { Phase } from '../../engine/state/flags.ts'
@@ -6,17 +5,18 @@ import type { Game } from '../../engine/state/game.ts'
 import { listTableProfiles, type DeckCardProfile } from '../profiles/deck-profile.ts'
 import { SIDE_FEATURE_COUNT } from './feature-names.ts'
 import {
+  setHandFeatures,
   writeActiveFeatures,
   writeBenchFeatures,
-  writeHandFeatures,
   writePlayerFeatures,
   writeRaceFeatures,
   writeReserveFeatures,
   writeTeamFeatures,
   writeThreatFeatures,
 } from './features.ts'
-import { FeatureInputs, Network, WEIGHT_SCALE, type CompiledWeights } from './network.ts'
-import { Race } from './race.ts'
+import { ALL_SLOTS } from './hand-odds.ts'
+import { computeLogit, setBoardFeatures, setFeature, WEIGHT_SCALE, type CompiledWeights } from './network.ts'
+import { RaceSide, runRace } from './race.ts'
 import { SideOutlook } from './side-outlook.ts'
 import { Threat } from './threat.ts'
 
@@ -26,27 +26,42 @@ export const WIN = 1 << 27
 const LAST_EARLY_TURN = 6
 const FIRST_LATE_TURN = 16
 
+/** What an evaluation computes about one player. */
+interface Side {
+  outlook: SideOutlook
+  threat: Threat
+  race: RaceSide
+}
+
+function setSideFeatures(side: number, game: Game, { outlook, threat, race }: Side, other: Side): void {
+  if (outlook.odds.changedSlots !== 0) setHandFeatures(side, outlook)
+  writePlayerFeatures(game, outlook)
+  writeActiveFeatures(outlook, other.outlook)
+  writeReserveFeatures(outlook)
+  writeBenchFeatures(outlook, other.outlook)
+  writeTeamFeatures(game, outlook, other.outlook)
+  writeThreatFeatures(threat, other.threat, other.outlook.active)
+  writeRaceFeatures(race)
+  setBoardFeatures(side)
+}
+
+/** The side whose hand the network holds as its own. */
+let previousOwnSide: Side | undefined
+
 /** Estimates a player's chance of winning at the moment when their turn has ended and the opponent's has begun. */
 export class Evaluator {
   /** Indexed by `CardIndex`. */
   readonly profiles: readonly DeckCardProfile[]
-  readonly network: Network
-  private readonly ownInputs: FeatureInputs
-  private readonly opponentInputs: FeatureInputs
-  private readonly turnInputs: FeatureInputs
-  private previousPlayer = NONE
-  private readonly sides: readonly SideOutlook[]
-  private readonly threats = [new Threat(), new Threat()]
-  private readonly race: Race
+  private readonly weights: CompiledWeights
+  private readonly sides: readonly Side[]
 
   constructor(table: CardTable, weights: CompiledWeights) {
     this.profiles = listTableProfiles(table)
-    this.network = new Network(weights)
-    this.ownInputs = new FeatureInputs(this.network, 0)
-    this.opponentInputs = new FeatureInputs(this.network, SIDE_FEATURE_COUNT)
-    this.turnInputs = new FeatureInputs(this.network, 2 * SIDE_FEATURE_COUNT)
-    this.sides = table.decks.map((deck, player) => new SideOutlook(player, deck, this.profiles))
-    this.race = new Race(this.sides)
+    this.weights = weights
+    this.sides = table.decks.map((deck, player) => {
+      const outlook = new SideOutlook(player, deck, this.profiles)
+      return { outlook, threat: new Threat(), race: new RaceSide(outlook) }
+    })
   }
 
   /**
@@ -59,7 +74,7 @@ export class Evaluator {
       return game.outcome === player ? WIN : 0
     }
     this.writeFeatures(game, player)
-    const logit = (this.network.computeLogit() + logitBonus) / WEIGHT_SCALE
+    const logit = (computeLogit(this.weights) + logitBonus) / WEIGHT_SCALE
     return (1 + (WIN - 2) / (1 + Math.exp(-logit))) | 0
   }
 
@@ -74,37 +89,26 @@ export class Evaluator {
 
   /** In the latest evaluated position: the chance that the Active Pokémon of `player` is Knocked Out next. */
   getKnockOutRisk(player: number): number {
-    return this.threats[player ^ 1]!.knockOutChance
+    return this.sides[player ^ 1]!.threat.knockOutChance
   }
 
   private writeFeatures(game: Game, player: number): void {
     const own = this.sides[player]!
     const opponent = this.sides[player ^ 1]!
-    opponent.update(game)
+    opponent.outlook.update(game)
     // The player attacks one turn later, when other lasting effects and evolution rules apply.
     game.turn++
-    own.update(game)
-    this.threats[player]!.update(game, own, opponent)
+    own.outlook.update(game)
+    own.threat.update(game, own.outlook, opponent.outlook)
     game.turn--
-    this.threats[player ^ 1]!.update(game, opponent, own)
-    this.race.run(game, this.threats[player ^ 1]!)
+    opponent.threat.update(game, opponent.outlook, own.outlook)
+    runRace(game, opponent.race, own.race, opponent.threat.bestDamage)
 
-    if (own.odds.hasChanged || player !== this.previousPlayer) writeHandFeatures(this.ownInputs, own)
-    if (opponent.odds.hasChanged || player !== this.previousPlayer) writeHandFeatures(this.opponentInputs, opponent)
-    this.previousPlayer = player
-    this.writeSideFeatures(this.ownInputs, game, own, opponent)
-    this.writeSideFeatures(this.opponentInputs, game, opponent, own)
-    this.turnInputs.set(0, Math.max(0, LAST_EARLY_TURN - game.turn))
-    this.turnInputs.set(1, Math.max(0, game.turn - FIRST_LATE_TURN))
-  }
-
-  private writeSideFeatures(features: FeatureInputs, game: Game, side: SideOutlook, other: SideOutlook): void {
-    writePlayerFeatures(features, game, side)
-    writeActiveFeatures(features, game, side)
-    writeReserveFeatures(features, side)
-    writeBenchFeatures(features, game, side)
-    writeTeamFeatures(features, game, side, other)
-    writeThreatFeatures(features, this.threats[side.player]!, this.threats[other.player]!, other.active)
-    writeRaceFeatures(features, this.race, side.player)
+    if (own !== previousOwnSide) own.outlook.odds.changedSlots = opponent.outlook.odds.changedSlots = ALL_SLOTS
+    previousOwnSide = own
+    setSideFeatures(0, game, own, opponent)
+    setSideFeatures(1, game, opponent, own)
+    setFeature(2 * SIDE_FEATURE_COUNT, Math.max(0, LAST_EARLY_TURN - game.turn))
+    setFeature(2 * SIDE_FEATURE_COUNT + 1, Math.max(0, game.turn - FIRST_LATE_TURN))
   }
 }

@@ -5,10 +5,6 @@ const BOARD_FEATURES = [
   'hasTwoPoints',
   'hasEmptyBench',
   'benchCount',
-  'handSize',
-  'deckSize',
-  'attackersInHand',
-  'unplayedPower',
   'discardedEnergy',
   'ownsStadium',
   'itemLock',
@@ -79,13 +75,17 @@ const BOARD_FEATURES = [
   'raceWin',
 ] as const
 
-/** The offset of each feature among those of one player. The counts of `HAND_GROUPS` follow them. */
-export const Feature = Object.fromEntries(BOARD_FEATURES.map((name, offset) => [name, offset])) as Readonly<
-  Record<(typeof BOARD_FEATURES)[number], number>
->
-export const HAND_FEATURE_OFFSET = BOARD_FEATURES.length
+export const BOARD_FEATURE_COUNT = BOARD_FEATURES.length
 
-const SIDE_FEATURES = [...BOARD_FEATURES, ...HAND_GROUPS.map((group) => `handOf${group}`)]
+const NAMED_FEATURES = [...BOARD_FEATURES, 'handSize', 'deckSize', 'attackersInHand', 'unplayedPower'] as const
+
+/** The offset of each feature among those of one player. The counts of `HAND_GROUPS` follow them. */
+export const Feature = Object.fromEntries(NAMED_FEATURES.map((name, offset) => [name, offset])) as Readonly<
+  Record<(typeof NAMED_FEATURES)[number], number>
+>
+export const HAND_GROUP_OFFSET = NAMED_FEATURES.length
+
+const SIDE_FEATURES = [...NAMED_FEATURES, ...HAND_GROUPS.map((group) => `handOf${group}`)]
 export const SIDE_FEATURE_COUNT = SIDE_FEATURES.length
 
 /** `own` is the player whose turn has just ended. */

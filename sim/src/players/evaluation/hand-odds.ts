@@ -1,6 +1,10 @@
+import { DECK_SIZE } from '@deck/domain/decks'
 import { countBits } from '../../engine/bits.ts'
-import { SLOTS_PER_PLAYER, Stat } from '../../engine/indices.ts'
+import { SLOTS_PER_PLAYER, Stat, StatGroup } from '../../engine/indices.ts'
+import type { PokemonIndex } from '../../engine/observer.ts'
 import { hasStat } from '../../engine/rules/passives.ts'
+import { isFirstTurn } from '../../engine/rules/turns.ts'
+import { ALL_DECK_SLOTS } from '../../engine/state/card-table.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role } from '../profiles/card-profile.ts'
 
@@ -24,6 +28,19 @@ for (let poolSize = 1; poolSize < SLOTS_PER_PLAYER; poolSize++) {
   }
 }
 
+export const ALL_SLOTS = ~0
+
+/** The kinds of card that a player may be unable to play next turn. */
+export const Lock = { Items: 1, Supporters: 2, Evolutions: 4 } as const
+
+function findTrainerLocks(game: Game, active: PokemonIndex): number {
+  if (hasStat(game, active, Stat.cannotPlayTrainers)) return Lock.Items | Lock.Supporters
+  return (
+    (hasStat(game, active, Stat.cannotPlayItems) ? Lock.Items : 0) |
+    (hasStat(game, active, Stat.cannotPlaySupporters) ? Lock.Supporters : 0)
+  )
+}
+
 /** What one player may hold. It reads the revealed part of the hand, and treats the rest and the deck as one pool. */
 export class HandOdds {
   readonly groupSlots: Int32Array
@@ -33,10 +50,12 @@ export class HandOdds {
   unknownCount = 0
   /** The cards of the pool that the player has seen by their next attack. */
   drawCount = 0
-  /** Whether the latest update changed the expected hand. */
-  hasChanged = true
-  canPlayItems = true
-  canPlaySupporters = true
+  /** The slots whose chance of being in the hand the latest update may have changed. */
+  changedSlots = 0
+  /** Together they determine `getChance` and `isLocked`. The low bits are `knownSlots` and `poolSlots`. */
+  handKey = 0
+  poolKey = 0
+  private locks = 0
 
   constructor(groupSlots: Int32Array) {
     this.groupSlots = groupSlots
@@ -47,19 +66,25 @@ export class HandOdds {
     const knownSlots = hand & game.getRevealedHand(player)
     const poolSlots = game.getDeck(player) | (hand ^ knownSlots)
     const unknownCount = countBits(hand ^ knownSlots)
-    this.hasChanged =
-      knownSlots !== this.knownSlots || poolSlots !== this.poolSlots || unknownCount !== this.unknownCount
+    const movedSlots = (knownSlots ^ this.knownSlots) | (poolSlots ^ this.poolSlots)
+    const hasNewOdds = unknownCount !== this.unknownCount || (unknownCount > 0 && movedSlots !== 0)
+    this.changedSlots = hasNewOdds ? ALL_SLOTS : movedSlots
     this.knownSlots = knownSlots
     this.poolSlots = poolSlots
     this.unknownCount = unknownCount
-    if (this.hasChanged) this.poolSize = countBits(poolSlots)
+    if (movedSlots !== 0) this.poolSize = countBits(poolSlots)
     const active = game.getActive(player)
-    const canPlayTrainers = !hasStat(game, active, Stat.cannotPlayTrainers)
-    this.canPlayItems = canPlayTrainers && !hasStat(game, active, Stat.cannotPlayItems)
-    this.canPlaySupporters = canPlayTrainers && !hasStat(game, active, Stat.cannotPlaySupporters)
+    const trainerLocks = game.mayHaveStatIn(active, StatGroup.TrainerLock) ? findTrainerLocks(game, active) : 0
+    this.locks = trainerLocks | (isFirstTurn(game) ? Lock.Evolutions : 0)
     // The cards that a player has kept are less often the ones that they need.
     const drawCount = player === game.turnPlayer ? (3 * this.unknownCount + 5) >> 2 : this.unknownCount + 1
     this.drawCount = drawCount + ((this.knownSlots & this.groupSlots[Role.Draw]!) === 0 ? 0 : 2)
+    this.handKey = (knownSlots & ALL_DECK_SLOTS) | (((this.drawCount << 3) | this.locks) << DECK_SIZE)
+    this.poolKey = (poolSlots & ALL_DECK_SLOTS) | (this.poolSize << DECK_SIZE)
+  }
+
+  isLocked(lock: number): boolean {
+    return (this.locks & lock) !== 0
   }
 
   /** The chance of holding one of `slots` when attacking, `laterTurnCount` turns after the next. */
@@ -72,7 +97,7 @@ export class HandOdds {
 
   /** The chance of a playable Trainer with `role`. Most Trainers that change an attack are Supporters. */
   getRoleChance(role: number): number {
-    return this.canPlaySupporters ? this.getChance(this.groupSlots[role]!, 0) : 0
+    return this.isLocked(Lock.Supporters) ? 0 : this.getChance(this.groupSlots[role]!, 0)
   }
 
   /** The expected number of `slots` in the hand, in eighths. */

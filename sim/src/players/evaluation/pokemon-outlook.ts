@@ -1,16 +1,13 @@
-import { DECK_SIZE } from '@deck/domain/decks'
-import { countBits, getLowestBit } from '../../engine/bits.ts'
-import type { CompiledCard } from '../../engine/compiled-card.ts'
 import { createContext } from '../../engine/context.ts'
-import { NONE, Stat } from '../../engine/indices.ts'
+import { NONE, POKEMON_COUNT } from '../../engine/indices.ts'
 import type { PokemonIndex } from '../../engine/observer.ts'
+import { WEAKNESS_BONUS } from '../../engine/rules/damage.ts'
 import { countMissingEnergy } from '../../engine/rules/energy.ts'
-import { getMaxHp } from '../../engine/rules/pokemon-stats.ts'
-import { isFirstTurn } from '../../engine/rules/turns.ts'
 import type { Game } from '../../engine/state/game.ts'
 import type { AttackProfile } from '../profiles/card-profile.ts'
 import { FULL_RATE, type AttackGoal, type DeckCardProfile, type EvolutionPath } from '../profiles/deck-profile.ts'
-import { CERTAIN, scaleByChance, type HandOdds } from './hand-odds.ts'
+import { getExtraChance, getNextTurnCount, getPerTurnCount, getZoneType, type EnergySupply } from './energy-supply.ts'
+import { CERTAIN, Lock, scaleByChance, type HandOdds } from './hand-odds.ts'
 
 /** The most turns of Energy that an outlook covers. */
 export const HORIZON = 4
@@ -20,40 +17,56 @@ const MAX_USEFUL_DAMAGE = 250
 /** The share of an attack's power that counts, indexed by the Energy that it lacks. */
 const READINESS = Int32Array.of(64, 49, 37, 27, 19, 13, 8)
 
-/** The Energy that effects can attach to one Pokémon. */
-export interface EnergySupply {
-  /** The type that the Energy Zone gives next. */
-  zoneType: number
-  perTurn: number
-  /** Before the next attack. */
-  nextTurn: number
-  /** The chance of one more before the next attack, from a card that is not yet in play or at hand. */
-  extraChance: number
+/** Damage that depends on the board is estimated with the Energy that `pokemon` will have by then. */
+export function estimateDamage(
+  game: Game,
+  pokemon: PokemonIndex,
+  attack: AttackProfile,
+  missingCount: number,
+  supply: EnergySupply,
+): number {
+  if (attack.getDamage === null) return attack.damage
+  const addedCount = Math.max(1 + getNextTurnCount(supply), missingCount)
+  game.addEnergy(pokemon, getZoneType(supply), addedCount)
+  const damage = attack.getDamage(game, createContext(game.getTopCardIndex(pokemon), pokemon, pokemon))
+  game.addEnergy(pokemon, getZoneType(supply), -addedCount)
+  return Math.min(Math.max(damage | 0, 0), MAX_USEFUL_DAMAGE)
 }
 
-/** Returns an integer that determines which costs `pokemon` can pay, or `NONE` if no small one does. */
-function getEnergyKey(game: Game, pokemon: PokemonIndex): number {
-  if (game.mayHaveStat(pokemon, Stat.attackCost) || game.mayHaveStat(pokemon, Stat.doubleEnergy)) return NONE
-  const types = game.getEnergyTypeMask(pokemon)
-  const key = types | (game.getEnergyTotal(pokemon) << 12)
-  if ((types & (types - 1)) === 0) return key
-  return countBits(types) === 2 ? key | (game.getEnergy(pokemon, getLowestBit(types)) << 20) : NONE
-}
+/** By the printed types, without modifiers. */
+export const getWeaknessBonus = (attacker: PokemonOutlook, defender: PokemonOutlook): number =>
+  (defender.weaknessMask & attacker.typeMask) === 0 ? 0 : WEAKNESS_BONUS
 
 /** What one Pokémon in play can do over its next turns. The instance is reused between evaluations. */
 export class PokemonOutlook {
   readonly pokemon: PokemonIndex
-  card: CompiledCard
+
+  // `SideOutlook` and `RaceSide` set these in every evaluation.
+  /** The Pokémon of a side form a linked list: the Active Pokémon, the Bench, and then `NO_OUTLOOK`. */
+  next: PokemonOutlook = this
   hp = 0
   maxHp = 0
+  raceHp = 0
+  raceEnergyTurns = 0
+
+  // `compute` sets the rest. These are copied from its top card.
+  printedHp = 0
   points = 0
+  stage = 0
+  typeMask = 0
+  weaknessMask = 0
+
   energy = 0
   usefulEnergy = 0
+  /** The Energy that it lacks for its printed Retreat Cost. */
+  retreatShortfall = 0
   /** The expected damage of its best attack, indexed by the turns for which it gets the Zone's Energy. */
   readonly damageByTurns = new Int32Array(HORIZON + 1)
   /** The power of the best attack that it is working towards, discounted by the Energy and cards that it lacks. */
   potential = 0
-  /** The Energy that this attack lacks. */
+  /** Orders Pokémon by potential, and by lower index among equals. Always positive. */
+  reserveRank = 0
+  /** The Energy that the attack behind `potential` lacks. */
   missingEnergy = 0
   /** The best attack that its top card can use in its owner's next turn. */
   nextAttack: AttackProfile | null = null
@@ -67,42 +80,20 @@ export class PokemonOutlook {
   expectedHpGain = 0
   expectedSupport = 0
 
-  /** Everything that the attack and evolution fields were computed from, so that they are kept until it changes. */
-  private pokemonKey = NONE
-  private energyKey = NONE
-  private handKey = NONE
-  private poolKey = NONE
-
-  /** `placeholder` is the value of `card` until the first update. */
-  constructor(pokemon: PokemonIndex, placeholder: CompiledCard) {
+  constructor(pokemon: PokemonIndex) {
     this.pokemon = pokemon
-    this.card = placeholder
   }
 
-  update(game: Game, profile: DeckCardProfile, odds: HandOdds, supply: EnergySupply): void {
-    const { pokemon } = this
-    this.maxHp = getMaxHp(game, pokemon)
-    this.hp = this.maxHp - game.getDamage(pokemon)
-    this.energy = game.getEnergyTotal(pokemon)
-    const supplyKey = supply.zoneType | (supply.perTurn << 4) | (supply.nextTurn << 9) | (supply.extraChance << 14)
-    const ruleKey = (isFirstTurn(game) ? 1 : 0) | (odds.canPlayItems ? 2 : 0)
-    const pokemonKey = game.getTopCardIndex(pokemon) | (ruleKey << 6) | (supplyKey << 8)
-    const energyKey = profile.hasVariableDamage ? NONE : getEnergyKey(game, pokemon)
-    const handKey = profile.lineSlots && (odds.knownSlots & profile.lineSlots) | (odds.drawCount << DECK_SIZE)
-    const poolKey = profile.lineSlots && (odds.poolSlots & profile.lineSlots) | (odds.poolSize << DECK_SIZE)
-    const hasSameCards = pokemonKey === this.pokemonKey && handKey === this.handKey && poolKey === this.poolKey
-    if (hasSameCards && energyKey === this.energyKey && energyKey !== NONE) return
-    this.pokemonKey = pokemonKey
-    this.energyKey = energyKey
-    this.handKey = handKey
-    this.poolKey = poolKey
-    this.updateAttacks(game, profile, odds, supply)
-  }
-
-  private updateAttacks(game: Game, profile: DeckCardProfile, odds: HandOdds, supply: EnergySupply): void {
-    this.card = game.getTopCard(this.pokemon)
-    this.points = this.card.points
+  compute(game: Game, profile: DeckCardProfile, odds: HandOdds, supply: EnergySupply): void {
+    const card = game.getTopCard(this.pokemon)
+    this.printedHp = card.hp
+    this.points = card.points
+    this.stage = card.stage
+    this.typeMask = card.typeMask
+    this.weaknessMask = card.weaknessMask
+    this.energy = game.getEnergyTotal(this.pokemon)
     this.usefulEnergy = Math.min(this.energy, profile.energyNeed)
+    this.retreatShortfall = Math.max(0, card.retreatCost - this.energy)
     for (let turnCount = 0; turnCount <= HORIZON; turnCount++) this.damageByTurns[turnCount] = 0
     this.potential = this.missingEnergy = this.nextDamage = this.uncertainDamage = this.uncertainChance = 0
     this.evolutionChance = this.expectedHpGain = this.expectedSupport = 0
@@ -113,6 +104,7 @@ export class PokemonOutlook {
     for (let index = 0; index < evolutions.length; index++) {
       this.addEvolution(game, evolutions[index]!, profile.evolvesItself, odds, supply)
     }
+    this.reserveRank = (this.potential + 1) * POKEMON_COUNT - this.pokemon
   }
 
   private addOwnGoal(game: Game, goal: AttackGoal, supply: EnergySupply): void {
@@ -120,7 +112,7 @@ export class PokemonOutlook {
     const missingCount = countMissingEnergy(game, this.pokemon, attack.cost)
     const firstTurn = this.countTurnsToPay(game, goal, missingCount, supply)
     if (firstTurn === NONE) return
-    const damage = this.estimateDamage(game, attack, missingCount, supply)
+    const damage = estimateDamage(game, this.pokemon, attack, missingCount, supply)
     for (let turnCount = firstTurn; turnCount <= HORIZON; turnCount++) {
       this.damageByTurns[turnCount] = Math.max(this.damageByTurns[turnCount]!, damage + attack.effectDamage)
     }
@@ -129,21 +121,21 @@ export class PokemonOutlook {
       this.nextAttack = attack
       this.nextDamage = damage
     }
-    if (firstTurn > 1 && missingCount <= supply.nextTurn + 2)
-      this.addUncertainAttack(attack, damage, supply.extraChance)
+    if (firstTurn > 1 && missingCount <= getNextTurnCount(supply) + 2)
+      this.addUncertainAttack(attack, damage, getExtraChance(supply))
   }
 
   private addEvolution(game: Game, path: EvolutionPath, evolvesItself: boolean, odds: HandOdds, supply: EnergySupply) {
-    let nextChance = isFirstTurn(game) ? 0 : odds.getChance(path.slots, 0)
+    let nextChance = odds.isLocked(Lock.Evolutions) ? 0 : odds.getChance(path.slots, 0)
     let laterChance = odds.getChance(path.slots, evolvesItself ? 3 : 1)
     if ((path.skipSlots | path.middleSlots) !== 0) {
-      nextChance = odds.canPlayItems ? scaleByChance(nextChance, odds.getChance(path.skipSlots, 0)) : 0
+      nextChance = odds.isLocked(Lock.Items) ? 0 : scaleByChance(nextChance, odds.getChance(path.skipSlots, 0))
       laterChance = scaleByChance(laterChance, odds.getChance(path.skipSlots | path.middleSlots, 1))
     }
     if (laterChance === 0) return
     // An Evolution in the hand is still worth less than the same card in play.
     const meanChance = (nextChance + 6 * laterChance) >> 3
-    const hpGain = path.card.hp - game.getTopCard(this.pokemon).hp
+    const hpGain = path.card.hp - this.printedHp
     this.evolutionChance = Math.max(this.evolutionChance, nextChance)
     this.expectedHpGain = Math.max(this.expectedHpGain, scaleByChance(hpGain, meanChance))
     this.expectedSupport = Math.max(this.expectedSupport, scaleByChance(path.supportWorth, meanChance))
@@ -154,15 +146,15 @@ export class PokemonOutlook {
       const missingCount = countMissingEnergy(game, this.pokemon, attack.cost)
       const firstTurn = this.countTurnsToPay(game, goal, missingCount, supply)
       if (firstTurn === NONE) continue
-      const damage = this.estimateDamage(game, attack, missingCount, supply)
+      const damage = estimateDamage(game, this.pokemon, attack, missingCount, supply)
       for (let turnCount = firstTurn; turnCount <= HORIZON; turnCount++) {
         const gain = damage + attack.effectDamage - this.damageByTurns[turnCount]!
         if (gain > 0) this.damageByTurns[turnCount]! += scaleByChance(gain, turnCount <= 1 ? nextChance : laterChance)
       }
       this.raisePotential(damage + attack.effectWorth, missingCount, meanChance)
       if (firstTurn <= 1) this.addUncertainAttack(attack, damage, nextChance)
-      else if (missingCount <= supply.nextTurn + 2)
-        this.addUncertainAttack(attack, damage, scaleByChance(nextChance, supply.extraChance))
+      else if (missingCount <= getNextTurnCount(supply) + 2)
+        this.addUncertainAttack(attack, damage, scaleByChance(nextChance, getExtraChance(supply)))
     }
   }
 
@@ -184,10 +176,12 @@ export class PokemonOutlook {
   /** Returns `NONE` when nothing in play produces the Energy. */
   private countTurnsToPay(game: Game, goal: AttackGoal, missingCount: number, supply: EnergySupply): number {
     if (missingCount === 0) return 0
-    const zoneHelps = goal.zoneRate === FULL_RATE || this.isZoneEnergyUseful(game, goal, missingCount, supply.zoneType)
-    const laterCount = missingCount - supply.nextTurn - (zoneHelps ? 1 : 0)
+    const zoneHelps =
+      goal.zoneRate === FULL_RATE || this.isZoneEnergyUseful(game, goal, missingCount, getZoneType(supply))
+    const laterCount = missingCount - getNextTurnCount(supply) - (zoneHelps ? 1 : 0)
     if (laterCount <= 0) return 1
-    const rate = (goal.zoneRate === 0 && zoneHelps ? FULL_RATE >> 1 : goal.zoneRate) + FULL_RATE * supply.perTurn
+    const rate =
+      (goal.zoneRate === 0 && zoneHelps ? FULL_RATE >> 1 : goal.zoneRate) + FULL_RATE * getPerTurnCount(supply)
     return rate === 0 ? NONE : 1 + (((FULL_RATE * laterCount + rate - 1) / rate) | 0)
   }
 
@@ -196,21 +190,5 @@ export class PokemonOutlook {
     const isUseful = countMissingEnergy(game, this.pokemon, attack.cost) < missingCount
     game.addEnergy(this.pokemon, zoneType, -1)
     return isUseful
-  }
-
-  /** Damage that depends on the board is estimated with the Energy that the Pokémon will have by then. */
-  private estimateDamage(
-    game: Game,
-    attack: AttackProfile,
-    missingCount: number,
-    { zoneType, nextTurn }: EnergySupply,
-  ): number {
-    if (attack.getDamage === null) return attack.damage
-    const { pokemon } = this
-    const addedCount = Math.max(1 + nextTurn, missingCount)
-    game.addEnergy(pokemon, zoneType, addedCount)
-    const damage = attack.getDamage(game, createContext(game.getTopCardIndex(pokemon), pokemon, pokemon))
-    game.addEnergy(pokemon, zoneType, -addedCount)
-    return Math.min(Math.max(damage | 0, 0), MAX_USEFUL_DAMAGE)
   }
 }

@@ -1,143 +1,121 @@
-import { getLowestBit } from '../../engine/bits.ts'
-import { NONE, POKEMON_COUNT, Stat } from '../../engine/indices.ts'
-import type { PokemonIndex } from '../../engine/observer.ts'
+import { hasBit } from '../../engine/bits.ts'
+import { NONE, Stat, StatGroup } from '../../engine/indices.ts'
+import { WEAKNESS_BONUS } from '../../engine/rules/damage.ts'
 import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
 import { hasStat } from '../../engine/rules/passives.ts'
 import type { Game } from '../../engine/state/game.ts'
-import { HORIZON } from './pokemon-outlook.ts'
+import { NO_OUTLOOK } from './outlook-cache.ts'
+import { getWeaknessBonus, HORIZON, type PokemonOutlook } from './pokemon-outlook.ts'
 import type { SideOutlook } from './side-outlook.ts'
-import type { Threat } from './threat.ts'
 
 const RACE_TURN_COUNT = 8
-const WEAKNESS_BONUS = 20
 
-/** One player's Pokémon during a race. */
-class RaceSide {
+function getDamage(pokemon: PokemonOutlook, extraTurnCount: number): number {
+  return pokemon.damageByTurns[Math.min(HORIZON, pokemon.raceEnergyTurns + extraTurnCount)]!
+}
+
+function isBlocked(game: Game, { pokemon: attacker }: PokemonOutlook, { pokemon: defender }: PokemonOutlook): boolean {
+  return game.mayHaveStatIn(defender, StatGroup.Defence) && hasStat(game, defender, Stat.damagePrevented, attacker)
+}
+
+/** One player's Pokémon during a race, and that player's result. */
+export class RaceSide {
   readonly outlook: SideOutlook
-  active: PokemonIndex = NONE
-  reserve: PokemonIndex = NONE
-  benchMask = 0
+  active = NO_OUTLOOK
+  reserve = NO_OUTLOOK
   points = 0
-  canRetreat = false
   /** The points that it took, each weighted by the turns that were left. */
   score = 0
+  /** The turns that were left when it won, or `NONE`. */
+  spareTurnCount = NONE
+  private benchMask = 0
+  private retreatCount = 0
 
   constructor(outlook: SideOutlook) {
     this.outlook = outlook
   }
 
-  findReserve(): PokemonIndex {
-    let reserve = NONE
-    let bestPotential = -1
-    for (let rest = this.benchMask; rest !== 0; rest &= rest - 1) {
-      const { pokemon, potential } = this.outlook.getOutlook(getLowestBit(rest))
-      if (potential <= bestPotential) continue
-      reserve = pokemon
-      bestPotential = potential
+  reset(game: Game): void {
+    const { outlook } = this
+    this.active = outlook.active
+    this.reserve = outlook.reserve
+    this.benchMask = game.getBenchMask(outlook.player)
+    this.points = outlook.points
+    this.retreatCount = outlook.retreatCost <= outlook.active.energy || outlook.supportSwitches > 0 ? 1 : 0
+    this.score = 0
+    this.spareTurnCount = NONE
+    for (let pokemon = outlook.active; pokemon !== NO_OUTLOOK; pokemon = pokemon.next) {
+      pokemon.raceHp = pokemon.hp + pokemon.expectedHpGain
+      pokemon.raceEnergyTurns = 0
     }
-    return reserve
   }
 
   promoteReserve(): void {
     this.active = this.reserve
-    this.benchMask &= ~(1 << this.reserve)
-    this.reserve = this.findReserve()
-    this.canRetreat = false
+    this.benchMask &= ~(1 << this.reserve.pokemon)
+    this.retreatCount = 0
+    let reserve = NO_OUTLOOK
+    for (let other = this.outlook.active; other !== NO_OUTLOOK; other = other.next) {
+      if (hasBit(this.benchMask, other.pokemon) && other.reserveRank > reserve.reserveRank) reserve = other
+    }
+    this.reserve = reserve
+  }
+
+  /** Retreats to a stronger attacker, attaches the turn's Energy, and returns the damage before Weakness. */
+  prepareAttack(defenderHp: number): number {
+    let damage = getDamage(this.active, 1)
+    if (this.retreatCount > 0 && damage < defenderHp) {
+      const reserveDamage = getDamage(this.reserve, 1)
+      if (reserveDamage > damage + WEAKNESS_BONUS) {
+        this.benchMask |= 1 << this.active.pokemon
+        this.promoteReserve()
+        damage = reserveDamage
+      }
+    }
+    const { active, reserve } = this
+    const needsEnergy =
+      reserve === NO_OUTLOOK ||
+      damage > getDamage(active, 0) ||
+      (getDamage(active, 3) > damage && getDamage(active, 3) >= getDamage(reserve, 3))
+    if (needsEnergy) active.raceEnergyTurns++
+    else reserve.raceEnergyTurns++
+    return damage
   }
 }
 
 /**
  * Plays the next turns roughly and with no cards: each side attaches one Energy a turn, attacks for its expected
- * damage, and replaces a Knocked Out Pokémon with its best reserve.
+ * damage, and replaces a Knocked Out Pokémon with its best reserve. `firstSide` starts, with an attack for `firstDamage`.
  */
-export class Race {
-  /** The player who won, or `NONE`, and the turns that were left. */
-  winner = NONE
-  spareTurnCount = 0
-  private readonly sides: readonly RaceSide[]
-  private readonly hp = new Int32Array(POKEMON_COUNT)
-  private readonly energyTurns = new Int32Array(POKEMON_COUNT)
+export function runRace(game: Game, firstSide: RaceSide, secondSide: RaceSide, firstDamage: number): void {
+  let attackers = firstSide
+  let defenders = secondSide
+  attackers.reset(game)
+  defenders.reset(game)
+  // The first attack comes before the defender can evolve.
+  defenders.active.raceHp = defenders.active.hp
+  for (let turnsLeft = RACE_TURN_COUNT; turnsLeft > 0; turnsLeft--) {
+    const defender = defenders.active
+    let damage = attackers.prepareAttack(defender.raceHp)
+    if (turnsLeft === RACE_TURN_COUNT) damage = firstDamage + defenders.outlook.conditionDamage
+    else if (damage === 0 || isBlocked(game, attackers.active, defender)) damage = 0
+    else damage += getWeaknessBonus(attackers.active, defender)
 
-  constructor(outlooks: readonly SideOutlook[]) {
-    this.sides = outlooks.map((outlook) => new RaceSide(outlook))
-  }
-
-  getScore(player: number): number {
-    return this.sides[player]!.score
-  }
-
-  /** `firstThreat` is that of the player on turn, and replaces the rough damage of the first attack. */
-  run(game: Game, firstThreat: Threat): void {
-    let attackers = this.sides[game.turnPlayer]!
-    let defenders = this.sides[game.turnPlayer ^ 1]!
-    this.resetSide(game, attackers)
-    this.resetSide(game, defenders)
-    // The first attack comes before the defender can evolve.
-    const delayedHp = defenders.outlook.active.expectedHpGain
-    const firstDefender = defenders.active
-    this.hp[firstDefender]! -= delayedHp
-    this.winner = NONE
-    for (let turnsLeft = RACE_TURN_COUNT; turnsLeft > 0; turnsLeft--) {
-      const roughDamage = this.prepareAttack(game, attackers, defenders.active)
-      const isFirstTurn = turnsLeft === RACE_TURN_COUNT
-      const damage = isFirstTurn ? firstThreat.bestDamage + defenders.outlook.conditionDamage : roughDamage
-      if ((this.hp[defenders.active]! -= damage + attackers.outlook.supportDamage) <= 0) {
-        const { points } = defenders.outlook.getOutlook(defenders.active)
-        attackers.score += Math.min(points, POINTS_TO_WIN - attackers.points) * (turnsLeft + 2)
-        attackers.points += points
-        if (attackers.points >= POINTS_TO_WIN || defenders.reserve === NONE) {
-          this.winner = attackers.outlook.player
-          this.spareTurnCount = turnsLeft
-          return
-        }
-        defenders.promoteReserve()
-      } else this.hp[defenders.active]! += Math.min(damage, defenders.outlook.supportHealing)
-      if (isFirstTurn) this.hp[firstDefender]! += delayedHp
-      const nextAttackers = defenders
-      defenders = attackers
-      attackers = nextAttackers
-    }
-  }
-
-  private resetSide(game: Game, side: RaceSide): void {
-    const { outlook } = side
-    side.active = outlook.active.pokemon
-    side.reserve = outlook.reserve?.pokemon ?? NONE
-    side.benchMask = game.getBenchMask(outlook.player)
-    side.points = game.getPoints(outlook.player)
-    side.canRetreat = outlook.retreatCost <= outlook.active.energy || outlook.supportSwitches > 0
-    side.score = 0
-    for (let rest = game.getPokemonMask(outlook.player); rest !== 0; rest &= rest - 1) {
-      const { pokemon, hp, expectedHpGain } = outlook.getOutlook(getLowestBit(rest))
-      this.hp[pokemon] = hp + expectedHpGain
-      this.energyTurns[pokemon] = 0
-    }
-  }
-
-  private getDamage(side: RaceSide, pokemon: PokemonIndex, extraTurnCount: number): number {
-    const turnCount = Math.min(HORIZON, this.energyTurns[pokemon]! + extraTurnCount)
-    return side.outlook.getOutlook(pokemon).damageByTurns[turnCount]!
-  }
-
-  /** Retreats to a stronger attacker, attaches the turn's Energy, and returns the damage to `defender`. */
-  private prepareAttack(game: Game, side: RaceSide, defender: PokemonIndex): number {
-    let damage = this.getDamage(side, side.active, 1)
-    if (side.canRetreat && side.reserve !== NONE && damage < this.hp[defender]!) {
-      const reserveDamage = this.getDamage(side, side.reserve, 1)
-      if (reserveDamage > damage + WEAKNESS_BONUS) {
-        side.benchMask |= 1 << side.active
-        side.promoteReserve()
-        damage = reserveDamage
+    defender.raceHp -= damage + attackers.outlook.supportDamage
+    if (defender.raceHp > 0) {
+      defender.raceHp += Math.min(damage, defenders.outlook.supportHealing)
+      if (turnsLeft === RACE_TURN_COUNT) defender.raceHp += defender.expectedHpGain
+    } else {
+      attackers.score += Math.min(defender.points, POINTS_TO_WIN - attackers.points) * (turnsLeft + 2)
+      attackers.points += defender.points
+      if (attackers.points >= POINTS_TO_WIN || defenders.reserve === NO_OUTLOOK) {
+        attackers.spareTurnCount = turnsLeft
+        return
       }
+      defenders.promoteReserve()
     }
-    const { active, reserve } = side
-    const needsEnergy =
-      reserve === NONE ||
-      damage > this.getDamage(side, active, 0) ||
-      this.getDamage(side, active, 3) > Math.max(damage, this.getDamage(side, reserve, 3) - 1)
-    this.energyTurns[needsEnergy ? active : reserve]!++
-    if (damage === 0 || hasStat(game, defender, Stat.damagePrevented, active)) return 0
-    const isWeak = (game.getTopCard(defender).weaknessMask & game.getTopCard(active).typeMask) !== 0
-    return isWeak ? damage + WEAKNESS_BONUS : damage
+    const nextAttackers = defenders
+    defenders = attackers
+    attackers = nextAttackers
   }
 }

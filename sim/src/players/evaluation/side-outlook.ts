@@ -1,8 +1,9 @@
 import { getLowestBit } from '../../engine/bits.ts'
 import type { CompiledDeck } from '../../engine/compiled-card.ts'
 import { createContext } from '../../engine/context.ts'
-import { getCardBit, NONE, toCardIndex } from '../../engine/indices.ts'
+import { getCardBit, NONE, Stat, toCardIndex } from '../../engine/indices.ts'
 import type { CardIndex, PokemonIndex } from '../../engine/observer.ts'
+import { sumStat } from '../../engine/rules/passives.ts'
 import { getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
 import { BURN_DAMAGE, getPoisonDamage } from '../../engine/rules/special-conditions.ts'
 import { getDiscardHolder } from '../../engine/state/board-state.ts'
@@ -10,8 +11,9 @@ import { PokemonFlag } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role } from '../profiles/card-profile.ts'
 import { getDeckProfile, type DeckCardProfile, type DeckProfile } from '../profiles/deck-profile.ts'
+import { createEnergySupply, type EnergySupply } from './energy-supply.ts'
 import { HandOdds } from './hand-odds.ts'
-import { PokemonOutlook, type EnergySupply } from './pokemon-outlook.ts'
+import { getOutlook, NO_OUTLOOK } from './outlook-cache.ts'
 
 /** The outlooks of one player's Pokémon, and what their Abilities and Tools add. Reused between evaluations. */
 export class SideOutlook {
@@ -19,9 +21,11 @@ export class SideOutlook {
   readonly odds: HandOdds
   readonly profiles: readonly DeckCardProfile[]
   readonly deck: DeckProfile
-  active: PokemonOutlook
-  /** The Benched Pokémon with the highest potential. */
-  reserve: PokemonOutlook | null = null
+  /** The first of the linked list of its Pokémon. */
+  active = NO_OUTLOOK
+  /** The Benched Pokémon with the highest potential, or `NO_OUTLOOK`. */
+  reserve = NO_OUTLOOK
+  points = 0
   retreatCost = 0
   /** What the Active Pokémon takes at each Checkup. */
   conditionDamage = 0
@@ -44,20 +48,12 @@ export class SideOutlook {
   /** The cards that its Pokémon in play can evolve into. */
   evolutionSlots = 0
   private chargerMask = 0
-  private readonly outlooks: readonly PokemonOutlook[]
-  private readonly supply: EnergySupply = { zoneType: 0, perTurn: 0, nextTurn: 0, extraChance: 0 }
 
   constructor(player: number, deck: CompiledDeck, profiles: readonly DeckCardProfile[]) {
     this.player = player
     this.profiles = profiles
     this.deck = getDeckProfile(deck)
     this.odds = new HandOdds(this.deck.groupSlots)
-    this.outlooks = [0, 1, 2, 3].map((offset) => new PokemonOutlook(4 * player + offset, deck.cards[0]!))
-    this.active = this.outlooks[0]!
-  }
-
-  getOutlook(pokemon: PokemonIndex): PokemonOutlook {
-    return this.outlooks[pokemon & 3]!
   }
 
   update(game: Game): void {
@@ -65,22 +61,38 @@ export class SideOutlook {
     const active = game.getActive(player)
     this.odds.update(game, player)
     this.updateSupport(game, active)
-    this.active = this.getOutlook(active)
+    this.points = game.getPoints(player)
     this.retreatCost = getRetreatCost(game, active)
     this.conditionDamage =
       (game.hasAnyFlag(active, PokemonFlag.Poisoned) ? getPoisonDamage(game, active) : 0) +
       (game.hasAnyFlag(active, PokemonFlag.Burned) ? BURN_DAMAGE : 0)
+    this.updateOutlooks(game, active)
+  }
 
+  private updateOutlooks(game: Game, active: PokemonIndex): void {
+    const { player } = this
     const hasZoneEnergy = player === game.turnPlayer && game.zoneEnergy !== NONE
-    this.supply.zoneType = hasZoneEnergy ? game.zoneEnergy : game.getNextEnergy(player)
-    let reserve: PokemonOutlook | null = null
+    const zoneType = hasZoneEnergy ? game.zoneEnergy : game.getNextEnergy(player)
+    let bench = NO_OUTLOOK
+    let reserve = NO_OUTLOOK
     for (let rest = game.getPokemonMask(player); rest !== 0; rest &= rest - 1) {
       const pokemon = getLowestBit(rest)
-      const outlook = this.getOutlook(pokemon)
-      this.updateSupply(game, pokemon)
-      outlook.update(game, this.profiles[game.getTopCardIndex(pokemon)]!, this.odds, this.supply)
-      if (pokemon !== active && (reserve === null || outlook.potential > reserve.potential)) reserve = outlook
+      const profile = this.profiles[game.getTopCardIndex(pokemon)]!
+      const supply =
+        this.deck.chargerSlots === 0 && this.chargerMask === 0
+          ? createEnergySupply(zoneType, 0, 0, 0)
+          : this.findSupply(game, pokemon, profile, zoneType)
+      const outlook = getOutlook(game, pokemon, profile, this.odds, supply)
+      outlook.maxHp = outlook.printedHp + sumStat(game, pokemon, Stat.hp)
+      outlook.hp = outlook.maxHp - game.getDamage(pokemon)
+      if (pokemon === active) this.active = outlook
+      else {
+        outlook.next = bench
+        bench = outlook
+        if (outlook.reserveRank > reserve.reserveRank) reserve = outlook
+      }
     }
+    this.active.next = bench
     this.reserve = reserve
   }
 
@@ -124,15 +136,20 @@ export class SideOutlook {
     return true
   }
 
-  private updateSupply(game: Game, pokemon: PokemonIndex): void {
-    const { supply, odds } = this
-    supply.perTurn = supply.nextTurn = 0
-    const { chargerSlots } = this.profiles[game.getTopCardIndex(pokemon)]!
+  private findSupply(
+    game: Game,
+    pokemon: PokemonIndex,
+    { chargerSlots }: DeckCardProfile,
+    zoneType: number,
+  ): EnergySupply {
+    const { odds } = this
     const trainerGroups = odds.groupSlots[Role.EnergyMove]! | (odds.groupSlots[Role.Charge]! & ~odds.knownSlots)
     // Such a card often has a further condition.
-    supply.extraChance = (3 * odds.getChance(chargerSlots & (trainerGroups | this.evolutionSlots), 0)) >> 2
+    const extraChance = (3 * odds.getChance(chargerSlots & (trainerGroups | this.evolutionSlots), 0)) >> 2
     const trainerSlots = odds.knownSlots & odds.groupSlots[Role.Charge]!
-    if ((this.chargerMask | trainerSlots) === 0) return
+    if ((this.chargerMask | trainerSlots) === 0) return createEnergySupply(zoneType, 0, 0, extraChance)
+    let perTurnCount = 0
+    let nextTurnCount = 0
     const slotBit = getCardBit(game.getTopCardIndex(pokemon))
     const canRecycle = game.getEnergyTotal(getDiscardHolder(this.player)) > 0
     for (let rest = this.chargerMask; rest !== 0; rest &= rest - 1) {
@@ -140,14 +157,15 @@ export class SideOutlook {
       const { card, chargedSlots } = this.profiles[game.getTopCardIndex(charger)]!
       if ((chargedSlots & slotBit) === 0 || (card.chargesOnlySelf && charger !== pokemon)) continue
       if (card.recyclesEnergy && !canRecycle) continue
-      supply.perTurn += card.support!.charge
-      if (!card.endsTurn) supply.nextTurn += card.support!.charge
+      perTurnCount += card.support!.charge
+      if (!card.endsTurn) nextTurnCount += card.support!.charge
     }
     for (let rest = trainerSlots; rest !== 0; rest &= rest - 1) {
       const { card, chargedSlots } = this.profiles[toCardIndex(this.player, getLowestBit(rest))]!
       if ((chargedSlots & slotBit) === 0 || card.endsTurn || (card.recyclesEnergy && !canRecycle)) continue
-      supply.nextTurn++
+      nextTurnCount++
       break
     }
+    return createEnergySupply(zoneType, perTurnCount, nextTurnCount, extraChance)
   }
 }

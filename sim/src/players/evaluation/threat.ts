@@ -1,5 +1,4 @@
-import { getLowestBit } from '../../engine/bits.ts'
-import { Stat } from '../../engine/indices.ts'
+import { Stat, StatGroup } from '../../engine/indices.ts'
 import type { PokemonIndex } from '../../engine/observer.ts'
 import { applyWeakness } from '../../engine/rules/damage.ts'
 import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
@@ -8,7 +7,8 @@ import { IMMOBILE_CONDITIONS, PokemonFlag } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role, type AttackProfile } from '../profiles/card-profile.ts'
 import { CERTAIN, scaleByChance } from './hand-odds.ts'
-import type { PokemonOutlook } from './pokemon-outlook.ts'
+import { NO_OUTLOOK } from './outlook-cache.ts'
+import { getWeaknessBonus, type PokemonOutlook } from './pokemon-outlook.ts'
 import type { SideOutlook } from './side-outlook.ts'
 
 /** What a Trainer that raises damage typically adds. */
@@ -34,10 +34,26 @@ function getHitChance(game: Game, defender: PokemonIndex, attacker: PokemonIndex
 }
 
 function modifyDamage(game: Game, attacker: PokemonIndex, defender: PokemonIndex, nameId: number, damage: number) {
-  if (damage === 0 || hasStat(game, defender, Stat.damagePrevented, attacker)) return 0
+  if (hasStat(game, defender, Stat.damagePrevented, attacker)) return 0
   const boostedDamage = damage + sumStat(game, attacker, Stat.damageDealt, defender, nameId)
   const change = sumStat(game, defender, Stat.damageTaken, attacker)
   return Math.max(0, applyWeakness(game, attacker, defender, boostedDamage) + change)
+}
+
+/** The damage that `defender` takes from an `attack` for `damage`. */
+function getHitDamage(
+  game: Game,
+  attacker: PokemonOutlook,
+  defender: PokemonOutlook,
+  attack: AttackProfile,
+  damage: number,
+): number {
+  if (damage === 0) return 0
+  const mayBeModified =
+    game.mayHaveStatIn(attacker.pokemon, StatGroup.Offence) || game.mayHaveStatIn(defender.pokemon, StatGroup.Defence)
+  return mayBeModified
+    ? modifyDamage(game, attacker.pokemon, defender.pokemon, attack.nameId, damage)
+    : damage + getWeaknessBonus(attacker, defender)
 }
 
 /** `margin` is the expected damage less the HP that it must remove. */
@@ -68,9 +84,9 @@ export class Threat {
 
   update(game: Game, attackers: SideOutlook, defenders: SideOutlook): void {
     const { active, odds } = attackers
-    const defender = defenders.active.pokemon
+    const defender = defenders.active
     const checkupCount = attackers.player === game.turnPlayer ? 1 : 2
-    const remainingHp = defenders.active.hp - attackers.supportDamage - checkupCount * defenders.conditionDamage
+    const remainingHp = defender.hp - attackers.supportDamage - checkupCount * defenders.conditionDamage
     const boostChance = odds.getRoleChance(Role.Boost)
     this.attackChance = getAttackChance(game, attackers)
     this.switchChance = this.getSwitchChance(game, attackers)
@@ -79,18 +95,19 @@ export class Threat {
     this.bestDamage = this.activeDamage = this.hitDamage
     this.knockOutChance = this.activeKnockOutChance = this.hitKnockOutChance
     this.benchKnockOutChance = 0
-    for (let rest = game.getBenchMask(attackers.player); rest !== 0; rest &= rest - 1) {
-      this.estimateHit(game, attackers.getOutlook(getLowestBit(rest)), defender, remainingHp, CERTAIN, boostChance)
+    for (let attacker = active.next; attacker !== NO_OUTLOOK; attacker = attacker.next) {
+      if (attacker.nextAttack === null && attacker.uncertainAttack === null) continue
+      this.estimateHit(game, attacker, defender, remainingHp, CERTAIN, boostChance)
       this.bestDamage = Math.max(this.bestDamage, scaleByChance(this.hitDamage, this.switchChance))
       this.benchKnockOutChance = Math.max(this.benchKnockOutChance, this.hitKnockOutChance)
     }
     this.knockOutChance = Math.max(this.knockOutChance, scaleByChance(this.benchKnockOutChance, this.switchChance))
     if (remainingHp <= 0) this.knockOutChance = this.activeKnockOutChance = CERTAIN
 
-    const neededPoints = POINTS_TO_WIN - game.getPoints(attackers.player)
-    const isDecisive = defenders.active.points >= neededPoints || defenders.reserve === null
+    const neededPoints = POINTS_TO_WIN - attackers.points
+    const isDecisive = defender.points >= neededPoints || defenders.reserve === NO_OUTLOOK
     this.winChance = isDecisive ? this.knockOutChance : 0
-    this.addBenchTargets(game, attackers, defenders, neededPoints)
+    this.addBenchTargets(attackers, defenders, neededPoints)
   }
 
   private getSwitchChance(game: Game, side: SideOutlook): number {
@@ -110,23 +127,27 @@ export class Threat {
   private estimateHit(
     game: Game,
     attacker: PokemonOutlook,
-    defender: PokemonIndex,
+    defender: PokemonOutlook,
     remainingHp: number,
     attackChance: number,
     boostChance: number,
   ): void {
     const { pokemon, nextAttack, uncertainAttack } = attacker
     this.hitDamage = this.hitKnockOutChance = 0
-    if (nextAttack !== null && !hasStat(game, pokemon, Stat.cannotAttack, pokemon, nextAttack.nameId)) {
-      const damage = modifyDamage(game, pokemon, defender, nextAttack.nameId, attacker.nextDamage)
+    const mayBeLocked = game.mayHaveStatIn(pokemon, StatGroup.Offence)
+    if (
+      nextAttack !== null &&
+      !(mayBeLocked && hasStat(game, pokemon, Stat.cannotAttack, pokemon, nextAttack.nameId))
+    ) {
+      const damage = getHitDamage(game, attacker, defender, nextAttack, attacker.nextDamage)
       this.raiseHit(nextAttack, damage, remainingHp, attackChance, boostChance)
     }
     if (uncertainAttack !== null) {
-      const damage = modifyDamage(game, pokemon, defender, uncertainAttack.nameId, attacker.uncertainDamage)
+      const damage = getHitDamage(game, attacker, defender, uncertainAttack, attacker.uncertainDamage)
       this.raiseHit(uncertainAttack, damage, remainingHp, attacker.uncertainChance, boostChance)
     }
-    if (this.hitDamage === 0) return
-    const hitChance = getHitChance(game, defender, pokemon)
+    if (!game.mayHaveStatIn(defender.pokemon, StatGroup.Defence) || this.hitDamage === 0) return
+    const hitChance = getHitChance(game, defender.pokemon, pokemon)
     this.hitDamage = scaleByChance(this.hitDamage, hitChance)
     this.hitKnockOutChance = scaleByChance(this.hitKnockOutChance, hitChance)
   }
@@ -140,14 +161,14 @@ export class Threat {
     this.hitKnockOutChance += scaleByChance(Math.max(0, knockOutChance - this.hitKnockOutChance), chance)
   }
 
-  private addBenchTargets(game: Game, attackers: SideOutlook, defenders: SideOutlook, neededPoints: number): void {
-    const bench = game.getBenchMask(defenders.player)
-    const snipeDamage = attackers.supportBenchDamage + (attackers.active.nextAttack?.benchDamage ?? 0)
+  private addBenchTargets(attackers: SideOutlook, defenders: SideOutlook, neededPoints: number): void {
+    const { nextAttack } = attackers.active
+    const snipeDamage = attackers.supportBenchDamage + (nextAttack === null ? 0 : nextAttack.benchDamage)
     const gustDamage = this.bestDamage + attackers.supportDamage
-    let lowestPoints = bench === 0 ? 0 : POINTS_TO_WIN
+    let lowestPoints = defenders.reserve === NO_OUTLOOK ? 0 : POINTS_TO_WIN
     this.benchTargetPoints = 0
-    for (let rest = bench; rest !== 0; rest &= rest - 1) {
-      const { hp, maxHp, points } = defenders.getOutlook(getLowestBit(rest))
+    for (let target = defenders.active.next; target !== NO_OUTLOOK; target = target.next) {
+      const { hp, maxHp, points } = target
       lowestPoints = Math.min(lowestPoints, hp <= gustDamage ? points : 0)
       if (hp <= snipeDamage) this.addBenchTarget(points, CERTAIN, neededPoints)
       else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0 || attackers.deck.gustsUndamaged))

@@ -42,8 +42,8 @@ export interface DeckCardProfile {
   evolutionSlots: number
   /** The same, with the cards that lead to them. */
   lineSlots: number
-  /** Whether the damage of one of its own or its Evolutions' attacks depends on the state of the game. */
-  hasVariableDamage: boolean
+  /** Its own and its Evolutions' attacks whose damage depends on the state of the game. Null when there is none. */
+  variableAttacks: readonly AttackProfile[] | null
   /** The most Energy that it or its Evolutions can use. */
   energyNeed: number
   /** The Energy beyond which an attachment on the Bench is of no use. */
@@ -63,6 +63,9 @@ export interface DeckCardProfile {
 export interface DeckProfile {
   /** The slots of each of `HAND_GROUPS`. */
   groupSlots: Int32Array
+  groupsBySlot: Uint8Array
+  /** The cards whose Trainer text or Ability attaches or moves Energy. */
+  chargerSlots: number
   /** Whether a Trainer or an Ability takes Energy from the discard pile. */
   recyclesEnergy: boolean
   countsTools: boolean
@@ -87,6 +90,11 @@ function canCharge(source: CompiledCard, receiver: CompiledCard): boolean {
   const { types, stage, names, tag } = target
   const entries = Object.entries({ types, stage, names, tag }).filter(([, value]) => value !== undefined)
   return matchesCard(receiver.definition, Object.fromEntries(entries) as CardFilter)
+}
+
+function givesEnergy(card: CompiledCard): boolean {
+  const { traits } = getCardProfile(card)
+  return traits.charge > 0 || traits.energyMove > 0
 }
 
 function countGivenEnergy(source: CompiledCard, receiver: CompiledCard): number {
@@ -145,7 +153,7 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
   const goals = listGoals(card, deck)
   const evolutions = card.kind <= CardKind.Fossil ? listEvolutions(card, deck) : []
   const allGoals = [...goals, ...evolutions.flatMap((evolution) => evolution.goals)]
-  const hasVariableDamage = allGoals.some(({ attack }) => attack.getDamage !== null)
+  const variableAttacks = allGoals.map(({ attack }) => attack).filter((attack) => attack.getDamage !== null)
   const canBeCharged = deck.cards.some((source) => canCharge(source, card))
   const payableGoals = allGoals.filter(({ zoneRate }) => zoneRate > 0 || canBeCharged)
   const energyNeed = Math.max(0, ...payableGoals.map(({ attack }) => attack.energyCount + attack.energyLoss))
@@ -158,7 +166,7 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
     evolutions,
     evolutionSlots: evolutions.reduce((slots, evolution) => slots | evolution.slots, 0),
     lineSlots: evolutions.reduce((slots, path) => slots | path.slots | path.skipSlots | path.middleSlots, 0),
-    hasVariableDamage,
+    variableAttacks: variableAttacks.length === 0 ? null : variableAttacks,
     energyNeed,
     attachmentLimit: usesAnyEnergy ? MAX_ATTACHMENT_LIMIT : energyNeed,
     topPower: Math.max(
@@ -176,7 +184,8 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
 
 function createDeckProfile(deck: CompiledDeck): DeckProfile {
   const groupSlots = new Int32Array(HAND_GROUPS.length)
-  deck.cards.forEach((card, slot) => (groupSlots[getHandGroup(card)]! |= 1 << slot))
+  const groupsBySlot = Uint8Array.from(deck.cards, getHandGroup)
+  groupsBySlot.forEach((group, slot) => (groupSlots[group]! |= 1 << slot))
   const profiles = new Map<CompiledCard, DeckCardProfile>()
   function getProfile(card: CompiledCard): DeckCardProfile {
     if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
@@ -187,6 +196,8 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
   const topPower = Math.max(...deck.cards.map(getBasicPower))
   return {
     groupSlots,
+    groupsBySlot,
+    chargerSlots: findSlots(deck, givesEnergy),
     recyclesEnergy: deck.cards.some((card) => getCardProfile(card).recyclesEnergy),
     countsTools: deck.cards.some((card) => getCardProfile(card).countsTools),
     gustsUndamaged: deck.cards.some((card) => getCardProfile(card).gustsUndamaged),

@@ -1,18 +1,11 @@
-import {
-  ActionKind,
-  ActionList,
-  createAction,
-  getActionKind,
-  getActionTarget,
-  type Action,
-} from '../../engine/actions.ts'
+import { ActionKind, createAction, getActionKind, getActionTarget, type Action } from '../../engine/actions.ts'
 import { applyAction } from '../../engine/apply-action.ts'
 import { getLowestBit, hasBit } from '../../engine/bits.ts'
 import { NONE } from '../../engine/indices.ts'
 import { listActions, listAttacks } from '../../engine/list-actions.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
 import { Phase, QuestionKind } from '../../engine/state/flags.ts'
-import { Game } from '../../engine/state/game.ts'
+import type { Game } from '../../engine/state/game.ts'
 import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { CERTAIN } from '../evaluation/hand-odds.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
@@ -20,6 +13,7 @@ import { AnswerCache, EndingCache, getPositionKey } from './caches.ts'
 import { findDefaultAction } from './default-actions.ts'
 import { ANSWER_FOLLOW_UPS, findFollowUpRoles, FINISHERS, isOnlyPreparation } from './follow-ups.ts'
 import { getLogitBonus } from './logit-bonus.ts'
+import { Ply } from './ply.ts'
 import { ActionPruner } from './pruning.ts'
 
 const MAX_DEPTH = 8
@@ -49,15 +43,9 @@ export class Lookahead {
   /** The best answer to the question that the latest scored action asks first, or `NONE`. */
   firstAnswer = NONE
   private readonly evaluator: Evaluator
-  /** Indexed by depth. Deep entries are rarely needed, and are created on first use. */
-  private readonly games: Game[]
-  private readonly actionLists = [new ActionList()]
+  private readonly rootPly: Ply
   private readonly answerCache = new AnswerCache()
   private readonly endingCache = new EndingCache()
-  /** Indexed by depth: the roles of the follow-up actions to try once the open questions are answered. */
-  private readonly followUpRoles = [ANSWER_FOLLOW_UPS]
-  /** Indexed by depth: whether the line is of no use unless a follow-up action comes. */
-  private readonly needsFollowUp = [false, false]
   private player = 0
   private turn = 0
   private revealsHand = false
@@ -69,8 +57,9 @@ export class Lookahead {
     this.evaluator = evaluator
     this.classifier = new ActionClassifier(table)
     this.pruner = new ActionPruner(evaluator.profiles)
-    this.root = new Game(table)
-    this.games = [this.root]
+    this.rootPly = new Ply(table, 0)
+    this.rootPly.followUpRoles = ANSWER_FOLLOW_UPS
+    this.root = this.rootPly.game
   }
 
   /** Call it when `root` is from another game than before. */
@@ -93,19 +82,19 @@ export class Lookahead {
   findBestEnding(): Action {
     this.baseline = NONE
     this.revealsHand = false
-    const value = this.scoreEndings(0)
+    const value = this.scoreEndings(this.rootPly)
     const ending = this.endingCache.getEnding(getPositionKey(this.root))
     if (ending === END_TURN || this.pruner.isHarmlessAttack(this.root, ending)) return ending
-    return this.scoreAction(0, END_TURN, 0) > value ? END_TURN : ending
+    return this.scoreAction(this.rootPly, END_TURN, 0) > value ? END_TURN : ending
   }
 
   /** The value of finishing the turn with the default actions and the best attack. */
   scoreRoot(): number {
-    this.revealsHand = this.needsFollowUp[1] = false
+    const child = this.rootPly.copyToChild()
+    this.revealsHand = child.needsFollowUp = false
     this.baseline = NONE
     this.logitBonus = getLogitBonus(this.root)
-    this.copyToChild(0)
-    return this.scorePosition(1, 0, 0)
+    return this.scorePosition(child, 0, 0)
   }
 
   /**
@@ -122,63 +111,43 @@ export class Lookahead {
     this.isScoreExact = !this.revealsHand && this.classifier.getRole(action) !== ActionRole.Disruption
     this.firstAnswer = NONE
     this.logitBonus = getLogitBonus(root)
-    return this.scoreAction(0, action, followUpCount)
-  }
-
-  private copyToChild(depth: number): Game {
-    if (this.games.length === depth + 1) {
-      this.games.push(new Game(this.root.table))
-      this.actionLists.push(new ActionList())
-    }
-    const child = this.games[depth + 1]!
-    child.copyFrom(this.games[depth]!)
-    return child
-  }
-
-  private applyToChild(depth: number, action: Action, coins: number): number {
-    const child = this.copyToChild(depth)
-    child.forcedCoins = coins
-    applyAction(child, action)
-    return Math.clz32(child.forcedCoins) - Math.clz32(coins)
+    return this.scoreAction(this.rootPly, action, followUpCount)
   }
 
   /** The mean over the coins that `action` flips. */
-  private scoreAction(depth: number, action: Action, followUpCount: number): number {
-    const coinCount = this.applyToChild(depth, action, LUCKY_COINS)
-    const luckyValue = this.scoreChild(depth, action, followUpCount)
+  private scoreAction(ply: Ply, action: Action, followUpCount: number): number {
+    const child = ply.applyToChild(action, LUCKY_COINS)
+    const coinCount = Math.clz32(child.game.forcedCoins) - Math.clz32(LUCKY_COINS)
+    const luckyValue = this.scoreChild(ply, child, action, followUpCount)
     if (coinCount === 0) return luckyValue
-    this.applyToChild(depth, action, UNLUCKY_COINS)
-    let value = (luckyValue + this.scoreChild(depth, action, followUpCount)) >> 1
-    if (coinCount > 1) {
-      this.applyToChild(depth, action, EVEN_COINS)
-      value = (value + this.scoreChild(depth, action, followUpCount)) >> 1
-    }
-    if (depth === 0) this.firstAnswer = NONE
+    let value = (luckyValue + this.scoreChild(ply, ply.applyToChild(action, UNLUCKY_COINS), action, followUpCount)) >> 1
+    if (coinCount > 1)
+      value = (value + this.scoreChild(ply, ply.applyToChild(action, EVEN_COINS), action, followUpCount)) >> 1
+    if (ply.depth === 0) this.firstAnswer = NONE
     if (this.classifier.getStage(action) !== Stage.Ending || getActionKind(action) === ActionKind.Answer)
       this.isScoreExact = false
     return value
   }
 
-  private scoreChild(depth: number, action: Action, followUpCount: number): number {
-    const parent = this.games[depth]!
-    const child = this.games[depth + 1]!
+  private scoreChild(parent: Ply, child: Ply, action: Action, followUpCount: number): number {
+    if (child.game.questionOptions === 0 && this.hasTurnEnded(child.game)) return this.evaluateLeaf(child.game)
     const role = this.classifier.getRole(action)
-    if (getActionKind(action) === ActionKind.Answer) this.followUpRoles[depth + 1] = this.followUpRoles[depth]!
-    else this.followUpRoles[depth + 1] = followUpCount > 0 ? findFollowUpRoles(parent, child, action, role) : 0
-    this.needsFollowUp[depth + 1] = isOnlyPreparation(parent, action, role)
-    const isFirstQuestion = child.questionOptions !== 0 && this.classifier.getStage(action) !== Stage.Ending
-    if (isFirstQuestion) return this.searchAnswers(depth + 1, followUpCount)
-    return this.scorePosition(depth + 1, this.followUpRoles[depth + 1]!, followUpCount)
+    if (getActionKind(action) === ActionKind.Answer) child.followUpRoles = parent.followUpRoles
+    else child.followUpRoles = followUpCount > 0 ? findFollowUpRoles(parent.game, child.game, action, role) : 0
+    child.needsFollowUp = isOnlyPreparation(parent.game, action, role)
+    const isFirstQuestion = child.game.questionOptions !== 0 && this.classifier.getStage(action) !== Stage.Ending
+    if (isFirstQuestion) return this.searchAnswers(child, followUpCount)
+    return this.scorePosition(child, child.followUpRoles, followUpCount)
   }
 
-  private scorePosition(depth: number, followUpRoles: number, followUpCount: number): number {
-    const game = this.games[depth]!
-    this.followUpRoles[depth] = followUpRoles
-    if (game.questionOptions !== 0) return this.scoreQuestion(depth, followUpCount)
+  private scorePosition(ply: Ply, followUpRoles: number, followUpCount: number): number {
+    const { game } = ply
+    ply.followUpRoles = followUpRoles
+    if (game.questionOptions !== 0) return this.scoreQuestion(ply, followUpCount)
     if (this.hasTurnEnded(game)) return this.evaluateLeaf(game)
     if (this.revealsHand) game.setRevealedHand(this.player, game.getHand(this.player))
-    const followUpValue = followUpRoles === 0 ? 0 : this.scoreFollowUps(depth, followUpRoles, followUpCount)
-    const value = this.needsFollowUp[depth] ? 0 : this.scoreDefaults(depth)
+    const followUpValue = followUpRoles === 0 ? 0 : this.scoreFollowUps(ply, followUpRoles, followUpCount)
+    const value = ply.needsFollowUp ? 0 : this.scoreDefaults(ply)
     if (followUpValue > value) this.isScoreExact = false
     return Math.max(value, followUpValue)
   }
@@ -197,9 +166,8 @@ export class Lookahead {
     return game.turn !== this.turn || game.phase === Phase.Over
   }
 
-  private scoreFollowUps(depth: number, roles: number, followUpCount: number): number {
-    const game = this.games[depth]!
-    const actions = this.actionLists[depth]!
+  private scoreFollowUps(ply: Ply, roles: number, followUpCount: number): number {
+    const { game, actions } = ply
     listActions(game, actions)
     let bestValue = 0
     for (let index = 0; index < actions.count; index++) {
@@ -210,34 +178,33 @@ export class Lookahead {
       if (!this.pruner.isPlausible(game, action)) continue
       if (hasBit(FINISHERS, role) && !this.pruner.mayEnableKnockOut(game, role)) continue
       // Less one, so that the shorter of two lines to the same position wins.
-      bestValue = Math.max(bestValue, this.scoreAction(depth, action, followUpCount - 1) - 1)
+      bestValue = Math.max(bestValue, this.scoreAction(ply, action, followUpCount - 1) - 1)
     }
     return bestValue
   }
 
-  /** Changes the game at `depth`. */
-  private scoreDefaults(depth: number): number {
-    const game = this.games[depth]!
+  /** Changes the game of `ply`. */
+  private scoreDefaults(ply: Ply): number {
+    const { game } = ply
     const oldActive = this.root.getActive(this.player)
     const hasSwitched = game.getActive(this.player) !== oldActive
     const spareEnergyTarget = this.spareEnergyTarget === NONE ? oldActive : this.spareEnergyTarget
     for (;;) {
       const action = findDefaultAction(game, this.evaluator.profiles, hasSwitched ? spareEnergyTarget : NONE)
-      if (action === NONE) return this.scoreEndings(depth)
+      if (action === NONE) return this.scoreEndings(ply)
       game.forcedCoins = EVEN_COINS
       applyAction(game, action)
       while (game.questionOptions !== 0 && game.questionKind !== QuestionKind.Promotion) {
         const activeOptions = game.questionKind === QuestionKind.Pokemon ? game.questionOptions & game.activeMask : 0
         applyAction(game, createAction(ActionKind.Answer, 0, getLowestBit(activeOptions || game.questionOptions)))
       }
-      if (game.questionOptions !== 0 || this.hasTurnEnded(game)) return this.scorePosition(depth, 0, 0)
+      if (game.questionOptions !== 0 || this.hasTurnEnded(game)) return this.scorePosition(ply, 0, 0)
     }
   }
 
   /** Passing is scored only when no attack is possible or every attack loses. */
-  private scoreEndings(depth: number): number {
-    const game = this.games[depth]!
-    const actions = this.actionLists[depth]!
+  private scoreEndings(ply: Ply): number {
+    const { game, actions } = ply
     this.logitBonus = getLogitBonus(game)
     const key = getPositionKey(game)
     const cachedValue = this.endingCache.getValue(key)
@@ -251,47 +218,47 @@ export class Lookahead {
     for (let index = 0; index < actions.count; index++) {
       const action = actions.get(index)
       if (action === END_TURN || this.classifier.getStage(action) !== Stage.Ending) continue
-      const value = this.scoreAction(depth, action, 0)
+      const value = this.scoreAction(ply, action, 0)
       if (value <= bestValue) continue
       bestEnding = action
       bestValue = value
     }
-    if (bestValue === 0) bestValue = this.scoreAction(depth, END_TURN, 0)
+    if (bestValue === 0) bestValue = this.scoreAction(ply, END_TURN, 0)
     this.endingCache.set(key, bestEnding, bestValue)
     return bestValue
   }
 
-  private scoreQuestion(depth: number, followUpCount: number): number {
-    const game = this.games[depth]!
+  private scoreQuestion(ply: Ply, followUpCount: number): number {
+    const { game } = ply
     const cachedAnswer = this.answerCache.get(game)
-    if (cachedAnswer !== NONE) return this.scoreAnswer(depth, cachedAnswer, followUpCount)
-    if (depth >= MAX_DEPTH) return this.scoreAnswer(depth, getLowestBit(game.questionOptions), 0)
-    return this.searchAnswers(depth, followUpCount)
+    if (cachedAnswer !== NONE) return this.scoreAnswer(ply, cachedAnswer, followUpCount)
+    if (ply.depth >= MAX_DEPTH) return this.scoreAnswer(ply, getLowestBit(game.questionOptions), 0)
+    return this.searchAnswers(ply, followUpCount)
   }
 
-  private scoreAnswer(depth: number, answer: number, followUpCount: number): number {
-    return this.scoreAction(depth, createAction(ActionKind.Answer, 0, answer), followUpCount)
+  private scoreAnswer(ply: Ply, answer: number, followUpCount: number): number {
+    return this.scoreAction(ply, createAction(ActionKind.Answer, 0, answer), followUpCount)
   }
 
   /** The value after the deciding player, who may be the opponent, gives the answer that suits them best. */
-  private searchAnswers(depth: number, followUpCount: number): number {
-    const game = this.games[depth]!
+  private searchAnswers(ply: Ply, followUpCount: number): number {
+    const { game } = ply
     const isOwnQuestion = game.decidingPlayer === this.player
     let bestAnswer = NONE
     let bestValue = isOwnQuestion ? -1 : WIN + 1
     // One answer of the opponent that refutes the root action is enough, and their previous best is the likeliest.
-    const mayRefute = depth === 1 && !isOwnQuestion && game.forcedCoins === LUCKY_COINS
+    const mayRefute = ply.depth === 1 && !isOwnQuestion && game.forcedCoins === LUCKY_COINS
     const cachedAnswer = this.answerCache.get(game)
     for (let rest = game.questionOptions; rest !== 0 && !(mayRefute && bestValue <= this.baseline);) {
       const answer = bestAnswer === NONE && cachedAnswer !== NONE ? cachedAnswer : getLowestBit(rest)
-      const value = this.scoreAnswer(depth, answer, followUpCount)
+      const value = this.scoreAnswer(ply, answer, followUpCount)
       rest ^= 1 << answer
       if (isOwnQuestion ? value <= bestValue : value >= bestValue) continue
       bestAnswer = answer
       bestValue = value
     }
     this.answerCache.set(game, bestAnswer)
-    if (depth === 1 && isOwnQuestion && !this.revealsHand) this.firstAnswer = bestAnswer
+    if (ply.depth === 1 && isOwnQuestion && !this.revealsHand) this.firstAnswer = bestAnswer
     return bestValue
   }
 }
