@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
-import { Animated, Easing, Platform, StyleSheet, View } from 'react-native'
+import { Animated, StyleSheet, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
-import { HERO_COLORS, useAnimatedValue, useReducedMotion } from '../../ui/index.ts'
+import { createLoop, HERO_COLORS, useAnimatedValue, useReducedMotion } from '../../ui/index.ts'
 
 const STROKE_WIDTH = 8
 const ROTATION_PERIOD_MS = 1400
@@ -20,14 +20,7 @@ function useRotation(isSpinning: boolean) {
   const isMotionReduced = useReducedMotion()
   useEffect(() => {
     if (!isSpinning || isMotionReduced) return
-    const animation = Animated.loop(
-      Animated.timing(turn, {
-        toValue: 1,
-        duration: ROTATION_PERIOD_MS,
-        easing: Easing.linear,
-        useNativeDriver: Platform.OS !== 'web',
-      }),
-    )
+    const animation = createLoop(turn, ROTATION_PERIOD_MS)
     animation.start()
     return () => animation.stop()
   }, [isSpinning, isMotionReduced, turn])

@@ -4,7 +4,15 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { createContext, memo, use, useCallback, useEffect, useMemo, useRef, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import { Button, EmptyState, getCardHeight, spacing, useCardColumnCount, useCardWidth } from '../../ui/index.ts'
+import {
+  Button,
+  EmptyState,
+  getCardHeight,
+  LIST_KEYBOARD_PROPS,
+  spacing,
+  useCardColumnCount,
+  useCardWidth,
+} from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useCollectionState } from '../collection/use-collection.ts'
@@ -106,7 +114,7 @@ export const CardGrid = memo(function CardGrid({
               <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={onClearSearch} />
             </EmptyState>
           }
-          keyboardShouldPersistTaps="handled"
+          {...LIST_KEYBOARD_PROPS}
           onScrollBeginDrag={dismissKeyboard}
           style={styles.grid}
         />

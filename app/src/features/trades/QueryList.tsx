@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native'
 import { useState, type ReactElement } from 'react'
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
-import { spacing, Spinner } from '../../ui/index.ts'
+import { LIST_KEYBOARD_PROPS, spacing, Spinner } from '../../ui/index.ts'
 import { QueryStatus, type QueryState } from './QueryStatus.tsx'
 
 interface ListQuery<Item> extends QueryState {
@@ -66,7 +66,7 @@ export function QueryList<Item>({
           onEndReached={loadNextPage}
           refreshing={isRefreshing}
           onRefresh={refreshItems}
-          keyboardShouldPersistTaps="handled"
+          {...LIST_KEYBOARD_PROPS}
           style={styles.list}
         />
       )}

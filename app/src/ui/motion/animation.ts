@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Animated, Platform } from 'react-native'
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native'
 import { create } from 'zustand'
 
 const useNativeDriver = Platform.OS !== 'web'
@@ -14,6 +14,11 @@ AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion)
 
 export function createTiming(value: Animated.Value, toValue: number, duration: number, delay = 0) {
   return Animated.timing(value, { toValue, duration, delay, useNativeDriver })
+}
+
+/** Repeats a linear animation of `value` to 1. */
+export function createLoop(value: Animated.Value, duration: number) {
+  return Animated.loop(Animated.timing(value, { toValue: 1, duration, easing: Easing.linear, useNativeDriver }))
 }
 
 export function createSpring(value: Animated.Value, toValue: number) {
