@@ -11,7 +11,7 @@ const OPTIONS = [
 
 function renderOptionSheet() {
   const handlers = { onSelect: jest.fn(), onClose: jest.fn() }
-  renderComponent(<OptionSheet visible title="Type" options={OPTIONS} {...handlers} />)
+  renderComponent(<OptionSheet selectedValue={null} visible title="Type" options={OPTIONS} {...handlers} />)
   return handlers
 }
 

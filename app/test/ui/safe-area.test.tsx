@@ -1,6 +1,6 @@
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { DeviceEventEmitter, KeyboardAvoidingView, StyleSheet } from 'react-native'
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native'
 import { BottomSheet, Screen, Text } from '../../src/ui/index.ts'
 import { PHONE_METRICS, renderComponent } from '../support/render-component.tsx'
 
@@ -36,6 +36,13 @@ test.each([
 ])('%s ends above the home indicator', (_name, element) => {
   renderComponent(element)
   expect(sumEnclosingStyle('paddingBottom')).toBe(insets.bottom)
+})
+
+test("a footer keeps a gap above Android's navigation bar", () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+  renderComponent(<Screen footer={content} />)
+  platform.restore()
+  expect(sumEnclosingStyle('paddingBottom')).toBe(insets.bottom + 12)
 })
 
 test.each([

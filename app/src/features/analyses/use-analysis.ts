@@ -9,7 +9,7 @@ import { useIsPro } from './use-quota.ts'
 
 const POLL_INTERVAL_MS = 600
 
-/** Returns the analysis with `id`, and polls it until it has ended. The device copy stands in for a reply. */
+/** Returns the analysis with `id`, and polls it until it has ended. Falls back to the copy on the device. */
 export function useAnalysis(id: string) {
   const api = useApi()
   const queryClient = useQueryClient()

@@ -71,7 +71,9 @@ function ArchetypeDetail({ archetype }: { archetype: Archetype }) {
       )}
       <Section title={t('detail.strategy')}>
         <Panel>
-          <Text variant="paragraph">{archetype.strategy}</Text>
+          <Text variant="paragraph" accessibilityLanguage="en">
+            {archetype.strategy}
+          </Text>
         </Panel>
       </Section>
       <ArchetypeDecklist archetype={archetype} onPressCard={setSelectedCardId} />

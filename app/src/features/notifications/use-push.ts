@@ -34,5 +34,5 @@ export function usePush() {
     if (registration && !(await registration.hasBeenAsked())) setEnabled.mutate(true)
   }
 
-  return { isAvailable: push !== undefined, isEnabled, setEnabled, offerPush }
+  return { isEnabled, setEnabled, offerPush }
 }

@@ -51,7 +51,7 @@ export function EmptyState({ title, message, children }: EmptyStateProps) {
   )
 }
 
-/** Stands in for content that could not be downloaded and has no copy on the device. */
+/** Replaces content that could not be downloaded and has no copy on the device. */
 export function UnreachableState({ children }: Pick<EmptyStateProps, 'children'>) {
   const { t } = useTranslation('common')
   return (

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FontScaleLimit } from '../font-scale.tsx'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 import { spacing } from '../theme/tokens.ts'
+import { getBottomPadding } from './bottom-padding.ts'
 import { FormScrollView } from './FormScrollView.tsx'
 
 interface ScreenProps {
@@ -39,7 +40,7 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isAboveTabBar ? 0 : insets.bottom
   const bodyInset = footer ? 0 : bottomInset
-  const footerPadding = Math.max(bottomInset, spacing.md)
+  const footerPadding = getBottomPadding(bottomInset, spacing.md)
   // The keyboard covers the home indicator, so the footer's inset moves behind it.
   const keyboardOffset = footer ? spacing.md - footerPadding : 0
   // Navigation shows the header at once, and the body follows in an interruptible render.

@@ -5,6 +5,7 @@ import { Animated, PanResponder, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../controls/IconButton.tsx'
 import { FontScaleLimit, MAX_COMPACT_FONT_SCALE } from '../font-scale.tsx'
+import { getBottomPadding } from '../layout/bottom-padding.ts'
 import { Row } from '../layout/Flex.tsx'
 import { FormScrollView } from '../layout/FormScrollView.tsx'
 import { createSpring, useReducedMotion } from '../motion/animation.ts'
@@ -15,7 +16,6 @@ import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '../theme/tok
 import { ModalLayer } from './ModalLayer.tsx'
 
 const ENTRY_OFFSET = 240
-const DRAG_START_DISTANCE = 6
 const DISMISS_DISTANCE = 80
 
 interface BottomSheetProps {
@@ -43,7 +43,8 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
   const dragResponder = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
+        // A native Modal claims every touch that is not claimed at its start, and never hands it to a child.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => offset.setValue(dy),
         onPanResponderEnd: (_event, { dy }) => {
           createSpring(offset, 0).start()
@@ -53,7 +54,10 @@ function Sheet({ title, onClose, footer, scroll = true, children }: Omit<BottomS
     [offset, onClose],
   )
 
-  const insetStyle = { marginTop: insets.top + MIN_TARGET_SIZE, paddingBottom: Math.max(insets.bottom, spacing.lg) }
+  const insetStyle = {
+    marginTop: insets.top + MIN_TARGET_SIZE,
+    paddingBottom: getBottomPadding(insets.bottom, spacing.lg),
+  }
   return (
     <Animated.View style={[styles.sheet, insetStyle, { transform: [{ translateY }] }]}>
       <View {...dragResponder.panHandlers}>
@@ -88,7 +92,7 @@ export function BottomSheet({ visible, onShow, ...sheetProps }: BottomSheetProps
       visible={visible}
       label={sheetProps.title}
       justify="flex-end"
-      keyboardOverlap={Math.max(0, insets.bottom - spacing.lg)}
+      keyboardOverlap={getBottomPadding(insets.bottom, spacing.lg) - spacing.lg}
       onDismiss={sheetProps.onClose}
       onShow={onShow}
     >

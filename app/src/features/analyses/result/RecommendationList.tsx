@@ -64,7 +64,7 @@ export function RecommendationList({ analysis, recommendations, deck }: Recommen
                 }
                 isPrimary={index === 0}
                 onApply={createApplyHandler(recommendation)}
-                onCardPress={setDetailCardId}
+                onPressCard={setDetailCardId}
               />
             )}
           </Panel>

@@ -20,8 +20,8 @@ import {
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { SwapSummary } from './SwapSummary.tsx'
 
-/** About four lines beside one pair of cards. */
-const MAX_SHORT_REASON_LENGTH = 100
+/** The longest reason that fits beside one pair of cards, and beside several. */
+const MAX_REASON_LENGTHS = { onePair: 100, severalPairs: 200 }
 
 interface SwapDetailsProps {
   swap: Recommendation
@@ -30,7 +30,7 @@ interface SwapDetailsProps {
   isPrimary: boolean
   /** Undefined when the swap cannot be applied to the deck as it is now. */
   onApply: (() => void) | undefined
-  onCardPress(cardId: string): void
+  onPressCard(cardId: string): void
 }
 
 /** Merges identical changes, so that a swap of two copies is shown once. */
@@ -72,12 +72,15 @@ function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation })
   )
 }
 
-export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, onCardPress }: SwapDetailsProps) {
+export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, onPressCard }: SwapDetailsProps) {
   const { t } = useTranslation('analyses')
   const isCompact = useIsCompact()
   const isLargeText = useIsLargeText()
   const changeGroups = groupChanges(swap)
-  const hasRoomForReason = changeGroups.length > 1 || (!isCompact && reason.length <= MAX_SHORT_REASON_LENGTH)
+  const hasRoomForReason =
+    changeGroups.length > 1
+      ? reason.length <= MAX_REASON_LENGTHS.severalPairs
+      : !isCompact && reason.length <= MAX_REASON_LENGTHS.onePair
   const isReasonBesideCards = hasRoomForReason && !isLargeText
   const reasonText = <Text color="text2">{reason}</Text>
   const applyButton = onApply && (
@@ -96,9 +99,9 @@ export function SwapDetails({ swap, analysedCards, reason, isPrimary, onApply, o
         <Column gap={spacing.sm} align="center">
           {changeGroups.map(({ key, remove, add, count }) => (
             <Row key={key} gap={2}>
-              <SwapCardFace cardId={remove} count={count} onPress={onCardPress} />
+              <SwapCardFace cardId={remove} count={count} onPress={onPressCard} />
               <Icon icon={ArrowRight} color="text2" size={16} />
-              <SwapCardFace cardId={add} count={count} onPress={onCardPress} />
+              <SwapCardFace cardId={add} count={count} onPress={onPressCard} />
             </Row>
           ))}
           {swap.energyTypes && (

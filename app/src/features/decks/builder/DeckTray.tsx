@@ -12,6 +12,7 @@ import {
   Button,
   Column,
   createStyles,
+  getBottomPadding,
   ProgressSegments,
   radii,
   Row,
@@ -92,7 +93,7 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
   const countLabel = t('cardCount', { cardCount, deckSize: DECK_SIZE })
   const [problem] = findDeckProblems(content, catalogue)
   // The tray extends below the home indicator, into the inset that Screen reserves.
-  const paddingBottom = Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.md)
+  const paddingBottom = getBottomPadding(isKeyboardVisible ? 0 : insets.bottom, spacing.md)
 
   return (
     <View style={[styles.tray, { paddingBottom, marginBottom: -insets.bottom }]} testID="deck-tray">

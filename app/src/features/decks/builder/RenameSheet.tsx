@@ -1,6 +1,7 @@
 import { cleanDeckName, MAX_DECK_NAME_LENGTH } from '@deck/domain/decks'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 import { BottomSheet, Button, TextField } from '../../../ui/index.ts'
 
 interface RenameSheetProps {
@@ -13,6 +14,7 @@ interface RenameSheetProps {
 export function RenameSheet({ name, onRename, onClose }: RenameSheetProps) {
   const { t } = useTranslation(['decks', 'common'])
   const [text, setText] = useState(name)
+  const inputRef = useRef<TextInput>(null)
   const newName = cleanDeckName(text)
 
   function closeSheet() {
@@ -24,10 +26,13 @@ export function RenameSheet({ name, onRename, onClose }: RenameSheetProps) {
     <BottomSheet
       visible
       title={t('builder.rename')}
+      // On Android, `autoFocus` runs before the modal's window can open the keyboard.
+      onShow={() => inputRef.current?.focus()}
       onClose={closeSheet}
       footer={<Button label={t('common:actions.done')} disabled={!newName} onPress={closeSheet} />}
     >
       <TextField
+        ref={inputRef}
         label={t('nameLabel')}
         error={newName ? undefined : t('nameRequired')}
         value={text}
@@ -35,7 +40,6 @@ export function RenameSheet({ name, onRename, onClose }: RenameSheetProps) {
         onSubmitEditing={closeSheet}
         maxLength={MAX_DECK_NAME_LENGTH}
         returnKeyType="done"
-        autoFocus
         selectTextOnFocus
       />
     </BottomSheet>

@@ -1,7 +1,7 @@
 import type { Trader } from '@deck/contract/trades'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n/index.ts'
-import { Avatar, Column, Row, Text } from '../../../ui/index.ts'
+import { Avatar, Column, Row, Text, useIsCompact } from '../../../ui/index.ts'
 import { PlayerMenu } from './PlayerMenu.tsx'
 
 /** Twice the interval at which the server records activity. */
@@ -27,6 +27,7 @@ export function TraderActivity({ trader, isShort }: { trader: Trader; isShort?: 
 
 export function TraderRow({ trader }: { trader: Trader }) {
   const { t } = useTranslation('trades')
+  const isCompact = useIsCompact()
   return (
     <Row gap={10}>
       <Avatar avatarId={trader.avatarId} size={40} />
@@ -34,7 +35,7 @@ export function TraderRow({ trader }: { trader: Trader }) {
         <Text variant="row" numberOfLines={1}>
           {trader.displayName}
         </Text>
-        <TraderActivity trader={trader} />
+        <TraderActivity trader={trader} isShort={isCompact} />
         {trader.completedCount > 0 && (
           <Text variant="caption" color="text3">
             {t('player.completed', { count: trader.completedCount })}

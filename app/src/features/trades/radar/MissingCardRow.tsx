@@ -114,16 +114,16 @@ function MissingCardAction({
 interface MissingCardRowProps {
   card: MissingCard
   onWant(): void
-  onCardPress(cardId: string): void
+  onPressCard(cardId: string): void
 }
 
-export function MissingCardRow({ card, onWant, onCardPress }: MissingCardRowProps) {
+export function MissingCardRow({ card, onWant, onPressCard }: MissingCardRowProps) {
   const { t } = useTranslation('trades')
   const getPrintingName = usePrintingName()
   const { cardId, count, cheapestPrintingId, isUntradable, offers } = card
   return (
     <Row gap={10} style={styles.row} testID="missing-card">
-      <PrintingFace cardId={cheapestPrintingId ?? cardId} size="small" onPress={onCardPress} />
+      <PrintingFace cardId={cheapestPrintingId ?? cardId} size="small" onPress={onPressCard} />
       <Column grow>
         <SplitRow trailing={<MissingCardAction card={card} onWant={onWant} />}>
           <Column gap={2}>

@@ -66,7 +66,7 @@ export function MissingCards({ missingCards, radarQuery }: MissingCardsProps) {
       <QueryStatus hasOwnContent query={tradeDataQuery.error ? tradeDataQuery : radarQuery} />
       <ListPanel>
         {rows.map((row) => (
-          <MissingCardRow key={row.cardId} card={row} onWant={() => addWants([row])} onCardPress={setDetailCardId} />
+          <MissingCardRow key={row.cardId} card={row} onWant={() => addWants([row])} onPressCard={setDetailCardId} />
         ))}
       </ListPanel>
       {friendIdSheet}
