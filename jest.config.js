@@ -1,11 +1,32 @@
 import { availableParallelism } from 'node:os'
 
+/**
+ * Jest loads every module again for each suite, and these libraries have over 1,000. Each is imported through a single
+ * entry point, because a second one would get its own copy of the library's classes.
+ */
+const BUNDLED_LIBRARIES = [
+  '@fastify/swagger',
+  'es-toolkit',
+  'fastify',
+  'jose',
+  'ky',
+  'kysely',
+  'obscenity',
+  'rate-limiter-flexible',
+]
+const BUNDLED_LIBRARY_PATTERN = `(${BUNDLED_LIBRARIES.join('|')})/`
+
 const createProject = (name, overrides = {}) => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
   testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
   extensionsToTreatAsEsm: ['.ts'],
-  transform: { '\\.ts$': ['babel-jest', { presets: [['@babel/preset-typescript', { allowDeclareFields: true }]] }] },
+  transform: {
+    '\\.ts$': '<rootDir>/dev/jest/typescript-transformer.js',
+    [`/node_modules/${BUNDLED_LIBRARY_PATTERN}`]: '<rootDir>/dev/jest/library-bundler.js',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${BUNDLED_LIBRARY_PATTERN})`],
+  testEnvironment: '<rootDir>/dev/jest/environment.js',
   ...overrides,
 })
 

@@ -43,7 +43,7 @@ test('results are returned in series order, empty series included', async () => 
 
 test('an abort rejects the request and leaves the pool usable', async () => {
   const controller = new AbortController()
-  const request = { catalogue, series: [{ decks: [charizardDeck, starterDeck], seed: 1, gameCount: 50_000 }] }
+  const request = { catalogue, series: [{ decks: [charizardDeck, starterDeck], seed: 1, gameCount: 2000 }] }
   const aborted = pool.playSeries({ ...request, signal: controller.signal, onGamesPlayed: () => controller.abort() })
   await expect(aborted).rejects.toMatchObject({ name: 'AbortError' })
 

@@ -30,7 +30,7 @@ const SMALL_BUDGET = {
   tradeOff: { candidateCount: 2, selectionGameCount: 40, matchupGameCount: 60, fieldGameCount: 100 },
 }
 
-const pool = createGamePool({ threadCount: 2 })
+const pool = createGamePool({ threadCount: 1 })
 const engine = createSimulationEngine(pool, SMALL_BUDGET)
 afterAll(() => pool.close())
 

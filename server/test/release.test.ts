@@ -21,7 +21,12 @@ let release, mailCatcher, settings, servers, db
 beforeAll(async () => {
   release = await createTemporaryRelease()
   mailCatcher = await startMailCatcher()
-  settings = { DATABASE_URL: await createTemporaryDatabase(), SMTP_URL: mailCatcher.smtpUrl, LOG_LEVEL: 'debug' }
+  settings = {
+    DATABASE_URL: await createTemporaryDatabase(),
+    SMTP_URL: mailCatcher.smtpUrl,
+    LOG_LEVEL: 'debug',
+    ANALYSIS_THREADS: '1',
+  }
   db = connectDatabase(settings.DATABASE_URL)
   servers = await Promise.all([release.startServer(settings), release.startServer(settings)])
 })

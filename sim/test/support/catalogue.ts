@@ -10,7 +10,9 @@ export const tournamentLists = [...metaData.archetypes.map(getArchetypeDeck), ..
 
 /** `reference` is a name and an id, such as `Snorlax A1-211`, or a name that only one card has. */
 export function findCard(reference) {
-  const matches = catalogue.cards.filter(({ name, id }) => reference === name || reference === `${name} ${id}`)
+  const matches = catalogue.cards
+    .filter(({ name }) => reference.startsWith(name))
+    .filter(({ name, id }) => reference === name || reference === `${name} ${id}`)
   if (matches.length !== 1) throw new Error(`reference "${reference}" matches ${matches.length} cards`)
   return matches[0]
 }
