@@ -33,7 +33,7 @@ function startHeartbeat({ analysisQueue, clock, logger }: RunAnalysisDependencie
       await analysisQueue
         .saveHeartbeat(attempt, latestProgress, clock.now())
         .catch((error) => logger.warn({ err: error, rowId: attempt.rowId }, 'Analysis heartbeat failed'))
-      await sleep(HEARTBEAT_INTERVAL_MS)
+      await sleep(HEARTBEAT_INTERVAL_MS, undefined, { ref: false })
     }
   }
   void sendHeartbeats()
