@@ -10,15 +10,16 @@ const TEST_FILES = {
 }
 
 function createProject(platform) {
-  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`)
-  const [transformer, babelOptions] = transform[BABEL_PATTERN]
-  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }]
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`)
+  const babelTransform = ['<rootDir>/test/support/babel-transformer.cjs', { platform }]
   const [packagePattern, ...otherPatterns] = transformIgnorePatterns
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     setupFiles: ['<rootDir>/test/support/hermes-globals.ts', '<rootDir>/test/support/mock-native-modules.ts'],
+    // Otherwise every read of these globals calls into C++.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     testMatch: TEST_FILES[platform],
     transform: { [BABEL_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...otherPatterns],
