@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next'
+import { memoizeByArguments } from '../memoize-by-arguments.ts'
 
 export type DateInput = Date | number | string
 
@@ -7,21 +8,15 @@ const HOUR_MS = 60 * MINUTE_MS
 const DAY_MS = 24 * HOUR_MS
 const MAX_RELATIVE_TIME_MS = 30 * DAY_MS
 
-/** Constructing an Intl.NumberFormat costs far more than calling it, and list rows format on every render. */
-const numberFormatCache = new Map<string, Intl.NumberFormat>()
-
-function getNumberFormat(locale: string, style: 'decimal' | 'percent', fractionDigits: number): Intl.NumberFormat {
-  const key = `${locale} ${style} ${fractionDigits}`
-  const format =
-    numberFormatCache.get(key) ??
+// Constructing an Intl.NumberFormat costs far more than calling it, and list rows format on every render.
+const getNumberFormat = memoizeByArguments(
+  (locale: string, style: 'decimal' | 'percent', fractionDigits: number) =>
     new Intl.NumberFormat(locale, {
       style,
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
-    })
-  numberFormatCache.set(key, format)
-  return format
-}
+    }),
+)
 
 /**
  * Hermes has no Intl.RelativeTimeFormat or Intl.ListFormat and, on iOS, no `signDisplay`,

@@ -1,9 +1,17 @@
 import type { Card, CardLanguage } from '@deck/domain/cards'
 import { useCallback } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { Language } from './languages.ts'
+import { useLanguage } from './use-language.ts'
 
-/** Returns a function that gives a card's name in the app's language, or in English where the catalogue has none. */
-export function useCardName(): (card: Pick<Card, 'name' | 'names'>) => string {
-  const language = useTranslation().i18n.language as CardLanguage
-  return useCallback((card) => card.names[language] ?? card.name, [language])
+type NamedCard = Pick<Card, 'name' | 'names'>
+
+/** Returns the card's name in `language`, or in English where the catalogue has none. */
+export function getLocalizedName(card: NamedCard, language: Language): string {
+  return card.names[language as CardLanguage] ?? card.name
+}
+
+/** Returns a function that gives a card's name in the app's language. */
+export function useCardName(): (card: NamedCard) => string {
+  const language = useLanguage()
+  return useCallback((card) => getLocalizedName(card, language), [language])
 }

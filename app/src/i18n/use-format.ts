@@ -1,18 +1,19 @@
 import { getLocales } from 'expo-localization'
-import { useTranslation } from 'react-i18next'
+import { memoizeByArguments } from '../memoize-by-arguments.ts'
 import { createFormatters, type Formatters } from './formatters.ts'
-
-/** Shared by all components, because `getLocales` is a native call and list rows mount often. */
-const formattersByLanguage = new Map<string, Formatters>()
+import { i18n } from './i18n.ts'
+import { useLanguage } from './use-language.ts'
 
 /** Adds the device's region to `language`, so that en-GB and en-US each get their own date order. */
 function getFormattingLocale(language: string): string {
   return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language
 }
 
+/** Shared by all components, because `getLocales` is a native call and list rows mount often. */
+const getFormatters = memoizeByArguments((language: string) =>
+  createFormatters(getFormattingLocale(language), i18n.getFixedT(language, 'common')),
+)
+
 export function useFormat(): Formatters {
-  const { t, i18n } = useTranslation('common')
-  const formatters = formattersByLanguage.get(i18n.language) ?? createFormatters(getFormattingLocale(i18n.language), t)
-  formattersByLanguage.set(i18n.language, formatters)
-  return formatters
+  return getFormatters(useLanguage())
 }

@@ -54,6 +54,9 @@ test('the artwork of every card is four well-formed paths', () => {
 })
 
 test('the artwork of a card is stable across releases', () => {
-  const { ground, layers } = getCardArtwork(megaCharizard)
-  expect({ ground: ground[0], accent: layers[1].color }).toEqual({ ground: '#B81F3E', accent: '#FF9A62' })
+  const { groundStyle, layers } = getCardArtwork(megaCharizard)
+  expect({ ground: groundStyle.backgroundColor, accent: layers[1].color }).toEqual({
+    ground: '#B81F3E',
+    accent: '#FF9A62',
+  })
 })

@@ -27,9 +27,9 @@ export interface CardSearchResult {
 }
 
 interface SearchDocument {
-  cardId: string
   englishNameKey: string
-  nameKeys: readonly string[]
+  /** The keys of the name in every language, each between spaces. */
+  nameKeys: string
   /** The words of the name, attacks, Ability and effects, each preceded by a space. */
   text: string
 }
@@ -45,28 +45,45 @@ export const getSearchDocument = memoizeByCard((card): SearchDocument => {
     card.effect?.description,
   ]
   const text = ` ${splitIntoWords(texts.join(' ')).join(' ')}`
-  return { cardId: card.id, englishNameKey: nameKeys[0] ?? '', nameKeys, text }
+  return { englishNameKey: nameKeys[0] ?? '', nameKeys: ` ${nameKeys.join(' ')} `, text }
 })
 
 const getSearchIndex = memoizeByCatalogue((catalogue) => catalogue.cards.map(getSearchDocument))
 
-/** Returns the rank of each card that matches `words`. A lower rank is a better match. */
-function rankCards(words: string[], catalogue: Catalogue): Map<string, number> {
+interface PrintingEntry {
+  result: CardSearchResult
+  /** The index of the printing's card in `catalogue.cards`. */
+  cardIndex: number
+}
+
+const listPrintingEntries = memoizeByCatalogue(({ cards, printings }): PrintingEntry[] => {
+  const indexesById = new Map(cards.map(({ id }, index) => [id, index]))
+  return printings
+    .filter(({ baseId }) => indexesById.has(baseId))
+    .map((printing) => {
+      const cardIndex = indexesById.get(printing.baseId)!
+      return { result: { card: cards[cardIndex]!, printing }, cardIndex }
+    })
+})
+
+/** From the best match to the worst. */
+const RANKS = { exactName: 0, englishPrefix: 1, englishWords: 2, anyName: 3, text: 4 }
+
+/** Returns the rank of each card of the catalogue, or null for a card that does not match `words`. */
+function rankCards(words: string[], catalogue: Catalogue): (number | null)[] {
   const queryKey = words.join('')
+  const exactKey = ` ${queryKey} `
   const wordPrefixes = words.map((word) => ` ${word}`)
-  const matchersByRank: ((document: SearchDocument) => boolean)[] = [
-    ({ nameKeys }) => nameKeys.includes(queryKey),
-    ({ englishNameKey }) => englishNameKey.startsWith(queryKey),
-    ({ englishNameKey }) => words.every((word) => englishNameKey.includes(word)),
-    ({ nameKeys }) => nameKeys.some((nameKey) => nameKey.includes(queryKey)),
-    ({ text }) => wordPrefixes.every((prefix) => text.includes(prefix)),
-  ]
-  const ranksByCardId = new Map<string, number>()
-  for (const document of getSearchIndex(catalogue)) {
-    const rank = matchersByRank.findIndex((isMatch) => isMatch(document))
-    if (rank >= 0) ranksByCardId.set(document.cardId, rank)
-  }
-  return ranksByCardId
+  return getSearchIndex(catalogue).map(({ englishNameKey, nameKeys, text }) => {
+    // Every match by name contains the first word, so this one test skips most cards.
+    if (nameKeys.includes(words[0]!)) {
+      if (nameKeys.includes(exactKey)) return RANKS.exactName
+      if (englishNameKey.startsWith(queryKey)) return RANKS.englishPrefix
+      if (words.every((word) => englishNameKey.includes(word))) return RANKS.englishWords
+      if (nameKeys.includes(queryKey)) return RANKS.anyName
+    }
+    return wordPrefixes.every((prefix) => text.includes(prefix)) ? RANKS.text : null
+  })
 }
 
 function hasType(card: Card, type: CardTypeFilter): boolean {
@@ -77,22 +94,18 @@ function hasType(card: Card, type: CardTypeFilter): boolean {
 export function searchCards(search: CardSearch, catalogue: Catalogue): CardSearchResult[] {
   const { query = '', setCode, type, rarity, groupBy = 'card' } = search
   const words = splitIntoWords(query)
-  const ranksByCardId = words.length > 0 ? rankCards(words, catalogue) : null
-  const listedCardIds = new Set<string>()
-  const results: CardSearchResult[] = []
+  const ranks = words.length > 0 ? rankCards(words, catalogue) : null
+  const isCardListed = new Uint8Array(catalogue.cards.length)
+  const resultsByRank = Object.values(RANKS).map((): CardSearchResult[] => [])
 
-  for (const printing of catalogue.printings) {
-    if (ranksByCardId && !ranksByCardId.has(printing.baseId)) continue
-    if (setCode && printing.setCode !== setCode) continue
-    if (rarity && printing.rarity !== rarity) continue
-    if (groupBy === 'card' && listedCardIds.has(printing.baseId)) continue
-    const card = catalogue.findCard(printing.id)
-    if (!card || (type && !hasType(card, type))) continue
-    listedCardIds.add(card.id)
-    results.push({ card, printing })
+  for (const { result, cardIndex } of listPrintingEntries(catalogue)) {
+    const rank = ranks ? ranks[cardIndex] : RANKS.exactName
+    if (rank === null || (groupBy === 'card' && isCardListed[cardIndex])) continue
+    if (setCode && result.printing.setCode !== setCode) continue
+    if (rarity && result.printing.rarity !== rarity) continue
+    if (type && !hasType(result.card, type)) continue
+    isCardListed[cardIndex] = 1
+    resultsByRank[rank!]!.push(result)
   }
-
-  if (!ranksByCardId) return results
-  const getRank = ({ card }: CardSearchResult) => ranksByCardId.get(card.id) ?? 0
-  return results.sort((left, right) => getRank(left) - getRank(right))
+  return resultsByRank.reduce((results, rankResults) => results.concat(rankResults))
 }

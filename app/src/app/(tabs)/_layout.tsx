@@ -9,23 +9,30 @@ import type { ColorValue } from 'react-native'
 import { useTradeBadge } from '../../features/trades/trade-queries.ts'
 import { TabBar, type IconComponent } from '../../ui/index.ts'
 
-function createTabOptions(title: string, TabIcon: IconComponent) {
-  return {
-    title,
-    tabBarIcon: ({ color, size }: { color: ColorValue; size: number }) => <TabIcon color={color} size={size} />,
-  }
+function createTabIcon(TabIcon: IconComponent) {
+  return ({ color, size }: { color: ColorValue; size: number }) => <TabIcon color={color} size={size} />
+}
+
+/** Created once, so that a change of badge renders only its own tab. */
+const TAB_ICONS = {
+  home: createTabIcon(House),
+  decks: createTabIcon(Layers),
+  meta: createTabIcon(ChartNoAxesColumn),
+  trade: createTabIcon(ArrowLeftRight),
+  profile: createTabIcon(UserRound),
 }
 
 export default function TabLayout() {
   const { t } = useTranslation('common')
   const tabBarBadge = useTradeBadge()
+  const getTabOptions = (tab: keyof typeof TAB_ICONS) => ({ title: t(`tabs.${tab}`), tabBarIcon: TAB_ICONS[tab] })
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="index" options={createTabOptions(t('tabs.home'), House)} />
-      <Tabs.Screen name="decks" options={createTabOptions(t('tabs.decks'), Layers)} />
-      <Tabs.Screen name="meta" options={createTabOptions(t('tabs.meta'), ChartNoAxesColumn)} />
-      <Tabs.Screen name="trade" options={{ ...createTabOptions(t('tabs.trade'), ArrowLeftRight), tabBarBadge }} />
-      <Tabs.Screen name="profile" options={createTabOptions(t('tabs.profile'), UserRound)} />
+      <Tabs.Screen name="index" options={getTabOptions('home')} />
+      <Tabs.Screen name="decks" options={getTabOptions('decks')} />
+      <Tabs.Screen name="meta" options={getTabOptions('meta')} />
+      <Tabs.Screen name="trade" options={{ ...getTabOptions('trade'), tabBarBadge }} />
+      <Tabs.Screen name="profile" options={getTabOptions('profile')} />
     </Tabs>
   )
 }

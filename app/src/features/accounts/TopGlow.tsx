@@ -1,11 +1,18 @@
-import { LinearGradient } from 'expo-linear-gradient'
-import { StyleSheet } from 'react-native'
-import { useTheme } from '../../ui/index.ts'
+import { View } from 'react-native'
+import { createGradientStyle, createStyles } from '../../ui/index.ts'
 
 /** A screen background that fades from the accent tint. */
 export function TopGlow() {
-  const { colors } = useTheme()
-  return <LinearGradient colors={[colors.accentBg, colors.bg]} style={styles.glow} />
+  return <View style={useStyles().glow} />
 }
 
-const styles = StyleSheet.create({ glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 360 } })
+const useStyles = createStyles(({ colors }) => ({
+  glow: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 360,
+    ...createGradientStyle([colors.accentBg, colors.bg]),
+  },
+}))

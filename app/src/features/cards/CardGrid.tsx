@@ -1,7 +1,6 @@
 import { searchCards, type CardSearch, type CardSearchResult, type Printing } from '@deck/domain/cards'
 import { countOwnedCopies } from '@deck/domain/collection'
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
-import { createContext, memo, use, useCallback, useEffect, useMemo, useRef, type ComponentType } from 'react'
+import { memo, useCallback, useMemo, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import {
@@ -9,6 +8,7 @@ import {
   EmptyState,
   getCardHeight,
   LIST_KEYBOARD_PROPS,
+  RecyclingList,
   spacing,
   useCardColumnCount,
   useCardWidth,
@@ -32,28 +32,19 @@ export interface CardGridOptions {
   includesPrinting?(printing: Printing): boolean
 }
 
-interface GridContent extends Pick<CardGridOptions, 'Cell'> {
-  results: CardSearchResult[]
-  columnCount: number
-  cardWidth: number
+function NoResults({ isOwnedOnly, onClearSearch }: { isOwnedOnly: boolean; onClearSearch(): void }) {
+  const { t } = useTranslation(['cards', 'common'])
+  const isCollectionEmpty = useCollectionState((state) => Object.keys(state.copies).length === 0)
+  return (
+    <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
+      {isOwnedOnly && isCollectionEmpty && <CollectionPrompt />}
+      <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={onClearSearch} />
+    </EmptyState>
+  )
 }
 
-/** LegendList renders changed items synchronously. Rows read this context instead, which keeps a search interruptible. */
-const GridContentContext = createContext<GridContent | null>(null)
-
-const GridRow = memo(function GridRow({ rowIndex }: { rowIndex: number }) {
-  const { Cell, results, columnCount, cardWidth } = use(GridContentContext)!
-  return (
-    <View style={[styles.row, { height: getRowHeight(cardWidth) }]}>
-      {results.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount).map(({ card, printing }, columnIndex) => (
-        <Cell key={columnIndex} card={card} printing={printing} width={cardWidth} />
-      ))}
-    </View>
-  )
-})
-
-const getRowHeight = (cardWidth: number) => getCardHeight(cardWidth) + spacing.sm
-const renderRow = ({ item }: { item: number }) => <GridRow rowIndex={item} />
+/** A card that stays among the results keeps its cell, which then only moves. */
+const getResultKey = ({ printing }: CardSearchResult) => printing.id
 const dismissKeyboard = () => Keyboard.dismiss()
 
 interface CardGridProps extends CardGridOptions {
@@ -70,60 +61,55 @@ export const CardGrid = memo(function CardGrid({
   filters,
   onClearSearch,
 }: CardGridProps) {
-  const { t } = useTranslation(['cards', 'common'])
   const catalogue = useCatalogue()
   // Null without the Owned filter, so that marking a card does not render the grid.
   const collection = useCollectionState((state) => (filters.isOwnedOnly ? state.copies : null))
   const columnCount = useCardColumnCount(COLUMN_COUNT)
   const cardWidth = useCardWidth(columnCount)
-  const rowHeight = getRowHeight(cardWidth)
-  const listRef = useRef<LegendListRef>(null)
+  const rowHeight = getCardHeight(cardWidth) + spacing.sm
+  const getRowHeight = useCallback(() => rowHeight, [rowHeight])
 
   const results = useMemo(() => {
     function passesOwnedFilter({ id }: Printing): boolean {
       if (!collection) return true
       return groupBy === 'printing' ? id in collection : countOwnedCopies(collection, id, catalogue) > 0
     }
-    return searchCards({ ...filters, query, groupBy }, catalogue).filter(
-      ({ printing }) => passesOwnedFilter(printing) && (includesPrinting?.(printing) ?? true),
-    )
+    const matches = searchCards({ ...filters, query, groupBy }, catalogue)
+    if (!collection && !includesPrinting) return matches
+    return matches.filter(({ printing }) => passesOwnedFilter(printing) && (includesPrinting?.(printing) ?? true))
   }, [filters, query, groupBy, catalogue, collection, includesPrinting])
-  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters, query])
 
-  const rowCount = Math.ceil(results.length / columnCount)
-  const rowIndexes = useMemo(() => Array.from({ length: rowCount }, (_, index) => index), [rowCount])
-  const content = useMemo(() => ({ Cell, results, columnCount, cardWidth }), [Cell, results, columnCount, cardWidth])
-  const getFixedRowHeight = useCallback(() => rowHeight, [rowHeight])
+  const renderCell = useCallback(
+    ({ item }: { item: CardSearchResult }) => (
+      <View style={styles.cell}>
+        <Cell {...item} width={cardWidth} />
+      </View>
+    ),
+    [Cell, cardWidth],
+  )
 
   return (
     <View style={styles.grid} testID="catalogue-grid">
-      <GridContentContext value={content}>
-        <LegendList
-          ref={listRef}
-          data={rowIndexes}
-          extraData={rowHeight}
-          renderItem={renderRow}
-          keyExtractor={String}
-          getFixedItemSize={getFixedRowHeight}
-          estimatedItemSize={rowHeight}
-          drawDistance={rowHeight}
-          recycleItems
-          ListEmptyComponent={
-            <EmptyState title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
-              {collection && Object.keys(collection).length === 0 && <CollectionPrompt />}
-              <Button variant="tonal" label={t('common:actions.clearFilters')} onPress={onClearSearch} />
-            </EmptyState>
-          }
-          {...LIST_KEYBOARD_PROPS}
-          onScrollBeginDrag={dismissKeyboard}
-          style={styles.grid}
-        />
-      </GridContentContext>
+      <RecyclingList
+        data={results}
+        numColumns={columnCount}
+        renderItem={renderCell}
+        extraData={renderCell}
+        keyExtractor={getResultKey}
+        getFixedItemSize={getRowHeight}
+        estimatedItemSize={rowHeight}
+        maintainVisibleContentPosition={false}
+        scrollResetKey={JSON.stringify([query, filters])}
+        ListEmptyComponent={<NoResults isOwnedOnly={filters.isOwnedOnly} onClearSearch={onClearSearch} />}
+        {...LIST_KEYBOARD_PROPS}
+        onScrollBeginDrag={dismissKeyboard}
+      />
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  // Each column includes the gap after its card, so the last gap extends into the gutter.
+  grid: { flex: 1, marginRight: -spacing.sm },
+  cell: { paddingBottom: spacing.sm },
 })

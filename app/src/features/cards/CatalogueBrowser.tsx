@@ -1,6 +1,6 @@
 import { EMPTY_CARD_FILTERS } from '@deck/domain/cards'
 import { useCallback, useDeferredValue, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useTerms } from '../../i18n/index.ts'
 import { Column, SearchField, spacing } from '../../ui/index.ts'
 import { useCardIndexing } from '../catalogue/use-card-indexing.ts'
 import { CardFilterChips, type BrowserFilters } from './CardFilterChips.tsx'
@@ -10,7 +10,7 @@ const EMPTY_FILTERS: BrowserFilters = { ...EMPTY_CARD_FILTERS, isOwnedOnly: fals
 
 /** The whole catalogue as a grid with search and filters. It fills its parent's height. */
 export function CatalogueBrowser(gridProps: CardGridOptions) {
-  const { t } = useTranslation('cards')
+  const t = useTerms('cards')
   const [query, setQuery] = useState('')
   const [filters, setFilters] = useState(EMPTY_FILTERS)
   // The field and the chips respond first; the faces take longer.

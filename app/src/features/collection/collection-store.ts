@@ -7,8 +7,8 @@ import { createSyncedStore, type SyncState } from '../../services/synced-store.t
 import { createVersionedItem } from '../../services/versioned-storage.ts'
 
 const collectionDataSchema = z.object({
-  /** Includes the outbox. */
-  copies: collectionSchema,
+  /** Includes the outbox. Only its types are checked, because checking thousands of ids and ranges delays every start. */
+  copies: z.record(z.string(), z.number()),
   /** The counts that the server has not acknowledged. */
   outbox: collectionSchema,
   /** The last server revision that `copies` includes, or null before the first download. */

@@ -10,7 +10,7 @@ import { ArtworkUrlContext } from '../../ui/index.ts'
 import { bundledCatalogue, CatalogueContext } from '../catalogue/use-catalogue.ts'
 import { bundledMeta, MetaContext } from '../meta/use-meta.ts'
 import { loadContentStore, type ContentStore } from './content-store.ts'
-import { ContentStatusContext } from './use-content-status.ts'
+import { ContentStatusContext, RefreshContentContext } from './use-content-status.ts'
 
 const REFRESH_INTERVAL_MS = 15 * 60_000
 
@@ -49,10 +49,7 @@ function ContentScope({ stores, children }: PropsWithChildren<{ stores: ContentS
     [catalogueData],
   )
   const refreshContent = useCallback(() => queryClient.refetchQueries({}, { cancelRefetch: false }), [queryClient])
-  const status = useMemo(
-    () => ({ checkedAt, hasCheckFailed, refreshContent }),
-    [checkedAt, hasCheckFailed, refreshContent],
-  )
+  const status = useMemo(() => ({ checkedAt, hasCheckFailed }), [checkedAt, hasCheckFailed])
   const findArtworkUrl = useCallback((printingId: string) => getArtworkUrl(printingId, catalogue), [catalogue])
 
   useEffect(() => {
@@ -63,7 +60,9 @@ function ContentScope({ stores, children }: PropsWithChildren<{ stores: ContentS
     <CatalogueContext value={catalogue}>
       <MetaContext value={meta}>
         <ContentStatusContext value={status}>
-          <ArtworkUrlContext value={findArtworkUrl}>{children}</ArtworkUrlContext>
+          <RefreshContentContext value={refreshContent}>
+            <ArtworkUrlContext value={findArtworkUrl}>{children}</ArtworkUrlContext>
+          </RefreshContentContext>
         </ContentStatusContext>
       </MetaContext>
     </CatalogueContext>

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native'
 import { router, useFocusEffect, useIsFocused } from 'expo-router'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Plus from 'lucide-react-native/icons/plus'
@@ -15,6 +14,7 @@ import {
   FontScaleLimit,
   ListPanel,
   ListRow,
+  RecyclingList,
   Row,
   Screen,
   showToast,
@@ -115,13 +115,11 @@ function DeckList({ decks }: { decks: Deck[] }) {
   return (
     <>
       <DeckListActions />
-      <LegendList
+      <RecyclingList
         data={decks}
         keyExtractor={(deck) => deck.id}
         renderItem={({ item }) => <DeckRow deck={item} onDelete={setDeckToDelete} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        recycleItems
-        style={styles.list}
       />
       {deckToDelete && (
         <ConfirmDialog
@@ -186,4 +184,4 @@ export function DeckArenaScreen() {
   )
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, skeleton: { gap: spacing.sm } })
+const styles = StyleSheet.create({ skeleton: { gap: spacing.sm } })

@@ -1,8 +1,9 @@
 import type { Grade } from '@deck/domain/analyses'
 import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
-import { DiagonalGradient } from '../layout/DiagonalGradient.tsx'
 import { INK, TIER_GRADIENTS } from '../theme/card-colors.ts'
+import { createGradientStyle } from '../theme/gradient-style.ts'
+import { createStyleTable } from '../theme/style-table.ts'
 import { fonts } from '../theme/typography.ts'
 import { Drawing } from './Drawing.tsx'
 import { drawGradeBadge, GRADE_BADGE_VIEW_BOX } from './grade-badge.ts'
@@ -36,14 +37,16 @@ interface TierBadgeProps {
 
 export function TierBadge({ tier, rank, size = 24 }: TierBadgeProps) {
   return (
-    <DiagonalGradient colors={TIER_GRADIENTS[tier]} style={[getTileStyle(size), styles.tierBadge]}>
+    <View style={[styles.tierBadge, TIER_STYLES[tier], getTileStyle(size)]}>
       <Text allowFontScaling={false} style={[styles.tierLabel, { fontSize: Math.max(14, size * 0.47) }]}>
         {tier}
         {rank}
       </Text>
-    </DiagonalGradient>
+    </View>
   )
 }
+
+const TIER_STYLES = createStyleTable(TIER_GRADIENTS, (colors) => createGradientStyle(colors, 'bottom right'))
 
 const styles = StyleSheet.create({
   tierBadge: { alignItems: 'center', justifyContent: 'center' },

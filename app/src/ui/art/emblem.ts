@@ -1,6 +1,8 @@
-import type { PokemonType } from '@deck/domain/cards'
+import { POKEMON_TYPES, type PokemonType } from '@deck/domain/cards'
 import { EMBLEM_PALETTES, TYPE_COLORS, WHITE } from '../theme/card-colors.ts'
+import { createGradientStyle } from '../theme/gradient-style.ts'
 import { mixColors } from '../theme/mix-colors.ts'
+import { createStyleTable } from '../theme/style-table.ts'
 import type { Artwork } from './artwork.ts'
 import { drawConcentricPolygons, repeatRadially } from './geometry.ts'
 import { createPicker } from './picker.ts'
@@ -18,9 +20,18 @@ const BACKDROPS = {
     .join(''),
 }
 
+const GROUND_GRADIENTS = POKEMON_TYPES.flatMap((type) =>
+  EMBLEM_PALETTES[type].grounds.map((color) => [color, mixColors(color, TYPE_COLORS[type].plate, 0.6)] as const),
+)
+/** Keyed by the colour at the top. */
+const GROUND_STYLES = createStyleTable(
+  Object.fromEntries(GROUND_GRADIENTS.map((gradient) => [gradient[0], gradient])),
+  createGradientStyle,
+)
+
 /** Draws a Pokémon's emblem from its English name, so that reprints and translations match. */
 export function drawEmblem(englishName: string, type: PokemonType): Artwork {
-  const { bright, plate } = TYPE_COLORS[type]
+  const { bright } = TYPE_COLORS[type]
   const pickOption = createPicker(englishName + SEED_SALT)
   const drawSilhouette = pickOption(SILHOUETTE_GENERATORS)
   const groundColor = pickOption(EMBLEM_PALETTES[type].grounds)
@@ -31,7 +42,7 @@ export function drawEmblem(englishName: string, type: PokemonType): Artwork {
   const facetColor = hasBrightFacets ? bright : paletteAccent
 
   return {
-    ground: [groundColor, mixColors(groundColor, plate, 0.6)],
+    groundStyle: GROUND_STYLES[groundColor]!,
     layers: [
       { path: backdrop, color: WHITE, opacity: 0.07, fillRule: 'evenodd' },
       { path: accent, color: hasBrightFacets ? paletteAccent : bright },

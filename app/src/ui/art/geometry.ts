@@ -1,13 +1,26 @@
 // A template is an SVG path of absolute commands whose points are written "x,y", with the y axis pointing up.
+import { memoizeByArguments } from '../../memoize-by-arguments.ts'
 
 export type Point = readonly [x: number, y: number]
 
-/** One filled SVG path of a drawing. */
+/** One SVG path of a drawing. */
 export interface Layer {
   path: string
   color: string
   opacity?: number
   fillRule?: 'evenodd'
+  /** Strokes the path instead of filling it. */
+  strokeWidth?: number
+}
+
+/** Joins the paths of layers that are painted alike, which must not overlap. */
+export function mergeLayers(layers: Layer[]): Layer[] {
+  const layersByPaint = new Map<string, Layer>()
+  for (const layer of layers) {
+    const paint = [layer.color, layer.opacity, layer.fillRule, layer.strokeWidth].join()
+    layersByPaint.set(paint, { ...layer, path: (layersByPaint.get(paint)?.path ?? '') + layer.path })
+  }
+  return [...layersByPaint.values()]
 }
 
 export interface Transform {
@@ -32,11 +45,24 @@ export function rotatePoint([x, y]: Point, degrees: number): Point {
   return [x * cosine - y * sine, x * sine + y * cosine]
 }
 
+/** Returns each point of `template` with the text before it, and the text after the last point. */
+const parseTemplate = memoizeByArguments((template: string) => ({
+  steps: Array.from(template.matchAll(/([A-Z ]*)(-?[\d.]+),(-?[\d.]+)/g), ([, prefix, x, y]) => ({
+    prefix,
+    point: [Number(x), Number(y)] as const,
+  })),
+  suffix: template.endsWith('Z') ? 'Z' : '',
+}))
+
+const roundCoordinate = (value: number) => Math.round(value * 10) / 10
+
 export function mapTemplatePoints(template: string, mapPoint: (point: Point) => Point): string {
-  return template.replace(/(-?[\d.]+),(-?[\d.]+)/g, (_match, templateX: string, templateY: string) => {
-    const [x, y] = mapPoint([Number(templateX), Number(templateY)])
-    return `${x.toFixed(1)} ${y.toFixed(1)}`
+  const { steps, suffix } = parseTemplate(template)
+  const segments = steps.map(({ prefix, point }) => {
+    const mappedPoint = mapPoint(point)
+    return `${prefix}${roundCoordinate(mappedPoint[0])} ${roundCoordinate(mappedPoint[1])}`
   })
+  return segments.join('') + suffix
 }
 
 /** Scales, rotates and translates `template`, in that order, into a path in SVG coordinates. */
@@ -77,7 +103,7 @@ interface RegularPolygon {
 export function listVertices({ sideCount, radius, phase = 0, centerY = 0 }: RegularPolygon): Point[] {
   return listAngles(sideCount, phase).map((degrees) => {
     const [x, y] = rotatePoint([0, -radius], degrees)
-    return [Number(x.toFixed(1)), Number((y + centerY).toFixed(1))]
+    return [roundCoordinate(x), roundCoordinate(y + centerY)]
   })
 }
 

@@ -21,7 +21,7 @@ export const TYPE_GLYPHS: Record<CardType, { path: string; strokeWidth?: number 
     path: 'M11 2C5 5 2.5 10 2 16 5 11 8 9 11 2ZM17.5 3C10 8 7 14 6 22c4.5-7 9-10 11.5-19ZM22 8.5c-5.5 3.5-8 8-8.5 13.5 3.5-4.5 7-7 8.5-13.5Z',
   },
   colorless: { path: 'M12 4v16M5 8l14 8M5 16l14-8', strokeWidth: 3.2 },
-  supporter: { path: 'M12 3a4.3 4.3 0 1 0 .01 0ZM3.5 21c0-10 17-10 17 0Z' },
+  supporter: { path: 'M12 3a4.3 4.3 0 0 0 0 8.6 4.3 4.3 0 0 0 0-8.6ZM3.5 21c0-10 17-10 17 0Z' },
   item: { path: 'M8 2.5h8V5h-1v4l6 12H3L9 9V5H8Z' },
   tool: { path: 'M12 2l8.5 3v7c0 5-4 8.5-8.5 10-4.5-1.5-8.5-5-8.5-10V5Z' },
   stadium: { path: 'M4.5 2.5H21l-4 5.5 4 5.5H7.5V22h-3Z' },

@@ -1,7 +1,7 @@
 import type { TrainerKind } from '@deck/domain/cards'
-import { INK, MOSAIC_ACCENTS, MOSAIC_INKS, PAPER_GRADIENT } from '../theme/card-colors.ts'
+import { INK, MOSAIC_ACCENTS, MOSAIC_INKS } from '../theme/card-colors.ts'
 import { mixColors } from '../theme/mix-colors.ts'
-import type { Artwork } from './artwork.ts'
+import { NEUTRAL_GROUND_STYLES, type Artwork } from './artwork.ts'
 import { drawConcentricPolygons, mapTemplatePoints, MIRROR_SIGNS, type Layer, type Point } from './geometry.ts'
 import { createPicker, type PickOption } from './picker.ts'
 
@@ -66,7 +66,7 @@ export function drawMosaic(englishName: string, kind: TrainerKind): Artwork {
     fillRule: 'evenodd',
   }))
   return {
-    ground: PAPER_GRADIENT,
+    groundStyle: NEUTRAL_GROUND_STYLES.paper,
     layers: [{ path: BACKDROP, color: inkColor, opacity: 0.09, fillRule: 'evenodd' }, ...tileLayers],
   }
 }

@@ -1,18 +1,16 @@
 import type { Card, Printing } from '@deck/domain/cards'
-import type { TFunction } from 'i18next'
 import { memo, use } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useCardName } from '../../i18n/index.ts'
+import { getLocalizedName, useLanguage, useTerms, type TranslateTerm } from '../../i18n/index.ts'
 import { PressableScale } from '../controls/PressableScale.tsx'
-import { DiagonalGradient } from '../layout/DiagonalGradient.tsx'
-import { mixColors } from '../theme/mix-colors.ts'
 import { ArtworkUrlContext } from './artwork-url-context.ts'
 import { CARD_WIDTHS, type CardFaceSize } from './card-metrics.ts'
-import { findExGradient, getFaceColors, listCardTypes } from './face-content.ts'
+import { findExStyle, getFaceColors } from './face-colors.ts'
+import { listCardTypes } from './face-content.ts'
 import { getFaceLayout } from './face-layout.ts'
 import { FaceArt } from './FaceArt.tsx'
 import { FacePlate } from './FacePlate.tsx'
+import { RulesPlate } from './RulesPlate.tsx'
 
 export interface CardFaceProps {
   /** Undefined for an id that is not in the catalogue. */
@@ -25,6 +23,8 @@ export interface CardFaceProps {
   width?: number
   copies?: number
   missingCount?: number
+  /** Greys the art, as `missingCount` does, but adds no tag. */
+  isMuted?: boolean
   accessibilityHint?: string
   onPress?: (printingId: string) => void
   onLongPress?: (printingId: string) => void
@@ -38,13 +38,13 @@ interface FaceSummary {
   missingCount: number
 }
 
-function formatFaceLabel({ card, name, printingId, copies, missingCount }: FaceSummary, t: TFunction<'cards'>): string {
+function formatFaceLabel({ card, name, printingId, copies, missingCount }: FaceSummary, t: TranslateTerm): string {
   const parts = [name]
   if (card) parts.push(...listCardTypes(card).map((type) => t(`types.${type}`)))
-  if (card?.type === 'pokemon') parts.push(t('label.hp', { hp: card.hp }))
+  if (card?.type === 'pokemon' && card.hp) parts.push(t('label.hp', card.hp))
   parts.push(printingId)
-  if (copies > 0) parts.push(t('label.copies', { count: copies }))
-  if (missingCount > 0) parts.push(t('face.need', { count: missingCount }))
+  if (copies > 0) parts.push(t('label.copies', copies))
+  if (missingCount > 0) parts.push(t('face.need', missingCount))
   return parts.join(', ')
 }
 
@@ -56,34 +56,34 @@ export const CardFace = memo(function CardFace({
   width = CARD_WIDTHS[size],
   copies = 0,
   missingCount = 0,
+  isMuted = false,
   accessibilityHint,
   onPress,
   onLongPress,
 }: CardFaceProps) {
-  const { t } = useTranslation('cards')
-  const getCardName = useCardName()
+  const language = useLanguage()
+  const t = useTerms('cards')
   const findArtworkUrl = use(ArtworkUrlContext)
-  const exGradient = findExGradient(card)
-  const layout = getFaceLayout(size, width, exGradient !== undefined)
-  const { styles } = layout
+  const exStyle = findExStyle(card)
+  const layout = getFaceLayout(size, width, exStyle !== undefined)
   const printingId = printing?.id ?? card?.id ?? cardId
-  const name = card ? getCardName(card) : t('face.unknown')
+  const name = card ? getLocalizedName(card, language) : t('face.unknown')
   const label = formatFaceLabel({ card, name, printingId, copies, missingCount }, t)
-  const { bright, plate } = getFaceColors(card)
-  const frameStyle = [styles.frame, !exGradient && { backgroundColor: mixColors(plate, bright, 0.26) }]
+  const frameStyle = [layout.styles.frame, exStyle ?? getFaceColors(card).frame]
+  const Plate = size === 'large' ? RulesPlate : FacePlate
 
   const content = (
     <>
-      {exGradient && <DiagonalGradient colors={exGradient} style={styles.frameGradient} />}
       <FaceArt
         card={card}
         layout={layout}
         copies={copies}
         missingCount={missingCount}
+        isMuted={isMuted || missingCount > 0}
         artworkUrl={findArtworkUrl(printingId)}
         t={t}
       />
-      <FacePlate card={card} name={name} printingId={printingId} rarity={printing?.rarity} layout={layout} t={t} />
+      <Plate card={card} name={name} printingId={printingId} rarity={printing?.rarity} layout={layout} t={t} />
     </>
   )
 

@@ -1,6 +1,6 @@
 import type { Card } from '@deck/domain/cards'
-import { LinearGradient } from 'expo-linear-gradient'
 import { memo } from 'react'
+import { View } from 'react-native'
 import { getCardArtwork } from '../art/card-artwork.ts'
 import { Drawing } from '../art/Drawing.tsx'
 import { getTileStyle } from '../art/tile-style.ts'
@@ -9,10 +9,10 @@ const TOKEN_VIEW_BOX = '-56 -56 112 112'
 
 /** A card's emblem alone. Emblems are not unique, so show the card's name beside it. */
 export const CardToken = memo(function CardToken({ card, size = 44 }: { card: Card | undefined; size?: number }) {
-  const { ground, layers } = getCardArtwork(card)
+  const { groundStyle, layers } = getCardArtwork(card)
   return (
-    <LinearGradient aria-hidden colors={ground} style={getTileStyle(size)}>
+    <View aria-hidden style={[groundStyle, getTileStyle(size)]}>
       <Drawing viewBox={TOKEN_VIEW_BOX} layers={layers} />
-    </LinearGradient>
+    </View>
   )
 })

@@ -1,66 +1,22 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Path, Rect } from 'react-native-svg'
-import { GLYPH_SIZE, TYPE_GLYPHS } from '../art/glyphs.ts'
+import { useTerms } from '../../i18n/index.ts'
+import { Drawing } from '../art/Drawing.tsx'
+import { drawPips, getPipsWidth, type PipOptions } from '../art/pips.ts'
 import { getInkColor, INK, TYPE_COLORS, type CardType } from '../theme/card-colors.ts'
 import { mixColors } from '../theme/mix-colors.ts'
 import { useTheme } from '../theme/ThemeProvider.tsx'
-import { TILE_RADIUS_RATIO, type Theme } from '../theme/tokens.ts'
+import type { Theme } from '../theme/tokens.ts'
 
-// In view box units.
-const PIP_SIZE = 34
-const PIP_GAP = 3
-const GLYPH_INSET = (PIP_SIZE - GLYPH_SIZE) / 2
-
-interface PipColors {
-  groundColor?: string
-  glyphColor?: string
-}
-
-interface PipStripProps extends PipColors {
-  types: readonly CardType[]
-  size: number
-}
-
-/** Memoised, because a recycled face usually keeps most of its pips. */
-const Pip = memo(function Pip({ type, x, groundColor, glyphColor = INK }: PipColors & { type: CardType; x: number }) {
-  const { path, strokeWidth } = TYPE_GLYPHS[type]
-  const paint = strokeWidth ? { fill: 'none', stroke: glyphColor, strokeWidth } : { fill: glyphColor }
-  return (
-    <>
-      <Rect
-        x={x}
-        width={PIP_SIZE}
-        height={PIP_SIZE}
-        rx={PIP_SIZE * TILE_RADIUS_RATIO}
-        fill={groundColor ?? TYPE_COLORS[type].bright}
-      />
-      <Path
-        d={path}
-        transform={`translate(${x + GLYPH_INSET} ${GLYPH_INSET})`}
-        fillRule="evenodd"
-        strokeLinecap="round"
-        {...paint}
-      />
-    </>
-  )
-})
-
-/** Draws one pip per entry of `types` in a single Svg. It has no accessible name. */
-export const PipStrip = memo(function PipStrip({ types, size, ...colors }: PipStripProps) {
+/** Draws one pip per entry of `types`. It has no accessible name. */
+export function PipStrip({ types, ...options }: PipOptions & { types: readonly CardType[] }) {
   if (types.length === 0) return null
-  const viewBoxWidth = types.length * (PIP_SIZE + PIP_GAP) - PIP_GAP
   return (
-    <Svg width={(size * viewBoxWidth) / PIP_SIZE} height={size} viewBox={`0 0 ${viewBoxWidth} ${PIP_SIZE}`}>
-      {types.map((type, index) => (
-        <Pip key={index} type={type} x={index * (PIP_SIZE + PIP_GAP)} {...colors} />
-      ))}
-    </Svg>
+    <Drawing width={getPipsWidth(types.length, options.size)} height={options.size} layers={drawPips(types, options)} />
   )
-})
+}
 
-function getMutedColors(type: CardType, { scheme, colors }: Theme): PipColors {
+function getMutedColors(type: CardType, { scheme, colors }: Theme) {
   // The bright colours lack contrast on a light ground.
   return {
     groundColor: colors.raised,
@@ -78,7 +34,7 @@ interface EnergyPipProps {
 }
 
 export const EnergyPip = memo(function EnergyPip({ type, size = 18, muted, decorative }: EnergyPipProps) {
-  const { t } = useTranslation('cards')
+  const t = useTerms('cards')
   const theme = useTheme()
   const pip = <PipStrip types={[type]} size={size} {...(muted && getMutedColors(type, theme))} />
   if (decorative) return <View aria-hidden>{pip}</View>

@@ -1,21 +1,13 @@
 import type { Attack, Card } from '@deck/domain/cards'
+import type { TranslateTerm } from '../../i18n/index.ts'
 import { getCardType } from '../art/card-artwork.ts'
-import {
-  EX_GRADIENT,
-  MEGA_GRADIENT,
-  PLATE_TEXT_COLOR,
-  TRAINER_PLATE_COLOR,
-  TYPE_COLORS,
-  type CardType,
-  type Gradient,
-} from '../theme/card-colors.ts'
+import type { CardType } from '../theme/card-colors.ts'
 import type { CardFaceSize } from './card-metrics.ts'
 
 const MEGA_PREFIX = /^(M[eé]ga[ -]?|メガ|메가|超級)/
 const EX_SUFFIX = /[ -]?ex$/
 const FULL_WIDTH_CHARACTER = /[\u3000-\uffef]/g
 const LETTERS_PER_LINE: Record<CardFaceSize, number> = { small: 10, medium: 14, large: 18 }
-const UNKNOWN_CARD_COLORS = { bright: PLATE_TEXT_COLOR, plate: TRAINER_PLATE_COLOR }
 
 /** Removes "Mega" and "ex" from `localizedName`, because the face shows them on a tab. */
 export function getPrintedName({ isMega, isEx }: Card, localizedName: string): string {
@@ -33,13 +25,10 @@ export function listCardTypes(card: Card): CardType[] {
   return card.secondEnergyType ? [getCardType(card), card.secondEnergyType] : [getCardType(card)]
 }
 
-export function getFaceColors(card: Card | undefined): { bright: string; plate: string } {
-  return card ? TYPE_COLORS[getCardType(card)] : UNKNOWN_CARD_COLORS
-}
-
-export function findExGradient(card: Card | undefined): Gradient | undefined {
-  if (card?.isMega) return MEGA_GRADIENT
-  return card?.isEx ? EX_GRADIENT : undefined
+/** Returns a Pokémon's stage or a Trainer's kind. A small face has room only for a short stage. */
+export function findCategory(card: Card, size: CardFaceSize, t: TranslateTerm): string | undefined {
+  if (size === 'small') return card.stage ? t(`shortStages.${card.stage}`) : undefined
+  return card.stage ? t(`stages.${card.stage}`) : t(`types.${getCardType(card)}`)
 }
 
 export function findStrongestAttack({ attacks }: Card): Attack | undefined {

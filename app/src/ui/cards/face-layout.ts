@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native'
+import { memoizeByArguments } from '../../memoize-by-arguments.ts'
 import { INK, PLATE_TEXT_COLOR, WHITE } from '../theme/card-colors.ts'
 import { THEMES } from '../theme/tokens.ts'
 import { fonts } from '../theme/typography.ts'
 import { CARD_WIDTHS, getCardHeight, type CardFaceSize } from './card-metrics.ts'
+import { createFaceMarks } from './face-marks.ts'
 
 function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
   /** Selects the length for `size` and scales it to `width`, rounded to half a point. */
@@ -20,7 +22,33 @@ function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
   const innerRadius = radius - frameWidth
   const tabRadius = scaleLength(6, 9, 14)
   const tabPadding = scaleLength(3, 6, 12)
-  const rarityMarkSize = scaleLength(8, 7.5, 14)
+  const rowGap = scaleLength(0, 1, 6)
+  const columnGap = scaleLength(1, 2, 6)
+  const plateInset = scaleLength(3, 7, 12)
+  const bottomInset = scaleLength(2, 5, 10)
+  const footerHeight = scaleLength(12, 12, 15)
+  const attackHeight = scaleLength(13, 17.5, 24)
+  const footerTop = bottomInset + footerHeight + rowGap
+
+  const footerFontSize = scaleLength(10, 10, 13)
+  const category = createTextStyle(fonts.displaySemiBold, footerFontSize, PLATE_TEXT_COLOR)
+  const printingId = createTextStyle(fonts.displayMedium, footerFontSize, PLATE_TEXT_COLOR)
+  const damage = createTextStyle(fonts.displayBold, scaleLength(11, 15, 21), WHITE)
+  const inFooter = { position: 'absolute', bottom: bottomInset, lineHeight: footerHeight } as const
+
+  const metrics = {
+    tabRadius,
+    typeTabPadding: scaleLength(2, 3, 6),
+    typePipSize: scaleLength(13, 18, 28),
+    costPipSize: scaleLength(10, 13, 16),
+    raritySize: scaleLength(8, 7.5, 14),
+    contentWidth: width - 2 * (frameWidth + plateInset),
+    attackHeight,
+    footerHeight,
+    footerFontSize,
+    rowGap,
+    columnGap,
+  }
 
   const styles = StyleSheet.create({
     // Only the large face grows, to fit long rules text.
@@ -30,7 +58,6 @@ function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
       padding: frameWidth,
       ...(size === 'large' ? { minHeight: height } : { height }),
     },
-    frameGradient: { position: 'absolute', inset: 0, borderRadius: radius },
 
     art: {
       flexGrow: 1,
@@ -41,14 +68,8 @@ function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
       borderTopRightRadius: innerRadius,
       overflow: 'hidden',
     },
-    missingEmblem: { position: 'absolute', inset: 0, opacity: 0.35 },
-    typeTab: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      padding: scaleLength(2, 3, 6),
-      borderBottomRightRadius: tabRadius,
-    },
+    mutedEmblem: { position: 'absolute', inset: 0, opacity: 0.35 },
+    typeTab: { position: 'absolute', top: 0, left: 0 },
     hpTab: {
       position: 'absolute',
       top: 0,
@@ -88,46 +109,36 @@ function createFaceLayout(size: CardFaceSize, width: number, isEx: boolean) {
     },
 
     plate: {
-      gap: scaleLength(0, 1, 6),
-      paddingHorizontal: scaleLength(3, 7, 12),
+      paddingHorizontal: plateInset,
       paddingTop: scaleLength(2, 5, 9),
-      paddingBottom: scaleLength(2, 5, 10),
       borderBottomLeftRadius: innerRadius,
       borderBottomRightRadius: innerRadius,
-    },
-    plateRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: scaleLength(1, 2, 6),
-      minHeight: scaleLength(12, 12, 15),
-    },
-    attackRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: scaleLength(1, 2, 6),
-      minHeight: scaleLength(13, 17.5, 24),
+      ...(size === 'large' ? { gap: rowGap, paddingBottom: bottomInset } : { paddingBottom: footerTop }),
     },
     name: createTextStyle(size === 'small' ? fonts.displaySemiBold : fonts.displayBold, scaleLength(11, 14, 22), WHITE),
     longName: { fontSize: scaleLength(9, 12, 19) },
-    category: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 1 },
-    printingId: { ...createTextStyle(fonts.displayMedium, scaleLength(10, 10, 13), PLATE_TEXT_COLOR), flexShrink: 0 },
+
+    // Small and medium plates position everything below the name in their bottom padding, which needs no row views.
+    plateWithAttack: { paddingBottom: footerTop + attackHeight + rowGap },
+    plateMarks: { position: 'absolute', left: plateInset, bottom: bottomInset },
+    footerCategory: { ...category, ...inFooter, [size === 'small' ? 'right' : 'left']: plateInset },
+    footerRarity: { ...category, ...inFooter, left: plateInset },
+    footerId: { ...printingId, ...inFooter, right: plateInset },
+    summaryDamage: { ...damage, position: 'absolute', right: plateInset, bottom: footerTop, lineHeight: attackHeight },
+
+    plateRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: columnGap },
+    attackRow: { flexDirection: 'row', alignItems: 'center', gap: columnGap, minHeight: attackHeight },
+    category: { ...category, flexShrink: 1 },
+    printingId: { ...printingId, flexShrink: 0 },
     moveName: { ...createTextStyle(fonts.displaySemiBold, scaleLength(10, 12, 15), WHITE), flex: 1 },
-    damage: { ...createTextStyle(fonts.displayBold, scaleLength(11, 15, 21), WHITE), marginLeft: 'auto' },
+    damage,
     description: { marginTop: 2, fontFamily: fonts.regular, fontSize: 12, lineHeight: 16, color: PLATE_TEXT_COLOR },
   })
 
-  return { size, styles, rarityMarkSize, typePipSize: scaleLength(13, 18, 28), costPipSize: scaleLength(10, 13, 16) }
+  return { size, styles, metrics, ...createFaceMarks(size, metrics) }
 }
 
 export type FaceLayout = ReturnType<typeof createFaceLayout>
 
-const layoutCache = new Map<string, FaceLayout>()
-
-/** Returns the styles of a face, shared by every face of the same size and width. */
-export function getFaceLayout(size: CardFaceSize, width: number, isEx: boolean): FaceLayout {
-  const key = `${size} ${width} ${isEx}`
-  const layout = layoutCache.get(key) ?? createFaceLayout(size, width, isEx)
-  layoutCache.set(key, layout)
-  return layout
-}
+/** Returns the styles and marks of a face, shared by every face of the same size and width. */
+export const getFaceLayout = memoizeByArguments(createFaceLayout)

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useState, type Ref } from 'react'
+import { memo, useState, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { useAnnouncement } from '../feedback/use-announcement.ts'
@@ -92,8 +92,17 @@ interface SearchFieldProps extends InputProps {
   placeholder: string
 }
 
-export function SearchField(props: SearchFieldProps) {
+const ClearButton = memo(function ClearButton({ onChangeText }: Pick<SearchFieldProps, 'onChangeText'>) {
   const { t } = useTranslation('common')
+  const styles = useStyles()
+  return (
+    <View style={styles.clearButton}>
+      <IconButton icon={X} color="text2" label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
+    </View>
+  )
+})
+
+export const SearchField = memo(function SearchField(props: SearchFieldProps) {
   const styles = useStyles()
   return (
     <View style={styles.search}>
@@ -110,14 +119,10 @@ export function SearchField(props: SearchFieldProps) {
       <View style={styles.searchIcon}>
         <Icon icon={Search} color="text3" size={18} />
       </View>
-      {props.value !== '' && (
-        <View style={styles.clearButton}>
-          <IconButton icon={X} color="text2" label={t('actions.clearSearch')} onPress={() => props.onChangeText('')} />
-        </View>
-      )}
+      {props.value !== '' && <ClearButton onChangeText={props.onChangeText} />}
     </View>
   )
-}
+})
 
 const useStyles = createStyles(({ colors }) => ({
   input: {

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
+import { memoizeByArguments } from '../../memoize-by-arguments.ts'
 import { spacing } from '../theme/tokens.ts'
 
 interface FlexProps extends ViewProps {
@@ -9,14 +10,23 @@ interface FlexProps extends ViewProps {
   grow?: boolean
 }
 
+const getLayoutStyle = memoizeByArguments(
+  (gap?: number, alignItems?: FlexProps['align'], justifyContent?: FlexProps['justify']) =>
+    StyleSheet.create({ layout: { gap, alignItems, justifyContent } }).layout,
+)
+
 export function Column({ gap, align, justify, grow, style, ...viewProps }: FlexProps) {
-  return (
-    <View style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]} {...viewProps} />
-  )
+  return <View style={[getLayoutStyle(gap, align, justify), grow && styles.grow, style]} {...viewProps} />
 }
 
-export function Row({ gap = spacing.sm, align = 'center', wrap, style, ...flexProps }: FlexProps & { wrap?: boolean }) {
-  return <Column gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...flexProps} />
+export function Row(props: FlexProps & { wrap?: boolean }) {
+  const { gap = spacing.sm, align = 'center', justify, grow, wrap, style, ...viewProps } = props
+  return (
+    <View
+      style={[styles.row, getLayoutStyle(gap, align, justify), grow && styles.grow, wrap && styles.wrap, style]}
+      {...viewProps}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

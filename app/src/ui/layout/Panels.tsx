@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { createGradientStyle } from '../theme/gradient-style.ts'
 import { createStyles, ThemeProvider } from '../theme/ThemeProvider.tsx'
 import { HERO_COLORS, radii, spacing } from '../theme/tokens.ts'
-import { DiagonalGradient } from './DiagonalGradient.tsx'
 
 export function Panel({ padded = true, style, ...viewProps }: ViewProps & { padded?: boolean }) {
   const styles = useStyles()
@@ -13,9 +13,9 @@ export function Panel({ padded = true, style, ...viewProps }: ViewProps & { padd
 export function HeroPanel({ style, children, ...viewProps }: ViewProps) {
   const styles = useStyles()
   return (
-    <DiagonalGradient colors={[HERO_COLORS.top, HERO_COLORS.bottom]} style={[styles.hero, style]} {...viewProps}>
+    <View style={[styles.hero, style]} {...viewProps}>
       <ThemeProvider scheme="dark">{children}</ThemeProvider>
-    </DiagonalGradient>
+    </View>
   )
 }
 
@@ -49,7 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: HERO_COLORS.border,
-    backgroundColor: HERO_COLORS.bottom,
+    ...createGradientStyle([HERO_COLORS.top, HERO_COLORS.bottom], 'bottom right'),
     overflow: 'hidden',
   },
   divider: { height: 1, backgroundColor: colors.line },

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useTerms } from '../../../i18n/index.ts'
 import {
   BackHeader,
   Button,
@@ -29,7 +30,7 @@ import { useOpenBuilder } from './use-open-builder.ts'
 import { useSaveDeck } from './use-save-deck.ts'
 
 const BuilderCell = memo(function BuilderCell({ card, printing, width }: CatalogueCellProps) {
-  const { t } = useTranslation('decks')
+  const t = useTerms('decks')
   const catalogue = useCatalogue()
   const { addCard, openCardDetail } = useCardEdits()
   const copies = useBuilderState((state) => countCopies(state.content.cards, card.id, catalogue))

@@ -3,7 +3,7 @@ import { findDeckHints } from '@deck/domain/hints'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { memo, useDeferredValue, useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { BottomSheet, Column, Icon, MIN_TARGET_SIZE, PressableScale, spacing, Text } from '../../../ui/index.ts'
@@ -19,7 +19,7 @@ export const DeckHints = memo(function DeckHints() {
   const catalogue = useCatalogue()
   const { archetypes } = useMeta()
   const locale = useFindingLocale()
-  const deck = useDeferredValue(useBuilderState((state) => state.content))
+  const deck = useBuilderState((state) => state.content)
   const hints = useMemo(() => findDeckHints(deck, archetypes, catalogue), [deck, archetypes, catalogue])
   const [isOpen, setIsOpen] = useState(false)
 

@@ -1,7 +1,7 @@
 import { countCards, DECK_SIZE, findDeckProblems, MAX_ENERGY_TYPES } from '@deck/domain/decks'
 import Lock from 'lucide-react-native/icons/lock'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import { memo, useDeferredValue, useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -83,8 +83,6 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
   const catalogue = useCatalogue()
   const { removeCard } = useCardEdits()
   const content = useBuilderState((state) => state.content)
-  // The counter responds to a tap first; mounting a card face takes longer.
-  const deferredEntries = useDeferredValue(content.cards)
   const isKeyboardVisible = useIsKeyboardVisible()
   const { height, fontScale } = useWindowDimensions()
   const hasRoomForCards = height / fontScale >= MIN_HEIGHT_WITH_CARDS
@@ -115,7 +113,7 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
       </Pressable>
       <View style={isKeyboardVisible ? styles.hidden : styles.details}>
         <SwapNotice />
-        {hasRoomForCards && <TrayCards entries={deferredEntries} />}
+        {hasRoomForCards && <TrayCards entries={content.cards} />}
         <DeckHints />
         <TrayControls isValid={!problem} onSave={onSave} />
       </View>

@@ -1,5 +1,6 @@
 import { deckContentSchema } from '@deck/contract/decks'
 import { cleanDeckName, MAX_DECK_NAME_LENGTH, MAX_DECKS_PER_USER, type DeckContent } from '@deck/domain/decks'
+import { shallow } from 'zustand/vanilla/shallow'
 import type { Api } from '../../../services/api.ts'
 import type { KeyValueStorage } from '../../../services/storage.ts'
 import { createSyncedStore, type SyncState } from '../../../services/synced-store.ts'
@@ -47,6 +48,8 @@ export function createDeckStore(options: DeckStoreOptions) {
       assertReady()
       const records = new Map(getRecords())
       const result = update(records)
+      // The first sync after a start usually downloads only what the device has.
+      if (shallow(records, getRecords())) return result
       await storage.writeRecords(records)
       state.setState({ records })
       return result

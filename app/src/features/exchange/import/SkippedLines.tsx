@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Column, Notice, spacing, Text } from '../../../ui/index.ts'
-import { useContentStatus } from '../../content/use-content-status.ts'
+import { useRefreshContent } from '../../content/use-content-status.ts'
 import { useUnresolvedMessage } from './use-unresolved-message.ts'
 
 /** A pasted web page has thousands of lines, all of which remain in the text field. */
@@ -27,7 +27,7 @@ function LineList({ lines }: { lines: string[] }) {
 /** Checks for a newer catalogue when it mounts. If one arrives, the text is read again. */
 function CatalogueUpdateButton() {
   const { t } = useTranslation('exchange')
-  const { mutate: refreshContent, isPending } = useMutation({ mutationFn: useContentStatus().refreshContent })
+  const { mutate: refreshContent, isPending } = useMutation({ mutationFn: useRefreshContent() })
   useEffect(() => refreshContent(), [refreshContent])
   return (
     <Button variant="neutral" label={t('skipped.updateCards')} loading={isPending} onPress={() => refreshContent()} />

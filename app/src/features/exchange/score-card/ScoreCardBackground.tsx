@@ -1,7 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import { WHITE, type Gradient } from '../../../ui/index.ts'
+import { createGradientStyle, WHITE, type Gradient } from '../../../ui/index.ts'
 import { SCORE_CARD_SIZE, type ScoreCardLayout } from './score-card-layout.ts'
 
 const GRADIENT: Gradient = ['#2E266E', '#1C1D44', '#0F1125']
@@ -17,12 +16,12 @@ function traceRhombus(radius: number): string {
 export function ScoreCardBackground({ layout: { scaleLength } }: { layout: ScoreCardLayout }) {
   const { width, height } = SCORE_CARD_SIZE
   return (
-    <LinearGradient colors={GRADIENT} style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, createGradientStyle(GRADIENT)]}>
       <Svg width={scaleLength(width)} height={scaleLength(height)} viewBox={`0 0 ${width} ${height}`}>
         {RHOMBUS_RADII.map((radius) => (
           <Path key={radius} d={traceRhombus(radius)} fill={WHITE} fillOpacity={RHOMBUS_OPACITY} />
         ))}
       </Svg>
-    </LinearGradient>
+    </View>
   )
 }
