@@ -13,16 +13,16 @@ const require = process.getBuiltinModule('module').createRequire(import.meta.url
 const __dirname = process.getBuiltinModule('url').fileURLToPath(new URL('threads', import.meta.url));`
 
 /** Writes programs that need only Node to `outputDirectory`. Libraries and bundled data are compiled in. */
-export async function buildRelease(outputDirectory: string): Promise<void> {
+export async function bundlePrograms(
+  entryPoints: Record<string, string>,
+  outputDirectory: string,
+  { splitting = false } = {},
+): Promise<void> {
   const piscinaDirectory = dirname(createRequire(import.meta.url).resolve('piscina'))
   await build({
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: {
-      server: 'server/src/main.ts',
-      worker: 'server/src/worker-main.ts',
-      operator: 'cli/src/operator.ts',
-      'threads/worker': join(piscinaDirectory, 'worker.js'),
-    },
+    entryPoints: { ...entryPoints, 'threads/worker': join(piscinaDirectory, 'worker.js') },
+    splitting,
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',
@@ -41,4 +41,13 @@ export async function buildRelease(outputDirectory: string): Promise<void> {
     outdir: outputDirectory,
   })
   await writeFile(join(outputDirectory, 'package.json'), JSON.stringify({ private: true, type: 'module' }))
+}
+
+export async function buildRelease(outputDirectory: string): Promise<void> {
+  const entryPoints = {
+    server: 'server/src/main.ts',
+    worker: 'server/src/worker-main.ts',
+    operator: 'cli/src/operator.ts',
+  }
+  await bundlePrograms(entryPoints, outputDirectory)
 }
