@@ -1,5 +1,6 @@
 import { getHealth, getReadiness } from '@deck/contract/health'
 import type { FastifyInstance } from 'fastify'
+import { getClientAddress } from './client-address.ts'
 import type { RateLimit, RateLimiter } from './rate-limiter.ts'
 
 /** Above the 1,000 requests of a first sync with the maximum number of decks. */
@@ -14,6 +15,6 @@ export function limitPublicRequests(fastify: FastifyInstance, rateLimiter: RateL
   fastify.addHook('onRequest', async (request) => {
     const { schema, url = '' } = request.routeOptions
     if (schema?.security?.length || PROBE_PATHS.includes(url)) return
-    await rateLimiter.consume(REQUESTS_PER_IP_ADDRESS, request.ip)
+    await rateLimiter.consume(REQUESTS_PER_IP_ADDRESS, getClientAddress(request))
   })
 }

@@ -5,6 +5,7 @@ import formBody from '@fastify/formbody'
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import type { TFunction } from 'i18next'
 import { z } from 'zod'
+import { getClientAddress } from '../../http/client-address.ts'
 import { html, sendPage, type Html } from '../../http/html-page.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { getRequestLanguage } from '../../i18n/i18n.ts'
@@ -62,7 +63,11 @@ async function submitForm(deps: DeletionPageDependencies, request: FormRequest):
 
   try {
     if (request.body.code === undefined) {
-      await sendChallengeMail(deps, { email, purpose: 'deletion', language: getRequestLanguage(request) }, request.ip)
+      await sendChallengeMail(
+        deps,
+        { email, purpose: 'deletion', language: getRequestLanguage(request) },
+        getClientAddress(request),
+      )
       return { step: 'code', email }
     }
     await verifyCode(deps, { email, code: normalizeDigits(request.body.code) })

@@ -13,6 +13,7 @@ import {
   signInWithLink,
   updateProfile,
 } from '@deck/contract/accounts'
+import { getClientAddress } from '../../http/client-address.ts'
 import type { RateLimit } from '../../http/rate-limiter.ts'
 import type { Router } from '../../http/router.ts'
 import { getRequestLanguage } from '../../i18n/i18n.ts'
@@ -43,12 +44,16 @@ export type AccountDependencies = EmailSignInDependencies &
 function addSignInRoutes(router: Router, deps: AccountDependencies): void {
   const addRateLimitedEndpoint: Router['addEndpoint'] = (endpoint, handler) =>
     router.addEndpoint(endpoint, async (input) => {
-      await deps.rateLimiter.consume(SIGN_INS_PER_IP_ADDRESS, input.request.ip)
+      await deps.rateLimiter.consume(SIGN_INS_PER_IP_ADDRESS, getClientAddress(input.request))
       return handler(input)
     })
 
   router.addEndpoint(requestSignInMail, async ({ body: { email }, request }) => {
-    await sendChallengeMail(deps, { email, purpose: 'signIn', language: getRequestLanguage(request) }, request.ip)
+    await sendChallengeMail(
+      deps,
+      { email, purpose: 'signIn', language: getRequestLanguage(request) },
+      getClientAddress(request),
+    )
     return {}
   })
   addRateLimitedEndpoint(signInWithCode, ({ body }) => redeemCode(deps, body))
@@ -68,7 +73,7 @@ export function addAccountRoutes(router: Router, deps: AccountDependencies): voi
   addSignInRoutes(router, deps)
 
   router.addEndpoint(refreshSession, async ({ body, request }) => {
-    await deps.rateLimiter.consume(REFRESHES_PER_IP_ADDRESS, request.ip)
+    await deps.rateLimiter.consume(REFRESHES_PER_IP_ADDRESS, getClientAddress(request))
     return rotateTokens(deps, body.refreshToken)
   })
   router.addEndpoint(revokeSession, async ({ body }) => {
