@@ -14,22 +14,16 @@ export function enqueueAnalysis(db: Database, rowId: string): Promise<void> {
   return enqueueJob(db, { name: RUN_ANALYSIS_JOB, payload: { rowId }, key: `${RUN_ANALYSIS_JOB}:${rowId}` })
 }
 
-/** The only code that charges the quota. The status condition makes a second call a no-op. */
-export async function completeAndCharge(transaction: Database, rowId: string, report: AnalysisReport): Promise<void> {
-  const completed = await transaction
-    .updateTable('analyses')
-    .set({ status: 'done', progress: null, report, headline: headlineSchema.parse(report) })
-    .where('rowId', '=', rowId)
-    .where('status', 'in', PENDING_STATUSES)
-    .returning(['userId', 'usageDate'])
-    .executeTakeFirst()
-  if (!completed) return
-
-  await transaction
-    .insertInto('usageDays')
-    .values({ userId: completed.userId, date: completed.usageDate, count: 1 })
-    .onConflict((conflict) => conflict.columns(['userId', 'date']).doUpdateSet({ count: sql`usage_days.count + 1` }))
-    .execute()
+/** The only code that charges the quota. It is one statement, and its status condition makes a second call a no-op. */
+export async function completeAndCharge(db: Database, rowId: string, report: AnalysisReport): Promise<void> {
+  await sql`
+    WITH completed AS (
+      UPDATE analyses SET status = 'done', progress = NULL, report = ${report}, headline = ${headlineSchema.parse(report)}
+      WHERE row_id = ${rowId} AND status = ANY (${PENDING_STATUSES})
+      RETURNING user_id, usage_date
+    )
+    INSERT INTO usage_days (user_id, date, count) SELECT user_id, usage_date, 1 FROM completed
+    ON CONFLICT (user_id, date) DO UPDATE SET count = usage_days.count + 1`.execute(db)
 }
 
 export function createAnalysisQueue(db: Database): AnalysisQueue {
@@ -54,8 +48,7 @@ export function createAnalysisQueue(db: Database): AnalysisQueue {
         .execute()
     },
 
-    completeAttempt: ({ rowId }, report) =>
-      db.transaction().execute((transaction) => completeAndCharge(transaction, rowId, report)),
+    completeAttempt: ({ rowId }, report) => completeAndCharge(db, rowId, report),
 
     async failAttempt({ rowId, attemptCount }) {
       await updateRunning()

@@ -48,11 +48,10 @@ const selectVisibleContacts = defineQuery(
 
 export function createTraderStore(db: Database, clock: Clock): TraderStore {
   const listTraders = (userIds: readonly string[]) => selectTraders(db, { userIds, now: clock.now() })
-  const findTraderNow = async (userId: string) => (await listTraders([userId]))[0]
 
   return {
-    // A transaction holds locks, so it does not wait for a batch.
-    findTrader: db.isTransaction ? findTraderNow : createBatchedLookup(listTraders),
+    // A transaction holds locks, so it batches only simultaneous calls.
+    findTrader: createBatchedLookup(listTraders, db.isTransaction ? queueMicrotask : undefined),
 
     listVisibleContacts: async (viewerId, userIds) =>
       userIds.length === 0 ? [] : selectVisibleContacts(db, { viewerId, userIds }),

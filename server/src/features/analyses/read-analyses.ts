@@ -7,7 +7,7 @@ import type { Clock } from '../../clock.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { loadAnalysisData, type AnalysisDataSource } from './analysis-data.ts'
 import { presentAnalysis, presentSummary } from './present-analysis.ts'
-import type { AnalysisStore, DeckHistoryQuery } from './stores.ts'
+import type { AnalysisRecord, AnalysisStore, DeckHistoryQuery } from './stores.ts'
 
 export const HISTORY_PAGE_SIZE = 30
 const MAX_OVERVIEW_DECK_COUNT = 1000
@@ -25,10 +25,19 @@ export async function getPlan({ analyses, clock }: ReadAnalysisDependencies, use
   return resolvePlan(await analyses.findProExpiry(userId), clock.now())
 }
 
-export async function readAnalysis(deps: ReadAnalysisDependencies, userId: string, id: string): Promise<Analysis> {
-  const record = await deps.analyses.findAnalysis(userId, id)
+export async function loadAnalysis(analyses: AnalysisStore, userId: string, id: string): Promise<AnalysisRecord> {
+  const record = await analyses.findAnalysis(userId, id)
   if (!record) throw new Refusal('analysis_not_found')
-  return presentAnalysis(record, await getPlan(deps, userId), await deps.getCatalogue())
+  return record
+}
+
+export async function readAnalysis(deps: ReadAnalysisDependencies, userId: string, id: string): Promise<Analysis> {
+  const [record, plan, catalogue] = await Promise.all([
+    loadAnalysis(deps.analyses, userId, id),
+    getPlan(deps, userId),
+    deps.getCatalogue(),
+  ])
+  return presentAnalysis(record, plan, catalogue)
 }
 
 export async function readDeckHistory(

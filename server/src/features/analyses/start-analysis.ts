@@ -5,7 +5,8 @@ import { Refusal } from '../../http/refusal.ts'
 import { loadAnalysisData } from './analysis-data.ts'
 import { getCacheKey } from './cache-key.ts'
 import type { AnalysisLimits } from './limits.ts'
-import { getPlan, readAnalysis, type ReadAnalysisDependencies } from './read-analyses.ts'
+import { presentAnalysis } from './present-analysis.ts'
+import { getPlan, loadAnalysis, type ReadAnalysisDependencies } from './read-analyses.ts'
 import type { ReportCache } from './stores.ts'
 
 const QUEUE_RETRY_AFTER_SECONDS = 30
@@ -28,7 +29,7 @@ export async function startAnalysis(
   userId: string,
   request: AnalysisRequestBody,
 ): Promise<Analysis> {
-  const data = await loadAnalysisData(deps)
+  const [data, plan] = await Promise.all([loadAnalysisData(deps), getPlan(deps, userId)])
   const deck = { cards: request.deck.cards, energyTypes: [...new Set(request.deck.energyTypes)] }
   const problems = findDeckProblems(deck, data.catalogue)
   if (problems.length > 0) {
@@ -36,7 +37,6 @@ export async function startAnalysis(
   }
 
   const now = deps.clock.now()
-  const plan = await getPlan(deps, userId)
   const outcome = await deps.analyses.admitAnalysis(
     { ...request, deck, userId, tierAtRun: plan, usageDate: getUsageDate(now), createdAt: now },
     {
@@ -48,7 +48,7 @@ export async function startAnalysis(
 
   switch (outcome) {
     case 'admitted':
-      return readAnalysis(deps, userId, request.id)
+      return presentAnalysis(await loadAnalysis(deps.analyses, userId, request.id), plan, data.catalogue)
     case 'quota_exceeded':
       throw createQuotaRefusal(now)
     case 'queue_full':

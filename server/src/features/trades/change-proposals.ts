@@ -1,4 +1,4 @@
-import type { NewProposal, TradedCard } from '@deck/contract/trades'
+import type { NewProposal, Proposal, TradedCard } from '@deck/contract/trades'
 import {
   countAvailableCopies,
   findTradeProblem,
@@ -13,8 +13,8 @@ import {
 import type { RateLimit } from '../../http/rate-limiter.ts'
 import { Refusal } from '../../http/refusal.ts'
 import { saveQuantity } from './listings.ts'
-import { getPartyView, loadOwnProposal } from './read-proposals.ts'
-import type { ProposalRecord, TraderRecord, TradeStores } from './stores.ts'
+import { getPartyView, loadOwnProposal, presentProposal } from './read-proposals.ts'
+import type { TraderRecord, TradeStores } from './stores.ts'
 import { assertCanTrade, findOffer, loadCaller, presentTradedCard, type TradeDependencies } from './trade-context.ts'
 
 /** Bounds the notifications that repeated proposing and cancelling can cause. */
@@ -44,19 +44,23 @@ function getOfferingParty(trader: TraderRecord | undefined, listingId: string): 
   return { trader, card: presentTradedCard(offer) }
 }
 
-export async function proposeTrade(
-  deps: TradeDependencies,
-  userId: string,
-  request: NewProposal,
-): Promise<ProposalRecord> {
-  await deps.rateLimiter.consume(PROPOSAL_RATE_LIMIT, userId)
-  const [data, partnerId] = await Promise.all([deps.getTradeData(), deps.listings.findOwnerId(request.getListingId)])
+function loadBothTraders(stores: TradeStores, userId: string, partnerId: string) {
+  return Promise.all([loadCaller(stores, userId), stores.traders.findTrader(partnerId)])
+}
+
+export async function proposeTrade(deps: TradeDependencies, userId: string, request: NewProposal): Promise<Proposal> {
+  const [data, partnerId] = await Promise.all([
+    deps.getTradeData(),
+    deps.listings.findOwnerId(request.getListingId),
+    deps.rateLimiter.consume(PROPOSAL_RATE_LIMIT, userId),
+  ])
   if (!partnerId || partnerId === userId) throw new Refusal('listing_not_found')
 
-  return deps.runTradeTransaction([userId, partnerId], async (stores) => {
+  const record = await deps.runTradeTransaction([userId, partnerId], async (stores) => {
     const now = deps.clock.now()
-    const sender = getOfferingParty(await loadCaller(stores, userId), request.giveListingId)
-    const recipient = getOfferingParty(await stores.traders.findTrader(partnerId), request.getListingId)
+    const [callerTrader, partnerTrader] = await loadBothTraders(stores, userId, partnerId)
+    const sender = getOfferingParty(callerTrader, request.giveListingId)
+    const recipient = getOfferingParty(partnerTrader, request.getListingId)
     if (sender.trader.blockedIds.includes(partnerId)) throw new Refusal('listing_not_found')
     const existing = await stores.proposals.findOpenProposal(userId, request, now)
     if (existing) return existing
@@ -83,6 +87,7 @@ export async function proposeTrade(
       expiresAt: getExpiryTime('pending', now),
     })
   })
+  return presentProposal(deps, { userId, data }, record)
 }
 
 /** Removes one copy from the party's offer and from their want of `receivedCard`. */
@@ -99,20 +104,20 @@ export async function actOnProposal(
   deps: TradeDependencies,
   userId: string,
   { id, action }: { id: string; action: ProposalAction },
-): Promise<ProposalRecord> {
-  const data = await deps.getTradeData()
-  const { role, partnerId, give, get } = getPartyView(await loadOwnProposal(deps, userId, id), userId)
+): Promise<Proposal> {
+  const [data, unlockedProposal] = await Promise.all([deps.getTradeData(), loadOwnProposal(deps, userId, id)])
+  const { role, partnerId, give, get } = getPartyView(unlockedProposal, userId)
   if (!partnerId) throw new Refusal('action_not_allowed')
 
-  return deps.runTradeTransaction([userId, partnerId], async (stores) => {
+  const record = await deps.runTradeTransaction([userId, partnerId], async (stores) => {
     const now = deps.clock.now()
     // The partner may have acted before the locks were acquired.
     const proposal = await loadOwnProposal(stores, userId, id)
-    const partnerTrader = await stores.traders.findTrader(partnerId)
+    const [callerTrader, partnerTrader] = await loadBothTraders(stores, userId, partnerId)
     if (!partnerTrader || !listAllowedActions(proposal, role, now).includes(action)) {
       throw new Refusal('action_not_allowed')
     }
-    const caller = { trader: await loadCaller(stores, userId), card: give }
+    const caller = { trader: callerTrader, card: give }
     const partner = { trader: partnerTrader, card: get }
     if (action === 'accept') assertValidTrade(caller, partner, data)
 
@@ -132,4 +137,5 @@ export async function actOnProposal(
     await stores.traders.updateTrader(userId, { lastProposalActionAt: now })
     return moved
   })
+  return presentProposal(deps, { userId, data }, record)
 }

@@ -23,7 +23,8 @@ async function announceProposalChange(deps: TradeJobDependencies, payload: unkno
   // An expiry, ban or deletion changes a proposal without this player's lock, so their offers are re-indexed here.
   await deps.runTradeTransaction([userId], async () => {})
 
-  const { state, isUnread, partner, get } = await presentProposal(deps, userId, record)
+  const data = await deps.getTradeData()
+  const { state, isUnread, partner, get } = await presentProposal(deps, { userId, data }, record)
   if (!isUnread) return
   await sendNotification(deps, userId, {
     kind: state,

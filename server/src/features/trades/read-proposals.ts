@@ -5,12 +5,18 @@ import {
   isProposalOpen,
   listAllowedActions,
   type ProposalRole,
+  type TradeData,
 } from '@deck/domain/trades'
 import { Refusal } from '../../http/refusal.ts'
 import type { ProposalRecord, TradeStores } from './stores.ts'
 import { presentTrader, type TradeDependencies } from './trade-context.ts'
 
 const PAGE_SIZE = 20
+
+interface ViewContext {
+  userId: string
+  data: TradeData
+}
 
 /** Returns `proposal` from the side of `userId`, who must be one of its parties. */
 export function getPartyView(proposal: ProposalRecord, userId: string) {
@@ -29,13 +35,10 @@ export async function loadOwnProposal({ proposals }: TradeStores, userId: string
 }
 
 /** Loads the partners of `proposals`, and resolves to the function that presents any of them to `userId`. */
-async function loadPresenter(deps: TradeDependencies, userId: string, proposals: ProposalRecord[]) {
+async function loadPresenter(deps: TradeDependencies, { userId, data }: ViewContext, proposals: ProposalRecord[]) {
   const now = deps.clock.now()
   const partnerIds = proposals.flatMap((proposal) => getPartyView(proposal, userId).partnerId ?? [])
-  const [data, partners] = await Promise.all([
-    deps.getTradeData(),
-    deps.traders.listVisibleContacts(userId, partnerIds),
-  ])
+  const partners = await deps.traders.listVisibleContacts(userId, partnerIds)
 
   return (proposal: ProposalRecord): Proposal => {
     const { role, partnerId, give, get } = getPartyView(proposal, userId)
@@ -60,17 +63,25 @@ async function loadPresenter(deps: TradeDependencies, userId: string, proposals:
   }
 }
 
-export async function presentProposal(deps: TradeDependencies, userId: string, proposal: ProposalRecord) {
-  const presentRecord = await loadPresenter(deps, userId, [proposal])
+export async function presentProposal(deps: TradeDependencies, context: ViewContext, proposal: ProposalRecord) {
+  const presentRecord = await loadPresenter(deps, context, [proposal])
   return presentRecord(proposal)
 }
 
+export async function readProposal(deps: TradeDependencies, userId: string, id: string): Promise<Proposal> {
+  const [data, record] = await Promise.all([deps.getTradeData(), loadOwnProposal(deps, userId, id)])
+  return presentProposal(deps, { userId, data }, record)
+}
+
 export async function readProposals(deps: TradeDependencies, userId: string, filter: ProposalFilter) {
-  const records = await deps.proposals.listProposals(userId, { ...filter, limit: PAGE_SIZE + 1 }, deps.clock.now())
+  const [data, records] = await Promise.all([
+    deps.getTradeData(),
+    deps.proposals.listProposals(userId, { ...filter, limit: PAGE_SIZE + 1 }, deps.clock.now()),
+  ])
   const page = records.slice(0, PAGE_SIZE)
   const last = page.at(-1)
   return {
-    proposals: page.map(await loadPresenter(deps, userId, page)),
+    proposals: page.map(await loadPresenter(deps, { userId, data }, page)),
     nextCursor: last && records.length > PAGE_SIZE ? last.id : null,
   }
 }

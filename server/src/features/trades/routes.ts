@@ -3,7 +3,7 @@ import type { Router } from '../../http/router.ts'
 import { actOnProposal, proposeTrade } from './change-proposals.ts'
 import { addListing, addMissingWants, changeQuantity, readListings } from './listings.ts'
 import { loadMatchContext, readCardOffers, readMatches, readOffer, readRadar, readTradeSummary } from './matches.ts'
-import { getPartyView, loadOwnProposal, presentProposal, readProposals } from './read-proposals.ts'
+import { getPartyView, loadOwnProposal, readProposal, readProposals } from './read-proposals.ts'
 import { addSafetyRoutes } from './safety-routes.ts'
 import type { TradeDependencies } from './trade-context.ts'
 
@@ -44,14 +44,10 @@ function addMatchRoutes(router: Router, deps: TradeDependencies): void {
 
 function addProposalRoutes(router: Router, deps: TradeDependencies): void {
   router.addEndpoint(endpoints.listProposals, ({ userId, query }) => readProposals(deps, userId, query))
-  router.addEndpoint(endpoints.createProposal, async ({ userId, body }) =>
-    presentProposal(deps, userId, await proposeTrade(deps, userId, body)),
-  )
-  router.addEndpoint(endpoints.getProposal, async ({ userId, params }) =>
-    presentProposal(deps, userId, await loadOwnProposal(deps, userId, params.id)),
-  )
-  router.addEndpoint(endpoints.updateProposal, async ({ userId, params, body }) =>
-    presentProposal(deps, userId, await actOnProposal(deps, userId, { id: params.id, action: body.action })),
+  router.addEndpoint(endpoints.createProposal, ({ userId, body }) => proposeTrade(deps, userId, body))
+  router.addEndpoint(endpoints.getProposal, ({ userId, params }) => readProposal(deps, userId, params.id))
+  router.addEndpoint(endpoints.updateProposal, ({ userId, params, body }) =>
+    actOnProposal(deps, userId, { id: params.id, action: body.action }),
   )
   router.addEndpoint(endpoints.markProposalSeen, async ({ userId, params }) => {
     const proposal = await loadOwnProposal(deps, userId, params.id)
