@@ -42,7 +42,7 @@ test('the deck code is selected among the QR codes of a picture', async () => {
 
 test.each([
   [/No QR code found/, []],
-  [/isn't a deck code/, ['https://example.com']],
+  [/isn’t a deck code/, ['https://example.com']],
   [/several deck codes/, [createCode('A1-033'), createCode('A1-001')]],
 ])('a picture without exactly one deck code shows %s', async (expectedMessage, texts) => {
   await choosePictureWithCodes(texts)

@@ -24,7 +24,7 @@ export function ProfileScreen() {
         profileQuery.isError && <RequestErrorBanner error={profileQuery.error} onRetry={() => profileQuery.refetch()} />
       }
     >
-      {!isSignedIn && <SignInPrompt message={t('profile.guestMessage')} />}
+      {!isSignedIn && <SignInPrompt title={t('profile.guestTitle')} message={t('profile.guestMessage')} />}
       {!profile && profileQuery.isFetching && <Skeleton height={96} radius={radii.hero} />}
       {profile && (
         <>

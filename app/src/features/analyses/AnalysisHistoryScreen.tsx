@@ -25,12 +25,28 @@ import { useAnalysisHistory } from './use-analysis.ts'
 import { isSameDeck } from './use-last-analysis.ts'
 import { useStartAnalysis } from './use-start-analysis.ts'
 
-function HistoryRow({ analysis, isCurrentList }: { analysis: AnalysisSummary; isCurrentList: boolean }) {
+/** Returns null unless both analyses used one engine and one set of data, so that the change comes from the deck. */
+function getWinRateChange({ headline }: AnalysisSummary, previous: AnalysisSummary | undefined): number | null {
+  if (!headline || !previous?.headline) return null
+  const { winRate, engineVersion, dataVersion } = previous.headline
+  const isComparable = headline.engineVersion === engineVersion && headline.dataVersion === dataVersion
+  return isComparable ? headline.winRate - winRate : null
+}
+
+interface HistoryRowProps {
+  analysis: AnalysisSummary
+  /** In percentage points, since the previous analysis. */
+  winRateChange: number | null
+  isCurrentList: boolean
+}
+
+function HistoryRow({ analysis, winRateChange, isCurrentList }: HistoryRowProps) {
   const { t } = useTranslation('analyses')
-  const { formatDateTime, formatPercent } = useFormat()
+  const { formatDateTime, formatPercent, formatSigned } = useFormat()
   const { id, status, headline, createdAt } = analysis
+  const time = formatDateTime(createdAt)
   const rowProps = {
-    subtitle: formatDateTime(createdAt),
+    subtitle: winRateChange ? t('history.change', { points: formatSigned(winRateChange), time }) : time,
     chevron: true,
     onPress: () => router.push(getAnalysisPath(id)),
   }
@@ -69,10 +85,11 @@ export function AnalysisHistoryScreen({ deckId }: { deckId: string }) {
       )}
       {analyses.length > 0 && (
         <ListPanel>
-          {analyses.map((analysis) => (
+          {analyses.map((analysis, index) => (
             <HistoryRow
               key={analysis.id}
               analysis={analysis}
+              winRateChange={getWinRateChange(analysis, analyses[index + 1])}
               isCurrentList={deck !== undefined && isSameDeck(deck, analysis.deck, catalogue)}
             />
           ))}

@@ -34,6 +34,7 @@ function CollectionCell({ card, printing, width }: CatalogueCellProps) {
   const { t } = useTranslation('collection')
   const { addCopies } = useCollectionActions()
   const showSaveFailure = useSaveFailureToast()
+  const copies = useOwnedCopies(printing.id)
   const addCopy = useCallback(
     (printingId: string) => {
       playHaptic('impact')
@@ -47,7 +48,8 @@ function CollectionCell({ card, printing, width }: CatalogueCellProps) {
       card={card}
       printing={printing}
       width={width}
-      copies={useOwnedCopies(printing.id)}
+      copies={copies}
+      isMuted={copies === 0}
       accessibilityHint={t('hint')}
       onPress={addCopy}
       onLongPress={use(OpenDetailContext)}

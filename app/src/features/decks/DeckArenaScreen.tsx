@@ -1,3 +1,4 @@
+import { getTextKey } from '@deck/domain/cards'
 import { router, useFocusEffect, useIsFocused } from 'expo-router'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Plus from 'lucide-react-native/icons/plus'
@@ -12,11 +13,14 @@ import {
   EmptyState,
   ErrorPanel,
   FontScaleLimit,
+  LIST_KEYBOARD_PROPS,
   ListPanel,
   ListRow,
+  Notice,
   RecyclingList,
   Row,
   Screen,
+  SearchField,
   showToast,
   Skeleton,
   spacing,
@@ -39,6 +43,8 @@ import {
 
 const ESTIMATED_ROW_HEIGHT = 78
 const SKELETON_ROW_COUNT = 3
+/** Fewer decks fit one screen. */
+const MIN_SEARCHABLE_DECK_COUNT = 8
 
 function NewDeckButton() {
   const { t } = useTranslation('decks')
@@ -106,6 +112,10 @@ function DeckList({ decks }: { decks: Deck[] }) {
   const { t } = useTranslation(['decks', 'common'])
   const { deleteDeck } = useDeckActions()
   const [deckToDelete, setDeckToDelete] = useState<Deck | null>(null)
+  const [query, setQuery] = useState('')
+  const queryKey = getTextKey(query)
+  const matchingDecks = queryKey ? decks.filter(({ name }) => getTextKey(name).includes(queryKey)) : decks
+  const isSearchable = decks.length >= MIN_SEARCHABLE_DECK_COUNT || query !== ''
 
   function confirmDeletion({ id }: Deck) {
     setDeckToDelete(null)
@@ -115,8 +125,12 @@ function DeckList({ decks }: { decks: Deck[] }) {
   return (
     <>
       <DeckListActions />
+      {isSearchable && <SearchField value={query} onChangeText={setQuery} placeholder={t('arena.search')} />}
+      {matchingDecks.length === 0 && <Notice message={t('arena.noMatches')} />}
       <RecyclingList
-        data={decks}
+        data={matchingDecks}
+        scrollResetKey={queryKey}
+        {...LIST_KEYBOARD_PROPS}
         keyExtractor={(deck) => deck.id}
         renderItem={({ item }) => <DeckRow deck={item} onDelete={setDeckToDelete} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}

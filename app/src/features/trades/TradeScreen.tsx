@@ -20,7 +20,7 @@ export function TradeScreen({ tab }: { tab: TradeTab }) {
   if (status !== 'signedIn') {
     return (
       <Screen header={<TitleHeader title={t('title')} />}>
-        <SignInPrompt message={t('signInMessage')} />
+        <SignInPrompt title={t('signInTitle')} message={t('signInMessage')} />
       </Screen>
     )
   }

@@ -10,7 +10,7 @@ export function TradeStack() {
   const isSignedIn = useSession().status === 'signedIn'
   const signInScreen = (
     <Screen header={<BackHeader title={t('title')} />}>
-      <SignInPrompt message={t('signInMessage')} />
+      <SignInPrompt title={t('signInTitle')} message={t('signInMessage')} />
     </Screen>
   )
   return (

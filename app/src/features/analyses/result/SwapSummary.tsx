@@ -7,9 +7,8 @@ import { useCardListText } from '../../cards/use-card-list-text.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { CardAvailability } from '../../trades/radar/CardAvailability.tsx'
 
-function CardNames({ cardIds }: { cardIds: string[] }) {
-  const formatCards = useCardListText()
-  return <Text variant="bodyStrong">{formatCards(cardIds)}</Text>
+function CardNames({ text }: { text: string }) {
+  return <Text variant="bodyStrong">{text}</Text>
 }
 
 /** One line for each card that `swap` adds, with the cards that it replaces and whether the player owns it. */
@@ -17,13 +16,14 @@ export function SwapSummary({ swap, analysedCards }: { swap: Recommendation; ana
   const { t } = useTranslation(['analyses', 'cards'])
   const { formatList } = useFormat()
   const catalogue = useCatalogue()
+  const formatCards = useCardListText(swap.changes)
   const addedCardIds = [...new Set(swap.changes.map(({ add }) => add))]
 
   function renderAddition(cardId: string) {
     const changes = swap.changes.filter(({ add }) => add === cardId)
     const components = {
-      removed: <CardNames cardIds={changes.map(({ remove }) => remove)} />,
-      added: <CardNames cardIds={changes.map(({ add }) => add)} />,
+      removed: <CardNames text={formatCards(changes.map(({ remove }) => remove))} />,
+      added: <CardNames text={formatCards(changes.map(({ add }) => add))} />,
     }
     return (
       <Column key={cardId} gap={2}>

@@ -23,7 +23,7 @@ export function NewAnalysisScreen({ deckId, isOwnedOnly }: { deckId: string; isO
   if (status !== 'signedIn') {
     return (
       <Screen header={header}>
-        <SignInPrompt message={t('start.signInMessage')} />
+        <SignInPrompt title={t('home.introTitle')} message={t('start.signInMessage')} />
       </Screen>
     )
   }

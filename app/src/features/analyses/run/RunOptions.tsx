@@ -1,7 +1,6 @@
 import type { AnalysisSummary } from '@deck/contract/analyses'
 import { DAILY_ANALYSIS_LIMIT, RECOMMENDATION_LIMIT } from '@deck/domain/analyses'
 import { router } from 'expo-router'
-import Clock from 'lucide-react-native/icons/clock'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../../i18n/index.ts'
@@ -9,6 +8,7 @@ import { Button, Column, GradeBadge, HeroPanel, Row, spacing, Text } from '../..
 import { MessagePanel } from '../MessagePanel.tsx'
 import { getAnalysisPath } from '../routes.ts'
 import type { QuotaStatus } from '../use-quota.ts'
+import { QuotaResetPanel } from './QuotaResetPanel.tsx'
 
 function StoredResultOffer({ analysis: { id, headline, createdAt } }: { analysis: AnalysisSummary }) {
   const { t } = useTranslation('analyses')
@@ -43,21 +43,11 @@ interface RunOptionsProps {
 
 export function RunOptions({ quota, stored, onRun }: RunOptionsProps) {
   const { t } = useTranslation('analyses')
-  const { formatTime, formatDuration } = useFormat()
   const isUsedUp = quota.remainingCount === 0
   const buttonVariant = stored ? 'tonal' : 'primary'
   return (
     <>
-      {isUsedUp && (
-        <MessagePanel
-          icon={Clock}
-          title={t('quota.usedUpTitle', { count: quota.limit })}
-          message={t('quota.usedUpMessage', {
-            time: formatTime(quota.resetsAt),
-            duration: formatDuration(quota.resetsInMs),
-          })}
-        />
-      )}
+      {isUsedUp && <QuotaResetPanel quota={quota} />}
       {stored && <StoredResultOffer analysis={stored} />}
       {isUsedUp && !quota.isPro && (
         <MessagePanel

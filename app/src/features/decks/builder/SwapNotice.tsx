@@ -9,8 +9,8 @@ import { useBuilderState } from './builder-store.ts'
 export const SwapNotice = memo(function SwapNotice() {
   const { t } = useTranslation(['decks', 'cards'])
   const { formatList } = useFormat()
-  const formatCards = useCardListText()
   const swap = useBuilderState((state) => state.swap)
+  const formatCards = useCardListText(swap?.changes ?? [])
   if (!swap) return null
   if (!swap.isApplied) return <Notice tone="warn" message={t('swap.outOfDate')} />
 
