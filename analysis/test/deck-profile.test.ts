@@ -11,9 +11,9 @@ const usage = createCardUsage({ catalogue, meta })
 function createRepelProfile({ ownPlayCount, opposingPlayCount }) {
   const games = range(100).map((gameIndex) => ({
     ...createEmptyRecord(),
-    drawTurns: { [REPEL]: 1 },
-    playTurns: gameIndex < ownPlayCount ? { [REPEL]: 2 } : {},
-    opponentTrainerPlays: { [REPEL]: gameIndex < opposingPlayCount },
+    drawTurns: new Map([[REPEL, 1]]),
+    playTurns: gameIndex < ownPlayCount ? new Map([[REPEL, 2]]) : new Map(),
+    opponentTrainerPlays: new Map([[REPEL, gameIndex < opposingPlayCount]]),
   }))
   return createDeckProfile({ deck: charizardDeck, catalogue, games, usage }).cards.find(({ card }) => card.id === REPEL)
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { types } from 'node:util'
 import { getArchetypeDeck } from '@deck/domain/meta'
 import { afterAll, expect, test } from '@jest/globals'
 import { createSimulationEngine, DEFAULT_BUDGET, ENGINE_VERSION } from '../src/index.ts'
@@ -8,6 +9,8 @@ import { smallData, TINY_BUDGET } from './support/small-analysis.ts'
 
 const pool = createGamePool({ threadCount: 1 })
 afterAll(() => pool.close())
+
+const replaceMap = (_key, value) => (types.isMap(value) ? Object.fromEntries(value) : value)
 
 test('ENGINE_VERSION is the digest of the reference results (if not, set it to the expected value)', async () => {
   const engine = createSimulationEngine(pool, TINY_BUDGET)
@@ -25,7 +28,7 @@ test('ENGINE_VERSION is the digest of the reference results (if not, set it to t
   const games = await pool.playSeries({ catalogue, series })
 
   const digest = createHash('sha256')
-    .update(JSON.stringify([DEFAULT_BUDGET, reports, games]))
+    .update(JSON.stringify([DEFAULT_BUDGET, reports, games], replaceMap))
     .digest('hex')
   expect(ENGINE_VERSION).toBe(digest.slice(0, 8))
 })

@@ -65,6 +65,6 @@ export function splitByReadiness(
 ): GameComparison {
   const comparison = splitGames(sample, (game) => isReadyByTurn(game, attack, turn) === isReady)
   const wins = sample.games.filter(({ result }) => result === 'win')
-  const isReliedOn = getFraction(wins, (game) => attack.key in game.readyTurns) >= MIN_RELIANCE
+  const isReliedOn = getFraction(wins, (game) => game.readyTurns.has(attack.key)) >= MIN_RELIANCE
   return isReliedOn ? comparison : { ...comparison, effect: 0 }
 }

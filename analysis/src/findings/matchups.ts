@@ -80,8 +80,8 @@ function describeRace({ records, estimate }: RatedMatchup, { cardId }: TopScorer
 }
 
 function describeChipDamage(losses: GameRecord[], threat: TopScorer): Finding | undefined {
-  const getMeanDamage = (cardId: string) => meanBy(losses, (game) => game.chipDamageTaken[cardId] ?? 0)
-  const sourceIds = uniq(losses.flatMap((game) => Object.keys(game.chipDamageTaken)))
+  const getMeanDamage = (cardId: string) => meanBy(losses, (game) => game.chipDamageTaken.get(cardId) ?? 0)
+  const sourceIds = uniq(losses.flatMap((game) => [...game.chipDamageTaken.keys()]))
   const sourceId = maxBy(sourceIds, getMeanDamage)
   if (!sourceId || sourceId === threat.cardId || getMeanDamage(sourceId) < MIN_CHIP_DAMAGE) return undefined
   return createFinding('matchup_chip_damage', {

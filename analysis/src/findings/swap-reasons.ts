@@ -60,7 +60,7 @@ function explainFasterSetup(profiles: EditedProfiles): Finding | undefined {
 function explainEnabledEvolution(profiles: EditedProfiles): Finding | undefined {
   const evolutions = profiles.before.cards
     .filter(({ card }) => card.evolvesFrom)
-    .map(({ card }) => ({ cardId: card.id, ...compareRates(profiles, (game) => card.id in game.playTurns) }))
+    .map(({ card }) => ({ cardId: card.id, ...compareRates(profiles, (game) => game.playTurns.has(card.id)) }))
   const best = maxBy(evolutions, ({ rateBefore, rateAfter }) => rateAfter - rateBefore)
   if (!best || best.rateAfter - best.rateBefore < MIN_RATE_CHANGE) return undefined
   const { cardId, ...rates } = best

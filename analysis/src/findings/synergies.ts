@@ -31,7 +31,7 @@ function isControlGame(game: GameRecord, kind: AssistKind, targetId: string): bo
     case 'energy':
     case 'healing':
     case 'tool':
-      return targetId in game.playTurns
+      return game.playTurns.has(targetId)
     case 'damage':
     case 'switch':
     case 'bonus':
@@ -73,7 +73,7 @@ function findSupportSynergies(profile: RatedProfile): Synergy[] {
   const { cards, games, mainAttack } = profile
   if (!mainAttack) return []
   const turn = mainAttack.medianReadyTurn
-  const isInPlay = (game: GameRecord, cardId: string) => (game.playTurns[cardId] ?? Infinity) <= turn
+  const isInPlay = (game: GameRecord, cardId: string) => (game.playTurns.get(cardId) ?? Infinity) <= turn
   const attackerGames = games.filter((game) => isInPlay(game, mainAttack.card.id))
 
   return cards.flatMap(({ card }) => {
@@ -96,7 +96,7 @@ function findEvolutionLines(profile: RatedProfile): Synergy[] {
     const earlierStage = deckCards.find((card) => card.name === evolution.evolvesFrom)
     if (!earlierStage || listEvolutions(evolution, deckCards, profile.catalogue).length > 0) return []
 
-    const getPlayTurn = (game: GameRecord) => game.playTurns[evolution.id]
+    const getPlayTurn = (game: GameRecord) => game.playTurns.get(evolution.id)
     const turn = getMedianTurn(profile.games.map(getPlayTurn))
     const { frequency, effect, parameters } = splitGames(profile, (game) => (getPlayTurn(game) ?? Infinity) <= turn)
     if (frequency < MIN_FREQUENCY) return []
@@ -109,7 +109,7 @@ function findEvolutionLines(profile: RatedProfile): Synergy[] {
 /** Its worth is given in damage, because the games in which a card deals it are simply the longer ones. */
 function findChipDamageSynergies({ cards, games, mainAttack }: RatedProfile): Synergy[] {
   const attacks = games.flatMap((game) => game.attacks)
-  const totalDamage = sumBy(games, (game) => sum(Object.values(game.damageDealt)))
+  const totalDamage = sumBy(games, (game) => sum([...game.damageDealt.values()]))
   return cards.flatMap(({ card, damageShare }) => {
     const attackDamage = sumBy(attacks, ({ cardId, damage }) => (cardId === card.id ? damage : 0))
     const chipShare = damageShare - getRatio(attackDamage, totalDamage)

@@ -9,7 +9,7 @@ import { countOutcomes, type PlayedGames, type Series, type SeriesResult } from 
 import { shareCatalogue } from './shared-catalogue.ts'
 
 // A task is large enough to amortise a message between threads, and small enough to balance the load.
-const MIN_GAMES_PER_TASK = 64
+const MIN_GAMES_PER_TASK = 24
 const MAX_GAMES_PER_TASK = 2048
 const TASKS_PER_THREAD = 16
 

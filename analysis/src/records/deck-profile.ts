@@ -79,7 +79,7 @@ export function isLostWithEmptyBoard(game: GameRecord): boolean {
 }
 
 export function isReadyByTurn(game: GameRecord, { key }: MainAttack, turn: number): boolean {
-  return (game.readyTurns[key] ?? Infinity) <= turn
+  return (game.readyTurns.get(key) ?? Infinity) <= turn
 }
 
 /** Returns the median of the defined elements of `turns`, and at least 1. */
@@ -111,7 +111,7 @@ function findDefect(sample: DeckSample, copies: Card[], statistics: CardStatisti
 }
 
 function measureReferencePlayRate(games: GameRecord[], card: Card): number | null {
-  const plays = games.map((game) => game.opponentTrainerPlays[card.id]).filter((isPlayed) => isPlayed !== undefined)
+  const plays = games.map((game) => game.opponentTrainerPlays.get(card.id)).filter((isPlayed) => isPlayed !== undefined)
   return plays.length < MIN_REFERENCE_GAME_COUNT ? null : getFraction(plays, Boolean)
 }
 
@@ -130,13 +130,13 @@ function createCardProfiles(sample: DeckSample, copies: Card[]): CardProfile[] {
   const { games } = sample
   const taken = games.flatMap((game) => game.knockOutsTaken)
   const conceded = games.flatMap((game) => game.knockOutsConceded)
-  const totalDamage = sumBy(games, (game) => sum(Object.values(game.damageDealt)))
+  const totalDamage = sumBy(games, (game) => sum([...game.damageDealt.values()]))
 
   return uniq(copies).map((card) => {
-    const drawnGames = games.filter((game) => card.id in game.drawTurns || card.id in game.playTurns)
-    const playRate = getFraction(drawnGames, (game) => card.id in game.playTurns)
+    const drawnGames = games.filter((game) => game.drawTurns.has(card.id) || game.playTurns.has(card.id))
+    const playRate = getFraction(drawnGames, (game) => game.playTurns.has(card.id))
     const referencePlayRate = measureReferencePlayRate(games, card)
-    const damage = sumBy(games, (game) => game.damageDealt[card.id] ?? 0)
+    const damage = sumBy(games, (game) => game.damageDealt.get(card.id) ?? 0)
     const statistics = {
       card,
       isMeasured: isCardSimulated(card) && !mayBeMisplayed(sample, card, playRate, referencePlayRate),
@@ -162,7 +162,7 @@ function findMainAttack({ games, catalogue }: DeckSample): MainAttack | null {
   if (!card || !attack) return null
 
   const key = getAttackKey(card.id, use.attackIndex)
-  return { card, attack, key, medianReadyTurn: getMedianTurn(games.map((game) => game.readyTurns[key])) }
+  return { card, attack, key, medianReadyTurn: getMedianTurn(games.map((game) => game.readyTurns.get(key))) }
 }
 
 export function createDeckProfile(sample: DeckSample): DeckProfile {

@@ -40,17 +40,17 @@ export interface GameRecord {
   /** The Active Pokémon after set-up. */
   starterId: string
   /** By card id, the first turn on which a copy was in the hand. */
-  drawTurns: Record<string, number>
+  drawTurns: Map<string, number>
   /** By card id, the first turn on which a copy was played or put into play. */
-  playTurns: Record<string, number>
+  playTurns: Map<string, number>
   /** By `getAttackKey`, the first turn on which the Pokémon was in play with that attack's cost paid. */
-  readyTurns: Record<string, number>
+  readyTurns: Map<string, number>
   /** By card id, the damage dealt to the opponent's Pokémon. */
-  damageDealt: Record<string, number>
+  damageDealt: Map<string, number>
   /** By opposing card id, the damage that it dealt other than by an attack on the Active Pokémon. */
-  chipDamageTaken: Record<string, number>
+  chipDamageTaken: Map<string, number>
   /** For each Trainer that the opponent drew, whether they played a copy. */
-  opponentTrainerPlays: Record<string, boolean>
+  opponentTrainerPlays: Map<string, boolean>
   attacks: AttackUse[]
   opponentAttacks: AttackUse[]
   knockOutsTaken: KnockOut[]

@@ -33,18 +33,26 @@ export function createEmptyRecord(): GameRecord {
     turnCount: 0,
     openingHandIds: [],
     starterId: '',
-    drawTurns: {},
-    playTurns: {},
-    readyTurns: {},
-    damageDealt: {},
-    chipDamageTaken: {},
-    opponentTrainerPlays: {},
+    drawTurns: new Map(),
+    playTurns: new Map(),
+    readyTurns: new Map(),
+    damageDealt: new Map(),
+    chipDamageTaken: new Map(),
+    opponentTrainerPlays: new Map(),
     attacks: [],
     opponentAttacks: [],
     knockOutsTaken: [],
     knockOutsConceded: [],
     assists: [],
   }
+}
+
+function setIfAbsent<Value>(map: Map<string, Value>, key: string, value: Value): void {
+  if (!map.has(key)) map.set(key, value)
+}
+
+function addAmount(totals: Map<string, number>, key: string, amount: number): void {
+  totals.set(key, (totals.get(key) ?? 0) + amount)
 }
 
 function isOwnCard(card: CardIndex): boolean {
@@ -144,13 +152,13 @@ export class GameRecorder implements GameObserver {
     if (source === NONE || getCardOwner(source) === owner) return
     const sourceId = this.#getCardId(source)
     const { damageDealt, chipDamageTaken, attacks, opponentAttacks } = this.#record
-    if (owner === OPPONENT) damageDealt[sourceId] = (damageDealt[sourceId] ?? 0) + amount
+    if (owner === OPPONENT) addAmount(damageDealt, sourceId, amount)
     const attack = (owner === OPPONENT ? attacks : opponentAttacks).at(-1)
     if (attack && (cause === 'attack' || cause === 'attackEffect')) attack.damage += amount
 
     if (cause === 'attack' && target === this.#view.getActive(owner)) return
     if (owner === OPPONENT) this.#pendingAssists.get(target)?.push({ kind: 'damage', sourceId, amount })
-    else chipDamageTaken[sourceId] = (chipDamageTaken[sourceId] ?? 0) + amount
+    else addAmount(chipDamageTaken, sourceId, amount)
   }
 
   onKnockOut(target: PokemonIndex, card: CardIndex, source: CardIndex, points: number): void {
@@ -192,14 +200,14 @@ export class GameRecorder implements GameObserver {
 
   #recordDraw(card: CardIndex): void {
     const { id, type } = this.#view.getCard(card)
-    if (isOwnCard(card)) this.#record.drawTurns[id] ??= this.#countTurns(PLAYER)
-    else if (type === 'trainer') this.#record.opponentTrainerPlays[id] ??= false
+    if (isOwnCard(card)) setIfAbsent(this.#record.drawTurns, id, this.#countTurns(PLAYER))
+    else if (type === 'trainer') setIfAbsent(this.#record.opponentTrainerPlays, id, false)
   }
 
   #recordPlay(card: CardIndex, target: PokemonIndex): void {
     const definition = this.#view.getCard(card)
-    if (isOwnCard(card)) this.#record.playTurns[definition.id] ??= this.#countTurns(PLAYER)
-    else if (definition.type === 'trainer') this.#record.opponentTrainerPlays[definition.id] = true
+    if (isOwnCard(card)) setIfAbsent(this.#record.playTurns, definition.id, this.#countTurns(PLAYER))
+    else if (definition.type === 'trainer') this.#record.opponentTrainerPlays.set(definition.id, true)
 
     if (definition.evolvesFrom) {
       for (const assist of this.#receivedAssists.get(target) ?? []) assist.targetId = definition.id
@@ -216,7 +224,7 @@ export class GameRecorder implements GameObserver {
     const { id, attacks } = this.#view.getCard(card)
     for (let attackIndex = 0; attackIndex < attacks.length; attackIndex++) {
       if (this.#view.countMissingEnergy(pokemon, attackIndex) > 0) continue
-      this.#record.readyTurns[getAttackKey(id, attackIndex)] ??= this.#countTurns(PLAYER)
+      setIfAbsent(this.#record.readyTurns, getAttackKey(id, attackIndex), this.#countTurns(PLAYER))
     }
   }
 

@@ -75,9 +75,10 @@ export interface CompiledPassive {
   detail: number
   doesNotStack: boolean
   scope: Criteria
-  /** Returns the amount of a modifier, or queues the effect of a trigger. Null when it is always `fixedAmount`. */
-  takeEffect: Query | null
-  fixedAmount: number
+  /** Returns the amount of a modifier, or queues the effect of a trigger. */
+  takeEffect: Query
+  /** Present for a modifier that depends only on which cards are in play. */
+  fixedModifier: { amount: number; against: Criteria | null } | null
 }
 
 /** A card in the form that the engine plays. For a Fossil, the Pokémon fields describe it while it is in play. */

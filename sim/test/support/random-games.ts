@@ -5,6 +5,7 @@ import { countBits, getLowestBit, listBits } from '../../src/engine/bits.ts'
 import { getCardBit, getCardOwner, NONE, toCardIndex } from '../../src/engine/indices.ts'
 import { listActions } from '../../src/engine/list-actions.ts'
 import { hashSeed } from '../../src/engine/random.ts'
+import { refreshPassives } from '../../src/engine/rules/passives.ts'
 import { getRemainingHp } from '../../src/engine/rules/pokemon-stats.ts'
 import { startGame } from '../../src/engine/rules/set-up.ts'
 import { getDiscardHolder } from '../../src/engine/state/board-state.ts'
@@ -78,11 +79,19 @@ function checkBoard(game, player) {
   }
 }
 
+function checkPassiveIndexIsCurrent(game) {
+  const listEntries = () => Array.from({ length: game.passiveCount }, (_, index) => game.getPassive(index)).join()
+  const entries = listEntries()
+  refreshPassives(game)
+  assert.equal(listEntries(), entries, 'the index of passives is stale')
+}
+
 export function checkInvariants(game, actions) {
   assert.ok(actions.count > 0 && actions.count <= MAX_ACTION_COUNT, `actions.count is ${actions.count}`)
   checkCardsAreConserved(game)
   checkBoard(game, 0)
   checkBoard(game, 1)
+  checkPassiveIndexIsCurrent(game)
 }
 
 /** Returns a function that plays the game of a seed to the end, calling `inspect(game, actions)` before each action. */

@@ -5,19 +5,21 @@ import {
   type Modifier,
   type ModifierOptions,
   type Passive,
+  type Selector,
   type Trigger,
 } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
 import { NEXT, STOP, type CompiledPassive, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
 import { createFrame, getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
-import { GameEvent, internName, Stat, toEnergyIndex } from '../indices.ts'
+import { GameEvent, internName, NONE, Stat, toEnergyIndex } from '../indices.ts'
 import { hasLastingEffect } from '../rules/lasting-effects.ts'
 import { hasAbility } from '../rules/pokemon-stats.ts'
 import { selectPokemon } from '../rules/selection.ts'
+import { MAX_RESOLVED_AMOUNT } from '../state/passive-entry.ts'
 import { compileAmount } from './amounts.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
-import { compileCriteria } from './selectors.ts'
+import { compileCriteria, dependsOnCardsOnly } from './selectors.ts'
 
 function compileDetail({ attackName, attackIndex, pokemonName, type, condition }: ModifierOptions): number {
   if (type) return toEnergyIndex(type)
@@ -90,22 +92,25 @@ function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Q
   }
 }
 
-/** Returns null unless `passive` is a modifier with a constant amount and no condition. */
-function findFixedAmount(passive: Passive): number | null {
-  if (passive.kind !== 'modifier' || passive.when || passive.against || passive.doesNotStack) return null
-  return typeof passive.amount === 'number' ? passive.amount : null
+function compileFixedModifier(modifier: Modifier, { effectKind }: CompileScope): CompiledPassive['fixedModifier'] {
+  const { scope, against, amount, when, doesNotStack } = modifier
+  if (when || doesNotStack || compileDetail(modifier) !== NONE) return null
+  if (typeof amount !== 'number' || Math.abs(amount) > MAX_RESOLVED_AMOUNT) return null
+  // The sides of a Stadium's selector are relative to the Pokémon that is looked up.
+  const isFixed = (selector: Selector) =>
+    dependsOnCardsOnly(selector) && (effectKind !== 'stadium' || selector.group === 'all')
+  if (!isFixed(scope) || (against && !isFixed(against))) return null
+  return { amount, against: against ? compileCriteria(against) : null }
 }
 
 export function compilePassive(passive: Passive, scope: CompileScope): CompiledPassive {
   const isModifier = passive.kind === 'modifier'
-  const takeEffect = isModifier ? compileModifier(passive, scope) : compileTrigger(passive, scope)
-  const fixedAmount = findFixedAmount(passive)
   return {
     hook: isModifier ? Stat[passive.stat] : GameEvent[passive.event],
     detail: compileDetail(passive),
     doesNotStack: isModifier && passive.doesNotStack === true,
     scope: compileCriteria(passive.scope),
-    takeEffect: fixedAmount === null ? takeEffect : null,
-    fixedAmount: fixedAmount ?? 0,
+    takeEffect: isModifier ? compileModifier(passive, scope) : compileTrigger(passive, scope),
+    fixedModifier: isModifier ? compileFixedModifier(passive, scope) : null,
   }
 }

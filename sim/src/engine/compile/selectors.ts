@@ -77,6 +77,12 @@ function requireAll(tests: readonly PokemonTest[]): PokemonTest | null {
   )
 }
 
+/** Whether the result of `selector` can change only with the top cards in play, or with their types. */
+export function dependsOnCardsOnly({ group, spot, isDamaged, ...filter }: Selector): boolean {
+  const hasStateKey = Object.keys(filter).some((key) => key in TEST_COMPILERS)
+  return Group[group] <= Group.all && !spot && isDamaged === undefined && !hasStateKey
+}
+
 function toStageMask(stage: PokemonFilter['stage']): number {
   if (!stage) return 0
   return stage === 'evolution' ? 0b110 : 1 << STAGES.indexOf(stage)

@@ -1,6 +1,5 @@
 import type { CardZone } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
-import type { CompiledCard } from '../compiled-card.ts'
 import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder } from '../state/board-state.ts'
@@ -22,22 +21,24 @@ export function findFreeBenchSpot(game: Game, player: number): PokemonIndex {
   return getLowestBit(getSideMask(player) & ~game.inPlayMask & ~(1 << game.getActive(player)))
 }
 
-const affectsPassiveIndex = (card: CompiledCard): boolean => card.hasAbility || card.passives.length > 0
+/** Call it when a top card has changed, which can also change what the other passives in play reach. */
+function refreshAnyPassives(game: Game): void {
+  if (game.passiveCount > 0 || game.passiveHolderMask !== 0) refreshPassives(game)
+}
 
 export function putIntoPlay(game: Game, card: CardIndex, pokemon: PokemonIndex): void {
   game.inPlayMask |= 1 << pokemon
   game.setPokemonCards(pokemon, card, getCardBit(card))
   game.addFlags(pokemon, PokemonFlag.EnteredPlayThisTurn)
-  if (affectsPassiveIndex(game.cards[card]!)) refreshPassives(game)
+  refreshAnyPassives(game)
 }
 
 function replaceTopCard(game: Game, pokemon: PokemonIndex, card: CardIndex, evolutionStack: number): void {
-  const needsRefresh = affectsPassiveIndex(game.getTopCard(pokemon)) || affectsPassiveIndex(game.cards[card]!)
   game.setPokemonCards(pokemon, card, evolutionStack)
   cureConditions(game, pokemon, ALL_CONDITIONS)
   game.clearFlags(pokemon, FLAGS_RESET_BY_EVOLUTION)
   endLastingEffectsOn(game, pokemon)
-  if (needsRefresh) refreshPassives(game)
+  refreshAnyPassives(game)
 }
 
 export function evolvePokemon(game: Game, pokemon: PokemonIndex, card: CardIndex): void {

@@ -16,12 +16,15 @@ import {
 } from '../state/lasting-effect.ts'
 import {
   createPassiveEntry,
+  createResolvedEntry,
+  getAmountAgainst,
   getEntryCard,
   getEntryHolder,
   getEntryHook,
   getEntryIndex,
   getEntryReach,
   getEntrySource,
+  isResolved,
   PassiveSource,
   type PassiveEntry,
 } from '../state/passive-entry.ts'
@@ -36,8 +39,7 @@ function matchesDetail(passive: CompiledPassive, detail: number): boolean {
 }
 
 function applyInScope(game: Game, passive: CompiledPassive, context: Context, subjects: number): number {
-  if (selectPokemon(game, context, passive.scope, subjects) === 0) return 0
-  return passive.takeEffect === null ? passive.fixedAmount : passive.takeEffect(game, context)
+  return selectPokemon(game, context, passive.scope, subjects) === 0 ? 0 : passive.takeEffect(game, context)
 }
 
 function applyCardPassive(
@@ -88,10 +90,10 @@ function applyPassives(
   for (let index = 0; index < game.passiveCount; index++) {
     const entry = game.getPassive(index)
     if (getEntryHook(entry) !== hook || (getEntryReach(entry) & subjects) === 0) continue
-    total +=
-      getEntrySource(entry) === PassiveSource.LastingEffect
-        ? applyLastingEffect(game, game.getLasting(getEntryIndex(entry)), subjects, counterpart, detail)
-        : applyCardPassive(game, entry, subjects, counterpart, detail)
+    if (isResolved(entry)) total += getAmountAgainst(entry, counterpart)
+    else if (getEntrySource(entry) !== PassiveSource.LastingEffect)
+      total += applyCardPassive(game, entry, subjects, counterpart, detail)
+    else total += applyLastingEffect(game, game.getLasting(getEntryIndex(entry)), subjects, counterpart, detail)
   }
   return total
 }
@@ -149,8 +151,18 @@ function indexCard(game: Game, card: CardIndex, source: number, holder: PokemonI
   const { passives } = game.cards[card]!
   for (let index = 0; index < passives.length; index++) {
     const passive = passives[index]!
-    const reach = source === PassiveSource.Stadium ? ALL_POKEMON : findReach(passive, holder, false)
-    game.appendPassive(createPassiveEntry(reach, passive.hook, source, holder, card, index))
+    const { hook, scope, fixedModifier } = passive
+    if (fixedModifier === null || game.table.changesTypesOrAbilities) {
+      const reach = source === PassiveSource.Stadium ? ALL_POKEMON : findReach(passive, holder, false)
+      game.appendPassive(createPassiveEntry(reach, hook, source, holder, card, index))
+    } else {
+      const { against, amount } = fixedModifier
+      const context = createContext(card, holder, holder)
+      const counterparts = against === null ? ALL_POKEMON : selectPokemon(game, context, against, ALL_POKEMON)
+      game.appendPassive(
+        createResolvedEntry(selectPokemon(game, context, scope, ALL_POKEMON), hook, counterparts, amount),
+      )
+    }
   }
 }
 

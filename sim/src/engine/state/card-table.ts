@@ -1,6 +1,7 @@
+import { memoizeByIdentity } from '@deck/domain/cards'
 import { DECK_SIZE } from '@deck/domain/decks'
-import { CardKind, type CompiledCard, type CompiledDeck } from '../compiled-card.ts'
-import { SLOTS_PER_PLAYER } from '../indices.ts'
+import { CardKind, type CompiledCard, type CompiledDeck, type CompiledPassive } from '../compiled-card.ts'
+import { SLOTS_PER_PLAYER, Stat } from '../indices.ts'
 
 /** The slots after the deck's own. The last slot stays unused, so that masks of slots are never negative. */
 const OUTSIDE_SLOT_COUNT = SLOTS_PER_PLAYER - DECK_SIZE - 1
@@ -34,6 +35,8 @@ export interface CardTable {
   evolutionMasks: Int32Array
   /** The number of passives on all cards. */
   passiveCount: number
+  /** Whether any card can add a type or remove an Ability. No modifier is then resolved in advance. */
+  changesTypesOrAbilities: boolean
 }
 
 export function findSlots(deck: Pick<CompiledDeck, 'cards'>, isMatch: (card: CompiledCard) => boolean): number {
@@ -55,6 +58,7 @@ function groupSlotsByKind(pool: Pick<CompiledDeck, 'cards'>): KindSlots {
 /** Gives every different card a slot before any gets a second. Rental cards take the slots that remain. */
 function listOutsideCards({ cards, rentalCards }: CompiledDeck, opponent: CompiledDeck): CompiledCard[] {
   const stealTests = cards.flatMap((card) => card.stealTests)
+  if (stealTests.length + rentalCards.length === 0) return []
   const stealableCards = [...opponent.cards, ...opponent.rentalCards, ...opponent.rentalCards].filter((card) =>
     stealTests.some((canSteal) => canSteal(card.definition)),
   )
@@ -65,21 +69,38 @@ function listOutsideCards({ cards, rentalCards }: CompiledDeck, opponent: Compil
   ].slice(0, OUTSIDE_SLOT_COUNT)
 }
 
-export function createCardTable(decks: readonly [CompiledDeck, CompiledDeck]): CardTable {
-  const pools = decks.map((deck, player) => ({ cards: [...deck.cards, ...listOutsideCards(deck, decks[player ^ 1]!)] }))
-  const cards: CompiledCard[] = []
-  const copyMasks = new Int32Array(2 * SLOTS_PER_PLAYER)
-  const evolutionMasks = new Int32Array(2 * SLOTS_PER_PLAYER)
-  for (const pool of pools) {
-    for (let slot = 0; slot < SLOTS_PER_PLAYER; slot++) {
-      const card = pool.cards[slot] ?? pool.cards[0]!
-      copyMasks[cards.length] = findSlots(pool, (other) => other === card)
-      evolutionMasks[cards.length] = findSlots(pool, (other) => other.evolvesFromId === card.nameId)
-      cards.push(card)
-    }
+const changesTypeOrAbility = ({ hook }: CompiledPassive) => hook === Stat.extraType || hook === Stat.noAbilities
+
+/** One player's half of a `CardTable`. A deck without outside cards has the same half against every opponent. */
+const getPoolTable = memoizeByIdentity((pool: Pick<CompiledDeck, 'cards'>) => {
+  const cards = Array.from({ length: SLOTS_PER_PLAYER }, (_, slot) => pool.cards[slot] ?? pool.cards[0]!)
+  return {
+    cards,
+    copyMasks: cards.map((card) => findSlots(pool, (other) => other === card)),
+    evolutionMasks: cards.map((card) => findSlots(pool, (other) => other.evolvesFromId === card.nameId)),
+    slotsByKind: groupSlotsByKind(pool),
+    passiveCount: pool.cards.reduce((count, card) => count + card.passives.length, 0),
+    changesTypesOrAbilities: pool.cards.some((card) =>
+      [...card.passives, ...card.lastingPassives].some(changesTypeOrAbility),
+    ),
   }
-  const basicMasks = Int32Array.from(decks, (deck) => findSlots(deck, (card) => card.kind === CardKind.Basic))
-  const passiveCount = pools.flatMap((pool) => pool.cards).reduce((count, card) => count + card.passives.length, 0)
-  const slotsByKind = pools.map(groupSlotsByKind)
-  return { decks, pools, cards, copyMasks, basicMasks, slotsByKind, evolutionMasks, passiveCount }
+})
+
+export function createCardTable(decks: readonly [CompiledDeck, CompiledDeck]): CardTable {
+  const pools = decks.map((deck, player) => {
+    const outsideCards = listOutsideCards(deck, decks[player ^ 1]!)
+    return outsideCards.length === 0 ? deck : { cards: [...deck.cards, ...outsideCards] }
+  })
+  const [first, second] = [getPoolTable(pools[0]!), getPoolTable(pools[1]!)]
+  return {
+    decks,
+    pools,
+    cards: [...first.cards, ...second.cards],
+    copyMasks: new Int32Array([...first.copyMasks, ...second.copyMasks]),
+    basicMasks: Int32Array.from(decks, (deck) => findSlots(deck, (card) => card.kind === CardKind.Basic)),
+    slotsByKind: [first.slotsByKind, second.slotsByKind],
+    evolutionMasks: new Int32Array([...first.evolutionMasks, ...second.evolutionMasks]),
+    passiveCount: first.passiveCount + second.passiveCount,
+    changesTypesOrAbilities: first.changesTypesOrAbilities || second.changesTypesOrAbilities,
+  }
 }

@@ -1,5 +1,6 @@
 import { HAND_GROUPS } from '../profiles/deck-profile.ts'
 
+/** The features that every evaluation writes. Those of the hand are written only when it changes. */
 const BOARD_FEATURES = [
   'hasOnePoint',
   'hasTwoPoints',

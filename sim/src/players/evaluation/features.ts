@@ -30,7 +30,7 @@ function measureHpToLose({ active }: SideOutlook, neededPoints: number): number 
   let totalHp = active.hp
   let promotedMask = 0
   for (let restPoints = neededPoints - active.points; restPoints > 0;) {
-    // The owner promotes the Pokémon with the most HP for each point that it gives.
+    // The owner promotes the Pokémon with the most HP for each point that it gives, or the lower index.
     let best = NO_OUTLOOK
     for (let other = active.next; other !== NO_OUTLOOK; other = other.next) {
       if (!hasBit(promotedMask, other.pokemon) && other.hp * best.points >= best.hp * other.points) best = other

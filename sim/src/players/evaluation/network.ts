@@ -15,6 +15,7 @@ export interface NetworkWeights {
 /** Each element of `biases` and `inputs` holds the integers of two units: `first + second * PAIR_SCALE`. */
 export interface CompiledWeights {
   biases: Float64Array
+  /** The second of each pair is divided by `PAIR_SCALE`, because its sum stays multiplied by it. */
   outputs: Float64Array
   /** One row for each of `FEATURE_NAMES`. */
   inputs: Float64Array
@@ -44,7 +45,7 @@ export function compileWeights({ biases, outputs, inputs }: NetworkWeights): Com
   }
 }
 
-// A thread has one network, because V8 reads a constant typed array several times faster than one in a field.
+// A thread has one network, because V8 reads a constant typed array without the checks of one in a field.
 // Consecutive positions share most features, so it updates its sums only for those that changed.
 
 /** The present inputs, in the order of `FEATURE_NAMES`. Each must fit in 16 bits. */
@@ -79,11 +80,12 @@ const previousGroups = new Float64Array(2 * GROUP_COUNT)
 
 export const copyFeatures = (): Int16Array => features.slice()
 
-/** A feature keeps its value until it is set again. There is no branch, because the changes are unpredictable. */
+/** A feature keeps its value until it is set again. Set it at most once between two calls of `computeLogit`. */
 export function setFeature(index: number, value: number): void {
   state.changeCount = addChange(index, value, state.changeCount)
 }
 
+/** Returns the new count. It has no branch, because the changes are unpredictable. */
 function addChange(index: number, value: number, changeCount: number): number {
   const change = value - features[index]!
   features[index] = value
@@ -91,9 +93,9 @@ function addChange(index: number, value: number, changeCount: number): number {
   return changeCount + +(change !== 0)
 }
 
-/** Sets the board features of `side` to `boardFeatures`. */
+/** Sets the board features of `side`, 0 for `own` and 1 for `opponent`, to `boardFeatures`. */
 export function setBoardFeatures(side: number): void {
-  const firstGroup = (side & 1) * GROUP_COUNT
+  const firstGroup = side * GROUP_COUNT
   let changedGroups = 0
   for (let group = 0; group < GROUP_COUNT; group++) {
     // Equal groups that read as NaN count as changed, which is harmless.
@@ -101,10 +103,10 @@ export function setBoardFeatures(side: number): void {
   }
   let { changeCount } = state
   for (let rest = changedGroups; rest !== 0; rest &= rest - 1) {
-    const group = getLowestBit(rest) & 31
+    const group = getLowestBit(rest)
     previousGroups[firstGroup + group] = boardGroups[group]!
     const offset = GROUP_SIZE * group
-    const index = (side & 1) * SIDE_FEATURE_COUNT + offset
+    const index = side * SIDE_FEATURE_COUNT + offset
     changeCount = addChange(index, boardFeatures[offset]!, changeCount)
     changeCount = addChange(index + 1, boardFeatures[offset + 1]!, changeCount)
     changeCount = addChange(index + 2, boardFeatures[offset + 2]!, changeCount)

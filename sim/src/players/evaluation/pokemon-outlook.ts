@@ -42,7 +42,7 @@ export class PokemonOutlook {
   readonly pokemon: PokemonIndex
 
   // `SideOutlook` and `RaceSide` set these in every evaluation.
-  /** The Pokémon of a side form a linked list: the Active Pokémon, the Bench, and then `NO_OUTLOOK`. */
+  /** The Pokémon of a side form a linked list: the Active Pokémon, the Bench by falling index, and `NO_OUTLOOK`. */
   next: PokemonOutlook = this
   hp = 0
   maxHp = 0

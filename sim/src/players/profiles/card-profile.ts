@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@deck/domain/cards'
 import { compileCondition } from '../../engine/compile/conditions.ts'
 import { compileSelector } from '../../engine/compile/selectors.ts'
 import {
@@ -255,9 +256,4 @@ function createCardProfile(card: CompiledCard): CardProfile {
   }
 }
 
-const profilesByCard = new WeakMap<CompiledCard, CardProfile>()
-
-export function getCardProfile(card: CompiledCard): CardProfile {
-  if (!profilesByCard.has(card)) profilesByCard.set(card, createCardProfile(card))
-  return profilesByCard.get(card)!
-}
+export const getCardProfile = memoizeByIdentity(createCardProfile)

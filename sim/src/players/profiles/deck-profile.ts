@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@deck/domain/cards'
 import { matchesCard } from '../../engine/compile/card-filters.ts'
 import { CardKind, type CompiledCard, type CompiledDeck } from '../../engine/compiled-card.ts'
 import { getCardOwner } from '../../engine/indices.ts'
@@ -186,11 +187,7 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
   const groupSlots = new Int32Array(HAND_GROUPS.length)
   const groupsBySlot = Uint8Array.from(deck.cards, getHandGroup)
   groupsBySlot.forEach((group, slot) => (groupSlots[group]! |= 1 << slot))
-  const profiles = new Map<CompiledCard, DeckCardProfile>()
-  function getProfile(card: CompiledCard): DeckCardProfile {
-    if (!profiles.has(card)) profiles.set(card, createDeckCardProfile(card, deck))
-    return profiles.get(card)!
-  }
+  const getProfile = memoizeByIdentity((card: CompiledCard) => createDeckCardProfile(card, deck))
   const getBasicPower = (card: CompiledCard) =>
     card.kind === CardKind.Basic || card.kind === CardKind.Fossil ? getProfile(card).topPower : 0
   const topPower = Math.max(...deck.cards.map(getBasicPower))
@@ -207,12 +204,7 @@ function createDeckProfile(deck: CompiledDeck): DeckProfile {
   }
 }
 
-const profilesByDeck = new WeakMap<CompiledDeck, DeckProfile>()
-
-export function getDeckProfile(deck: CompiledDeck): DeckProfile {
-  if (!profilesByDeck.has(deck)) profilesByDeck.set(deck, createDeckProfile(deck))
-  return profilesByDeck.get(deck)!
-}
+export const getDeckProfile = memoizeByIdentity(createDeckProfile)
 
 /** The result is indexed by `CardIndex`. */
 export function listTableProfiles(table: CardTable): DeckCardProfile[] {

@@ -1,6 +1,10 @@
+import { memoizeByIdentity } from '@deck/domain/cards'
 import { ActionKind, getActionCard, getActionKind, type Action } from '../../engine/actions.ts'
+import { getLowestBit, hasBit } from '../../engine/bits.ts'
 import { CardKind, type CompiledCard } from '../../engine/compiled-card.ts'
+import { getCardBit, getCardOwner, NONE } from '../../engine/indices.ts'
 import type { CardTable } from '../../engine/state/card-table.ts'
+import type { Game } from '../../engine/state/game.ts'
 import { getCardProfile, Role } from '../profiles/card-profile.ts'
 
 /** The order in which a turn's actions are considered. The actions of one stage compete with one another. */
@@ -23,6 +27,8 @@ export const Stage = {
 
 /** Extends `Role` to the actions that no card text describes. */
 export const ActionRole = { ...Role, Attach: 16, Retreat: 17 } as const
+
+const CARDLESS_ROLES = (1 << ActionRole.Attach) | (1 << ActionRole.Retreat)
 
 const POSITION_ROLES: readonly number[] = [
   Role.Charge,
@@ -75,6 +81,13 @@ function getPlayRole(card: CompiledCard): number {
   return card.kind <= CardKind.Fossil ? Role.Other : getCardProfile(card).role
 }
 
+const classifyCard = memoizeByIdentity((card: CompiledCard) => ({
+  playStage: getPlayStage(card),
+  playRole: getPlayRole(card),
+  effectStage: getEffectStage(card),
+  effectRole: getCardProfile(card).role,
+}))
+
 const toKey = (kind: number, card: number) => (card << 3) | kind
 const getKey = (action: Action) => toKey(getActionKind(action), getActionCard(action))
 
@@ -84,17 +97,20 @@ export class ActionClassifier {
   readonly hasEndingEffect: boolean
   private readonly stages: Uint8Array
   private readonly roles: Uint8Array
+  /** Indexed by `2 * role + player`: the slots whose play or use has that role. */
+  private readonly slotsByRole = new Int32Array(2 * Object.keys(ActionRole).length)
 
   constructor({ cards }: CardTable) {
-    this.hasEndingEffect = cards.some((card) => getCardProfile(card).endsTurn)
+    const classes = cards.map(classifyCard)
+    this.hasEndingEffect = classes.some(({ effectStage }) => effectStage === Stage.Ending)
     this.stages = new Uint8Array(toKey(0, cards.length)).fill(Stage.Ending)
     this.roles = new Uint8Array(this.stages.length).fill(Role.Other)
-    cards.forEach((card, index) => {
-      const effectStage = getEffectStage(card)
-      const { role } = getCardProfile(card)
-      this.classify(toKey(ActionKind.PlayCard, index), getPlayStage(card), getPlayRole(card))
-      this.classify(toKey(ActionKind.UseAbility, index), effectStage, role)
-      this.classify(toKey(ActionKind.UseStadium, index), effectStage, role)
+    classes.forEach(({ playStage, playRole, effectStage, effectRole }, index) => {
+      this.classify(toKey(ActionKind.PlayCard, index), playStage, playRole)
+      this.classify(toKey(ActionKind.UseAbility, index), effectStage, effectRole)
+      this.classify(toKey(ActionKind.UseStadium, index), effectStage, effectRole)
+      this.slotsByRole[2 * playRole + getCardOwner(index)]! |= getCardBit(index)
+      this.slotsByRole[2 * effectRole + getCardOwner(index)]! |= getCardBit(index)
     })
     this.classify(toKey(ActionKind.AttachEnergy, 0), Stage.Position, ActionRole.Attach)
     this.classify(toKey(ActionKind.Retreat, 0), Stage.Position, ActionRole.Retreat)
@@ -106,6 +122,21 @@ export class ActionClassifier {
 
   getRole(action: Action): number {
     return this.roles[getKey(action)]!
+  }
+
+  /** False means that the player on turn has no action with a role in the mask `roles`. */
+  mayHaveAction(game: Game, roles: number): boolean {
+    if ((roles & CARDLESS_ROLES) !== 0) return true
+    if (game.stadium !== NONE && hasBit(roles, this.roles[toKey(ActionKind.UseStadium, game.stadium)]!)) return true
+    const player = game.turnPlayer
+    let slots = game.getHand(player)
+    for (let rest = game.getPokemonMask(player) & game.activationHolderMask; rest !== 0; rest &= rest - 1) {
+      slots |= getCardBit(game.getTopCardIndex(getLowestBit(rest)))
+    }
+    for (let rest = roles; rest !== 0; rest &= rest - 1) {
+      if ((slots & this.slotsByRole[2 * getLowestBit(rest) + player]!) !== 0) return true
+    }
+    return false
   }
 
   private classify(key: number, stage: number, role: number): void {

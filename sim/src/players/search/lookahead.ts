@@ -168,6 +168,7 @@ export class Lookahead {
 
   private scoreFollowUps(ply: Ply, roles: number, followUpCount: number): number {
     const { game, actions } = ply
+    if (!this.classifier.mayHaveAction(game, roles)) return 0
     listActions(game, actions)
     let bestValue = 0
     for (let index = 0; index < actions.count; index++) {
