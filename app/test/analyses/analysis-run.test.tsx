@@ -83,3 +83,11 @@ test('a result names the cards that were not simulated', async () => {
   await startAnalysis()
   expect(await screen.findByText(/Not simulated: Charizard ex/)).toBeOnTheScreen()
 })
+
+test('a swap between two cards of one name shows their ids', async () => {
+  const swap = { ...doneAnalysis.result.recommendations[0], changes: [{ remove: 'A1-096', add: 'C1-043' }] }
+  const analysis = { ...doneAnalysis, result: { ...doneAnalysis.result, recommendations: [swap] } }
+  const url = `/analyses/${analysis.id}`
+  await renderApp({ initialUrl: url, services: createSignedInStorage(), replies: { [`GET ${url}`]: analysis } })
+  expect(await screen.findByText('Pikachu ex (A1-096) out → Pikachu ex (C1-043) in')).toBeOnTheScreen()
+})
