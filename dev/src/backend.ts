@@ -3,6 +3,7 @@ import { createSmtpMailer } from '@deck/server/adapters/mail/smtp-mailer'
 import { buildServer } from '@deck/server/build-server'
 import { systemClock } from '@deck/server/clock'
 import { createDependencies } from '@deck/server/create-dependencies'
+import type { AnalysisLimits } from '@deck/server/features/analyses/limits'
 import type { PushMessage } from '@deck/server/features/notifications/push'
 import { startSimulationWorker } from '@deck/server/jobs/start-simulation-worker'
 import { prepareDatabase } from '@deck/server/prepare-database'
@@ -19,12 +20,13 @@ export interface BackendOptions {
   /** The address that sign-in links open. */
   appUrl: string
   apiPort: number
+  analysisLimits?: Partial<AnalysisLimits>
   onMail?: (mail: CaughtMail) => void
   onPush?: (message: PushMessage) => void
 }
 
 /** Starts the real server and worker with the development stand-ins. */
-export async function startBackend({ databaseUrl, appUrl, apiPort, onMail, onPush }: BackendOptions) {
+export async function startBackend({ databaseUrl, appUrl, apiPort, analysisLimits, onMail, onPush }: BackendOptions) {
   await prepareDatabase(databaseUrl)
   const db = connectDatabase(databaseUrl)
   const logger = pino({ level: 'warn' })
@@ -41,6 +43,7 @@ export async function startBackend({ databaseUrl, appUrl, apiPort, onMail, onPus
     site: { termsUrl: legalUrl, privacyUrl: legalUrl, supportEmail: 'support@example.com' },
     pushSender: pushCatcher,
     purchaseVerifiers: [createDevPurchaseVerifier(systemClock)],
+    analysisLimits,
   })
 
   const server = await buildServer(deps, { loggerInstance: logger })

@@ -6,7 +6,7 @@ import { fixedReport } from '../../server/test/analyses/fixed-report.ts'
 import { runQuery } from './database.ts'
 import { LEGAL_DECK } from './decks.ts'
 
-/** Covers two attempts and an analysis of another test that is ahead in the queue. */
+/** Covers the engine's start-up and an analysis of another test that is ahead in the queue. */
 const ANALYSIS_TIMEOUT_MS = 100_000
 
 /** Analyses `LEGAL_DECK` through the API and returns the analysis once it is done. */
