@@ -6,7 +6,7 @@ import { playPairs, type Pair } from './play-pairs.ts'
 import { prepareBlend, type EstimatorInputs } from './prepare-blend.ts'
 import type { EstimatorWeights } from './weights.ts'
 
-/** Sized so that 5,000 pairs take about 7 minutes on 2 cores. */
+/** Sized so that 5,000 pairs take well under 10 minutes on 2 cores. */
 export const GAMES_PER_PAIR = 80
 
 export interface PairEstimate extends Estimate {

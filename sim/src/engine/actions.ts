@@ -27,6 +27,7 @@ export const createAction = (kind: number, card: CardIndex, target: number): Act
 export const getActionKind = (action: Action): number => action & 7
 export const getActionCard = (action: Action): CardIndex => (action >> 3) & 63
 export const getActionTarget = (action: Action): number => action >> 9
+export const removeTarget = (action: Action): Action => action & 511
 
 /** A reusable buffer that `listActions` fills. */
 export class ActionList {

@@ -19,7 +19,6 @@ export function createGameView(game: Game): GameView {
     getPoints: (player) => game.getPoints(player),
     getHandMask: (player) => game.getHand(player),
     getDeckMask: (player) => game.getDeck(player),
-    getDiscardMask: (player) => game.getDiscard(player),
     getStadium: () => game.stadium,
     getActive: (player) => (game.isInPlay(game.getActive(player)) ? game.getActive(player) : NONE),
     getPokemonCard: (pokemon) => (game.isInPlay(pokemon) ? game.getTopCardIndex(pokemon) : NONE),

@@ -13,8 +13,7 @@ export type PokemonIndex = number
 export const Outcome = { FirstDeckWins: 0, SecondDeckWins: 1, Tie: 2 } as const
 export type Outcome = (typeof Outcome)[keyof typeof Outcome]
 
-export const DAMAGE_CAUSES = ['attack', 'attackEffect', 'ability', 'trainer', 'poison', 'burn'] as const
-export type DamageCause = (typeof DAMAGE_CAUSES)[number]
+export type DamageCause = 'attack' | 'attackEffect' | 'ability' | 'trainer' | 'poison' | 'burn'
 
 /** A live, read-only view of the whole game, hidden cards included. Players never receive it. */
 export interface GameView {
@@ -27,7 +26,6 @@ export interface GameView {
   /** Bit `slot` is set for each card in the zone. */
   getHandMask(player: number): number
   getDeckMask(player: number): number
-  getDiscardMask(player: number): number
   /** Returns -1 when no Stadium is in play. */
   getStadium(): CardIndex
   /** Returns -1 while the Active Spot is empty. */

@@ -181,7 +181,7 @@ function findPokemonWithoutAbility(game: Game): number {
   return withoutAbility
 }
 
-/** Rebuilds the index of passives. Call it when a card or a lasting effect enters or leaves play. */
+/** Rebuilds the index of passives. Call it when a card or a lasting effect enters or leaves play, or a top card changes. */
 export function refreshPassives(game: Game): void {
   game.clearPassiveIndex()
   for (let rest = game.passiveHolderMask; rest !== 0; rest &= rest - 1) {

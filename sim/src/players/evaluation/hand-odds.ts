@@ -102,6 +102,7 @@ export class HandOdds {
 
   /** The expected number of `slots` in the hand, in eighths. */
   countExpected(slots: number): number {
+    if (slots === 0) return 0
     const knownCount = 8 * countBits(slots & this.knownSlots)
     if (this.unknownCount === 0) return knownCount
     return knownCount + (((8 * this.unknownCount * countBits(slots & this.poolSlots)) / this.poolSize) | 0)

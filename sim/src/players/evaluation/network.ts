@@ -93,20 +93,27 @@ function addChange(index: number, value: number, changeCount: number): number {
   return changeCount + +(change !== 0)
 }
 
+/** Returns the mask of the `groups` that differ from those of `previous` at `firstIndex`. */
+function findChangedGroups(groups: Float64Array, previous: Float64Array, firstIndex: number): number {
+  let changedGroups = 0
+  for (let group = GROUP_COUNT - 1; group >= 0; group--) {
+    // Equal groups that read as NaN count as changed, which is harmless.
+    changedGroups = (changedGroups << 1) | +(groups[group] !== previous[firstIndex + group])
+  }
+  return changedGroups
+}
+
 /** Sets the board features of `side`, 0 for `own` and 1 for `opponent`, to `boardFeatures`. */
 export function setBoardFeatures(side: number): void {
-  const firstGroup = side * GROUP_COUNT
-  let changedGroups = 0
-  for (let group = 0; group < GROUP_COUNT; group++) {
-    // Equal groups that read as NaN count as changed, which is harmless.
-    changedGroups |= +(boardGroups[group] !== previousGroups[firstGroup + group]) << group
-  }
+  const firstGroup = side === 0 ? 0 : GROUP_COUNT
+  const firstIndex = side === 0 ? 0 : SIDE_FEATURE_COUNT
+  const changedGroups = findChangedGroups(boardGroups, previousGroups, firstGroup)
   let { changeCount } = state
   for (let rest = changedGroups; rest !== 0; rest &= rest - 1) {
     const group = getLowestBit(rest)
     previousGroups[firstGroup + group] = boardGroups[group]!
     const offset = GROUP_SIZE * group
-    const index = side * SIDE_FEATURE_COUNT + offset
+    const index = firstIndex + offset
     changeCount = addChange(index, boardFeatures[offset]!, changeCount)
     changeCount = addChange(index + 1, boardFeatures[offset + 1]!, changeCount)
     changeCount = addChange(index + 2, boardFeatures[offset + 2]!, changeCount)
@@ -114,7 +121,7 @@ export function setBoardFeatures(side: number): void {
   }
   state.changeCount = changeCount
   for (let offset = GROUP_SIZE * GROUP_COUNT; offset < BOARD_FEATURE_COUNT; offset++) {
-    setFeature(side * SIDE_FEATURE_COUNT + offset, boardFeatures[offset]!)
+    setFeature(firstIndex + offset, boardFeatures[offset]!)
   }
 }
 

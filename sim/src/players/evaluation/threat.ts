@@ -6,7 +6,7 @@ import { hasStat, sumStat } from '../../engine/rules/passives.ts'
 import { IMMOBILE_CONDITIONS, PokemonFlag } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role, type AttackProfile } from '../profiles/card-profile.ts'
-import { CERTAIN, scaleByChance } from './hand-odds.ts'
+import { CERTAIN, scaleByChance, type HandOdds } from './hand-odds.ts'
 import { NO_OUTLOOK } from './outlook-cache.ts'
 import { getWeaknessBonus, type PokemonOutlook } from './pokemon-outlook.ts'
 import type { SideOutlook } from './side-outlook.ts'
@@ -66,9 +66,8 @@ function getKnockOutChance(margin: number, deviation: number): number {
 
 /** What one player can do to the other in their next turn. Reused between evaluations. */
 export class Threat {
-  /** The chance that the Active Pokémon can attack, and that it can leave the Active Spot. */
+  /** The chance that the Active Pokémon can attack. */
   attackChance = 0
-  switchChance = 0
   /** The expected damage to the defender: by the Active Pokémon, and by the best attacker after a switch. */
   activeDamage = 0
   bestDamage = 0
@@ -87,21 +86,24 @@ export class Threat {
     const defender = defenders.active
     const checkupCount = attackers.player === game.turnPlayer ? 1 : 2
     const remainingHp = defender.hp - attackers.supportDamage - checkupCount * defenders.conditionDamage
-    const boostChance = odds.getRoleChance(Role.Boost)
     this.attackChance = getAttackChance(game, attackers)
-    this.switchChance = this.getSwitchChance(game, attackers)
+    let benchDamage = 0
 
-    this.estimateHit(game, active, defender, remainingHp, this.attackChance, boostChance)
+    this.estimateHit(game, active, defender, remainingHp, this.attackChance, odds)
     this.bestDamage = this.activeDamage = this.hitDamage
     this.knockOutChance = this.activeKnockOutChance = this.hitKnockOutChance
     this.benchKnockOutChance = 0
     for (let attacker = active.next; attacker !== NO_OUTLOOK; attacker = attacker.next) {
       if (attacker.nextAttack === null && attacker.uncertainAttack === null) continue
-      this.estimateHit(game, attacker, defender, remainingHp, CERTAIN, boostChance)
-      this.bestDamage = Math.max(this.bestDamage, scaleByChance(this.hitDamage, this.switchChance))
+      this.estimateHit(game, attacker, defender, remainingHp, CERTAIN, odds)
+      benchDamage = Math.max(benchDamage, this.hitDamage)
       this.benchKnockOutChance = Math.max(this.benchKnockOutChance, this.hitKnockOutChance)
     }
-    this.knockOutChance = Math.max(this.knockOutChance, scaleByChance(this.benchKnockOutChance, this.switchChance))
+    if (benchDamage > this.bestDamage || this.benchKnockOutChance > this.knockOutChance) {
+      const switchChance = this.getSwitchChance(game, attackers)
+      this.bestDamage = Math.max(this.bestDamage, scaleByChance(benchDamage, switchChance))
+      this.knockOutChance = Math.max(this.knockOutChance, scaleByChance(this.benchKnockOutChance, switchChance))
+    }
     if (remainingHp <= 0) this.knockOutChance = this.activeKnockOutChance = CERTAIN
 
     const neededPoints = POINTS_TO_WIN - attackers.points
@@ -130,7 +132,7 @@ export class Threat {
     defender: PokemonOutlook,
     remainingHp: number,
     attackChance: number,
-    boostChance: number,
+    odds: HandOdds,
   ): void {
     const { pokemon, nextAttack, uncertainAttack } = attacker
     this.hitDamage = this.hitKnockOutChance = 0
@@ -140,11 +142,11 @@ export class Threat {
       !(mayBeLocked && hasStat(game, pokemon, Stat.cannotAttack, pokemon, nextAttack.nameId))
     ) {
       const damage = getHitDamage(game, attacker, defender, nextAttack, attacker.nextDamage)
-      this.raiseHit(nextAttack, damage, remainingHp, attackChance, boostChance)
+      this.raiseHit(nextAttack, damage, remainingHp, attackChance, odds)
     }
     if (uncertainAttack !== null) {
       const damage = getHitDamage(game, attacker, defender, uncertainAttack, attacker.uncertainDamage)
-      this.raiseHit(uncertainAttack, damage, remainingHp, attacker.uncertainChance, boostChance)
+      this.raiseHit(uncertainAttack, damage, remainingHp, attacker.uncertainChance, odds)
     }
     if (!game.mayHaveStatIn(defender.pokemon, StatGroup.Defence) || this.hitDamage === 0) return
     const hitChance = getHitChance(game, defender.pokemon, pokemon)
@@ -152,11 +154,11 @@ export class Threat {
     this.hitKnockOutChance = scaleByChance(this.hitKnockOutChance, hitChance)
   }
 
-  private raiseHit(attack: AttackProfile, damage: number, remainingHp: number, chance: number, boostChance: number) {
+  private raiseHit(attack: AttackProfile, damage: number, remainingHp: number, chance: number, odds: HandOdds) {
     const totalDamage = damage + attack.effectDamage
     let knockOutChance = getKnockOutChance(totalDamage - remainingHp, damage === 0 ? 0 : attack.deviation)
-    if (damage > 0 && totalDamage + TYPICAL_BOOST >= remainingHp)
-      knockOutChance = Math.max(knockOutChance, (3 * boostChance) >> 2)
+    if (damage > 0 && knockOutChance < CERTAIN && totalDamage + TYPICAL_BOOST >= remainingHp)
+      knockOutChance = Math.max(knockOutChance, (3 * odds.getRoleChance(Role.Boost)) >> 2)
     this.hitDamage += scaleByChance(Math.max(0, totalDamage - this.hitDamage), chance)
     this.hitKnockOutChance += scaleByChance(Math.max(0, knockOutChance - this.hitKnockOutChance), chance)
   }

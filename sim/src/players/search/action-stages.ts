@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@deck/domain/cards'
-import { ActionKind, getActionCard, getActionKind, type Action } from '../../engine/actions.ts'
+import { ActionKind, createAction, removeTarget, type Action } from '../../engine/actions.ts'
 import { getLowestBit, hasBit } from '../../engine/bits.ts'
 import { CardKind, type CompiledCard } from '../../engine/compiled-card.ts'
 import { getCardBit, getCardOwner, NONE } from '../../engine/indices.ts'
@@ -88,8 +88,7 @@ const classifyCard = memoizeByIdentity((card: CompiledCard) => ({
   effectRole: getCardProfile(card).role,
 }))
 
-const toKey = (kind: number, card: number) => (card << 3) | kind
-const getKey = (action: Action) => toKey(getActionKind(action), getActionCard(action))
+const toKey = (kind: number, card: number) => createAction(kind, card, 0)
 
 /** The stage and the role of every action between two decks. */
 export class ActionClassifier {
@@ -117,11 +116,11 @@ export class ActionClassifier {
   }
 
   getStage(action: Action): number {
-    return this.stages[getKey(action)]!
+    return this.stages[removeTarget(action)]!
   }
 
   getRole(action: Action): number {
-    return this.roles[getKey(action)]!
+    return this.roles[removeTarget(action)]!
   }
 
   /** False means that the player on turn has no action with a role in the mask `roles`. */

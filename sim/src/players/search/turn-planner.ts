@@ -5,6 +5,7 @@ import {
   getActionCard,
   getActionKind,
   getActionTarget,
+  removeTarget,
   type Action,
 } from '../../engine/actions.ts'
 import { applyAction } from '../../engine/apply-action.ts'
@@ -194,12 +195,12 @@ export class TurnPlanner {
   private isCandidate(action: Action): boolean {
     const kind = getActionKind(action)
     const card = getActionCard(action)
-    if (hasBit(this.rejectedTargets[createAction(kind, card, 0)]!, getActionTarget(action))) return false
+    if (hasBit(this.rejectedTargets[removeTarget(action)]!, getActionTarget(action))) return false
     return kind !== ActionKind.PlayCard || hasBit(this.root.getRevealedHand(this.root.turnPlayer), card & 31)
   }
 
   private reject(action: Action): void {
-    this.rejectedTargets[createAction(getActionKind(action), getActionCard(action), 0)]! |= 1 << getActionTarget(action)
+    this.rejectedTargets[removeTarget(action)]! |= 1 << getActionTarget(action)
   }
 
   private findObviousAction(actions: ActionList, stage: number): Action {
