@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { afterEach, beforeEach, describe, expect, test } from '@jest/globals'
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals'
 import { sql } from 'kysely'
 import { lockUsers } from '../../src/adapters/accounts/lock-users.ts'
 import { connectDatabase } from '../../src/adapters/database/connect.ts'
@@ -91,6 +91,8 @@ test('a statement that waits for a lock past the timeout gives 503', async () =>
 })
 
 test('a worker that is disconnected during an analysis finishes it afterwards and charges once', async () => {
+  // graphile-worker prints the expected connection error with `console.trace`.
+  jest.spyOn(console, 'trace').mockImplementation(() => {})
   const owner = await directServer.createPlayer()
   const { id } = (await postAnalysis(owner)).body
   let attemptCount = 0

@@ -1,6 +1,6 @@
 import { createGamePool } from '@deck/analysis/pool'
 import { metaSchema } from '@deck/contract/meta'
-import { afterAll, expect, jest, test } from '@jest/globals'
+import { afterAll, expect, test } from '@jest/globals'
 import { importExpansions } from '../../src/adapters/catalogue/expansion-import.ts'
 import { bundledMeta } from '../../src/bundled/meta.ts'
 import { loadAnalysisData } from '../../src/features/analyses/analysis-data.ts'
@@ -9,8 +9,6 @@ import { refreshMeta } from '../../src/features/tournaments/refresh-meta.ts'
 import { createExpansionSource, createPrinting } from '../content/expansion-fixtures.ts'
 import { ARCHETYPES, createEvent, findBundledArchetype, MATCH_COUNT } from './events.ts'
 import { useFeed } from './use-feed.ts'
-
-jest.setTimeout(60_000)
 
 const [lucario, magnezone, , lopunny] = ARCHETYPES
 const unreleasedDeck = {
