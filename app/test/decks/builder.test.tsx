@@ -7,6 +7,7 @@ import { createMemoryStorage } from '../support/test-services.ts'
 
 const getGrid = () => within(screen.getByTestId('catalogue-grid'))
 const pressGridCard = (name) => act(async () => fireEvent.press(getGrid().getByRole('button', { name })))
+const searchCatalogue = (query) => act(async () => fireEvent.changeText(screen.getByRole('searchbox'), query))
 
 beforeEach(async () => {
   const deviceStorage = createMemoryStorage({ 'is-guest': JSON.stringify({ version: 1, value: true }) })
@@ -18,6 +19,15 @@ test('adding a card renders no face of any other card', async () => {
   const getCardArtwork = jest.spyOn(cardArtwork, 'getCardArtwork')
   await pressGridCard(/^Ivysaur/)
   expect(new Set(getCardArtwork.mock.calls.map(([card]) => card.name))).toEqual(new Set(['Ivysaur']))
+})
+
+test('narrowing a search renders no face that is already shown', async () => {
+  await searchCatalogue('saur')
+  expect(getGrid().getByRole('button', { name: /A1-002/ })).toBeOnTheScreen()
+  const getCardArtwork = jest.spyOn(cardArtwork, 'getCardArtwork').mockClear()
+  await searchCatalogue('ivysaur')
+  expect(getGrid().queryByRole('button', { name: /^Bulbasaur/ })).toBeNull()
+  expect(getCardArtwork.mock.calls.map(([card]) => card.id)).not.toContain('A1-002')
 })
 
 test('a fourth energy type is refused', async () => {

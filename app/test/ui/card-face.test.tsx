@@ -1,8 +1,10 @@
 import catalogueData from '@deck/data/catalogue.json'
 import { createCatalogue } from '@deck/domain/cards'
-import { expect, jest, test } from '@jest/globals'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { afterEach, expect, jest, test } from '@jest/globals'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { activateLanguage } from '../../src/i18n/index.ts'
 import { getCardArtwork } from '../../src/ui/art/card-artwork.ts'
+import { drawPips } from '../../src/ui/art/pips.ts'
 import { CardFace } from '../../src/ui/cards/CardFace.tsx'
 import { getPrintedName } from '../../src/ui/cards/face-content.ts'
 import { renderComponent } from '../support/render-component.tsx'
@@ -10,9 +12,23 @@ import { renderComponent } from '../support/render-component.tsx'
 const catalogue = createCatalogue(catalogueData)
 const megaCharizard = catalogue.findCard('B1a-014')
 
+afterEach(() => act(() => activateLanguage('en')))
+
 test('the accessible name has the full name, type, HP, id and copies', () => {
   renderComponent(<CardFace card={megaCharizard} size="small" copies={2} />)
   expect(screen.getByRole('img', { name: 'Mega Charizard Y ex, Fire, 220 HP, B1a-014, 2 copies' })).toBeTruthy()
+})
+
+test('a mounted face follows a change of language', () => {
+  renderComponent(<CardFace card={megaCharizard} size="medium" />)
+  act(() => activateLanguage('de'))
+  expect(screen.getByRole('img')).toHaveTextContent(/KP 220.*Glurak Y.*Phase 2/)
+})
+
+test('pips of one type share a ground path and a glyph path', () => {
+  const layers = drawPips(['fire', 'fire', 'fire'], { size: 13 })
+  expect(layers).toHaveLength(2)
+  expect(layers[0].path.match(/M/g)).toHaveLength(3)
 })
 
 test('onPress receives the id of the printing', () => {

@@ -48,7 +48,7 @@ export const getSearchDocument = memoizeByCard((card): SearchDocument => {
   return { englishNameKey: nameKeys[0] ?? '', nameKeys: ` ${nameKeys.join(' ')} `, text }
 })
 
-const getSearchIndex = memoizeByCatalogue((catalogue) => catalogue.cards.map(getSearchDocument))
+export const getSearchIndex = memoizeByCatalogue((catalogue) => catalogue.cards.map(getSearchDocument))
 
 interface PrintingEntry {
   result: CardSearchResult

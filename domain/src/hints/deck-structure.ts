@@ -3,7 +3,7 @@ import { memoizeByCatalogue, type Attack, type Card, type Catalogue, type Energy
 const SKIP_STAGE_SCRIPT = 'evolveBasicToStage2'
 const EVOLVE_AS_SCRIPT = 'evolveAsAnotherPokemon'
 
-const getCardsByName = memoizeByCatalogue((catalogue) => {
+export const getCardsByName = memoizeByCatalogue((catalogue) => {
   const cardsByName = new Map<string | null, Card[]>()
   for (const card of catalogue.cards) cardsByName.set(card.name, [...(cardsByName.get(card.name) ?? []), card])
   return cardsByName

@@ -1,4 +1,5 @@
-import { getSearchDocument } from '@deck/domain/cards'
+import { getCardsByNameKey, getSearchDocument, getSearchIndex, type Catalogue } from '@deck/domain/cards'
+import { getCardsByName } from '@deck/domain/hints'
 import { useEffect } from 'react'
 import { useCatalogue } from './use-catalogue.ts'
 
@@ -7,16 +8,23 @@ const START_DELAY_MS = 400
 /** Few enough that a tap never waits long for a batch. */
 const BATCH_SIZE = 50
 
-/** Indexes the cards' names and texts in the background, which keeps that cost out of the first search or import. */
+/** Yields after each batch. */
+function* buildIndexes(catalogue: Catalogue) {
+  for (let startIndex = 0; startIndex < catalogue.cards.length; startIndex += BATCH_SIZE) {
+    yield catalogue.cards.slice(startIndex, startIndex + BATCH_SIZE).map(getSearchDocument)
+  }
+  for (const getIndex of [getSearchIndex, getCardsByName, getCardsByNameKey]) yield getIndex(catalogue)
+}
+
+/** Indexes the cards in the background, which keeps that cost out of the first search, hint or import. */
 export function useCardIndexing(): void {
-  const { cards } = useCatalogue()
+  const catalogue = useCatalogue()
   useEffect(() => {
-    function indexBatch(startIndex: number) {
-      const endIndex = startIndex + BATCH_SIZE
-      for (const card of cards.slice(startIndex, endIndex)) getSearchDocument(card)
-      if (endIndex < cards.length) timer = setTimeout(() => indexBatch(endIndex))
+    const batches = buildIndexes(catalogue)
+    function runBatch() {
+      if (!batches.next().done) timer = setTimeout(runBatch)
     }
-    let timer = setTimeout(() => indexBatch(0), START_DELAY_MS)
+    let timer = setTimeout(runBatch, START_DELAY_MS)
     return () => clearTimeout(timer)
-  }, [cards])
+  }, [catalogue])
 }

@@ -8,9 +8,19 @@ const LayerPath = memo(function LayerPath({ path, color, opacity, fillRule, stro
   return <Path d={path} fill={color} fillOpacity={opacity} fillRule={fillRule} />
 })
 
-export const Drawing = memo(function Drawing({ layers, ...svgProps }: SvgProps & { layers: Layer[] }) {
+interface DrawingProps extends Pick<SvgProps, 'viewBox' | 'style'> {
+  layers: Layer[]
+  /** Without a size, the drawing fills its parent. */
+  width?: number
+  height?: number
+}
+
+/** A native Svg truncates its size, which would clip the layers. */
+const roundSizeUp = (size: number | undefined) => (size === undefined ? '100%' : Math.ceil(size))
+
+export const Drawing = memo(function Drawing({ layers, width, height, ...svgProps }: DrawingProps) {
   return (
-    <Svg width="100%" height="100%" {...svgProps}>
+    <Svg width={roundSizeUp(width)} height={roundSizeUp(height)} {...svgProps}>
       {layers.map((layer, index) => (
         <LayerPath key={index} {...layer} />
       ))}

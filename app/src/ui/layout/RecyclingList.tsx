@@ -2,14 +2,16 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 
-const LIST_DRAW_DISTANCE = 250
+/** Covers the first frames of a drag. */
+const RESTING_DRAW_DISTANCE = 40
+const SCROLLING_DRAW_DISTANCE = 250
 
 type RecyclingListProps<Item> = LegendListProps<Item> & {
   /** The list returns to its top when this changes. */
   scrollResetKey?: string
 }
 
-/** Fills a screen's remaining height. Until it is scrolled it renders only visible items, so new data appears sooner. */
+/** Fills a screen's remaining height. At its top it renders little beyond the viewport, so new data appears sooner. */
 export function RecyclingList<Item>({ scrollResetKey, onScroll, style, ...listProps }: RecyclingListProps<Item>) {
   const styles = useStyles()
   const listRef = useRef<LegendListRef>(null)
@@ -25,7 +27,7 @@ export function RecyclingList<Item>({ scrollResetKey, onScroll, style, ...listPr
     <LegendList
       ref={listRef}
       recycleItems
-      drawDistance={isScrolled ? LIST_DRAW_DISTANCE : 0}
+      drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
       onScroll={(event) => {
         setIsScrolled(event.nativeEvent.contentOffset.y > 0)
         onScroll?.(event)

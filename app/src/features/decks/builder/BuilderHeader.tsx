@@ -1,3 +1,4 @@
+import { countCards, DECK_SIZE, type DeckContent } from '@deck/domain/decks'
 import Radar from 'lucide-react-native/icons/radar'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,9 +18,12 @@ function useSaveStatus(deckId: string) {
   return record.isPending ? 'savedOnDevice' : 'saved'
 }
 
-/** Separate from the header, which then does not render on every edit. */
+const INCOMPLETE_DECK: DeckContent = { name: '', cards: [], energyTypes: [] }
+
+/** No incomplete deck can be shared, so one value stands for all of them and their edits render nothing here. */
 function ShareButton() {
-  return <ShareDeckButton deck={useBuilderState((state) => state.content)} />
+  const deck = useBuilderState(({ content }) => (countCards(content.cards) === DECK_SIZE ? content : INCOMPLETE_DECK))
+  return <ShareDeckButton deck={deck} />
 }
 
 export function BuilderHeader({ onSave }: { onSave: SaveDeck }) {

@@ -13,7 +13,6 @@ import {
   Column,
   createStyles,
   getBottomPadding,
-  ProgressSegments,
   radii,
   Row,
   spacing,
@@ -25,9 +24,9 @@ import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { DeckCardGrid } from '../DeckCardGrid.tsx'
 import { EnergyPicker } from '../EnergyPicker.tsx'
 import { useBuilder, useBuilderState } from './builder-store.ts'
+import { DeckCounter } from './DeckCounter.tsx'
 import { DeckHints } from './DeckHints.tsx'
 import { PastAnalysesButton } from './PastAnalysesButton.tsx'
-import { RuleStatus } from './RuleStatus.tsx'
 import { SwapNotice } from './SwapNotice.tsx'
 import { TrayCards } from './TrayCards.tsx'
 import { useCardEdits } from './use-card-edits.ts'
@@ -75,21 +74,32 @@ const TrayControls = memo(function TrayControls({ isValid, onSave }: { isValid: 
   )
 })
 
+function DeckSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation('decks')
+  const { removeCard } = useCardEdits()
+  const entries = useBuilderState((state) => state.content.cards)
+  const cardCount = countCards(entries)
+  return (
+    <BottomSheet visible title={t('cardCount', { cardCount, deckSize: DECK_SIZE })} onClose={onClose}>
+      <Column gap={spacing.md}>
+        <Text color="text3">{t(cardCount > 0 ? 'builder.removeInstruction' : 'builder.emptyTray')}</Text>
+        <DeckCardGrid entries={entries} onPressCard={removeCard} accessibilityHint={t('builder.removeHint')} />
+      </Column>
+    </BottomSheet>
+  )
+}
+
 /** Shrinks to its counter while the keyboard is open, which leaves room for search results. */
 export function DeckTray({ onSave }: { onSave: SaveDeck }) {
   const { t } = useTranslation('decks')
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const catalogue = useCatalogue()
-  const { removeCard } = useCardEdits()
-  const content = useBuilderState((state) => state.content)
+  const isValid = useBuilderState((state) => findDeckProblems(state.content, catalogue).length === 0)
   const isKeyboardVisible = useIsKeyboardVisible()
   const { height, fontScale } = useWindowDimensions()
   const hasRoomForCards = height / fontScale >= MIN_HEIGHT_WITH_CARDS
   const [isExpanded, setIsExpanded] = useState(false)
-  const cardCount = countCards(content.cards)
-  const countLabel = t('cardCount', { cardCount, deckSize: DECK_SIZE })
-  const [problem] = findDeckProblems(content, catalogue)
   // The tray extends below the home indicator, into the inset that Screen reserves.
   const paddingBottom = getBottomPadding(isKeyboardVisible ? 0 : insets.bottom, spacing.md)
 
@@ -102,33 +112,15 @@ export function DeckTray({ onSave }: { onSave: SaveDeck }) {
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
         <View style={styles.handle} />
-        <Row justify="space-between">
-          <Text variant="figure24" style={styles.counter}>
-            {cardCount}
-            <Text variant="figure18" color="text3">{` / ${DECK_SIZE}`}</Text>
-          </Text>
-          <RuleStatus problem={problem} />
-        </Row>
-        <ProgressSegments value={cardCount} total={DECK_SIZE} label={countLabel} highlightNext />
+        <DeckCounter />
       </Pressable>
       <View style={isKeyboardVisible ? styles.hidden : styles.details}>
         <SwapNotice />
-        {hasRoomForCards && <TrayCards entries={content.cards} />}
+        {hasRoomForCards && <TrayCards />}
         <DeckHints />
-        <TrayControls isValid={!problem} onSave={onSave} />
+        <TrayControls isValid={isValid} onSave={onSave} />
       </View>
-      {isExpanded && (
-        <BottomSheet visible title={countLabel} onClose={() => setIsExpanded(false)}>
-          <Column gap={spacing.md}>
-            <Text color="text3">{t(cardCount > 0 ? 'builder.removeInstruction' : 'builder.emptyTray')}</Text>
-            <DeckCardGrid
-              entries={content.cards}
-              onPressCard={removeCard}
-              accessibilityHint={t('builder.removeHint')}
-            />
-          </Column>
-        </BottomSheet>
-      )}
+      {isExpanded && <DeckSheet onClose={() => setIsExpanded(false)} />}
     </View>
   )
 }
@@ -146,7 +138,6 @@ const useStyles = createStyles(({ colors }) => ({
   summary: { gap: spacing.xs, paddingTop: 6, paddingBottom: 2 },
   pressed: { opacity: 0.7 },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.line },
-  counter: { flexShrink: 0 },
   details: { gap: spacing.sm },
   hidden: { display: 'none' },
 }))

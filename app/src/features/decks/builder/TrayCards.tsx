@@ -1,7 +1,7 @@
 import { countCopies, sortEntriesForDisplay, type DeckEntry } from '@deck/domain/decks'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
+import { useTerms } from '../../../i18n/index.ts'
 import { createStyles, getCardHeight, radii, spacing, Text } from '../../../ui/index.ts'
 import { PrintingFace } from '../../cards/PrintingFace.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
@@ -11,7 +11,7 @@ import { useCardEdits } from './use-card-edits.ts'
 const CARD_WIDTH = 65
 
 const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntry & { isSwappedIn: boolean }) {
-  const { t } = useTranslation('decks')
+  const t = useTerms('decks')
   const styles = useStyles()
   const { removeCard, openCardDetail } = useCardEdits()
   return (
@@ -20,7 +20,6 @@ const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntr
         size="small"
         width={CARD_WIDTH}
         cardId={cardId}
-
         copies={count}
         onPress={removeCard}
         onLongPress={openCardDetail}
@@ -32,10 +31,11 @@ const TrayCard = memo(function TrayCard({ cardId, count, isSwappedIn }: DeckEntr
 })
 
 /** The deck as one scrolling row, with the cards of a suggested swap first. */
-export const TrayCards = memo(function TrayCards({ entries }: { entries: DeckEntry[] }) {
-  const { t } = useTranslation('decks')
+export const TrayCards = memo(function TrayCards() {
+  const t = useTerms('decks')
   const styles = useStyles()
   const catalogue = useCatalogue()
+  const entries = useBuilderState((state) => state.content.cards)
   const swap = useBuilderState((state) => state.swap)
 
   if (entries.length === 0) {
