@@ -51,7 +51,8 @@ function SwapGain({ swap: { kind, gain, gainRange } }: { swap: Recommendation })
   const { t } = useTranslation('analyses')
   const { formatSigned } = useFormat()
   if (gain === null || gainRange === null) return null
-  const color = kind === 'improvement' ? 'good' : 'text2'
+  // A repair or a swap in a weak deck can be an improvement without a confirmed gain in win rate.
+  const color = kind === 'improvement' && gainRange[0] > 0 ? 'good' : 'text2'
   return (
     <Column>
       <Row gap={spacing.xs} wrap justify="space-between">
