@@ -1,6 +1,12 @@
 import type { Card, Catalogue, EnergyType } from '@deck/domain/cards'
-import { suggestEnergyTypes, type DeckList } from '@deck/domain/decks'
-import { listCopies, listFinalStages, listMissingEnergyTypes, listMissingStageNames } from '@deck/domain/hints'
+import { getEnergySupply, suggestEnergyTypes, type DeckList } from '@deck/domain/decks'
+import {
+  listCopies,
+  listFinalStages,
+  listMissingEnergyTypes,
+  listMissingStageNames,
+  listPayableAttacks,
+} from '@deck/domain/hints'
 import { clamp, partition, sumBy } from 'es-toolkit'
 import { ratePokemon } from '../cards/pokemon-rating.ts'
 import { getRatio } from '../statistics.ts'
@@ -15,15 +21,34 @@ function toSeverity(value: number, { tolerated, fatal }: { tolerated: number; fa
   return clamp((value - tolerated) / (fatal - tolerated), 0, 1)
 }
 
+function usesEnergyTypes(card: Card, energyTypes: readonly EnergyType[]): boolean {
+  return card.attacks.some(({ cost }) => energyTypes.some((type) => cost.includes(type)))
+}
+
+/** Returns the Pokémon that depend on the deck's energy types for their purpose. */
+function listAttackers({ energyTypes }: DeckList, playable: readonly Card[], catalogue: Catalogue): Card[] {
+  const finalStages = listFinalStages(playable, catalogue)
+  // Types that no attack uses are a mistake, whatever else the Pokémon can do.
+  if (!finalStages.some((card) => usesEnergyTypes(card, energyTypes))) return finalStages
+
+  const isPayable = (card: Card) => listPayableAttacks(card, energyTypes).length > 0
+  const isChargedByEffects = (card: Card) =>
+    listMissingEnergyTypes(card.attacks, energyTypes).every(
+      (type) => getEnergySupply(card, type, playable, catalogue) > 0,
+    )
+  return finalStages.filter((card) => isPayable(card) || (card.ability === null && !isChargedByEffects(card)))
+}
+
 /** Returns the fraction of its attackers' rating that `deck` loses compared with the suggested energy types. */
 function getEnergyLoss(deck: DeckList, playable: readonly Card[], catalogue: Catalogue): number {
-  const attackers = listFinalStages(playable, catalogue)
+  const attackers = listAttackers(deck, playable, catalogue)
   if (attackers.every(({ attacks }) => listMissingEnergyTypes(attacks, deck.energyTypes).length === 0)) return 0
   // Squaring makes the main attackers dominate.
   const rateAttackers = (types: readonly EnergyType[]) => sumBy(attackers, (card) => ratePokemon(card, types) ** 2)
   const playableEntries = playable.map(({ id }) => ({ cardId: id, count: 1 }))
-  const potential = rateAttackers(suggestEnergyTypes(playableEntries, catalogue))
-  return getRatio(potential - rateAttackers(deck.energyTypes), potential - (1 - COLORLESS_WEIGHT) * rateAttackers([]))
+  const rating = rateAttackers(deck.energyTypes)
+  const potential = Math.max(rating, rateAttackers(suggestEnergyTypes(playableEntries, catalogue)))
+  return getRatio(potential - rating, potential - (1 - COLORLESS_WEIGHT) * rateAttackers([]))
 }
 
 /** Returns 0 for a deck that works, and 1 when its main attackers lack an earlier stage or their Energy. */
