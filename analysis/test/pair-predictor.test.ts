@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import fc from 'fast-check'
 import { preparePairPredictor } from '../src/estimator/index.ts'
+import { getGamesPerPair } from '../src/estimator/pair-predictor.ts'
 import { createDeckCompleter, NO_EVIDENCE, NO_RESULTS } from '../src/evidence/index.ts'
 import { catalogue, charizardDeck, REPEL, starterDeck, strandedDeck, swapCards, X_SPEED } from './support/fixtures.ts'
 import { createFakePlayer, createResults, EIGHTH_DAY, LISTS } from './support/synthetic-results.ts'
@@ -23,6 +24,16 @@ async function predict(pairs, { current = NO_RESULTS, earlier = [], play = creat
   const predictPairs = await preparePairPredictor({ catalogue, evidence, play, calibrationGameCount: 100 })
   return (await predictPairs(pairs.map(([a, b]) => ({ a, b })))).map(({ value }) => value)
 }
+
+test.each([
+  [1, 400],
+  [1000, 400],
+  [3000, 132],
+  [5000, 80],
+  [20_000, 80],
+])('%d pairs get %d games each', (pairCount, expectedGameCount) => {
+  expect(getGamesPerPair(pairCount)).toBe(expectedGameCount)
+})
 
 describe('predictions', () => {
   test('the two sides of a pair add up to 100%', async () => {

@@ -1,13 +1,21 @@
 import { memoizeByIdentity } from '@deck/domain/cards'
-import { zipWith } from 'es-toolkit'
+import { clamp, zipWith } from 'es-toolkit'
 import { createDeckCompleter, type PartialDeck } from '../evidence/index.ts'
 import { createRateEstimate, type Estimate } from './estimate.ts'
 import { playPairs, type Pair } from './play-pairs.ts'
 import { prepareBlend, type EstimatorInputs } from './prepare-blend.ts'
 import type { EstimatorWeights } from './weights.ts'
 
-/** Sized so that 5,000 pairs take well under 10 minutes on 2 cores. */
+/** The games of each of 5,000 pairs, which must fit in 10 minutes on 2 cores. */
 export const GAMES_PER_PAIR = 80
+/** Fewer pairs share the same total. Beyond this many games, the error against real matchups no longer falls. */
+const MAX_GAMES_PER_PAIR = 400
+const TOTAL_GAME_COUNT = 5000 * GAMES_PER_PAIR
+
+export function getGamesPerPair(pairCount: number): number {
+  // An even count lets each deck go first equally often.
+  return clamp(2 * Math.floor(TOTAL_GAME_COUNT / pairCount / 2), GAMES_PER_PAIR, MAX_GAMES_PER_PAIR)
+}
 
 export interface PairEstimate extends Estimate {
   /** The variance, in log-odds, behind the range of each deck's win rate against a field. */
@@ -26,7 +34,7 @@ export async function preparePairPredictor(
   const completeDeck = memoizeByIdentity(createDeckCompleter(evidence, catalogue))
   const rateDeck = memoizeByIdentity(blend.rateDeck)
 
-  return async (pairs, gameCount = GAMES_PER_PAIR) => {
+  return async (pairs, gameCount = getGamesPerPair(pairs.length)) => {
     const deckPairs = pairs.map(({ a, b }) => ({ a: completeDeck(a), b: completeDeck(b) }))
     return zipWith(deckPairs, await playPairs(play, deckPairs, catalogue, gameCount), (decks, record) => {
       const [a, b] = [rateDeck(decks.a), rateDeck(decks.b)]

@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers'
-import { GAMES_PER_PAIR, preparePairPredictor } from '@deck/analysis/estimator'
+import { preparePairPredictor } from '@deck/analysis/estimator'
 import { NO_EVIDENCE, readResults, type Evidence } from '@deck/analysis/evidence'
 import { bundledCatalogue as catalogue } from '@deck/server/bundled/catalogue'
 import { bundledEvidence } from '@deck/server/bundled/evidence'
@@ -13,7 +13,7 @@ const PROGRESS_GAME_COUNT = 50_000
 interface PredictOptions {
   /** False for `--no-evidence`. */
   evidence?: string | false
-  games: number
+  games?: number
   threads: number
 }
 
@@ -36,7 +36,11 @@ export const predictCommand = new Command('predict')
   )
   .option('--evidence <directory>', 'use lists.jsonl.gz and matches.jsonl.gz instead of the bundled results')
   .option('--no-evidence', 'use no tournament results')
-  .option('--games <count>', 'simulated games for each line', createIntegerParser(0, 100_000), GAMES_PER_PAIR)
+  .option(
+    '--games <count>',
+    'simulated games for each line (default: more for a shorter input)',
+    createIntegerParser(0, 100_000),
+  )
   .addOption(createThreadsOption())
   .action(async (options: PredictOptions) => {
     const evidence = await loadEvidence(options.evidence)
