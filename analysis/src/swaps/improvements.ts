@@ -10,6 +10,8 @@ import { createShortlist } from './shortlist.ts'
 
 /** More than the race takes. The others fill in for a deck with many weak cards. */
 const SHORTLIST_SIZE = 48
+/** In percentage points. */
+const MIN_WEAK_DECK_GAIN = 0.5
 
 /**
  * Measures each repair on top of the earlier ones, because a deck with many dead cards gains little from one alone.
@@ -33,7 +35,8 @@ async function confirmSwaps(
   const measured = compact(await Promise.all(swaps.map((swap) => measureEdit(study, swap, gameCount, previous))))
   const gainers = sortDescending(measured, ({ gain }) => gain).filter(({ gain }) => gain > 0)
   // A weak deck wins too few games to show a gain, so the points that it takes count as evidence too.
-  const confirmed = gainers.filter((swap) => swap.gainRange[0] > 0 || (isWeakDeck(study) && swap.takesMorePoints))
+  const helpsWeakDeck = (swap: MeasuredEdit) => swap.takesMorePoints && swap.gain >= MIN_WEAK_DECK_GAIN
+  const confirmed = gainers.filter((swap) => swap.gainRange[0] > 0 || (isWeakDeck(study) && helpsWeakDeck(swap)))
   if (confirmed.length > 0 || !isWeakDeck(study)) return confirmed.map((swap) => toRecommendation(swap, 'improvement'))
   return gainers.slice(0, 1).map((swap) => toRecommendation(swap, 'trade_off'))
 }
