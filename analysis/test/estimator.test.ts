@@ -71,6 +71,11 @@ test.each([0.3, 0.7])('a record overrules a simulator that rates the list at %d'
   expect(Math.abs(100 * winRate.value - charizardArchetype.winRate)).toBeLessThan(4)
 })
 
+test('a tier list wins half of its matches against itself', () => {
+  const mirrorIndex = field.findIndex(({ archetype }) => archetype === charizardArchetype)
+  expect(estimateDeck(charizardDeck, 0.7).matchups[mirrorIndex].value).toBe(0.5)
+})
+
 test('the simulated edge of an untested list is shrunk', () => {
   expect(estimateDeck(starterDeck, 0.7).winRate.value).toBeLessThan(0.6)
 })
@@ -85,6 +90,11 @@ test('a tier list with the wrong energy is rated at 25% or less, even if it wins
 
 test('a tier list with the wrong energy does not cite its record', () => {
   expect(estimateDeck(wrongEnergyDeck, 0.1).evidence).toBeNull()
+})
+
+test('a tier list with the energy of only its support Pokémon does not cite its record', () => {
+  const archetype = meta.archetypes.find(({ name }) => name === 'Mega Altaria ex / Greninja')
+  expect(estimateDeck({ ...getArchetypeDeck(archetype), energyTypes: ['water'] }, 0.2).evidence).toBeNull()
 })
 
 test('a variant names the archetype that its estimate rests on', () => {

@@ -48,6 +48,13 @@ beforeAll(async () => {
 })
 
 describe('a tier list', () => {
+  test('has a set-up curve that agrees with its finding of a slow set-up', () => {
+    const { setup, weaknesses } = reports.tier
+    const { turn, frequency } = weaknesses.find(({ code }) => code === 'slow_setup').parameters
+    // Each of the two percentages is rounded.
+    expect(Math.abs(setup.readyByTurn[turn - 1] + frequency - 100)).toBeLessThanOrEqual(1)
+  })
+
   test('wins between 38 and 62%', () => {
     expect(Math.abs(reports.tier.winRate - 50)).toBeLessThan(12)
   })

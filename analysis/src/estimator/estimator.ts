@@ -1,5 +1,5 @@
 import { memoizeByIdentity, type Catalogue } from '@deck/domain/cards'
-import type { DeckList } from '@deck/domain/decks'
+import { getDeckKey, type DeckList } from '@deck/domain/decks'
 import { findNearestList } from '@deck/domain/hints'
 import { getArchetypeDeck, type Archetype } from '@deck/domain/meta'
 import { Outcome } from '@deck/sim'
@@ -81,6 +81,8 @@ export function createEstimator(blend: Blend, field: readonly Opponent[], catalo
     const { matchCount, defectSeverity } = rateDeck(deck)
     const nearest = findNearestList(deck, archetypes, catalogue)
     if (!nearest || matchCount < MIN_BASIS_MATCH_COUNT || defectSeverity > 0.5) return null
+    // The same cards with other energy are a different deck.
+    if (!nearest.archetype.energyTypes.some((type) => deck.energyTypes.includes(type))) return null
     return {
       archetype: nearest.archetype,
       sharedCardCount: nearest.sharedCardCount,
@@ -90,9 +92,14 @@ export function createEstimator(blend: Blend, field: readonly Opponent[], catalo
 
   function estimateDeck(games: FieldGames): DeckEstimate {
     const [deck, matchups] = [rateDeck(games.deck), listMatchups(games)]
+    const deckKey = getDeckKey(games.deck, catalogue)
+    // The deck's departure from its prediction would otherwise tilt a match against the same list.
+    const logits = zipWith(games.opponents, blend.estimateLogits(deck, matchups), ({ archetype }, logit) =>
+      getDeckKey(getArchetypeDeck(archetype), catalogue) === deckKey ? 0 : logit,
+    )
     return {
       winRate: createRateEstimate(toLogit(getMeanWinRate(deck, matchups)), blend.getStrengthVariance(deck)),
-      matchups: zipWith(matchups, blend.estimateLogits(deck, matchups), ({ opponent }, logit) =>
+      matchups: zipWith(matchups, logits, ({ opponent }, logit) =>
         createRateEstimate(logit, blend.getMatchupVariance(deck, opponent)),
       ),
       evidence: findBasis(games.deck),

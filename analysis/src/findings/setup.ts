@@ -1,21 +1,18 @@
 import type { SetupCurve } from '@deck/domain/analyses'
 import { listEvolutions } from '@deck/domain/hints'
+import { range } from 'es-toolkit'
 import { isReadyByTurn, type DeckProfile } from '../records/deck-profile.ts'
 import { getFraction, sortDescending, toPercentage } from '../statistics.ts'
 
 const CURVE_TURN_COUNT = 6
 const FEATURED_CARD_COUNT = 3
 
-/** Uses the Kaplan-Meier estimator, so that a game that ended early does not count as a failed set-up. */
+/** Each point is a fraction of all games, as in the findings that are shown beside the curve. */
 export function measureSetupCurve({ mainAttack, games }: DeckProfile): SetupCurve | null {
   if (!mainAttack) return null
-  const readyByTurn: number[] = []
-  let notReadyFraction = 1
-  for (let turn = 1; turn <= CURVE_TURN_COUNT; turn++) {
-    const pendingGames = games.filter((game) => game.turnCount >= turn && !isReadyByTurn(game, mainAttack, turn - 1))
-    notReadyFraction *= 1 - getFraction(pendingGames, (game) => isReadyByTurn(game, mainAttack, turn))
-    readyByTurn.push(toPercentage(1 - notReadyFraction))
-  }
+  const readyByTurn = range(1, CURVE_TURN_COUNT + 1).map((turn) =>
+    toPercentage(getFraction(games, (game) => isReadyByTurn(game, mainAttack, turn))),
+  )
   return { cardId: mainAttack.card.id, attackName: mainAttack.attack.name, cost: mainAttack.attack.cost, readyByTurn }
 }
 
