@@ -20,12 +20,18 @@ export interface Catalogue extends CatalogueData {
   listPrintings(printingId: string): readonly Printing[]
 }
 
+function groupPrintings({ cards, printings }: CatalogueData): Map<string, Printing[]> {
+  const printingsByBaseId = new Map<string, Printing[]>(cards.map((card) => [card.id, []]))
+  for (const printing of printings) printingsByBaseId.get(printing.baseId)?.push(printing)
+  return printingsByBaseId
+}
+
 export function createCatalogue(data: CatalogueData): Catalogue {
   const cardsById = new Map(data.cards.map((card) => [card.id, card]))
   const printingsById = new Map(data.printings.map((printing) => [printing.id, printing]))
   const expansionsByCode = new Map(data.expansions.map((expansion) => [expansion.code, expansion]))
-  const printingsByBaseId = new Map<string, Printing[]>(data.cards.map((card) => [card.id, []]))
-  for (const printing of data.printings) printingsByBaseId.get(printing.baseId)?.push(printing)
+  // Built on first use, because the app's first screen does not need it.
+  let printingsByBaseId: Map<string, Printing[]> | undefined
 
   const getBaseId = (printingId: string) => printingsById.get(printingId)?.baseId ?? printingId
 
@@ -34,7 +40,7 @@ export function createCatalogue(data: CatalogueData): Catalogue {
     findCard: (printingId) => cardsById.get(getBaseId(printingId)),
     findPrinting: (printingId) => printingsById.get(printingId),
     findExpansion: (setCode) => expansionsByCode.get(setCode),
-    listPrintings: (printingId) => printingsByBaseId.get(getBaseId(printingId)) ?? [],
+    listPrintings: (printingId) => (printingsByBaseId ??= groupPrintings(data)).get(getBaseId(printingId)) ?? [],
   }
 }
 

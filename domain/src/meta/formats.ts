@@ -4,9 +4,12 @@ import { getSetCode, memoizeByCatalogue, type Catalogue, type Expansion } from '
 const MIN_NEW_CARD_COUNT = 40
 
 const listFormatExpansions = memoizeByCatalogue(({ cards, expansions }) => {
-  const setCodes = cards.map(({ id }) => getSetCode(id))
-  const countNewCards = (code: string) => setCodes.filter((setCode) => setCode === code).length
-  return expansions.filter(({ code, isPromo }) => !isPromo && countNewCards(code) >= MIN_NEW_CARD_COUNT)
+  const newCardCounts = new Map<string, number>()
+  for (const { id } of cards) {
+    const setCode = getSetCode(id)
+    newCardCounts.set(setCode, (newCardCounts.get(setCode) ?? 0) + 1)
+  }
+  return expansions.filter(({ code, isPromo }) => !isPromo && (newCardCounts.get(code) ?? 0) >= MIN_NEW_CARD_COUNT)
 })
 
 /** Returns the expansion that started the format in effect at `time`. */

@@ -56,12 +56,13 @@ test('an edit after a lost reply and a restart creates no copy', async () => {
   expectNamesOnBothDevices(['Second edit'])
 })
 
-// A conflicting edit takes 11 steps: 4 for the refused save, 4 for its copy and 3 for the download.
-const SYNC_STEP_INDEXES = Array.from({ length: 11 }, (_, index) => index)
+// A conflicting edit takes 10 steps: 3 for the refused save, 4 for its copy and 3 for the download.
+const SYNC_STEP_INDEXES = Array.from({ length: 10 }, (_, index) => index)
 
 test.each(SYNC_STEP_INDEXES)('closing the app at step %i of a sync loses and duplicates nothing', async (stepIndex) => {
   await tablet.renameDeck(deckId, 'Tablet')
   await phone.renameDeck(deckId, 'Phone')
+  await tablet.store.createDeck(createDraft('Downloaded'))
   await tablet.syncOnce()
 
   phone.remainingStepCount = stepIndex
@@ -70,7 +71,7 @@ test.each(SYNC_STEP_INDEXES)('closing the app at step %i of a sync loses and dup
 
   phone = await startDevice(player, phone.items)
   await syncInOrder(phone, tablet)
-  expectNamesOnBothDevices(['Phone (copy)', 'Tablet'])
+  expectNamesOnBothDevices(['Downloaded', 'Phone (copy)', 'Tablet'])
 })
 
 test('a retry after a lost reply does not restore a deck that was deleted since', async () => {

@@ -1,6 +1,7 @@
 import { router, Stack, usePathname } from 'expo-router'
 import { useEffect } from 'react'
-import { useProfile, useSession, useSessionStore } from '../../services/session.ts'
+import { useStore } from 'zustand'
+import { useSession, useSessionStore } from '../../services/session.ts'
 
 /** A locked avatar in the profile form opens the paywall. */
 const NEW_USER_PATH = /^\/(sign-in|paywall)/
@@ -28,7 +29,7 @@ function ReturnRedirect() {
 /** The root navigator. Routes without a guard are open to everyone, so that a deep link works before sign-in. */
 export function GuardedStack() {
   const { status } = useSession()
-  const isNewUser = useProfile()?.displayName === null
+  const isNewUser = useStore(useSessionStore().state, ({ profile }) => profile?.displayName === null)
   const isSignInComplete = status === 'signedIn' && !isNewUser
   return (
     <>

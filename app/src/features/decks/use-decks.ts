@@ -1,8 +1,9 @@
+import { memoizeByIdentity } from '@deck/domain/cards'
 import type { DeckContent } from '@deck/domain/decks'
 import { createContext, use, useMemo } from 'react'
 import { useStore } from 'zustand'
 import { useSession } from '../../services/session.ts'
-import type { DeckRecord } from './store/deck-record.ts'
+import type { DeckRecord, DeckRecords } from './store/deck-record.ts'
 import type { DeckStore, DeckStoreState } from './store/deck-store.ts'
 
 export interface Deck extends DeckContent {
@@ -40,13 +41,15 @@ function convertToDeck(record: DeckRecord | undefined): Deck | undefined {
   return record?.content ? { ...record.content, id: record.id, updatedAt: record.updatedAt } : undefined
 }
 
+const listDecks = memoizeByIdentity((records: DeckRecords): Deck[] => {
+  const decks = [...records.values()].flatMap((record) => convertToDeck(record) ?? [])
+  const getUpdateTime = memoizeByIdentity((deck: Deck) => Date.parse(deck.updatedAt))
+  return decks.sort((left, right) => getUpdateTime(right) - getUpdateTime(left))
+})
+
 /** Returns the decks of the current account or guest, most recently changed first. */
 export function useDecks(): Deck[] {
-  const records = useDeckState((state) => state.records)
-  return useMemo(() => {
-    const decks = [...records.values()].flatMap((record) => convertToDeck(record) ?? [])
-    return decks.sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))
-  }, [records])
+  return listDecks(useDeckState((state) => state.records))
 }
 
 export function useDeck(id: string | undefined): Deck | undefined {

@@ -16,7 +16,7 @@ function HomeBanner() {
 export function HomeScreen() {
   useRefreshTradesOnFocus()
   return (
-    <Screen header={<HomeHeader />} banner={<HomeBanner />}>
+    <Screen deferBody={false} header={<HomeHeader />} banner={<HomeBanner />}>
       <LastScorePanel />
       <ProposalAlert />
       <TopArchetypes />

@@ -18,6 +18,8 @@ interface ScreenProps {
   background?: ReactNode
   /** Pass false when the body contains its own list. */
   scroll?: boolean
+  /** Pass false for the screen that replaces the splash screen, which has no tap to respond to. */
+  deferBody?: boolean
   padded?: boolean
   gap?: number
   onScroll?: ScrollViewProps['onScroll']
@@ -30,6 +32,7 @@ export function Screen({
   footer,
   background,
   scroll = true,
+  deferBody = true,
   padded = true,
   gap = spacing.md,
   onScroll,
@@ -44,7 +47,7 @@ export function Screen({
   // The keyboard covers the home indicator, so the footer's inset moves behind it.
   const keyboardOffset = footer ? spacing.md - footerPadding : 0
   // Navigation shows the header at once, and the body follows in an interruptible render.
-  const body = useDeferredValue(true, false) && children
+  const body = useDeferredValue(true, !deferBody) && children
   const bodyStyle = { gap, paddingHorizontal: padded ? spacing.lg : 0 }
 
   return (

@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react'
 import { StyleSheet, useColorScheme } from 'react-native'
+import { memoizeByArguments } from '../../memoize-by-arguments.ts'
 import { THEMES, type ColorScheme, type Theme } from './tokens.ts'
 
 const ThemeContext = createContext(THEMES.dark)
@@ -14,13 +15,10 @@ export function useTheme(): Theme {
   return use(ThemeContext)
 }
 
-/** Builds one style sheet per theme and returns the hook that selects the current one. */
+/** Returns the hook that selects the current theme's style sheet, which is built on first use. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (theme: Theme) => Styles) {
-  const sheets = {
-    dark: StyleSheet.create(buildStyles(THEMES.dark)),
-    light: StyleSheet.create(buildStyles(THEMES.light)),
-  }
+  const getSheet = memoizeByArguments((scheme: ColorScheme) => StyleSheet.create(buildStyles(THEMES[scheme])))
   return function useStyles(): Styles {
-    return sheets[useTheme().scheme]
+    return getSheet(useTheme().scheme)
   }
 }

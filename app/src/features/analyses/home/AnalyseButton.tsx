@@ -1,12 +1,12 @@
 import { findDeckProblems } from '@deck/domain/decks'
 import { router } from 'expo-router'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../ui/index.ts'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import { DeckPickerSheet } from '../../decks/DeckPickerSheet.tsx'
-import { useDecks } from '../../decks/use-decks.ts'
+import { useDecks, type Deck } from '../../decks/use-decks.ts'
 import { useStartAnalysis } from '../use-start-analysis.ts'
 
 /** Analyses the player's only legal deck, or asks which one. Without a legal deck it opens the deck list. */
@@ -16,24 +16,22 @@ export function AnalyseButton() {
   const decks = useDecks()
   const startAnalysis = useStartAnalysis()
   const [isChoosing, setIsChoosing] = useState(false)
-  const legalDecks = useMemo(
-    () => decks.filter((deck) => findDeckProblems(deck, catalogue).length === 0),
-    [decks, catalogue],
-  )
+  const isLegal = (deck: Deck) => findDeckProblems(deck, catalogue).length === 0
 
-  const [firstDeck] = legalDecks
-  if (!firstDeck) return <Button label={t('home.buildDeck')} onPress={() => router.navigate('/decks')} />
+  function analyseOrChooseDeck() {
+    const [firstDeck, secondDeck] = decks.filter(isLegal)
+    if (firstDeck && !secondDeck) startAnalysis(firstDeck.id)
+    else setIsChoosing(true)
+  }
+
+  if (!decks.some(isLegal)) return <Button label={t('home.buildDeck')} onPress={() => router.navigate('/decks')} />
   return (
     <>
-      <Button
-        icon={Sparkles}
-        label={t('analyse')}
-        onPress={() => (legalDecks.length === 1 ? startAnalysis(firstDeck.id) : setIsChoosing(true))}
-      />
+      <Button icon={Sparkles} label={t('analyse')} onPress={analyseOrChooseDeck} />
       {isChoosing && (
         <DeckPickerSheet
           title={t('home.chooseDeck')}
-          decks={legalDecks}
+          decks={decks.filter(isLegal)}
           onSelect={startAnalysis}
           onClose={() => setIsChoosing(false)}
         />
