@@ -5,10 +5,10 @@ import { createContext, createFrame } from './context.ts'
 import { GameEvent, getCardBit, NONE, Stat } from './indices.ts'
 import type { CardIndex, PokemonIndex } from './observer.ts'
 import { queueAttack } from './rules/attacks.ts'
-import { evolvePokemon, putIntoPlay, replaceStadium } from './rules/board.ts'
+import { attachTool, evolvePokemon, putIntoPlay, replaceStadium } from './rules/board.ts'
 import { attachFromZone } from './rules/energy.ts'
 import { flipCoin, flipEffectCoin } from './rules/luck.ts'
-import { raiseEvent, refreshPassives, sumStat } from './rules/passives.ts'
+import { raiseEvent, sumStat } from './rules/passives.ts'
 import { startRetreat } from './rules/retreat.ts'
 import { finishPlacement } from './rules/set-up.ts'
 import { addToDiscard, takeFromHand } from './rules/zones.ts'
@@ -33,8 +33,7 @@ function playCard(game: Game, card: CardIndex, target: PokemonIndex): void {
       evolvePokemon(game, target, card)
       return raiseEvent(game, GameEvent.evolvedFromHand, 1 << target, target)
     case CardKind.Tool:
-      game.setTools(target, game.getTools(target) | getCardBit(card))
-      return refreshPassives(game)
+      return attachTool(game, target, card)
     case CardKind.Stadium:
       game.turnFlags = (game.turnFlags | TurnFlag.PlayedStadium) & ~TurnFlag.UsedStadium
       return replaceStadium(game, card, card)

@@ -1,7 +1,7 @@
 import type { AttackStep } from '../../language/index.ts'
 import { NEXT, STOP, stopEffect, type Instruction } from '../compiled-card.ts'
 import { createFrame, getController, getSelf } from '../context.ts'
-import { NONE } from '../indices.ts'
+import { getUsedAttackNameId } from '../rules/attacks.ts'
 import { resolveAttackDamage } from '../rules/damage.ts'
 import { Register, TurnFlag } from '../state/flags.ts'
 import { compileAmount } from './amounts.ts'
@@ -56,12 +56,11 @@ export const ATTACK_VERBS: VerbCompilers<AttackStep> = {
   allowCost: () => ({ instructions: [] }),
 
   attackAgain({ damage }, scope) {
-    const nameId = scope.attack?.nameId ?? NONE
     const hitAgain: Instruction = (game, context) => {
       const attacker = getSelf(context)
       if (attacker !== game.getActive(getController(context))) return STOP
       game.setRegister(Register.AttackDamage, damage)
-      resolveAttackDamage(game, attacker, nameId)
+      resolveAttackDamage(game, attacker, getUsedAttackNameId(game))
       return STOP
     }
     const entry = scope.addProgram([hitAgain])

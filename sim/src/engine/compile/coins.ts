@@ -2,6 +2,7 @@ import type { Amount } from '../../language/index.ts'
 import { CardKind, NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard } from '../context.ts'
 import { getCardOwner, NONE, Stat } from '../indices.ts'
+import { getUsedAttackNameId } from '../rules/attacks.ts'
 import { flipEffectCoin } from '../rules/luck.ts'
 import { hasStat, sumStat } from '../rules/passives.ts'
 import { ask } from '../rules/questions.ts'
@@ -22,7 +23,7 @@ function compileCountedFlips(count: Amount, { attack }: CompileScope): Instructi
   const getCount = compileAmount(count, attack?.cost)
   return (game, context) => {
     const self = getSelf(context)
-    const extraCount = attack ? sumStat(game, self, Stat.extraCoins, self, attack.nameId) : 0
+    const extraCount = attack ? sumStat(game, self, Stat.extraCoins, self, getUsedAttackNameId(game)) : 0
     let headsCount = 0
     for (let remaining = getCount(game, context) + extraCount; remaining > 0; remaining--) {
       if (flipEffectCoin(game, getController(context))) headsCount++

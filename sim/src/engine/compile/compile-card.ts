@@ -21,6 +21,7 @@ import {
 } from '../compiled-card.ts'
 import { getSelf } from '../context.ts'
 import { internName, toEnergyIndex, toTypeMask } from '../indices.ts'
+import { getUsedAttackNameId } from '../rules/attacks.ts'
 import { resolveAttackDamage } from '../rules/damage.ts'
 import { ATTACK_VERBS } from './attack-verbs.ts'
 import { CARD_VERBS } from './card-verbs.ts'
@@ -118,19 +119,18 @@ function compileAlternativeCost(steps: readonly Step[]): CompiledAttack['alterna
 }
 
 function compileAttack(attack: Attack, effect: Effect | null, programs: CardPrograms): CompiledAttack {
-  const nameId = internName(attack.name)
   const cost = compileCost(attack.cost)
   const steps = effect?.kind === 'attack' ? bindAttackName(effect.steps, attack.name) : []
-  const facts = { nameId, cost, isCopyable: true }
+  const facts = { cost, isCopyable: true }
   const scope = createScope(programs, 'attack', facts)
   const requirements = compileRequirements(steps, scope)
   const doDamage: Instruction = (game, context) => {
-    resolveAttackDamage(game, getSelf(context), nameId)
+    resolveAttackDamage(game, getSelf(context), getUsedAttackNameId(game))
     return STOP
   }
   const entry = scope.addProgram([...scope.compileSteps(steps).instructions, doDamage])
   return {
-    nameId,
+    nameId: internName(attack.name),
     cost,
     alternativeCost: compileAlternativeCost(steps),
     isCopyable: facts.isCopyable,

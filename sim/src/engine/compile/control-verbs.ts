@@ -2,6 +2,7 @@ import type { ControlStep } from '../../language/index.ts'
 import { NEXT, WAIT, type Instruction, type Predicate } from '../compiled-card.ts'
 import { getController, getSelf } from '../context.ts'
 import { NONE, Stat } from '../indices.ts'
+import { getUsedAttackNameId } from '../rules/attacks.ts'
 import { sumStat } from '../rules/passives.ts'
 import { ask } from '../rules/questions.ts'
 import { Phase, QuestionKind, Register, TurnFlag } from '../state/flags.ts'
@@ -87,7 +88,7 @@ export const CONTROL_VERBS: VerbCompilers<ControlStep> = {
     const { instructions: body, isUseful } = compileSteps(steps)
     const startLoop: Instruction = (game, context) => {
       const self = getSelf(context)
-      const extraCount = attack ? sumStat(game, self, Stat.extraRepeats, self, attack.nameId) : 0
+      const extraCount = attack ? sumStat(game, self, Stat.extraRepeats, self, getUsedAttackNameId(game)) : 0
       game.setRegister(Register.RepeatCount, getCount(game, context) + extraCount)
       game.setRegister(Register.RoundCount, 0)
       return NEXT + body.length

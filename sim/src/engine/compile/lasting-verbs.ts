@@ -2,6 +2,7 @@ import { grant, self, type Duration, type LastingStep, type Passive } from '../.
 import { NEXT, type Instruction, type PokemonTest } from '../compiled-card.ts'
 import { getController, getSelf, getSourceCard, type Context } from '../context.ts'
 import type { PokemonIndex } from '../observer.ts'
+import { discardSurplusTool } from '../rules/board.ts'
 import { addLastingEffect } from '../rules/lasting-effects.ts'
 import { pickRandomIndex } from '../rules/luck.ts'
 import { TURN_LIMIT } from '../rules/turns.ts'
@@ -37,8 +38,14 @@ function compileLastingEffect(anchor: number, duration: Duration, passive: Passi
 }
 
 export const LASTING_VERBS: VerbCompilers<LastingStep> = {
-  affectPokemon: ({ target, duration, passive }, scope) =>
-    forEachTarget(compileEffectTarget(target, scope), compileLastingEffect(Anchor.Pokemon, duration, passive, scope)),
+  affectPokemon({ target, duration, passive }, scope) {
+    const addEffect = compileLastingEffect(Anchor.Pokemon, duration, passive, scope)
+    const removesAbility = passive.kind === 'modifier' && passive.stat === 'noAbilities'
+    return forEachTarget(compileEffectTarget(target, scope), (game, pokemon, context) => {
+      addEffect(game, pokemon, context)
+      if (removesAbility) discardSurplusTool(game, pokemon, getSourceCard(context))
+    })
+  },
 
   affectSpot: ({ target, duration, passive }, scope) =>
     forEachTarget(compileTarget(target), compileLastingEffect(Anchor.Spot, duration, passive, scope)),

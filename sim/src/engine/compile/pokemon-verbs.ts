@@ -28,12 +28,13 @@ export const POKEMON_VERBS: VerbCompilers<PokemonStep> = {
   hurt({ target, amount, modifiedBy }, scope) {
     const getAmount = compileAmount(amount, scope.attack?.cost)
     const cause = getDamageCause(scope)
-    const attackNameId = scope.attack?.nameId ?? NONE
-    return forEachTarget(compileEffectTarget(target, scope), (game, pokemon, context) => {
+    // Damage that Weakness applies to is not an effect, so `attackEffectsPrevented` does not block it.
+    const targets = modifiedBy ? compileTarget(target) : compileEffectTarget(target, scope)
+    return forEachTarget(targets, (game, pokemon, context) => {
       const self = getSelf(context)
       if (cause === 'ability' && hasStat(game, pokemon, Stat.abilityDamagePrevented, self)) return
       let damage = getAmount(game, context)
-      if (modifiedBy === 'attackModifiers') damage = modifyAttackDamage(game, self, pokemon, damage, attackNameId)
+      if (modifiedBy === 'attackModifiers') damage = modifyAttackDamage(game, self, pokemon, damage, NONE)
       if (modifiedBy === 'weakness' && isActive(game, pokemon, context))
         damage = applyWeakness(game, self, pokemon, damage)
       addDamage(game, pokemon, damage, getSourceCard(context), cause)

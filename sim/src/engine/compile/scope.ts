@@ -14,7 +14,7 @@ export interface CompiledStep {
 export interface CompileScope {
   effectKind: EffectKind
   /** Present inside an attack. A verb that copies an attack clears `isCopyable`. */
-  attack?: { nameId: number; cost: CompiledCost; isCopyable: boolean }
+  attack?: { cost: CompiledCost; isCopyable: boolean }
   compileSteps(steps: readonly Step[]): Required<CompiledStep>
   /** Appends a program to the card's instructions and returns its entry. */
   addProgram(instructions: readonly Instruction[]): number

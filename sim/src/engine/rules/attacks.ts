@@ -25,6 +25,11 @@ export function queueAttack(game: Game, attacker: PokemonIndex, card: CardIndex,
   game.enqueueFrame(createFrame(createContext(card, attacker, defender), entry))
 }
 
+/** The name of the attack used in this turn, or `NONE`. A copying attack keeps its own name. */
+export function getUsedAttackNameId(game: Game): number {
+  return game.getLoggedAttackNameId(game.turnPlayer, game.turn)
+}
+
 /** Counts the uses of an attack by the turn's player in their previous `turnCount` turns. */
 export function countAttackUses(game: Game, attackNameId: number, turnCount: number): number {
   const earliestTurn = Math.max(1, game.turn - 2 * turnCount)

@@ -1,12 +1,12 @@
 import type { CardZone } from '../../language/index.ts'
-import { getLowestBit } from '../bits.ts'
-import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE, toCardIndex } from '../indices.ts'
+import { countBits, getLowestBit } from '../bits.ts'
+import { getCardBit, getCardOwner, getPokemonOwner, getSideMask, NONE, Stat, toCardIndex } from '../indices.ts'
 import type { CardIndex, PokemonIndex } from '../observer.ts'
 import { getDiscardHolder } from '../state/board-state.ts'
 import { ALL_CONDITIONS, PokemonFlag } from '../state/flags.ts'
 import type { Game } from '../state/game.ts'
 import { endLastingEffectsOn, swapSpotEffects } from './lasting-effects.ts'
-import { refreshPassives } from './passives.ts'
+import { hasStat, refreshPassives } from './passives.ts'
 import { cureConditions } from './special-conditions.ts'
 import { putCards } from './zones.ts'
 
@@ -58,6 +58,7 @@ export function devolvePokemon(game: Game, pokemon: PokemonIndex, source: CardIn
   }
   putCards(game, owner, topBit, 'hand', source)
   replaceTopCard(game, pokemon, newTop, stack)
+  discardSurplusTool(game, pokemon, source)
 }
 
 export function switchActive(game: Game, newActive: PokemonIndex, reason: 'retreat' | 'effect' | 'promotion'): void {
@@ -92,10 +93,27 @@ export function removeFromPlay(game: Game, pokemon: PokemonIndex, zone: CardZone
   vacateSpot(game, pokemon)
 }
 
+export function attachTool(game: Game, pokemon: PokemonIndex, card: CardIndex): void {
+  const tools = game.getTools(pokemon)
+  if (getCardBit(card) < tools) game.addFlags(pokemon, PokemonFlag.NewerToolHasLowerSlot)
+  else game.clearFlags(pokemon, PokemonFlag.NewerToolHasLowerSlot)
+  game.setTools(pokemon, tools | getCardBit(card))
+  refreshPassives(game)
+}
+
 export function removeTools(game: Game, pokemon: PokemonIndex, slots: number, zone: CardZone, source: CardIndex): void {
   game.setTools(pokemon, game.getTools(pokemon) & ~slots)
   putCards(game, getPokemonOwner(pokemon), slots, zone, source)
   refreshPassives(game)
+}
+
+/** Discards the newer of two Tools if `pokemon` has lost the Ability that allows a second one. */
+export function discardSurplusTool(game: Game, pokemon: PokemonIndex, source: CardIndex): void {
+  const tools = game.getTools(pokemon)
+  if (countBits(tools) < 2 || hasStat(game, pokemon, Stat.extraTools)) return
+  const lowerTool = 1 << getLowestBit(tools)
+  const newerTool = game.hasAnyFlag(pokemon, PokemonFlag.NewerToolHasLowerSlot) ? lowerTool : tools & ~lowerTool
+  removeTools(game, pokemon, newerTool, 'discard', source)
 }
 
 /** Discards the Stadium in play, if any, and puts `stadium`, which may be `NONE`, in its place. */

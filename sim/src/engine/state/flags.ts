@@ -16,6 +16,8 @@ export const PokemonFlag = {
   UsedFirstDamagePrevention: 1 << 13,
   InDeepSleep: 1 << 14,
   KnockedOutByEffect: 1 << 15,
+  /** The order of two Tools, which their mask of slots does not hold. */
+  NewerToolHasLowerSlot: 1 << 16,
 } as const
 
 export const IMMOBILE_CONDITIONS = PokemonFlag.Asleep | PokemonFlag.Paralyzed
