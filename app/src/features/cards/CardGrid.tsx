@@ -1,8 +1,8 @@
 import { searchCards, type CardSearch, type CardSearchResult, type Printing } from '@deck/domain/cards'
 import { countOwnedCopies } from '@deck/domain/collection'
-import { memo, useCallback, useMemo, type ComponentType } from 'react'
+import { memo, useCallback, useMemo, useRef, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native'
 import {
   Button,
   EmptyState,
@@ -17,12 +17,11 @@ import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useCollectionState } from '../collection/use-collection.ts'
 import type { BrowserFilters } from './CardFilterChips.tsx'
+import { GridCell, type CatalogueCellProps } from './GridCell.tsx'
 
 const COLUMN_COUNT = 3
-
-export interface CatalogueCellProps extends CardSearchResult {
-  width: number
-}
+/** A row that is farther than this from the last known viewport is the target of a jump, and about to be visible. */
+const MAX_OFFSCREEN_DISTANCE = 750
 
 export interface CardGridOptions {
   /** Renders one card. Cells are recycled, and read changing state themselves so that the grid need not render. */
@@ -30,6 +29,13 @@ export interface CardGridOptions {
   groupBy?: CardSearch['groupBy']
   /** Restricts the grid to some printings. It must be memoised. */
   includesPrinting?(printing: Printing): boolean
+}
+
+function isRowOffscreen(rowIndex: number, rowHeight: number, lastScroll: NativeScrollEvent | null): boolean {
+  if (!lastScroll || lastScroll.contentOffset.y <= 0) return false
+  const top = rowIndex * rowHeight - lastScroll.contentOffset.y
+  const distance = Math.max(top - lastScroll.layoutMeasurement.height, -top - rowHeight)
+  return distance > 0 && distance < MAX_OFFSCREEN_DISTANCE
 }
 
 function NoResults({ isOwnedOnly, onClearSearch }: { isOwnedOnly: boolean; onClearSearch(): void }) {
@@ -68,6 +74,7 @@ export const CardGrid = memo(function CardGrid({
   const cardWidth = useCardWidth(columnCount)
   const rowHeight = getCardHeight(cardWidth) + spacing.sm
   const getRowHeight = useCallback(() => rowHeight, [rowHeight])
+  const lastScroll = useRef<NativeScrollEvent>(null)
 
   const results = useMemo(() => {
     function passesOwnedFilter({ id }: Printing): boolean {
@@ -80,12 +87,11 @@ export const CardGrid = memo(function CardGrid({
   }, [filters, query, groupBy, catalogue, collection, includesPrinting])
 
   const renderCell = useCallback(
-    ({ item }: { item: CardSearchResult }) => (
-      <View style={styles.cell}>
-        <Cell {...item} width={cardWidth} />
-      </View>
-    ),
-    [Cell, cardWidth],
+    ({ item, index }: { item: CardSearchResult; index: number }) => {
+      const isOffscreen = isRowOffscreen(Math.floor(index / columnCount), rowHeight, lastScroll.current)
+      return <GridCell Cell={Cell} result={item} width={cardWidth} isOffscreen={isOffscreen} />
+    },
+    [Cell, cardWidth, columnCount, rowHeight],
   )
 
   return (
@@ -102,6 +108,7 @@ export const CardGrid = memo(function CardGrid({
         scrollResetKey={JSON.stringify([query, filters])}
         ListEmptyComponent={<NoResults isOwnedOnly={filters.isOwnedOnly} onClearSearch={onClearSearch} />}
         {...LIST_KEYBOARD_PROPS}
+        onScroll={({ nativeEvent }) => (lastScroll.current = nativeEvent)}
         onScrollBeginDrag={dismissKeyboard}
       />
     </View>
@@ -111,5 +118,4 @@ export const CardGrid = memo(function CardGrid({
 const styles = StyleSheet.create({
   // Each column includes the gap after its card, so the last gap extends into the gutter.
   grid: { flex: 1, marginRight: -spacing.sm },
-  cell: { paddingBottom: spacing.sm },
 })

@@ -5,6 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up'
 import Share from 'lucide-react-native/icons/share'
 import { createContext, use, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useTerms } from '../../i18n/index.ts'
 import { useServices } from '../../services/services.ts'
 import {
   BackHeader,
@@ -20,7 +21,7 @@ import {
   useIsKeyboardVisible,
 } from '../../ui/index.ts'
 import { CardDetailSheet } from '../cards/CardDetailSheet.tsx'
-import type { CatalogueCellProps } from '../cards/CardGrid.tsx'
+import type { CatalogueCellProps } from '../cards/GridCell.tsx'
 import { CatalogueBrowser } from '../cards/CatalogueBrowser.tsx'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionSyncBanner } from './CollectionSyncBanner.tsx'
@@ -31,7 +32,7 @@ import { useCollection, useCollectionActions, useOwnedCopies, useSaveFailureToas
 const OpenDetailContext = createContext<((printingId: string) => void) | undefined>(undefined)
 
 function CollectionCell({ card, printing, width }: CatalogueCellProps) {
-  const { t } = useTranslation('collection')
+  const t = useTerms('collection')
   const { addCopies } = useCollectionActions()
   const showSaveFailure = useSaveFailureToast()
   const copies = useOwnedCopies(printing.id)

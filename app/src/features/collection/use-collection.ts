@@ -1,8 +1,8 @@
 import { findMissingCards, type Collection } from '@deck/domain/collection'
 import type { DeckEntry } from '@deck/domain/decks'
 import { createContext, use, useCallback, useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
+import { useTerms } from '../../i18n/index.ts'
 import { showToast } from '../../ui/index.ts'
 import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import type { CollectionState, CollectionStore } from './collection-store.ts'
@@ -39,6 +39,6 @@ export function useMissingCards(): ((entries: readonly DeckEntry[]) => DeckEntry
 
 /** Returns the rejection handler for a write to the collection. */
 export function useSaveFailureToast(): () => void {
-  const { t } = useTranslation('collection')
+  const t = useTerms('collection')
   return useCallback(() => showToast(t('saveFailed'), 'bad'), [t])
 }

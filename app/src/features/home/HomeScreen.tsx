@@ -13,14 +13,20 @@ function HomeBanner() {
   return error && <RequestErrorBanner error={error} onRetry={refetch} />
 }
 
-export function HomeScreen() {
+/** A focus effect renders its component again, so this one has a component of its own. */
+function TradeRefresh() {
   useRefreshTradesOnFocus()
+  return null
+}
+
+export function HomeScreen() {
   return (
     <Screen deferBody={false} header={<HomeHeader />} banner={<HomeBanner />}>
       <LastScorePanel />
       <ProposalAlert />
       <TopArchetypes />
       <HomeMatches />
+      <TradeRefresh />
     </Screen>
   )
 }

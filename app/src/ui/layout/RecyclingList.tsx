@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { createStyles } from '../theme/ThemeProvider.tsx'
 
 /** Covers the first frames of a drag. */
-const RESTING_DRAW_DISTANCE = 40
+const RESTING_DRAW_DISTANCE = 30
 const SCROLLING_DRAW_DISTANCE = 250
 
 type RecyclingListProps<Item> = LegendListProps<Item> & {

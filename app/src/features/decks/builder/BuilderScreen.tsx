@@ -14,7 +14,7 @@ import {
   spacing,
   Spinner,
 } from '../../../ui/index.ts'
-import type { CatalogueCellProps } from '../../cards/CardGrid.tsx'
+import type { CatalogueCellProps } from '../../cards/GridCell.tsx'
 import { CatalogueBrowser } from '../../cards/CatalogueBrowser.tsx'
 import { useCatalogue } from '../../catalogue/use-catalogue.ts'
 import type { SuggestedSwap } from '../builder-route.ts'
