@@ -1,25 +1,21 @@
 import {
   SPECIAL_CONDITIONS,
-  TIMED_EVENTS,
-  type EffectKind,
   type Modifier,
   type ModifierOptions,
   type Passive,
   type Selector,
-  type Trigger,
 } from '../../language/index.ts'
 import { getLowestBit } from '../bits.ts'
-import { NEXT, STOP, type CompiledPassive, type Instruction, type Predicate, type Query } from '../compiled-card.ts'
-import { createFrame, getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
+import type { CompiledPassive, Predicate, Query } from '../compiled-card.ts'
+import { getController, getCounterpart, getSelf, getSourceCard } from '../context.ts'
 import { GameEvent, internName, NONE, Stat, toEnergyIndex } from '../indices.ts'
-import { hasLastingEffect } from '../rules/lasting-effects.ts'
-import { hasAbility } from '../rules/pokemon-stats.ts'
 import { selectPokemon } from '../rules/selection.ts'
 import { MAX_RESOLVED_AMOUNT } from '../state/passive-entry.ts'
 import { compileAmount } from './amounts.ts'
 import { compileCondition, requireBoth } from './conditions.ts'
 import { ALWAYS, type CompileScope } from './scope.ts'
 import { compileCriteria, dependsOnCardsOnly } from './selectors.ts'
+import { compileTrigger } from './triggers.ts'
 
 function compileDetail({ attackName, attackIndex, pokemonName, type, condition }: ModifierOptions): number {
   if (type) return toEnergyIndex(type)
@@ -57,38 +53,6 @@ function compileModifier(modifier: Modifier, scope: CompileScope): Query {
     return !against || selectPokemon(game, context, against, 1 << getCounterpart(context)) !== 0
       ? getAmount(game, context)
       : 0
-  }
-}
-
-const hasSourceAbility: Predicate = (game, context) =>
-  game.getTopCardIndex(getSelf(context)) === getSourceCard(context) && hasAbility(game, getSelf(context))
-
-const hasSourceLastingEffect: Predicate = (game, context) =>
-  hasLastingEffect(game, getSelf(context), getSourceCard(context))
-
-/** The kinds of trigger that an attack's effects can remove between an event and the reaction to it. */
-const SOURCE_TESTS: Partial<Record<EffectKind, Predicate>> = {
-  ability: hasSourceAbility,
-  attack: hasSourceLastingEffect,
-}
-
-/**
- * The query queues the trigger's effect. The effect tests its source and its condition when it runs, because the effects
- * queued ahead of it can change both. For the same reason a timed trigger is queued behind others without a test.
- */
-function compileTrigger({ event, when, steps }: Trigger, scope: CompileScope): Query {
-  const holds = when ? compileCondition(when) : ALWAYS
-  const stillApplies = requireBoth(SOURCE_TESTS[scope.effectKind] ?? ALWAYS, holds)
-  const isTimed = TIMED_EVENTS.includes(event)
-  const startEffect: Instruction = (game, context) => {
-    if (!stillApplies(game, context)) return STOP
-    game.observer?.onAbility?.(getSourceCard(context), getSelf(context))
-    return NEXT
-  }
-  const entry = scope.addProgram([startEffect, ...scope.compileSteps(steps).instructions])
-  return (game, context) => {
-    if ((isTimed && game.hasQueuedEffect) || holds(game, context)) game.enqueueFrame(createFrame(context, entry))
-    return 0
   }
 }
 
