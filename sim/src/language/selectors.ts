@@ -40,6 +40,8 @@ export interface PokemonFilter extends Omit<CardFilter, 'kind'> {
   spot?: 'active' | 'bench'
   exceptSelf?: true
   isDamaged?: boolean
+  /** No effect forbids healing it. This limits what is playable, and is no part of a description. */
+  canBeHealed?: true
   energy?: { type?: PokemonType; atLeast: number }
   tool?: CardFilter
   condition?: SpecialCondition | 'any'

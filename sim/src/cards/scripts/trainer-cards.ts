@@ -10,6 +10,7 @@ import {
   flip,
   flipCoins,
   headsCount,
+  independently,
   isPositive,
   lookAtDeck,
   measurePlayer,
@@ -127,10 +128,9 @@ export const copySupporterFromDeck = trainer('A3b-069', ['names'], ({ names }) =
   copySupporter('deck', { exceptNames: names }),
 )
 
-export const redrawBothHands = trainer('A2b-069', [], () => [
-  redrawHand('own', previousResult),
-  redrawHand('opponent', previousResult),
-])
+export const redrawBothHands = trainer('A2b-069', [], () =>
+  independently(redrawHand('own', previousResult), redrawHand('opponent', previousResult)),
+)
 
 export const shuffleBackToDraw = trainer(
   'B2b-066',

@@ -19,7 +19,10 @@ import {
   returnThisCard,
   trainer,
   where,
+  type PokemonFilter,
 } from '../../language/index.ts'
+
+const HEALABLE: PokemonFilter = { isDamaged: true, canBeHealed: true }
 
 export const healOne = trainer('P-A-001', ['amount'], ({ amount }) => heal(pickOne(ownPokemon), amount))
 
@@ -37,7 +40,7 @@ export const healActiveAndReturnOnHeads = trainer('B2-145', ['amount', 'names'],
 ])
 
 export const healAndCureOne = trainer('A2b-070', ['amount'], ({ amount }) => [
-  choosePokemon(pickOne(where(ownPokemon, { anyOf: [{ isDamaged: true }, { condition: 'any' }] }))),
+  choosePokemon(pickOne(where(ownPokemon, { anyOf: [HEALABLE, { condition: 'any' }] }))),
   heal(chosen, amount),
   cure(chosen),
 ])
@@ -73,7 +76,7 @@ export const healNamedForAllEnergy = trainer('A3-154', ['names'], ({ names }) =>
 ])
 
 export const healOnePerHeads = trainer('C1-119', ['amount'], ({ amount }) => [
-  choosePokemon(pickOne(where(ownPokemon, { isDamaged: true }))),
+  choosePokemon(pickOne(where(ownPokemon, HEALABLE))),
   flipCoins('untilTails'),
   heal(chosen, multiply(amount, headsCount)),
 ])
@@ -89,7 +92,7 @@ export const healAndCureNamed = trainer('A4a-069', ['amount', 'names'], ({ amoun
     pickOne(
       where(ownPokemon, {
         names,
-        anyOf: [{ isDamaged: true }, ...EXCLUSIVE_CONDITIONS.map((condition) => ({ condition }))],
+        anyOf: [HEALABLE, ...EXCLUSIVE_CONDITIONS.map((condition) => ({ condition }))],
       }),
     ),
   ),

@@ -4,6 +4,7 @@ import { getLowestBit, hasBit } from '../bits.ts'
 import { Group, type Criteria, type PokemonTest, type Predicate, type Query } from '../compiled-card.ts'
 import { getSelf } from '../context.ts'
 import { ALL_POKEMON, getCardBit, getPokemonOwner, toConditionMask, toEnergyIndex, toTypeMask } from '../indices.ts'
+import { canBeHealed } from '../rules/damage.ts'
 import { countAllProvidedEnergy, countProvidedEnergy } from '../rules/energy.ts'
 import { getMaxHp, getRetreatCost, hasAbility } from '../rules/pokemon-stats.ts'
 import { selectPokemon } from '../rules/selection.ts'
@@ -29,6 +30,7 @@ export function compileFlagTest(flags: number): PokemonTest {
 const TEST_COMPILERS: { [Key in keyof PokemonFilter]: (value: NonNullable<PokemonFilter[Key]>) => PokemonTest } = {
   exceptSelf: () => (_game, pokemon, context) => pokemon !== getSelf(context),
   hasAbility: () => hasAbility,
+  canBeHealed: () => canBeHealed,
   hpAtMost: (hp) => (game, pokemon) => getMaxHp(game, pokemon) <= hp,
   retreatCostAtLeast: (cost) => (game, pokemon) => getRetreatCost(game, pokemon) >= cost,
   history: (history) => compileFlagTest(HISTORY_FLAGS[history]),
