@@ -7,10 +7,19 @@ const FEATURE_COUNT = FEATURE_NAMES.length
 const BATCH_SIZE = 256
 const MOMENTUM_DECAY = 0.9
 const VARIANCE_DECAY = 0.999
-const WEIGHT_DECAY = 0.02
+const WEIGHT_DECAY = 0.1
 const INITIAL_WEIGHT_RANGE = 0.1
+/** The weight of a position's own error, beside that of the error in the difference within its pair. */
+const LEVEL_SHARE = 0.15
 
-/** Minimises the network's cross-entropy with AdamW. */
+function getLogitGradient(score: number, error: number, otherError: number): number {
+  return LEVEL_SHARE * error + 4 * score * (1 - score) * (error - otherError)
+}
+
+/**
+ * Fits the network with AdamW. A player only compares outcomes of one turn, so the loss is mostly the squared error of
+ * the difference within a pair. A smaller cross-entropy term keeps the values calibrated.
+ */
 export class Trainer {
   private readonly unitCount: number
   private readonly random: RandomSource
@@ -22,7 +31,8 @@ export class Trainer {
   /** Steps are taken as if every feature were standardised by these. */
   private readonly means = new Float64Array(FEATURE_COUNT)
   private readonly deviations = new Float64Array(FEATURE_COUNT).fill(1)
-  private readonly sums: Float64Array
+  private readonly firstSums: Float64Array
+  private readonly secondSums: Float64Array
   private stepCount = 0
 
   constructor({ biases, outputs, inputs }: NetworkWeights, random: RandomSource) {
@@ -33,7 +43,8 @@ export class Trainer {
     this.gradients = new Float64Array(this.weights.length)
     this.momenta = new Float64Array(this.weights.length)
     this.variances = new Float64Array(this.weights.length)
-    this.sums = new Float64Array(this.unitCount)
+    this.firstSums = new Float64Array(this.unitCount)
+    this.secondSums = new Float64Array(this.unitCount)
   }
 
   exportWeights(): NetworkWeights {
@@ -79,17 +90,29 @@ export class Trainer {
     let squaredError = 0
     for (let batch = 0; batch < batchCount; batch++) {
       this.gradients.fill(0)
-      for (let index = 0; index < BATCH_SIZE; index++) {
-        squaredError += this.addGradient(buffer, this.random.nextBelow(buffer.size)) ** 2
+      for (let index = 0; index < BATCH_SIZE; index += 2) {
+        squaredError += 2 * this.addPairGradient(buffer, 2 * this.random.nextBelow(buffer.size / 2))
       }
       this.takeStep(learningRate)
     }
     return squaredError / (batchCount * BATCH_SIZE)
   }
 
-  /** Returns the error of the prediction. */
-  private addGradient({ features, targets }: PositionBuffer, position: number): number {
-    const { weights, gradients, sums, unitCount } = this
+  /** Returns the mean squared error of the two positions. */
+  private addPairGradient(buffer: PositionBuffer, first: number): number {
+    const { firstSums, secondSums } = this
+    const firstScore = this.predictScore(buffer, first, firstSums)
+    const secondScore = this.predictScore(buffer, first + 1, secondSums)
+    const firstError = firstScore - buffer.targets[first]!
+    const secondError = secondScore - buffer.targets[first + 1]!
+    this.addGradient(buffer, first, firstSums, getLogitGradient(firstScore, firstError, secondError))
+    this.addGradient(buffer, first + 1, secondSums, getLogitGradient(secondScore, secondError, firstError))
+    return (firstError ** 2 + secondError ** 2) / 2
+  }
+
+  /** Leaves the sum of each unit in `sums`. */
+  private predictScore({ features }: PositionBuffer, position: number, sums: Float64Array): number {
+    const { weights, unitCount } = this
     const featureRow = position * FEATURE_COUNT
     const biasRow = FEATURE_COUNT * unitCount
     const outputRow = biasRow + unitCount
@@ -100,8 +123,15 @@ export class Trainer {
     }
     let logit = 0
     for (let unit = 0; unit < unitCount; unit++) logit += Math.max(0, sums[unit]!) * weights[outputRow + unit]!
-    const error = 1 / (1 + Math.exp(-logit)) - targets[position]!
+    return 1 / (1 + Math.exp(-logit))
+  }
 
+  /** `sums` are from `predictScore`, and `error` is the gradient of the loss with respect to the logit. */
+  private addGradient({ features }: PositionBuffer, position: number, sums: Float64Array, error: number): void {
+    const { weights, gradients, unitCount } = this
+    const featureRow = position * FEATURE_COUNT
+    const biasRow = FEATURE_COUNT * unitCount
+    const outputRow = biasRow + unitCount
     // From here on, `sums` holds the gradient of each unit's sum.
     for (let unit = 0; unit < unitCount; unit++) {
       gradients[outputRow + unit]! += error * Math.max(0, sums[unit]!)
@@ -112,7 +142,6 @@ export class Trainer {
       const value = features[featureRow + feature]!
       if (value !== 0) addScaledRow(gradients, feature * unitCount, sums, 0, value, unitCount)
     }
-    return error
   }
 
   private takeStep(learningRate: number): void {

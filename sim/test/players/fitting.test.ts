@@ -13,23 +13,37 @@ function predictScore(weights, featureName, value) {
   return 1 / (1 + Math.exp(-computeLogit(compileWeights(weights)) / WEIGHT_SCALE))
 }
 
+function createPosition(activeHp, target) {
+  return { features: Int16Array.from(FEATURE_NAMES, (name) => (name === 'own.activeHp' ? activeHp : 0)), target }
+}
+
 function fitBriefly(seed) {
   const deckGroups = [tournamentLists.slice(0, 4).map((list) => compileDeck(list, catalogue))]
   return [...fitWeights({ deckGroups, initialWeights: createEmptyWeights(), roundCount: 2, gamesPerRound: 4, seed })]
 }
 
 test('the exported network reproduces the targets that the trainer learned', () => {
-  const buffer = new PositionBuffer(2)
-  const createFeatures = (activeHp) =>
-    Int16Array.from(FEATURE_NAMES, (name) => (name === 'own.activeHp' ? activeHp : 0))
-  buffer.add(createFeatures(50), 0.2)
-  buffer.add(createFeatures(150), 0.9)
+  const buffer = new PositionBuffer(1)
+  buffer.addPair(createPosition(50, 0.2), createPosition(150, 0.9))
   const trainer = new Trainer(createEmptyWeights(), new RandomSource())
   trainer.prepare(buffer)
-  trainer.train(buffer, 12_000, 0.01)
+  trainer.train(buffer, 150_000, 0.01)
 
   expect(predictScore(trainer.exportWeights(), 'own.activeHp', 50)).toBeCloseTo(0.2, 1)
   expect(predictScore(trainer.exportWeights(), 'own.activeHp', 150)).toBeCloseTo(0.9, 1)
+})
+
+test('the trainer follows the order within pairs against the trend across them', () => {
+  const buffer = new PositionBuffer(3)
+  buffer.addPair(createPosition(50, 0.4), createPosition(150, 0.6))
+  buffer.addPair(createPosition(50, 0.6), createPosition(50, 0.6))
+  buffer.addPair(createPosition(150, 0.4), createPosition(150, 0.4))
+  const trainer = new Trainer(createEmptyWeights(), new RandomSource())
+  trainer.prepare(buffer)
+  trainer.train(buffer, 150_000, 0.01)
+  const weights = trainer.exportWeights()
+
+  expect(predictScore(weights, 'own.activeHp', 150)).toBeGreaterThan(predictScore(weights, 'own.activeHp', 50))
 })
 
 test('a fit depends only on its seed', () => {

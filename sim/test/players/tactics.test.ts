@@ -55,6 +55,20 @@ test('standard powers up the Bench when the Active Pokémon needs no more Energy
   expect(scenario({ me }).playTurn('standard').me.bench[0].energy).toEqual({ water: 1 })
 })
 
+test('standard powers up an attacker whose other Energy type comes from an attack', () => {
+  const me = { ...active('Pichu A4-066'), bench: [pokemon('Dragonite A1-185', { lightning: 1 })] }
+  expect(scenario({ me }).playTurn('standard').me.bench[0].energy).toMatchObject({ water: 1 })
+})
+
+test('standard does not power up an attack whose Energy type the deck cannot supply', () => {
+  const me = {
+    ...active("Farfetch'd A1-198", { water: 1 }),
+    bench: [pokemon('Druddigon A1a-056', { water: 1 }), SQUIRTLE],
+    deck: ['Misty'],
+  }
+  expect(scenario({ me }).playTurn('standard').me.bench[1].energy).toEqual({ water: 1 })
+})
+
 test('standard retreats a Pokémon whose knock-out would lose the game', () => {
   const me = { ...active('Starmie ex A1-076', { water: 2, damage: 100 }), bench: ['Lapras A1-079'] }
   const foe = { ...active('Snorlax A1-211', { water: 4 }), points: 1 }

@@ -1,10 +1,12 @@
-import { countBits, getLowestBit, hasBit } from '../../engine/bits.ts'
+import { countBits, getLowestBit } from '../../engine/bits.ts'
 import { getCardOwner, NONE, Stat } from '../../engine/indices.ts'
 import { POINTS_TO_WIN } from '../../engine/rules/knock-outs.ts'
 import { hasStat } from '../../engine/rules/passives.ts'
 import { getDiscardHolder } from '../../engine/state/board-state.ts'
 import { ALL_DECK_SLOTS } from '../../engine/state/card-table.ts'
 import type { Game } from '../../engine/state/game.ts'
+import { BENCH_SIZE } from '../../language/index.ts'
+import { Role } from '../profiles/card-profile.ts'
 import { HAND_GROUPS, type DeckProfile } from '../profiles/deck-profile.ts'
 import { Feature as ImportedFeature, HAND_GROUP_OFFSET, SIDE_FEATURE_COUNT } from './feature-names.ts'
 import { ALL_SLOTS, CERTAIN, Lock, scaleByChance } from './hand-odds.ts'
@@ -21,27 +23,13 @@ const features = boardFeatures
 
 /** The potential from which a Pokémon counts in full as an answer to an opposing one. */
 const SUFFICIENT_POTENTIAL = 60
+/** Stands for the HP to lose when two knock-outs cannot end the game. */
+const SAFE_HP = 400
+/** The most damage that the Trainers of one turn typically heal. */
+const MAX_HEALING = 60
 
 /** Its points times the share of its HP that it has lost, in sixteenths. */
 const measureProgress = ({ points, hp, maxHp }: PokemonOutlook) => ((16 * points * (maxHp - hp)) / maxHp) | 0
-
-/** The least HP that the opponent must remove to take `neededPoints`, starting with the Active Pokémon. */
-function measureHpToLose({ active }: SideOutlook, neededPoints: number): number {
-  let totalHp = active.hp
-  let promotedMask = 0
-  for (let restPoints = neededPoints - active.points; restPoints > 0;) {
-    // The owner promotes the Pokémon with the most HP for each point that it gives, or the lower index.
-    let best = NO_OUTLOOK
-    for (let other = active.next; other !== NO_OUTLOOK; other = other.next) {
-      if (!hasBit(promotedMask, other.pokemon) && other.hp * best.points >= best.hp * other.points) best = other
-    }
-    if (best === NO_OUTLOOK) break
-    totalHp += best.hp
-    restPoints -= best.points
-    promotedMask |= 1 << best.pokemon
-  }
-  return totalHp
-}
 
 export function writePlayerFeatures(game: Game, side: SideOutlook): void {
   const { player } = side
@@ -49,6 +37,7 @@ export function writePlayerFeatures(game: Game, side: SideOutlook): void {
   features[Feature.hasOnePoint] = side.points === 1 ? 1 : 0
   features[Feature.hasTwoPoints] = side.points === 2 ? 1 : 0
   features[Feature.hasEmptyBench] = benchCount === 0 ? 1 : 0
+  features[Feature.hasFullBench] = benchCount === BENCH_SIZE ? 1 : 0
   features[Feature.benchCount] = benchCount
   features[Feature.discardedEnergy] = side.deck.recyclesEnergy
     ? Math.min(3, game.getEnergyTotal(getDiscardHolder(player)))
@@ -73,8 +62,8 @@ export function writeActiveFeatures(side: SideOutlook, other: SideOutlook): void
   features[Feature.activeMissingEnergy] = active.missingEnergy
   features[Feature.activePotential] = active.potential
   features[Feature.activeDamageInTwo] = active.damageByTurns[2]!
+  features[Feature.activeDamageInFour] = active.damageByTurns[4]!
   features[Feature.activeEffectWorth] = attack === null ? 0 : attack.effectWorth
-  features[Feature.activeEnergyLoss] = attack === null ? 0 : attack.energyLoss
   features[Feature.activeAttackDenial] = attack === null ? 0 : attack.denial
   features[Feature.activeCharge] = Math.min(attack === null ? 0 : attack.charge, 10 * missingEnergy)
   features[Feature.activeEvolutionChance] = active.evolutionChance
@@ -88,29 +77,43 @@ export function writeActiveFeatures(side: SideOutlook, other: SideOutlook): void
 
 export function writeReserveFeatures({ reserve, servedMask }: SideOutlook): void {
   features[Feature.reserveHp] = reserve.hp
+  features[Feature.reservePoints] = reserve.points
   features[Feature.reservePotential] = reserve.potential
+  features[Feature.reserveEnergy] = reserve.usefulEnergy
+  features[Feature.reserveDamageNow] = reserve.damageByTurns[0]!
   features[Feature.reserveDamageInOne] = reserve.damageByTurns[1]!
   features[Feature.reserveDamageInTwo] = reserve.damageByTurns[2]!
   features[Feature.reserveHasTool] = reserve === NO_OUTLOOK ? 0 : (servedMask >> reserve.pokemon) & 1
 }
 
 export function writeBenchFeatures(side: SideOutlook, other: SideOutlook): void {
+  const { active } = side
+  const neededPoints = POINTS_TO_WIN - other.points
   let hp = 0
   let extraPoints = 0
   let energy = 0
   let hpGain = 0
   let retreatShortfall = 0
   let progress = 0
-  let damagedCount = 0
+  let power = 0
+  /** Of the sturdiest Benched Pokémon whose knock-out would not lose the game. */
+  let expendableHp = 0
+  /** The least HP that the opponent must remove to win, if they can pick a target on the Bench. */
+  let leastHpToLose = active.points >= neededPoints ? active.hp : SAFE_HP
   for (let outlook = side.active.next; outlook !== NO_OUTLOOK; outlook = outlook.next) {
     hp += outlook.hp
     extraPoints += outlook.points - 1
     energy += outlook.usefulEnergy
     hpGain += outlook.expectedHpGain
     retreatShortfall += outlook.retreatShortfall
-    if (outlook.hp === outlook.maxHp) continue
-    progress += measureProgress(outlook)
-    damagedCount++
+    power = Math.max(power, (outlook.damageByTurns[1]! * outlook.hp) >> 7)
+    if (outlook.hp < outlook.maxHp) progress += measureProgress(outlook)
+    if (outlook.points >= neededPoints) leastHpToLose = Math.min(leastHpToLose, outlook.hp)
+    else {
+      expendableHp = Math.max(expendableHp, outlook.hp)
+      if (outlook.points + active.points >= neededPoints)
+        leastHpToLose = Math.min(leastHpToLose, outlook.hp + active.hp)
+    }
   }
   features[Feature.benchHp] = hp
   features[Feature.benchExtraPoints] = extraPoints
@@ -118,42 +121,45 @@ export function writeBenchFeatures(side: SideOutlook, other: SideOutlook): void 
   features[Feature.benchHpGain] = hpGain
   features[Feature.benchRetreatShortfall] = retreatShortfall
   features[Feature.benchProgress] = progress
-  features[Feature.benchDamagedCount] = damagedCount
-  features[Feature.hpToLose] = measureHpToLose(side, POINTS_TO_WIN - other.points)
+  features[Feature.benchPower] = power
+  features[Feature.expendableHp] = expendableHp
+  features[Feature.leastHpToLose] = leastHpToLose
 }
 
 export function writeTeamFeatures(game: Game, side: SideOutlook, other: SideOutlook): void {
-  const { active, reserve } = other
-  const { weaknessMask } = reserve.potential > active.potential ? reserve : active
-  let spareEnergy = 0
   let stageCount = 0
-  let bestDamageInTwo = 0
+  let totalPotential = 0
+  let totalDamageInFour = 0
+  let highestDamageTaken = 0
   let durablePower = 0
   let expectedSupport = 0
-  let weaknessPower = 0
   let blockedPower = 0
   let unblockedPower = 0
   for (let outlook = side.active; outlook !== NO_OUTLOOK; outlook = outlook.next) {
-    spareEnergy += Math.min(3, outlook.energy - outlook.usefulEnergy)
     stageCount += outlook.stage
-    bestDamageInTwo = Math.max(bestDamageInTwo, outlook.damageByTurns[2]!)
+    totalPotential += outlook.potential
+    totalDamageInFour += outlook.damageByTurns[4]!
+    highestDamageTaken = Math.max(highestDamageTaken, outlook.maxHp - outlook.hp)
     durablePower += (outlook.potential * (outlook.hp + outlook.expectedHpGain)) >> 7
     expectedSupport += outlook.expectedSupport
     if (other.blocker !== NONE) {
       if (hasStat(game, other.blocker, Stat.damagePrevented, outlook.pokemon)) blockedPower += outlook.potential
       else unblockedPower = Math.max(unblockedPower, Math.min(SUFFICIENT_POTENTIAL, outlook.potential))
     }
-    if ((outlook.typeMask & weaknessMask) !== 0) weaknessPower += Math.min(SUFFICIENT_POTENTIAL, outlook.potential)
   }
-  features[Feature.spareEnergy] = spareEnergy
   features[Feature.stageCount] = stageCount
-  features[Feature.bestDamageInTwo] = bestDamageInTwo
+  features[Feature.totalPotential] = totalPotential
+  features[Feature.totalDamageInFour] = totalDamageInFour
+  features[Feature.healableDamage] = scaleByChance(
+    Math.min(MAX_HEALING, highestDamageTaken),
+    side.odds.getChance(side.odds.groupSlots[Role.Healing]!, 0),
+  )
   features[Feature.durablePower] = durablePower
   features[Feature.expectedSupport] = expectedSupport
-  features[Feature.weaknessPower] = weaknessPower
   features[Feature.blockedPower] = blockedPower
   features[Feature.unblockedPower] = unblockedPower
   features[Feature.playableEvolutions] = side.odds.countExpected(side.evolutionSlots)
+  features[Feature.unseenEvolutions] = countBits(side.lineSlots & side.odds.poolSlots)
   features[Feature.benchSupport] = side.benchSupport
   features[Feature.idleSupport] = side.idleSupport
   features[Feature.supportDamage] = side.supportDamage
@@ -168,12 +174,17 @@ export function writeThreatFeatures(threat: Threat, counterThreat: Threat, defen
   features[Feature.attackDenial] = CERTAIN - threat.attackChance
   features[Feature.activeDamage] = threat.activeDamage
   features[Feature.bestDamage] = Math.min(threat.bestDamage, defender.hp)
-  features[Feature.damageShare] = Math.min(16, ((16 * threat.bestDamage) / defender.hp) | 0) * defender.points
   features[Feature.activeKnockOutChance] = threat.activeKnockOutChance
   features[Feature.knockOutChance] = threat.knockOutChance
   features[Feature.knockOutPoints] = threat.knockOutChance * defender.points
   features[Feature.knockOutPotential] = scaleByChance(defender.potential, threat.knockOutChance)
+  features[Feature.knockOutHp] = scaleByChance(defender.hp, threat.knockOutChance)
+  features[Feature.knockOutEnergy] = scaleByChance(8 * defender.usefulEnergy, threat.knockOutChance)
+  features[Feature.survivingEnergy] = (defender.usefulEnergy * threat.survivingHp) >> 2
   features[Feature.benchTargetPoints] = threat.benchTargetPoints
+  features[Feature.laterGustChance] = threat.laterGustChance
+  features[Feature.gustPressure] = threat.gustPressure
+  features[Feature.snipePressure] = threat.snipePressure
   features[Feature.winChance] = threat.winChance
   features[Feature.survivingKnockOutPoints] = scaleByChance(threat.knockOutChance * defender.points, survivalChance)
   const winChance = scaleByChance(threat.winChance, Math.max(survivalChance, threat.benchKnockOutChance))
@@ -184,9 +195,10 @@ export function writeThreatFeatures(threat: Threat, counterThreat: Threat, defen
   )
 }
 
-export function writeRaceFeatures({ score, spareTurnCount }: RaceSide): void {
+export function writeRaceFeatures({ score, spareTurnCount, active }: RaceSide): void {
   features[Feature.raceScore] = score
   features[Feature.raceWin] = spareTurnCount === NONE ? 0 : spareTurnCount + 4
+  features[Feature.raceHp] = Math.max(0, active.raceHp)
 }
 
 /** Of the `HAND_GROUPS`, it sets only those that the latest update of `odds` may have changed. */

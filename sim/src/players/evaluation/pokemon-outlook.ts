@@ -13,6 +13,8 @@ import { CERTAIN, Lock, scaleByChance, type HandOdds } from './hand-odds.ts'
 export const HORIZON = 4
 
 const MAX_USEFUL_DAMAGE = 250
+/** Stands in for `zoneRate` while a Pokémon waits for a type that only an effect attaches. */
+const FOREIGN_RATE = FULL_RATE / 3
 
 /** The share of an attack's power that counts, indexed by the Energy that it lacks. */
 const READINESS = Int32Array.of(64, 49, 37, 27, 19, 13, 8)
@@ -71,6 +73,8 @@ export class PokemonOutlook {
   /** The best attack that its top card can use in its owner's next turn. */
   nextAttack: AttackProfile | null = null
   nextDamage = 0
+  /** Whether an attack that it can use then attaches Energy. */
+  chargesByAttack = false
   /** A stronger attack that needs an Evolution or extra Energy, and the chance of having that in time. */
   uncertainAttack: AttackProfile | null = null
   uncertainDamage = 0
@@ -98,6 +102,7 @@ export class PokemonOutlook {
     this.potential = this.missingEnergy = this.nextDamage = this.uncertainDamage = this.uncertainChance = 0
     this.evolutionChance = this.expectedHpGain = this.expectedSupport = 0
     this.nextAttack = this.uncertainAttack = null
+    this.chargesByAttack = false
 
     const { goals, evolutions } = profile
     for (let index = 0; index < goals.length; index++) this.addOwnGoal(game, goals[index]!, supply)
@@ -116,11 +121,12 @@ export class PokemonOutlook {
     for (let turnCount = firstTurn; turnCount <= HORIZON; turnCount++) {
       this.damageByTurns[turnCount] = Math.max(this.damageByTurns[turnCount]!, damage + attack.effectDamage)
     }
-    this.raisePotential(damage + attack.effectWorth, missingCount, CERTAIN)
+    this.raisePotential(damage + attack.effectWorth, missingCount + this.getForeignDelay(game, goal, supply), CERTAIN)
     if (firstTurn <= 1 && (this.nextAttack === null || damage > this.nextDamage)) {
       this.nextAttack = attack
       this.nextDamage = damage
     }
+    if (firstTurn <= 1 && attack.traits.charge >= 1) this.chargesByAttack = true
     if (firstTurn > 1 && missingCount <= getNextTurnCount(supply) + 2)
       this.addUncertainAttack(attack, damage, getExtraChance(supply))
   }
@@ -151,7 +157,11 @@ export class PokemonOutlook {
         const gain = damage + attack.effectDamage - this.damageByTurns[turnCount]!
         if (gain > 0) this.damageByTurns[turnCount]! += scaleByChance(gain, turnCount <= 1 ? nextChance : laterChance)
       }
-      this.raisePotential(damage + attack.effectWorth, missingCount, meanChance)
+      this.raisePotential(
+        damage + attack.effectWorth,
+        missingCount + this.getForeignDelay(game, goal, supply),
+        meanChance,
+      )
       if (firstTurn <= 1) this.addUncertainAttack(attack, damage, nextChance)
       else if (missingCount <= getNextTurnCount(supply) + 2)
         this.addUncertainAttack(attack, damage, scaleByChance(nextChance, getExtraChance(supply)))
@@ -173,16 +183,23 @@ export class PokemonOutlook {
     this.missingEnergy = missingCount
   }
 
-  /** Returns `NONE` when nothing in play produces the Energy. */
+  /** A missing type that only an effect attaches counts as one more missing Energy, unless such an effect is ready. */
+  private getForeignDelay(game: Game, { foreignTypeMask }: AttackGoal, supply: EnergySupply): number {
+    return (foreignTypeMask & ~game.getEnergyTypeMask(this.pokemon)) !== 0 && getNextTurnCount(supply) === 0 ? 1 : 0
+  }
+
+  /** Returns `NONE` when nothing in the deck produces the Energy. */
   private countTurnsToPay(game: Game, goal: AttackGoal, missingCount: number, supply: EnergySupply): number {
     if (missingCount === 0) return 0
+    const absentTypeMask = goal.foreignTypeMask & ~game.getEnergyTypeMask(this.pokemon)
+    if ((absentTypeMask & goal.unavailableTypeMask) !== 0) return NONE
     const zoneHelps =
-      goal.zoneRate === FULL_RATE || this.isZoneEnergyUseful(game, goal, missingCount, getZoneType(supply))
+      (goal.zoneRate === FULL_RATE && goal.foreignTypeMask === 0) ||
+      this.isZoneEnergyUseful(game, goal, missingCount, getZoneType(supply))
     const laterCount = missingCount - getNextTurnCount(supply) - (zoneHelps ? 1 : 0)
     if (laterCount <= 0) return 1
-    const rate =
-      (goal.zoneRate === 0 && zoneHelps ? FULL_RATE >> 1 : goal.zoneRate) + FULL_RATE * getPerTurnCount(supply)
-    return rate === 0 ? NONE : 1 + (((FULL_RATE * laterCount + rate - 1) / rate) | 0)
+    const rate = (absentTypeMask === 0 ? goal.zoneRate : FOREIGN_RATE) + FULL_RATE * getPerTurnCount(supply)
+    return 1 + (((FULL_RATE * laterCount + rate - 1) / rate) | 0)
   }
 
   private isZoneEnergyUseful(game: Game, { attack }: AttackGoal, missingCount: number, zoneType: number): boolean {

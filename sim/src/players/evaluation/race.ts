@@ -9,6 +9,8 @@ import { getWeaknessBonus, HORIZON, type PokemonOutlook } from './pokemon-outloo
 import type { SideOutlook } from './side-outlook.ts'
 
 const RACE_TURN_COUNT = 8
+/** The least shortfall that the turn's Energy does not cover. */
+const CANNOT_RETREAT = 2
 
 function getDamage(pokemon: PokemonOutlook, extraTurnCount: number): number {
   return pokemon.damageByTurns[Math.min(HORIZON, pokemon.raceEnergyTurns + extraTurnCount)]!
@@ -29,7 +31,8 @@ export class RaceSide {
   /** The turns that were left when it won, or `NONE`. */
   spareTurnCount = NONE
   private benchMask = 0
-  private retreatCount = 0
+  /** The Energy that the Active Pokémon lacks for a retreat. A side retreats at most once. */
+  private retreatShortfall = 0
 
   constructor(outlook: SideOutlook) {
     this.outlook = outlook
@@ -41,7 +44,7 @@ export class RaceSide {
     this.reserve = outlook.reserve
     this.benchMask = game.getBenchMask(outlook.player)
     this.points = outlook.points
-    this.retreatCount = outlook.retreatCost <= outlook.active.energy || outlook.supportSwitches > 0 ? 1 : 0
+    this.retreatShortfall = outlook.supportSwitches > 0 ? 0 : Math.max(0, outlook.retreatCost - outlook.active.energy)
     this.score = 0
     this.spareTurnCount = NONE
     for (let pokemon = outlook.active; pokemon !== NO_OUTLOOK; pokemon = pokemon.next) {
@@ -53,7 +56,7 @@ export class RaceSide {
   promoteReserve(): void {
     this.active = this.reserve
     this.benchMask &= ~(1 << this.reserve.pokemon)
-    this.retreatCount = 0
+    this.retreatShortfall = CANNOT_RETREAT
     let reserve = NO_OUTLOOK
     for (let other = this.outlook.active; other !== NO_OUTLOOK; other = other.next) {
       if (hasBit(this.benchMask, other.pokemon) && other.reserveRank > reserve.reserveRank) reserve = other
@@ -64,11 +67,14 @@ export class RaceSide {
   /** Retreats to a stronger attacker, attaches the turn's Energy, and returns the damage before Weakness. */
   prepareAttack(defenderHp: number): number {
     let damage = getDamage(this.active, 1)
-    if (this.retreatCount > 0 && damage < defenderHp) {
-      const reserveDamage = getDamage(this.reserve, 1)
+    const { retreatShortfall } = this
+    if (retreatShortfall < CANNOT_RETREAT && damage < defenderHp) {
+      const reserveDamage = getDamage(this.reserve, 1 - retreatShortfall)
       if (reserveDamage > damage + WEAKNESS_BONUS) {
         this.benchMask |= 1 << this.active.pokemon
         this.promoteReserve()
+        // The turn's Energy paid for the retreat.
+        if (retreatShortfall > 0) return reserveDamage
         damage = reserveDamage
       }
     }
@@ -79,6 +85,7 @@ export class RaceSide {
       (getDamage(active, 3) > damage && getDamage(active, 3) >= getDamage(reserve, 3))
     if (needsEnergy) active.raceEnergyTurns++
     else reserve.raceEnergyTurns++
+    if (active.chargesByAttack && reserve !== NO_OUTLOOK) reserve.raceEnergyTurns++
     return damage
   }
 }

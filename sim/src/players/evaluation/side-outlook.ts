@@ -47,6 +47,8 @@ export class SideOutlook {
   blocker: PokemonIndex = NONE
   /** The cards that its Pokémon in play can evolve into. */
   evolutionSlots = 0
+  /** The same, with the cards that lead to them. */
+  lineSlots = 0
   private chargerMask = 0
 
   constructor(player: number, deck: CompiledDeck, profiles: readonly DeckCardProfile[]) {
@@ -99,13 +101,15 @@ export class SideOutlook {
   private updateSupport(game: Game, active: PokemonIndex): void {
     this.supportDamage = this.supportBenchDamage = this.supportHealing = this.supportCharge = this.supportDraw = 0
     this.supportSwitches = this.counterDamage = this.activeSupport = this.benchSupport = this.idleSupport = 0
-    this.servedMask = this.chargerMask = this.evolutionSlots = 0
+    this.servedMask = this.chargerMask = this.evolutionSlots = this.lineSlots = 0
     this.blocker = NONE
     for (let rest = game.getPokemonMask(this.player); rest !== 0; rest &= rest - 1) {
       const pokemon = getLowestBit(rest)
       const card = game.getTopCardIndex(pokemon)
-      const { support } = this.profiles[card]!.card
-      this.evolutionSlots |= this.profiles[card]!.evolutionSlots
+      const profile = this.profiles[card]!
+      const { support } = profile.card
+      this.evolutionSlots |= profile.evolutionSlots
+      this.lineSlots |= profile.lineSlots
       if (support !== null && (game.withoutAbilityMask & (1 << pokemon)) === 0) {
         if (support.preventsDamage) this.blocker = pokemon
         if (!this.addSupport(game, card, pokemon, active)) this.idleSupport += support.worth

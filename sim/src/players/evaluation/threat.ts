@@ -64,6 +64,24 @@ function getKnockOutChance(margin: number, deviation: number): number {
   return margin >= -2 * deviation ? 6 : 0
 }
 
+function findBestDamageInTwo({ active, supportDamage }: SideOutlook): number {
+  let damage = 0
+  for (let attacker = active; attacker !== NO_OUTLOOK; attacker = attacker.next) {
+    damage = Math.max(damage, attacker.damageByTurns[2]!)
+  }
+  return damage + supportDamage
+}
+
+function measureGustTarget(attackers: SideOutlook, defenders: SideOutlook): number {
+  let bestWorth = 0
+  for (let target = defenders.active.next; target !== NO_OUTLOOK; target = target.next) {
+    if (target.hp === target.maxHp) continue
+    const hpShare = Math.min(16, ((16 * findBestDamageInTwo(attackers)) / target.hp) | 0)
+    bestWorth = Math.max(bestWorth, target.points * hpShare)
+  }
+  return bestWorth
+}
+
 /** What one player can do to the other in their next turn. Reused between evaluations. */
 export class Threat {
   /** The chance that the Active Pokémon can attack. */
@@ -71,12 +89,20 @@ export class Threat {
   /** The expected damage to the defender: by the Active Pokémon, and by the best attacker after a switch. */
   activeDamage = 0
   bestDamage = 0
+  /** The HP that the defender has left after `bestDamage`. */
+  survivingHp = 0
   activeKnockOutChance = 0
   knockOutChance = 0
   /** The chance that a Benched Pokémon would Knock Out the defender if it were promoted. */
   benchKnockOutChance = 0
   /** The points of the best Benched target that an attack can Knock Out, times the chance of reaching it. */
   benchTargetPoints = 0
+  /** The chance of a Trainer that switches in a Benched Pokémon, within three turns. */
+  laterGustChance = 0
+  /** For the best damaged target on the Bench: its points, the sixteenths of its HP that a hit takes, and that chance. */
+  gustPressure = 0
+  /** For the best target of damage to the Bench: its points times the 32nds of its HP that one turn takes. */
+  snipePressure = 0
   winChance = 0
   private hitDamage = 0
   private hitKnockOutChance = 0
@@ -104,12 +130,16 @@ export class Threat {
       this.bestDamage = Math.max(this.bestDamage, scaleByChance(benchDamage, switchChance))
       this.knockOutChance = Math.max(this.knockOutChance, scaleByChance(this.benchKnockOutChance, switchChance))
     }
+    this.survivingHp = Math.max(0, remainingHp - this.bestDamage)
     if (remainingHp <= 0) this.knockOutChance = this.activeKnockOutChance = CERTAIN
 
     const neededPoints = POINTS_TO_WIN - attackers.points
     const isDecisive = defender.points >= neededPoints || defenders.reserve === NO_OUTLOOK
     this.winChance = isDecisive ? this.knockOutChance : 0
     this.addBenchTargets(attackers, defenders, neededPoints)
+    this.laterGustChance = odds.getChance(odds.groupSlots[Role.Gust]!, 2)
+    this.gustPressure =
+      this.laterGustChance === 0 ? 0 : scaleByChance(measureGustTarget(attackers, defenders), this.laterGustChance)
   }
 
   private getSwitchChance(game: Game, side: SideOutlook): number {
@@ -168,10 +198,12 @@ export class Threat {
     const snipeDamage = attackers.supportBenchDamage + (nextAttack === null ? 0 : nextAttack.benchDamage)
     const gustDamage = this.bestDamage + attackers.supportDamage
     let lowestPoints = defenders.reserve === NO_OUTLOOK ? 0 : POINTS_TO_WIN
-    this.benchTargetPoints = 0
+    this.benchTargetPoints = this.snipePressure = 0
     for (let target = defenders.active.next; target !== NO_OUTLOOK; target = target.next) {
       const { hp, maxHp, points } = target
       lowestPoints = Math.min(lowestPoints, hp <= gustDamage ? points : 0)
+      if (snipeDamage > 0)
+        this.snipePressure = Math.max(this.snipePressure, points * Math.min(32, ((32 * snipeDamage) / hp) | 0))
       if (hp <= snipeDamage) this.addBenchTarget(points, CERTAIN, neededPoints)
       else if (hp <= gustDamage && (hp < maxHp || attackers.supportBenchDamage > 0 || attackers.deck.gustsUndamaged))
         this.addBenchTarget(points, attackers.odds.getRoleChance(Role.Gust), neededPoints)

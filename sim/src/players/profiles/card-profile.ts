@@ -76,6 +76,7 @@ export interface AttackProfile extends DamageEstimate {
   energyLoss: number
   /** The damage that its effects count as. */
   effectWorth: number
+  traits: EffectTraits
   /** The Energy that it attaches, in tenths. */
   charge: number
   /** The chance that it stops the defender's next attack, in tenths. */
@@ -162,6 +163,7 @@ function createAttackProfile(attack: CompiledAttack, cost: CompiledCost, assumed
     energyCount: cost.counts.reduce((total, count) => total + count, cost.colorlessCount),
     energyLoss: Math.round(traits.energyLoss),
     effectWorth: sumWorth({ ...traits, benchDamage: traits.benchDamage && uncountedBenchDamage }) | 0,
+    traits,
     charge: Math.round(10 * traits.charge),
     denial: Math.round(10 * traits.attackDenial),
     benchDamage: Math.round(traits.benchDamage),

@@ -5,6 +5,7 @@ import { getCardOwner } from '../../engine/indices.ts'
 import { findSlots, type CardTable } from '../../engine/state/card-table.ts'
 import type { CardFilter } from '../../language/index.ts'
 import { getCardProfile, Role, type AttackProfile, type CardProfile } from './card-profile.ts'
+import type { EffectTraits } from './effect-traits.ts'
 
 /** The groups in which the evaluation counts the cards of a hand. Items and Supporters are grouped by `Role`. */
 export const HAND_GROUPS = [...Object.keys(Role), 'Basic', 'Stage', 'Tool', 'Stadium']
@@ -20,6 +21,10 @@ export interface AttackGoal {
   attack: AttackProfile
   /** How much of the Energy Zone's output helps to pay for it. */
   zoneRate: number
+  /** The types of its cost that the deck's Energy Zone does not produce. */
+  foreignTypeMask: number
+  /** Those of them that no effect of the deck attaches to the Pokémon either. */
+  unavailableTypeMask: number
 }
 
 /** A card of the same deck that a Pokémon can become. */
@@ -77,6 +82,8 @@ export interface DeckProfile {
   getProfile(card: CompiledCard): DeckCardProfile
 }
 
+const toTypeMask = (types: readonly number[]) => types.reduce((mask, type) => mask | (1 << type), 0)
+
 function getHandGroup(card: CompiledCard): number {
   if (card.kind === CardKind.Item || card.kind === CardKind.Supporter) return getCardProfile(card).role
   if (card.kind === CardKind.Evolution) return HAND_GROUPS.indexOf('Stage')
@@ -84,14 +91,30 @@ function getHandGroup(card: CompiledCard): number {
   return HAND_GROUPS.indexOf(card.kind === CardKind.Stadium ? 'Stadium' : 'Basic')
 }
 
-function canCharge(source: CompiledCard, receiver: CompiledCard): boolean {
-  const target = getCardProfile(source).traits.chargeTarget
+/** `traits` are those of the Ability or Trainer text of `source`, or of one of its attacks. */
+function canCharge(source: CompiledCard, receiver: CompiledCard, traits = getCardProfile(source).traits): boolean {
+  const target = traits.chargeTarget
   if (!target || receiver.kind > CardKind.Evolution) return false
   if (target.group === 'self') return source === receiver
   const { types, stage, names, tag } = target
   const entries = Object.entries({ types, stage, names, tag }).filter(([, value]) => value !== undefined)
   return matchesCard(receiver.definition, Object.fromEntries(entries) as CardFilter)
 }
+
+interface Charger {
+  source: CompiledCard
+  traits: EffectTraits
+}
+
+/** The attacks, Abilities and Trainers that attach a type which the deck's Energy Zone does not produce. */
+const listForeignChargers = memoizeByIdentity((deck: CompiledDeck): Charger[] =>
+  [...new Set(deck.cards)].flatMap((source) => {
+    const profile = getCardProfile(source)
+    return [profile, ...profile.attacks]
+      .filter(({ traits }) => (traits.chargeTypeMask & ~toTypeMask(deck.energyTypes)) !== 0)
+      .map(({ traits }) => ({ source, traits }))
+  }),
+)
 
 function givesEnergy(card: CompiledCard): boolean {
   const { traits } = getCardProfile(card)
@@ -112,14 +135,21 @@ function evolvesFrom(evolution: CompiledCard, card: CompiledCard): boolean {
 }
 
 function estimateZoneRate({ cost, energyCount }: AttackProfile, deck: CompiledDeck): number {
-  if (!cost.types.every((type) => deck.energyTypes.includes(type))) return 0
   if (deck.energyTypes.length === 1 || cost.types.length === 0) return FULL_RATE
   const turnCount = Math.max(energyCount + 0.5, deck.energyTypes.length * Math.max(...cost.counts))
   return Math.min(FULL_RATE - 1, Math.round((FULL_RATE * energyCount) / turnCount))
 }
 
-function listGoals(card: CompiledCard, deck: CompiledDeck): AttackGoal[] {
-  return getCardProfile(card).attacks.map((attack) => ({ attack, zoneRate: estimateZoneRate(attack, deck) }))
+/** The attacks of `card`, for a Pokémon whose top card is `currentCard`: `card` itself or an earlier stage. */
+function listGoals(card: CompiledCard, currentCard: CompiledCard, deck: CompiledDeck): AttackGoal[] {
+  const chargedTypeMask = listForeignChargers(deck)
+    .filter(({ source, traits }) => canCharge(source, card, traits) || canCharge(source, currentCard, traits))
+    .reduce((mask, { traits }) => mask | traits.chargeTypeMask, 0)
+  return getCardProfile(card).attacks.map((attack) => {
+    const foreignTypeMask = toTypeMask(attack.cost.types) & ~toTypeMask(deck.energyTypes)
+    const unavailableTypeMask = foreignTypeMask & ~chargedTypeMask
+    return { attack, zoneRate: estimateZoneRate(attack, deck), foreignTypeMask, unavailableTypeMask }
+  })
 }
 
 function listEvolutions(card: CompiledCard, deck: CompiledDeck): EvolutionPath[] {
@@ -140,7 +170,7 @@ function listEvolutions(card: CompiledCard, deck: CompiledDeck): EvolutionPath[]
     if (!isNextStage && (skipSlots | middleSlots) === 0) return []
     return {
       card: evolution,
-      goals: listGoals(evolution, deck),
+      goals: listGoals(evolution, card, deck),
       supportWorth: getCardProfile(evolution).support?.worth ?? 0,
       slots: findSlots(deck, (other) => other === evolution) | (isNextStage ? findTrainers('evolveFromDeck') : 0),
       skipSlots,
@@ -151,15 +181,14 @@ function listEvolutions(card: CompiledCard, deck: CompiledDeck): EvolutionPath[]
 
 function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCardProfile {
   const profile = getCardProfile(card)
-  const goals = listGoals(card, deck)
+  const goals = listGoals(card, card, deck)
   const evolutions = card.kind <= CardKind.Fossil ? listEvolutions(card, deck) : []
   const allGoals = [...goals, ...evolutions.flatMap((evolution) => evolution.goals)]
   const variableAttacks = allGoals.map(({ attack }) => attack).filter((attack) => attack.getDamage !== null)
-  const canBeCharged = deck.cards.some((source) => canCharge(source, card))
-  const payableGoals = allGoals.filter(({ zoneRate }) => zoneRate > 0 || canBeCharged)
+  const payableGoals = allGoals.filter(({ unavailableTypeMask }) => unavailableTypeMask === 0)
   const energyNeed = Math.max(0, ...payableGoals.map(({ attack }) => attack.energyCount + attack.energyLoss))
   const usesAnyEnergy =
-    payableGoals.some(({ attack, zoneRate }) => attack.countsEnergy || (zoneRate > 0 && zoneRate < FULL_RATE)) ||
+    payableGoals.some(({ attack, zoneRate }) => attack.countsEnergy || zoneRate < FULL_RATE) ||
     profile.triggersOnAttachment
   return {
     card: profile,
@@ -169,7 +198,7 @@ function createDeckCardProfile(card: CompiledCard, deck: CompiledDeck): DeckCard
     lineSlots: evolutions.reduce((slots, path) => slots | path.slots | path.skipSlots | path.middleSlots, 0),
     variableAttacks: variableAttacks.length === 0 ? null : variableAttacks,
     energyNeed,
-    attachmentLimit: usesAnyEnergy ? MAX_ATTACHMENT_LIMIT : energyNeed,
+    attachmentLimit: usesAnyEnergy ? MAX_ATTACHMENT_LIMIT : Math.max(energyNeed, card.retreatCost),
     topPower: Math.max(
       1,
       ...payableGoals.map(({ attack }) => attack.damage * (attack.getDamage ? 2 : 1) + attack.effectWorth),

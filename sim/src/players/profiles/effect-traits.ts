@@ -8,6 +8,7 @@ import {
   type Step,
   type Target,
 } from '../../language/index.ts'
+import { toEnergyIndex } from '../../engine/indices.ts'
 import { BURN_DAMAGE, DEFAULT_POISON_DAMAGE } from '../../engine/rules/special-conditions.ts'
 
 /** The damage that one unit of each trait counts as, when attacks and Abilities are ranked against one another. */
@@ -52,6 +53,8 @@ export const TRAITS = Object.keys(TRAIT_WORTH) as Trait[]
 export interface EffectTraits extends Record<Trait, number> {
   /** The Pokémon that can receive the Energy of `charge`. */
   chargeTarget: Selector | null
+  /** The types of that Energy, if it comes from the Energy Zone. */
+  chargeTypeMask: number
   /** Whether that Energy comes from the discard pile. */
   recyclesEnergy: boolean
 }
@@ -63,6 +66,7 @@ const ATTACK_DENIAL: Partial<Record<SpecialCondition, number>> = { asleep: 0.5, 
 const NO_TRAITS = {
   ...Object.fromEntries(TRAITS.map((trait) => [trait, 0])),
   chargeTarget: null,
+  chargeTypeMask: 0,
   recyclesEnergy: false,
 } as EffectTraits
 
@@ -250,7 +254,10 @@ function addStepTraits(traits: EffectTraits, step: Step, share: number): void {
     default: {
       const [trait, size] = measureStep(step)
       traits[trait] += share * size
-      if (step.verb === 'attachFromZone') traits.chargeTarget = step.target
+      if (step.verb === 'attachFromZone') {
+        traits.chargeTarget = step.target
+        traits.chargeTypeMask |= 1 << toEnergyIndex(step.type)
+      }
       if (step.verb !== 'moveEnergy' || step.from !== 'discard' || step.to === 'discard') return
       traits.chargeTarget = step.to
       traits.recyclesEnergy = true

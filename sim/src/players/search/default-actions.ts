@@ -1,11 +1,11 @@
-import { ActionKind, createAction, type Action } from '../../engine/actions.ts'
+import { ActionKind, createAction, getActionCard, getActionKind, type Action } from '../../engine/actions.ts'
 import { getLowestBit } from '../../engine/bits.ts'
 import { createContext } from '../../engine/context.ts'
 import { NONE } from '../../engine/indices.ts'
 import type { PokemonIndex } from '../../engine/observer.ts'
 import { canAttachFromZone, countMissingEnergy } from '../../engine/rules/energy.ts'
 import { getRemainingHp } from '../../engine/rules/pokemon-stats.ts'
-import { PokemonFlag } from '../../engine/state/flags.ts'
+import { PokemonFlag, QuestionKind } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
 import { Role } from '../profiles/card-profile.ts'
 import type { DeckCardProfile } from '../profiles/deck-profile.ts'
@@ -59,4 +59,17 @@ export function findDefaultAction(
     if (isDefaultAbility(game, profiles[card]!, pokemon)) return createAction(ActionKind.UseAbility, card, pokemon)
   }
   return NONE
+}
+
+/** Answers a question of the default `action`. Damage goes where it Knocks Out a Benched Pokémon, or else to the Active Spot. */
+export function findDefaultAnswer(game: Game, profiles: readonly DeckCardProfile[], action: Action): Action {
+  const options = game.questionOptions
+  if (game.questionKind !== QuestionKind.Pokemon) return createAction(ActionKind.Answer, 0, getLowestBit(options))
+  const isAbility = getActionKind(action) === ActionKind.UseAbility
+  const damage = isAbility ? (profiles[getActionCard(action)]!.card.support?.benchDamage ?? 0) : 0
+  for (let rest = options & game.getBenchMask(game.turnPlayer ^ 1); rest !== 0; rest &= rest - 1) {
+    const target = getLowestBit(rest)
+    if (getRemainingHp(game, target) <= damage) return createAction(ActionKind.Answer, 0, target)
+  }
+  return createAction(ActionKind.Answer, 0, getLowestBit(options & game.activeMask || options))
 }

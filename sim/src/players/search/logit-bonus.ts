@@ -3,7 +3,7 @@ import type { Game } from '../../engine/state/game.ts'
 import { WEIGHT_SCALE } from '../evaluation/network.ts'
 
 /** A card drawn before the attack may still be played, which the position after the turn does not show. */
-const DRAWN_CARD_BONUS = Math.round(0.12 * WEIGHT_SCALE)
+const DRAWN_CARD_BONUS = Math.round(0.06 * WEIGHT_SCALE)
 /** Keeps a card whose play changes nothing. */
 const KEPT_CARD_BONUS = Math.round(0.005 * WEIGHT_SCALE)
 /** The evaluation takes an Evolution in the hand as certain, although the opponent can shuffle it away. */

@@ -10,7 +10,7 @@ import { WIN, type Evaluator } from '../evaluation/evaluator.ts'
 import { CERTAIN } from '../evaluation/hand-odds.ts'
 import { ActionClassifier, ActionRole, Stage } from './action-stages.ts'
 import { AnswerCache, EndingCache, getPositionKey } from './caches.ts'
-import { findDefaultAction } from './default-actions.ts'
+import { findDefaultAction, findDefaultAnswer } from './default-actions.ts'
 import { ANSWER_FOLLOW_UPS, findFollowUpRoles, FINISHERS, isOnlyPreparation } from './follow-ups.ts'
 import { getLogitBonus } from './logit-bonus.ts'
 import { Ply } from './ply.ts'
@@ -196,8 +196,7 @@ export class Lookahead {
       game.forcedCoins = EVEN_COINS
       applyAction(game, action)
       while (game.questionOptions !== 0 && game.questionKind !== QuestionKind.Promotion) {
-        const activeOptions = game.questionKind === QuestionKind.Pokemon ? game.questionOptions & game.activeMask : 0
-        applyAction(game, createAction(ActionKind.Answer, 0, getLowestBit(activeOptions || game.questionOptions)))
+        applyAction(game, findDefaultAnswer(game, this.evaluator.profiles, action))
       }
       if (game.questionOptions !== 0 || this.hasTurnEnded(game)) return this.scorePosition(ply, 0, 0)
     }

@@ -11,10 +11,10 @@ import { hasStat } from '../../engine/rules/passives.ts'
 import { getRemainingHp, getRetreatCost } from '../../engine/rules/pokemon-stats.ts'
 import { ALL_CONDITIONS } from '../../engine/state/flags.ts'
 import type { Game } from '../../engine/state/game.ts'
+import { BENCH_SIZE } from '../../language/index.ts'
 import { Role } from '../profiles/card-profile.ts'
 import { getDeckProfile, type DeckCardProfile } from '../profiles/deck-profile.ts'
 
-const BENCH_SIZE = 3
 /** What Abilities, Weakness and further Energy may add to a rough estimate of damage. */
 const UNSEEN_DAMAGE = 40
 /** Energy is not tried on a Benched Pokémon whose priority is below this share of another's. */
