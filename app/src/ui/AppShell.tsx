@@ -62,6 +62,7 @@ export function SplashGate({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.bg },
+  // As on a phone, a tap selects no text. A browser would search for that caret again in every layout.
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.bg, userSelect: 'none' },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
 }))

@@ -6,7 +6,6 @@ import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native
 import {
   Button,
   EmptyState,
-  getCardHeight,
   LIST_KEYBOARD_PROPS,
   RecyclingList,
   spacing,
@@ -17,7 +16,7 @@ import { useCatalogue } from '../catalogue/use-catalogue.ts'
 import { CollectionPrompt } from '../collection/CollectionPrompt.tsx'
 import { useCollectionState } from '../collection/use-collection.ts'
 import type { BrowserFilters } from './CardFilterChips.tsx'
-import { GridCell, type CatalogueCellProps } from './GridCell.tsx'
+import { getRowHeight, GridCell, type CatalogueCellProps } from './GridCell.tsx'
 
 const COLUMN_COUNT = 3
 /** A row that is farther than this from the last known viewport is the target of a jump, and about to be visible. */
@@ -72,8 +71,8 @@ export const CardGrid = memo(function CardGrid({
   const collection = useCollectionState((state) => (filters.isOwnedOnly ? state.copies : null))
   const columnCount = useCardColumnCount(COLUMN_COUNT)
   const cardWidth = useCardWidth(columnCount)
-  const rowHeight = getCardHeight(cardWidth) + spacing.sm
-  const getRowHeight = useCallback(() => rowHeight, [rowHeight])
+  const rowHeight = getRowHeight(cardWidth)
+  const getFixedItemSize = useCallback(() => rowHeight, [rowHeight])
   const lastScroll = useRef<NativeScrollEvent>(null)
 
   const results = useMemo(() => {
@@ -102,7 +101,7 @@ export const CardGrid = memo(function CardGrid({
         renderItem={renderCell}
         extraData={renderCell}
         keyExtractor={getResultKey}
-        getFixedItemSize={getRowHeight}
+        getFixedItemSize={getFixedItemSize}
         estimatedItemSize={rowHeight}
         maintainVisibleContentPosition={false}
         scrollResetKey={JSON.stringify([query, filters])}
