@@ -13,8 +13,7 @@ export function CatalogueBrowser(gridProps: CardGridOptions) {
   const t = useTerms('cards')
   const [query, setQuery] = useState('')
   const [filters, setFilters] = useState(EMPTY_FILTERS)
-  // The field and the chips respond first; the faces take longer.
-  const deferredQuery = useDeferredValue(query)
+  // A chip responds before the faces render. The query is not deferred, because a phone echoes typing natively.
   const deferredFilters = useDeferredValue(filters)
   const clearSearch = useCallback(() => {
     setQuery('')
@@ -26,7 +25,7 @@ export function CatalogueBrowser(gridProps: CardGridOptions) {
     <Column grow gap={spacing.xs}>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('browser.search')} />
       <CardFilterChips filters={filters} onChange={setFilters} />
-      <CardGrid {...gridProps} query={deferredQuery} filters={deferredFilters} onClearSearch={clearSearch} />
+      <CardGrid {...gridProps} query={query} filters={deferredFilters} onClearSearch={clearSearch} />
     </Column>
   )
 }
