@@ -5,7 +5,7 @@ import type { Meta } from '@deck/domain/meta'
 import type { Evidence } from './evidence/evidence.ts'
 
 /** A digest of reference results, so that cached reports expire with them. engine-version.test.ts computes it. */
-export const ENGINE_VERSION = '365b6157'
+export const ENGINE_VERSION = '0c7a4a47'
 
 export const DEFAULT_SEED = 1
 

@@ -10,7 +10,7 @@ import { solveLinearSystem, type Vector } from './linear-algebra.ts'
 import { createKernel, createListIndex, sumBySimilarity } from './list-index.ts'
 
 /** The standard deviation of the blend's error in an archetype's strength, which similar lists share. */
-const BIAS_DEVIATION = 0.22
+const BIAS_DEVIATION = 0.24
 const BIAS_KERNEL = createKernel((distance) => BIAS_DEVIATION ** 2 * Math.exp(-distance / 5))
 /** A record includes the archetype's variants and earlier weeks, so it never fixes the strength of one list exactly. */
 const RECORD_VARIANCE = 0.06 ** 2
