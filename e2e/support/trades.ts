@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto'
 import { runQuery } from './database.ts'
 
 /** ◊3 printings. */
@@ -12,7 +13,7 @@ export function uploadListing(player, kind, cardId) {
 
 /** Tests share one server, so a player who appears in matches needs a name of their own. */
 export function createUniqueName(prefix) {
-  return `${prefix} ${crypto.randomUUID().slice(0, 4)}`
+  return `${prefix} ${randomInt(10_000, 100_000)}`
 }
 
 export function getMatch(page, player) {

@@ -50,6 +50,11 @@ test('ordinary names that contain a blocked fragment are allowed', () => {
   expect(names.filter((name) => !isDisplayNameAllowed(name))).toEqual([])
 })
 
+test('a name can be followed by any number', () => {
+  const names = Array.from({ length: 10_000 }, (_, number) => `Mika ${number}`)
+  expect(names.filter((name) => !isDisplayNameAllowed(name))).toEqual([])
+})
+
 test('every card name is allowed', () => {
   const names = [...new Set(catalogue.cards.map((card) => card.name))]
   expect(names.filter((name) => !isDisplayNameAllowed(name))).toEqual([])

@@ -3,6 +3,8 @@ import terms from './name-filter-terms.json' with { type: 'json' }
 
 /** The app has no chat, and a name must not lead to one. */
 const WEB_ADDRESS = /:\/\/|\bwww\.|\w\.(com|net|org|gg|tv|io|ly)\b|\.me\//
+/** The matcher reads digits as letters, which is right only inside a word. */
+const SEPARATE_NUMBER = /(?<=^|[\s_#-])\d+(?=$|[\s_-])/g
 
 const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build()
 const englishMatcher = new RegExpMatcher({
@@ -32,7 +34,7 @@ export function isDisplayNameAllowed(displayName: string): boolean {
   const isSpelledOut = words.every((word) => word.length <= 1)
   return !(
     WEB_ADDRESS.test(foldedName) ||
-    containsBlockedTerm(foldedName) ||
+    containsBlockedTerm(foldedName.replace(SEPARATE_NUMBER, ' ')) ||
     (isSpelledOut && containsBlockedTerm(words.join(''))) ||
     terms.blockedWords.some((word) => words.includes(word))
   )
